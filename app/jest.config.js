@@ -1,0 +1,10 @@
+module.exports = {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver",
+  testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+  testTimeout: 60_000,
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transformIgnorePatterns: [
+    "node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uqr)",
+  ],
+};

@@ -1,3 +1,5 @@
 export * from "./bundled";
 export * from "./lake";
 export * from "./route";
+export * from "./snap";
+export * from "./spans";

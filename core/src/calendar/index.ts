@@ -1,0 +1,3 @@
+export * from "./budapest";
+export * from "./counted-once";
+export * from "./periods";

@@ -1,0 +1,2 @@
+export * from "./route-path";
+export * from "./simulate";

@@ -1,1 +1,2 @@
+export * from "./simplify";
 export * from "./sphere";

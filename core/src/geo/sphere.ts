@@ -40,3 +40,8 @@ export function boundsOf(points: Iterable<LatLon>): Bounds {
   }
   return [west, south, east, north];
 }
+
+/** About a metre: enough for a line that is stored or sent. */
+export function roundedPoint({ lat, lon }: LatLon): LatLon {
+  return { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
+}

@@ -40,8 +40,13 @@ export function snapToRoute(route: Route, point: LatLon): Snap | null {
   return index < 0 ? null : { index, offsetM, corridorM };
 }
 
+/** However far away it is. */
+export function nearestVertex(route: Route, point: LatLon): number {
+  return search(route, point, true).index;
+}
+
 export function distanceToRoute(route: Route, point: LatLon): number {
-  return metresBetween(point, vertexAt(route, search(route, point, true).index));
+  return metresBetween(point, vertexAt(route, nearestVertex(route, point)));
 }
 
 function search(route: Route, point: LatLon, anywhere: boolean): Snap {

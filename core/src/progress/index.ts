@@ -1,0 +1,4 @@
+export * from "./carry-over";
+export * from "./first-covered";
+export * from "./lines";
+export * from "./progress";

@@ -1,0 +1,68 @@
+import { z } from "zod";
+
+/** Every refusal's code, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  code_wrong: 400,
+  code_expired: 400,
+  unauthorized: 401,
+  refresh_refused: 401,
+  not_found: 404,
+  profile_required: 409,
+  session_conflict: 409,
+  coupon_redeemed: 409,
+  coupon_expired: 410,
+  too_large: 413,
+  unsupported_media_type: 415,
+  fix_in_future: 422,
+  too_many_points: 422,
+  points_missing: 422,
+  rate_limited: 429,
+  internal: 500,
+  mail_failed: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  /** In English; it names the cause. Apps word their own message from the code. */
+  message: z.string(),
+  /** With `rate_limited`; the same as the Retry-After header. */
+  retryAfterSeconds: z.int().optional(),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;
+
+/** A request that the API turns down. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+
+  get status(): number {
+    return ERROR_STATUS[this.code];
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, retryAfterSeconds: this.retryAfterSeconds };
+  }
+}
+
+/** The messages of the schemas that forms share are keys of this table, so that an app can translate them. */
+export const FIELD_ERRORS = {
+  nameTooShort: "The name is too short",
+  nameTooLong: "The name is too long",
+  nameCharacters: "The name holds a control or text-direction character",
+  emailInvalid: "This is not an e-mail address",
+  codeInvalid: "The code must have 8 digits",
+} as const;
+
+export type FieldError = keyof typeof FIELD_ERRORS;
+
+export function fieldError(key: FieldError): { error: FieldError } {
+  return { error: key };
+}

@@ -1,0 +1,38 @@
+import { MS_PER_DAY, MS_PER_HOUR } from "../calendar";
+
+const MINUTE_MS = 60_000;
+
+/** Name lengths are counted in code points. */
+export const NAME_MIN_LENGTH = 2;
+export const DISPLAY_NAME_MAX_LENGTH = 40;
+export const CERTIFICATE_NAME_MAX_LENGTH = 80;
+
+export const CODE_DIGITS = 8;
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const TRIES_PER_CODE = 5;
+
+/** At most `max` in any `windowMs` that starts with the first of them. */
+export interface RateLimit {
+  max: number;
+  windowMs: number;
+}
+
+export const CODE_TRIES_PER_ADDRESS: RateLimit = { max: 20, windowMs: MS_PER_DAY };
+export const MAILS_PER_ADDRESS_BURST: RateLimit = { max: 1, windowMs: MINUTE_MS };
+export const MAILS_PER_ADDRESS: RateLimit = { max: 10, windowMs: MS_PER_DAY };
+export const MAILS_PER_IP: RateLimit = { max: 60, windowMs: MS_PER_HOUR };
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+export const REFRESH_TOKEN_LIFETIME_MS = 90 * MS_PER_DAY;
+
+export const MAX_BODY_BYTES = 16 * 1024;
+export const MAX_UPLOAD_BYTES = 2 * 1024 * 1024;
+export const MAX_POINTS_PER_REQUEST = 5_000;
+export const MAX_POINTS_PER_SESSION = 100_000;
+/** Far more than anyone taps; it keeps a request's header within the upload size. */
+export const MAX_PAUSES_PER_SESSION = 5_000;
+/** Allows for a phone whose clock is a little fast. */
+export const MAX_FIX_AHEAD_MS = 5 * MINUTE_MS;
+
+export const SESSIONS_PER_PULL = 50;
+export const LEADERBOARD_ROWS = 100;

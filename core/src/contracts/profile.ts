@@ -1,0 +1,49 @@
+import { z } from "zod";
+import { idSchema, timeMsSchema } from "./common";
+import { fieldError } from "./errors";
+import { CERTIFICATE_NAME_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, NAME_MIN_LENGTH } from "./limits";
+
+/** Control characters, line separators, direction marks and overrides, and halves of a surrogate pair. */
+const FORBIDDEN_IN_NAMES = /[\x00-\x1f\x7f-\x9f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/u;
+/** Spaces, joiners and fillers are fine within a name, but do not make one. */
+const VISIBLE = /[^\s\u00ad\u200b-\u200d\u2060\u2800\u3164]/;
+
+const codePoints = (text: string): number => [...text].length;
+
+function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }): z.ZodString {
+  const isLongEnough = (name: string): boolean => codePoints(name) >= NAME_MIN_LENGTH && VISIBLE.test(name);
+  return z
+    .string()
+    .trim()
+    .normalize("NFC")
+    .refine((name) => !FORBIDDEN_IN_NAMES.test(name), fieldError("nameCharacters"))
+    .refine((name) => (mayBeEmpty && name === "") || isLongEnough(name), fieldError("nameTooShort"))
+    .refine((name) => codePoints(name) <= maxLength, fieldError("nameTooLong"));
+}
+
+export const displayNameSchema = nameSchema(DISPLAY_NAME_MAX_LENGTH, { mayBeEmpty: false });
+
+/** The profile form and the body of PUT /me. A blank certificate name becomes null. */
+export const profileSchema = z.object({
+  displayName: displayNameSchema,
+  certificateName: nameSchema(CERTIFICATE_NAME_MAX_LENGTH, { mayBeEmpty: true })
+    .nullish()
+    .transform((name) => name || null),
+});
+export type ProfileInput = z.input<typeof profileSchema>;
+export type Profile = z.output<typeof profileSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  /** Null until Profile setup is done. */
+  displayName: z.string().nullable(),
+  certificateName: z.string().nullable(),
+  createdAtMs: timeMsSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+/** What names are compared by in a search. */
+export function nameKey(name: string): string {
+  return name.trim().toLowerCase().normalize("NFC");
+}

@@ -1,0 +1,104 @@
+import { z } from "zod";
+import type { Measurement } from "../tracking";
+import { idSchema, lakeIdSchema, latLonSchema, modeSchema, queryIntSchema, timeMsSchema } from "./common";
+import { MAX_PAUSES_PER_SESSION, MAX_POINTS_PER_REQUEST } from "./limits";
+
+export const SESSION_STATES = ["recording", "paused", "finished"] as const;
+export const TOUR_STATUSES = ["active", "completed", "abandoned"] as const;
+
+/** Leaves room for `nextSeq` in a 32-bit column. */
+const seqSchema = z.int().min(0).max(2_000_000_000);
+
+export const trackPointSchema = latLonSchema.extend({
+  seq: seqSchema,
+  timeMs: timeMsSchema,
+  accuracyM: z.number().nullable(),
+  speedMps: z.number().nullable(),
+  mocked: z.boolean().default(false),
+});
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+/** `toMs` is null while the pause lasts. */
+export const pauseSchema = z.object({ fromMs: timeMsSchema, toMs: timeMsSchema.nullable() });
+
+const sessionFields = {
+  id: idSchema,
+  state: z.enum(SESSION_STATES),
+  startedAtMs: timeMsSchema,
+  endedAtMs: timeMsSchema.nullable(),
+  pauses: z.array(pauseSchema).max(MAX_PAUSES_PER_SESSION),
+  /** How many points the session has in all, after any cut. */
+  pointCount: z.int32().min(0),
+};
+
+export const sessionUploadSchema = z
+  .object({
+    ...sessionFields,
+    tour: z.object({
+      id: idSchema,
+      lakeId: lakeIdSchema,
+      mode: modeSchema,
+      startedAtMs: timeMsSchema,
+      abandoned: z.boolean().default(false),
+    }),
+    /** "End earlier": points after this time are deleted. */
+    cutAtMs: timeMsSchema.nullable().default(null),
+    /** `points` skips none that the phone holds from this seq on. */
+    fromSeq: seqSchema,
+    // Counted first, so that a huge list is refused before its items are checked.
+    points: z.array(z.any()).max(MAX_POINTS_PER_REQUEST).pipe(z.array(trackPointSchema)),
+  })
+  .refine(({ fromSeq, points }) => points.every(({ seq }, at) => seq > (at ? points[at - 1].seq : fromSeq - 1)), {
+    path: ["points"],
+    error: "Each seq must be higher than the one before, and none below fromSeq",
+  })
+  .refine(({ state, endedAtMs }) => (state === "finished") === (endedAtMs !== null), {
+    path: ["endedAtMs"],
+    error: "A finished session has an end time, and an open one has none",
+  })
+  .refine(({ state, cutAtMs }) => state === "finished" || cutAtMs === null, {
+    path: ["cutAtMs"],
+    error: "Only a finished session can be cut",
+  });
+export type SessionUpload = z.infer<typeof sessionUploadSchema>;
+
+export const measurementSchema = z.object({
+  trackerVersion: z.int(),
+  routeVersion: z.int().nullable(),
+  distanceM: z.number(),
+  movingSeconds: z.number(),
+  coverage: z.array(z.object({ fromIndex: z.int(), toIndex: z.int(), fromMs: z.number(), toMs: z.number() })),
+  timeline: z.array(z.object({ timeMs: z.number(), distanceM: z.number(), movingSeconds: z.number() })),
+}) satisfies z.ZodType<Measurement>;
+
+/** A session as the server holds it. It is `finished` only once all its points are there. */
+export const syncedSessionSchema = z.object({
+  ...sessionFields,
+  tourId: idSchema,
+  measurement: measurementSchema,
+});
+export type SyncedSession = z.infer<typeof syncedSessionSchema>;
+
+export const syncedTourSchema = z.object({
+  id: idSchema,
+  lakeId: lakeIdSchema,
+  mode: modeSchema,
+  status: z.enum(TOUR_STATUSES),
+  startedAtMs: timeMsSchema,
+  completedAtMs: timeMsSchema.nullable(),
+  /** As of the tour's last upload, open sessions included. */
+  coveredKm: z.number(),
+  movingSeconds: z.number(),
+  /** Other ids under which phones started this tour. */
+  mergedIds: z.array(idSchema),
+});
+export type SyncedTour = z.infer<typeof syncedTourSchema>;
+
+export const trackQuerySchema = z.object({ fromSeq: queryIntSchema.default(0) });
+
+export const trackPageSchema = z.object({
+  points: z.array(trackPointSchema),
+  /** The next page's `fromSeq`; null on the last. */
+  nextSeq: z.int().nullable(),
+});
+export type TrackPage = z.infer<typeof trackPageSchema>;

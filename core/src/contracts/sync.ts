@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { syncedCertificateSchema, syncedMedalSchema } from "./awards";
+import { idSchema, queryIntSchema } from "./common";
+import { couponSchema } from "./coupons";
+import { syncedSessionSchema, syncedTourSchema } from "./sessions";
+
+/** Present state, never events: storing the same records twice changes nothing. */
+export const recordsSchema = z.object({
+  tours: z.array(syncedTourSchema),
+  sessions: z.array(syncedSessionSchema),
+  discardedSessionIds: z.array(idSchema),
+  medals: z.array(syncedMedalSchema),
+  certificates: z.array(syncedCertificateSchema),
+  coupons: z.array(couponSchema),
+});
+export type SyncRecords = z.infer<typeof recordsSchema>;
+
+export const uploadReplySchema = z.object({
+  /** `receiving`: send more. `measured`: the server holds `pointCount` points, and `records` has its result. */
+  status: z.enum(["receiving", "measured", "discarded"]),
+  /** The next request's `fromSeq`. */
+  nextSeq: z.int(),
+  /** The tour that the session belongs to: another than the one sent, if the two were merged. */
+  tourId: idSchema,
+  records: recordsSchema,
+});
+export type UploadReply = z.infer<typeof uploadReplySchema>;
+
+export const pullQuerySchema = z.object({ since: queryIntSchema.default(0) });
+
+export const pullReplySchema = z.object({
+  records: recordsSchema,
+  /** The next pull's `since`. */
+  cursor: z.int(),
+  more: z.boolean(),
+});
+export type PullReply = z.infer<typeof pullReplySchema>;

@@ -1,0 +1,89 @@
+import { medalsReached } from "@lake-trail/core/awards";
+import { FileError, readTrack } from "@lake-trail/core/files";
+import { BUNDLED_LAKES, type Lake, type LakeId, routeOf } from "@lake-trail/core/lakes";
+import { missingStretches, progressOf } from "@lake-trail/core/progress";
+import { createTracker, type Fix, type Measurement, type Mode } from "@lake-trail/core/tracking";
+import { readUserFile } from "./read-file";
+
+export interface ReplayOptions {
+  mode: Mode;
+  lake?: LakeId;
+  json?: boolean;
+}
+
+interface Replayed extends Measurement {
+  file: string;
+  fixCount: number;
+  speedKmh: number;
+}
+
+const LISTED_MISSING_STRETCHES = 5;
+
+function measure(file: string, fixes: Fix[], mode: Mode, lake?: Lake): Replayed {
+  const tracker = createTracker({ mode, route: lake && routeOf(lake) });
+  for (const fix of fixes) tracker.push(fix);
+  const { speedKmh } = tracker.read(fixes[fixes.length - 1].timeMs);
+  return { ...tracker.measure(), file, fixCount: fixes.length, speedKmh };
+}
+
+const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
+
+function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage }: Replayed, lake?: Lake): string {
+  const figures = { file, distanceM: rounded(distanceM, 1), movingSeconds, speedKmh: rounded(speedKmh, 2) };
+  if (!lake) return JSON.stringify(figures);
+  const progress = progressOf(lake, coverage);
+  const medals = medalsReached(lake.id, progress).length;
+  return JSON.stringify({
+    ...figures,
+    coveredKm: rounded(progress.coveredKm, 3),
+    completed: progress.completed,
+    medals,
+  });
+}
+
+function clockOf(seconds: number): string {
+  const parts = [seconds / 3600, (seconds / 60) % 60, seconds % 60];
+  return parts.map((part) => String(Math.floor(part)).padStart(2, "0")).join(":");
+}
+
+function tourRows(lake: Lake, { coverage }: Replayed): [string, string][] {
+  const progress = progressOf(lake, coverage);
+  const missing = progress.completed ? [] : missingStretches(lake, coverage).slice(0, LISTED_MISSING_STRETCHES);
+  return [
+    [lake.name, `${progress.coveredKm.toFixed(2)} of ${lake.routeLengthKm} km, ${progress.percent} %`],
+    ["Completed", progress.completed ? "yes" : `no, ${progress.neededKm.toFixed(2)} km to go`],
+    ["Medals", String(medalsReached(lake.id, progress).length)],
+    ...missing.map(({ fromTown, toTown, km }, index): [string, string] => [
+      index === 0 ? "Missing" : "",
+      `${fromTown === toTown ? fromTown : `${fromTown} – ${toTown}`}, ${km.toFixed(2)} km`,
+    ]),
+  ];
+}
+
+function report(replayed: Replayed, lake?: Lake): string {
+  const { file, fixCount, distanceM, movingSeconds, speedKmh } = replayed;
+  const rows: [string, string][] = [
+    ["Fixes", String(fixCount)],
+    ["Distance", `${(distanceM / 1000).toFixed(2)} km`],
+    ["Moving time", clockOf(movingSeconds)],
+    ["Average speed", `${(movingSeconds > 0 ? (distanceM / movingSeconds) * 3.6 : 0).toFixed(1)} km/h`],
+    ["Last speed", `${speedKmh.toFixed(1)} km/h`],
+    ...(lake ? tourRows(lake, replayed) : []),
+  ];
+  return [file, ...rows.map(([label, value]) => `  ${label.padEnd(15)}${value}`), ""].join("\n");
+}
+
+/** A bad file is reported and fails the command, but does not keep the others from being measured. */
+export async function replay(files: string[], options: ReplayOptions): Promise<void> {
+  const lake = options.lake && BUNDLED_LAKES[options.lake];
+  for (const file of files) {
+    try {
+      const replayed = measure(file, await readUserFile(file, readTrack), options.mode, lake);
+      console.log(options.json ? jsonLine(replayed, lake) : report(replayed, lake));
+    } catch (error) {
+      if (!(error instanceof FileError)) throw error;
+      console.error(`error: ${error.message}`);
+      process.exitCode = 1;
+    }
+  }
+}

@@ -1,0 +1,24 @@
+/** For track and place files alike. */
+export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+
+/** Something is wrong with a file that a user gave. The message is one line, and names the cause. */
+export class FileError extends Error {
+  override name = "FileError";
+}
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** A value from a file, made safe and short enough for a message. */
+export function quoted(value: string): string {
+  const shown = value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
+  return `"${shown.replace(/\p{C}/gu, " ")}"`;
+}
+
+/** Adds where in the file it happened to a `FileError`, and leaves other errors as they are. */
+export function located(error: unknown, where: string): unknown {
+  return error instanceof FileError ? new FileError(`${where}: ${error.message}`) : error;
+}
+
+export function refuseEmpty(text: string): void {
+  if (!/\S/.test(text)) throw new FileError("the file is empty.");
+}

@@ -1,0 +1,48 @@
+import type { Fix, Mode } from "../tracking";
+
+const EXTENSION_NAMESPACE = "urn:lake-trail-tracker:gpx:1";
+/** The names that sports apps know. */
+const TRACK_TYPES: Record<Mode, string> = { walk: "walking", run: "running", bike: "cycling" };
+/** XML 1.0 cannot hold these, even escaped. */
+const NOT_XML = /[^\t\n\r\u{20}-\u{D7FF}\u{E000}-\u{FFFD}\u{10000}-\u{10FFFF}]/gu;
+/** The tracker refuses it as it does an unknown accuracy, while a missing one would be read as good. */
+const UNKNOWN_ACCURACY_M = 0;
+
+function escaped(text: string): string {
+  return text.replace(NOT_XML, "").replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** Every digit, so that a replay decides as the recording did; GPX allows no exponent. */
+function decimal(value: number): string {
+  return String(value).includes("e") ? value.toFixed(12) : String(value);
+}
+
+function pointXml({ lat, lon, timeMs, accuracyM, speedMps }: Fix): string {
+  const accuracy = accuracyM !== null && Number.isFinite(accuracyM) ? accuracyM : UNKNOWN_ACCURACY_M;
+  const speed = speedMps !== null && Number.isFinite(speedMps) ? `<lt:speed>${decimal(speedMps)}</lt:speed>` : "";
+  return (
+    `      <trkpt lat="${decimal(lat)}" lon="${decimal(lon)}"><time>${new Date(timeMs).toISOString()}</time>` +
+    `<extensions><lt:accuracy>${decimal(accuracy)}</lt:accuracy>${speed}</extensions></trkpt>`
+  );
+}
+
+/** A GPX 1.1 track of raw fixes in any order, with a segment for each resume. It replays to the same figures. */
+export function writeGpx({ name, mode, fixes }: { name: string; mode: Mode; fixes: readonly Fix[] }): string {
+  const inOrder = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
+  const points = inOrder.map((fix, index) =>
+    index > 0 && fix.segment !== inOrder[index - 1].segment
+      ? `    </trkseg>\n    <trkseg>\n${pointXml(fix)}`
+      : pointXml(fix),
+  );
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Lake Trail Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:lt="${EXTENSION_NAMESPACE}">
+  <trk>
+    <name>${escaped(name)}</name>
+    <type>${TRACK_TYPES[mode]}</type>
+    <trkseg>
+${points.join("\n")}
+    </trkseg>
+  </trk>
+</gpx>
+`;
+}

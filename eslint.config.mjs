@@ -48,6 +48,10 @@ export default defineConfig(
   { files: ["**/*.{js,mjs}", ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ["**/*.js", ...TESTS],
-    rules: { "@typescript-eslint/no-require-imports": "off", "@typescript-eslint/no-explicit-any": "off" },
+    rules: {
+      "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/no-explicit-any": "off",
+      "no-empty-pattern": "off",
+    },
   },
 );

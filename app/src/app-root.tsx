@@ -1,0 +1,41 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { MessageBar } from "@/components/shell/message-bar";
+import { INTERFACE_FONTS } from "@/constants/fonts";
+import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
+import { i18n } from "@/i18n";
+import { navigationThemeOf } from "@/navigation/navigation-theme";
+import { RootStack } from "@/navigation/root-stack";
+import { followDeviceState } from "@/services/network";
+import { queryClient } from "@/services/query-client";
+
+followDeviceState();
+
+export function AppRoot(): ReactElement {
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const [fontsLoaded, fontError] = useFonts(INTERFACE_FONTS);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={theme}>
+          <StatusBar style="auto" />
+          {(fontsLoaded || fontError) && (
+            <NavigationContainer
+              theme={navigationThemeOf(theme)}
+              documentTitle={{ formatter: () => i18n.t("common.appName") }}
+            >
+              <RootStack />
+            </NavigationContainer>
+          )}
+          <MessageBar />
+        </PaperProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

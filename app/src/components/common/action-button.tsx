@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import type { IconName } from "@/constants/icons";
+import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { Glyph } from "./glyph";
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: "primary" | "secondary" | "text" | "danger";
+  icon?: IconName;
+  large?: boolean;
+  disabled?: boolean;
+  /** Shows a spinner and takes no presses. */
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Unlike Paper's button, its label wraps, as Hungarian and large text need. */
+export function ActionButton(props: Props): ReactElement {
+  const { label, onPress, kind = "primary", icon, large, disabled, busy, style } = props;
+  const { colors } = useTrailTheme();
+  const [fill, ink] = {
+    primary: [colors.primary, colors.onPrimary],
+    secondary: [colors.primaryContainer, colors.onPrimaryContainer],
+    text: [undefined, colors.primary],
+    danger: [undefined, colors.error],
+  }[kind];
+  const color = disabled ? colors.onSurfaceDisabled : ink;
+  const backgroundColor = disabled && fill ? colors.surfaceDisabled : fill;
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[styles.frame, { backgroundColor, minHeight: large ? LARGE_TOUCH_TARGET : TOUCH_TARGET }, style]}
+    >
+      <View style={styles.content}>
+        {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} size={20} color={color} />}
+        <Text variant={large ? "titleMedium" : "labelLarge"} style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: CORNER, justifyContent: "center", paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.sm },
+  label: { flexShrink: 1, textAlign: "center" },
+});

@@ -1,0 +1,64 @@
+import type { ParseKeys } from "i18next";
+import type { ReactElement } from "react";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Text } from "react-native-paper";
+import { FONT } from "@/constants/fonts";
+import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { Muted } from "./typography";
+
+interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+/** A labelled text input. A schema's error message is a key under `common.invalid`. */
+export function FormField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
+  const { control, name, label, hint, style, ...input } = props;
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const borderColor = error ? colors.error : colors.outline;
+
+  return (
+    <View style={styles.frame}>
+      <Text variant="labelLarge">{label}</Text>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value ?? ""}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        placeholderTextColor={colors.onSurfaceVariant}
+        style={[styles.input, { borderColor, color: colors.onSurface, backgroundColor: colors.surface }, style]}
+        {...input}
+      />
+      {error ? (
+        <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>
+          {t(`common.invalid.${error.message}` as ParseKeys)}
+        </Text>
+      ) : (
+        hint && <Muted>{hint}</Muted>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACE.xs },
+  input: {
+    minHeight: TOUCH_TARGET,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: CORNER,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import type { IconName } from "@/constants/icons";
+import { CORNER, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { Glyph } from "./glyph";
+
+interface Props {
+  message: string;
+  title?: string;
+  tone?: "info" | "warning" | "error";
+  icon?: IconName;
+  /** Buttons that offer a way out. */
+  children?: ReactNode;
+}
+
+/** A banner that stays for as long as its cause does. */
+export function Notice({ message, title, tone = "info", icon, children }: Props): ReactElement {
+  const { colors } = useTrailTheme();
+  const { fill, color, toneIcon } = (
+    {
+      info: { fill: colors.secondaryContainer, color: colors.onSecondaryContainer, toneIcon: "information-outline" },
+      warning: { fill: colors.tertiaryContainer, color: colors.onTertiaryContainer, toneIcon: "alert-outline" },
+      error: { fill: colors.errorContainer, color: colors.onErrorContainer, toneIcon: "alert-circle-outline" },
+    } as const
+  )[tone];
+
+  return (
+    <View role={tone === "info" ? "status" : "alert"} style={[styles.frame, { backgroundColor: fill }]}>
+      <View style={styles.row}>
+        <Glyph name={icon ?? toneIcon} size={20} color={color} />
+        <View style={styles.words}>
+          {title ? (
+            <Text variant="titleSmall" style={{ color }}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="bodyMedium" style={{ color }}>
+            {message}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: CORNER, padding: SPACE.md, gap: SPACE.sm },
+  row: { flexDirection: "row", gap: SPACE.sm },
+  words: { flex: 1, gap: 2 },
+});

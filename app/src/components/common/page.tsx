@@ -1,0 +1,32 @@
+import { useHeaderHeight } from "@react-navigation/elements";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+
+interface Props {
+  children: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A scrolling screen that stays clear of the keyboard. The navigators keep it clear of the system bars. */
+export function Page({ children, footer }: Props): ReactElement {
+  return (
+    <KeyboardAvoidingView style={styles.fill} behavior="padding" keyboardVerticalOffset={useHeaderHeight()}>
+      <ScrollView contentContainerStyle={[PAGE_CONTENT, styles.grow]} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={[PAGE_CONTENT, styles.footer]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  footer: { paddingVertical: SPACE.sm, gap: SPACE.sm },
+  content: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", padding: SPACE.md, gap: SPACE.md },
+});
+
+/** For a list that scrolls by itself, so that it lines up with a `Page`. */
+export const PAGE_CONTENT = styles.content;

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Text, type TextProps } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+
+type Props = TextProps<never>;
+
+export function SectionTitle({ style, ...props }: Props): ReactElement {
+  return <Text role="heading" aria-level={2} variant="titleMedium" style={[styles.section, style]} {...props} />;
+}
+
+/** Secondary text. */
+export function Muted({ style, ...props }: Props): ReactElement {
+  const { colors } = useTrailTheme();
+  return <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: SPACE.xs },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import type { CameraControl } from "@/hooks/map/useCamera";
+import { GlyphButton } from "../common/glyph-button";
+
+interface Props {
+  control: CameraControl;
+  canFollow: boolean;
+  onWholeLake: () => void;
+}
+
+export function MapControls({ control, canFollow, onWholeLake }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const plain = { style: [styles.button, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }] };
+  const lit = { style: { backgroundColor: colors.primary }, color: colors.onPrimary };
+  return (
+    <View style={styles.column}>
+      <GlyphButton {...plain} icon="plus" label={t("map.zoomIn")} onPress={() => control.zoom(2)} />
+      <GlyphButton {...plain} icon="minus" label={t("map.zoomOut")} onPress={() => control.zoom(0.5)} />
+      <GlyphButton {...plain} icon="arrow-expand-all" label={t("map.wholeLake")} onPress={onWholeLake} />
+      {canFollow && (
+        <GlyphButton
+          {...(control.following ? lit : plain)}
+          icon={control.following ? "crosshairs-gps" : "crosshairs"}
+          label={t("map.follow")}
+          onPress={control.startFollowing}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a short map the column wraps into a second one.
+  column: {
+    position: "absolute",
+    top: SPACE.sm,
+    right: SPACE.sm,
+    bottom: SPACE.xl,
+    justifyContent: "flex-end",
+    flexWrap: "wrap-reverse",
+    gap: SPACE.xs,
+    pointerEvents: "box-none",
+  },
+  button: { borderWidth: 1 },
+});

@@ -1,0 +1,42 @@
+import type { LatLon } from "@lake-trail/core/geo";
+import type { Lake } from "@lake-trail/core/lakes";
+import type { IconName } from "@/constants/icons";
+import type { TrailTheme } from "@/constants/theme";
+import type { Camera, Size } from "@/utils/camera";
+
+export type LineKind = Exclude<keyof TrailTheme["map"], "land" | "water">;
+
+/** In points. The travelled path is thinner than the covered route, so both show where they coincide. */
+export const LINE_WIDTHS: Record<LineKind, number> = { route: 3, covered: 6, missing: 5, path: 3, cut: 3 };
+export const DASH_PATTERN = [7, 7];
+
+/** A line is redrawn only when `points` is a new array. */
+export interface MapLine {
+  id: string;
+  kind: LineKind;
+  points: readonly LatLon[];
+  dashed?: boolean;
+}
+
+export interface MapPin extends LatLon {
+  id: string;
+  /** For screen readers. */
+  label: string;
+  /** An icon, or a cluster's count. */
+  face: IconName | number;
+  onPress?: () => void;
+}
+
+/** What the Google map and the drawn map have in common. */
+export interface SurfaceProps {
+  lake: Lake;
+  size: Size;
+  camera: Camera;
+  lines: readonly MapLine[];
+  pins: readonly MapPin[];
+  position?: LatLon | null;
+  still?: boolean;
+  /** The user moved the map. */
+  onMove: (move: (camera: Camera) => Camera) => void;
+  onPress?: (point: LatLon) => void;
+}

@@ -1,0 +1,45 @@
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  Map: undefined;
+  Medals: undefined;
+  Leaderboard: undefined;
+  You: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Settings: undefined;
+
+  TourStart: { lakeId: LakeId; mode?: Mode };
+  Recording: undefined;
+  Summary: { sessionId: string };
+  Sessions: undefined;
+
+  EditProfile: undefined;
+  Certificates: undefined;
+  Certificate: { tourId: string };
+
+  Coupons: undefined;
+  Coupon: { challengeId: string };
+
+  Friends: undefined;
+  Calendar: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's own way to type `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

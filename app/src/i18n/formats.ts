@@ -1,0 +1,56 @@
+import type { Language } from ".";
+
+export interface Formats {
+  number(value: number, decimals: number): string;
+  /** With the unit, and with two decimals unless told otherwise. */
+  km(kilometres: number, decimals?: number): string;
+  /** A stated length or threshold, with only the decimals that it has: "204 km", "28.9 km". */
+  statedKm(kilometres: number): string;
+  speed(kmh: number): string;
+  /** As hh:mm:ss. */
+  duration(seconds: number): string;
+  date(timeMs: number): string;
+  time(timeMs: number): string;
+  dateTime(timeMs: number): string;
+}
+
+const LOCALES: Record<Language, string> = { en: "en-GB", hu: "hu-HU" };
+const DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: "numeric" };
+const TIME: Intl.DateTimeFormatOptions = { hour: "2-digit", minute: "2-digit" };
+const NO_BREAK_SPACE = "\u00a0";
+
+/** Intl formatters are slow to build and the readouts format every second, so each is built once. */
+function once<Key, Value>(build: (key: Key) => Value): (key: Key) => Value {
+  const built = new Map<Key, Value>();
+  return (key) => {
+    const value = built.get(key) ?? build(key);
+    built.set(key, value);
+    return value;
+  };
+}
+
+/** Dates are in Budapest time, wherever the phone is. */
+export const formatsFor = once((language: Language): Formats => {
+  const locale = LOCALES[language];
+  const numbers = once(
+    (decimals: number) =>
+      new Intl.NumberFormat(locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals }),
+  );
+  const dates = once(
+    (parts: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, { ...parts, timeZone: "Europe/Budapest" }),
+  );
+  const formats: Formats = {
+    number: (value, decimals) => numbers(decimals).format(value),
+    km: (kilometres, decimals = 2) => `${formats.number(kilometres, decimals)}${NO_BREAK_SPACE}km`,
+    statedKm: (kilometres) => formats.km(kilometres, String(kilometres).split(".")[1]?.length ?? 0),
+    speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,
+    duration: (seconds) =>
+      [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+        .map((part) => String(Math.floor(part)).padStart(2, "0"))
+        .join(":"),
+    date: (timeMs) => dates(DATE).format(timeMs),
+    time: (timeMs) => dates(TIME).format(timeMs),
+    dateTime: (timeMs) => `${formats.date(timeMs)}${language === "en" ? "," : ""} ${formats.time(timeMs)}`,
+  };
+  return formats;
+});

@@ -1,0 +1,31 @@
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { en } from "./en";
+import { hu } from "./hu";
+
+export const LANGUAGES = ["en", "hu"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** The first of the phone's preferred languages that the app speaks. */
+function deviceLanguage(): Language {
+  const preferred = getLocales().map((locale) => locale.languageCode);
+  return preferred.find((code): code is Language => LANGUAGES.some((language) => language === code)) ?? "en";
+}
+
+/** Hermes has no `Intl.PluralRules`, so texts are worded to need no plural forms. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  initAsync: false,
+  resources: { en: { translation: en }, hu: { translation: hu satisfies typeof en } },
+  // React draws values as text; `skipOnVariables` (the default) keeps a name like "{{x}}" from being expanded.
+  interpolation: { escapeValue: false },
+});

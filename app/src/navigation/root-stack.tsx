@@ -1,0 +1,30 @@
+import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TopBar } from "@/components/shell/top-bar";
+import type { StackRoutes } from "@/constants/routes";
+import { Tabs } from "./tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function header({ options, back, navigation }: NativeStackHeaderProps): ReactElement {
+  const action = options.headerRight?.({ canGoBack: Boolean(back) });
+  return <TopBar title={options.title ?? ""} onBack={back && navigation.goBack} action={action} />;
+}
+
+export function RootStack(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Stack.Navigator screenOptions={{ header, contentStyle: { paddingBottom: bottom } }}>
+      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, contentStyle: {} }} />
+
+      <Stack.Group navigationKey="tours">{null}</Stack.Group>
+
+      <Stack.Group navigationKey="awards">{null}</Stack.Group>
+
+      <Stack.Group navigationKey="social">{null}</Stack.Group>
+
+      <Stack.Group navigationKey="account">{null}</Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Glyph } from "@/components/common/glyph";
+import { GlyphButton } from "@/components/common/glyph-button";
+import { TopBar } from "@/components/shell/top-bar";
+import { FONT } from "@/constants/fonts";
+import type { ScreenProps, TabRoutes } from "@/constants/routes";
+import { useTrailTheme } from "@/constants/theme";
+import { MapScreen } from "@/screens/map-screen";
+import { YouScreen } from "@/screens/you-screen";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const TAB_ICONS = { Home: "home", Map: "map", Medals: "medal", Leaderboard: "trophy", You: "account" } as const;
+const TAB_BAR_HEIGHT = 58;
+
+export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const { bottom } = useSafeAreaInsets();
+  const gear = (
+    <GlyphButton icon="cog-outline" label={t("common.settings")} onPress={() => navigation.navigate("Settings")} />
+  );
+
+  const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    title: t(`common.tabs.${name}`),
+    header: () => <TopBar title={t("common.appName")} action={gear} />,
+    tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+    tabBarIcon: ({ focused, color }) => (
+      <Glyph name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
+    ),
+    tabBarInactiveTintColor: colors.onSurfaceVariant,
+    tabBarLabelPosition: "below-icon",
+    tabBarLabelStyle: { fontFamily: FONT.semibold, fontSize: 10, lineHeight: 14, marginHorizontal: -5, maxWidth: 80 },
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    tabBarBadgeStyle: { backgroundColor: colors.tertiary, color: colors.onTertiary },
+  });
+
+  return (
+    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+      <Tab.Screen name="Map" component={MapScreen} />
+
+      <Tab.Screen name="You" component={YouScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { test as base, expect } from "@playwright/test";
+import { Phone, type PhoneOptions } from "./phone";
+import { type Server, startServer } from "./server";
+
+interface Fixtures {
+  /** Makes a phone and opens the app on it, at Home. */
+  newPhone: (options?: PhoneOptions) => Promise<Phone>;
+  phone: Phone;
+}
+
+export const test = base.extend<Fixtures, { server: Server }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+  newPhone: async ({ browser, server }, provide) => {
+    const phones: Phone[] = [];
+    await provide(async (options) => {
+      const phone = await Phone.create(browser, server, options);
+      phones.push(phone);
+      await phone.open();
+      return phone;
+    });
+    for (const phone of phones) await phone.page.context().close();
+    expect(phones.flatMap((phone) => phone.errors)).toEqual([]);
+  },
+  phone: async ({ newPhone }, provide) => provide(await newPhone()),
+});
+
+export { expect };

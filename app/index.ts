@@ -1,3 +1,4 @@
+import "@/services/recording/install";
 import { registerRootComponent } from "expo";
 import { AppRoot } from "@/app-root";
 

@@ -1,0 +1,91 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.APP_ID || "app.laketrail.tracker";
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
+
+const BRAND_COLOR = "#0B5560";
+
+const PURPOSES = {
+  en: {
+    whileInUse: "Your location measures your distance, speed and progress round the lake, and shows you on the map.",
+    always: "Your location keeps measuring your trip round the lake while the phone is locked or the app is closed.",
+    motion: "The app does not read your motion activity.",
+    addPhoto: "Your certificate is saved to your photos when you ask for it.",
+  },
+  hu: {
+    whileInUse:
+      "A helyzetedből mérjük a távot, a sebességet és a haladásodat a tó körül, és ez alapján látszol a térképen.",
+    always: "A helyzetedből akkor is mérjük az utadat a tó körül, ha a telefon le van zárva vagy az app nincs nyitva.",
+    motion: "Az app nem olvassa a mozgási adataidat.",
+    addPhoto: "Az okleveledet a fotóid közé mentjük, amikor kéred.",
+  },
+};
+
+const purposeStrings = ({ whileInUse, always, motion, addPhoto }: typeof PURPOSES.en): Record<string, string> => ({
+  NSLocationWhenInUseUsageDescription: whileInUse,
+  NSLocationAlwaysAndWhenInUseUsageDescription: always,
+  NSLocationAlwaysUsageDescription: always,
+  NSPhotoLibraryAddUsageDescription: addPhoto,
+  // Never shown, but the App Store asks for these of any app whose libraries link the photo and motion APIs.
+  NSMotionUsageDescription: motion,
+  NSPhotoLibraryUsageDescription: addPhoto,
+});
+
+const config: ExpoConfig = {
+  name: "Lake Trail Tracker",
+  slug: "lake-trail-tracker",
+  version: "0.1.0",
+  scheme: "laketrail",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: { ios: purposeStrings(PURPOSES.en) }, hu: { ios: purposeStrings(PURPOSES.hu) } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: purposeStrings(PURPOSES.en),
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    permissions: [
+      // Every fix arrives through a persisted job: without this the process crashes on the first one.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.POST_NOTIFICATIONS",
+    ],
+    // The app only adds pictures, and Play rejects needless access to the whole gallery.
+    blockedPermissions: [
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.READ_MEDIA_VIDEO",
+      "android.permission.READ_MEDIA_AUDIO",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    [
+      "expo-location",
+      {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification-icon.png",
+      },
+    ],
+    ["expo-media-library", { granularPermissions: [] }],
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-localization", { supportedLocales: Object.keys(PURPOSES) }],
+    "expo-sqlite",
+    "expo-font",
+    "@react-native-community/datetimepicker",
+  ],
+  extra: {
+    apiUrl: process.env.API_URL || undefined,
+    hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+};
+
+export default config;

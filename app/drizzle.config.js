@@ -1,0 +1,6 @@
+module.exports = {
+  dialect: "sqlite",
+  casing: "snake_case",
+  schema: "./src/data/schema/index.ts",
+  out: "./src/data/migrations",
+};

@@ -1,0 +1,7 @@
+import { atom } from "jotai";
+
+/** Owns whatever is recorded while nobody is signed in. */
+export const LOCAL_USER_ID = "local";
+
+/** Mirrors the stored setting: change it with `setCurrentUser`. */
+export const currentUserIdAtom = atom(LOCAL_USER_ID);

@@ -1,0 +1,57 @@
+import type { TrackPoint } from "@lake-trail/core/contracts";
+import { type Fix, type Pause, segmentAt } from "@lake-trail/core/tracking";
+import { and, between, count, eq, gt } from "drizzle-orm";
+import type { Db } from "./database";
+import { fixes } from "./schema";
+
+/** Each row binds eight values, and binding slows down as a statement grows. */
+const ROWS_PER_INSERT = 100;
+const FIXES_PER_PAGE = 5000;
+
+/** Skips a point whose `seq` or time the session already holds. */
+export async function insertFixes(db: Db, sessionKey: number, points: readonly TrackPoint[]): Promise<void> {
+  for (let from = 0; from < points.length; from += ROWS_PER_INSERT) {
+    const rows = points.slice(from, from + ROWS_PER_INSERT).map((point) => ({ ...point, sessionKey }));
+    await db.insert(fixes).values(rows).onConflictDoNothing();
+  }
+}
+
+export async function fixTimesBetween(db: Db, sessionKey: number, fromMs: number, toMs: number): Promise<Set<number>> {
+  const rows = await db
+    .select({ timeMs: fixes.timeMs })
+    .from(fixes)
+    .where(and(eq(fixes.sessionKey, sessionKey), between(fixes.timeMs, fromMs, toMs)));
+  return new Set(rows.map((row) => row.timeMs));
+}
+
+export async function countFixes(db: Db, sessionKey: number): Promise<number> {
+  const [{ held }] = await db.select({ held: count() }).from(fixes).where(eq(fixes.sessionKey, sessionKey));
+  return held;
+}
+
+export async function deleteFixesAfter(db: Db, sessionKey: number, timeMs: number): Promise<void> {
+  await db.delete(fixes).where(and(eq(fixes.sessionKey, sessionKey), gt(fixes.timeMs, timeMs)));
+}
+
+type FixRow = [timeMs: number, lat: number, lon: number, accuracyM: number | null, speedMps: number | null];
+
+/** The fixes after `afterMs` as the tracker takes them: in time order, with their segment, and none from a pause. */
+export async function listFixes(db: Db, sessionKey: number, pauses: readonly Pause[], afterMs = -1): Promise<Fix[]> {
+  const found: Fix[] = [];
+  for (let fromMs = afterMs; ;) {
+    // As bare values: Drizzle's mapping would cost more than the tracker does.
+    const page = (await db
+      .select({ t: fixes.timeMs, lat: fixes.lat, lon: fixes.lon, accuracy: fixes.accuracyM, speed: fixes.speedMps })
+      .from(fixes)
+      .where(and(eq(fixes.sessionKey, sessionKey), gt(fixes.timeMs, fromMs)))
+      .orderBy(fixes.timeMs)
+      .limit(FIXES_PER_PAGE)
+      .values()) as FixRow[];
+    for (const [timeMs, lat, lon, accuracyM, speedMps] of page) {
+      const segment = segmentAt(timeMs, pauses);
+      if (segment !== null) found.push({ timeMs, lat, lon, accuracyM, speedMps, segment });
+    }
+    if (page.length < FIXES_PER_PAGE) return found;
+    fromMs = page[page.length - 1][0];
+  }
+}

@@ -1,0 +1,45 @@
+import { BUNDLED_LAKES, type Lake, type LakeId } from "@lake-trail/core/lakes";
+import { and, eq, max } from "drizzle-orm";
+import type { Db } from "./database";
+import { lakeVersions } from "./schema";
+
+/** Core builds a route once for each lake object, so each version is read only once. */
+const loaded = new Map<string, Lake>();
+const nameOf = (lakeId: LakeId, routeVersion: number): string => `${lakeId} ${routeVersion}`;
+
+/** Null for a version that has not been fetched. */
+export async function getLakeVersion(db: Db, lakeId: LakeId, routeVersion: number): Promise<Lake | null> {
+  const known = loaded.get(nameOf(lakeId, routeVersion));
+  if (known) return known;
+  const row = await db
+    .select()
+    .from(lakeVersions)
+    .where(and(eq(lakeVersions.lakeId, lakeId), eq(lakeVersions.routeVersion, routeVersion)))
+    .get();
+  const bundled = BUNDLED_LAKES[lakeId];
+  const lake = row?.lake ?? (bundled.routeVersion === routeVersion ? bundled : null);
+  if (lake) loaded.set(nameOf(lakeId, routeVersion), lake);
+  return lake;
+}
+
+export async function getLake(db: Db, lakeId: LakeId): Promise<Lake> {
+  const [{ newest }] = await db
+    .select({ newest: max(lakeVersions.routeVersion) })
+    .from(lakeVersions)
+    .where(eq(lakeVersions.lakeId, lakeId));
+  const bundled = BUNDLED_LAKES[lakeId];
+  return (await getLakeVersion(db, lakeId, Math.max(newest ?? 0, bundled.routeVersion))) ?? bundled;
+}
+
+export async function putLake(db: Db, lake: Lake): Promise<void> {
+  await db
+    .insert(lakeVersions)
+    .values({ lakeId: lake.id, routeVersion: lake.routeVersion, lake })
+    .onConflictDoUpdate({ target: [lakeVersions.lakeId, lakeVersions.routeVersion], set: { lake } });
+  forgetLoadedLakes();
+}
+
+/** Also needed after a transaction that stored a lake has been rolled back. */
+export function forgetLoadedLakes(): void {
+  loaded.clear();
+}

@@ -1,0 +1,5 @@
+export * from "./awards";
+export * from "./device";
+export * from "./sessions";
+export * from "./tours";
+export * from "./users";

@@ -1,0 +1,71 @@
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from "drizzle-orm";
+import type { Db } from "./database";
+import { discards, type Session, sessions, tours } from "./schema";
+
+export interface SessionOnLake extends Session {
+  lakeId: LakeId;
+  mode: Mode;
+}
+
+function selectSessions(db: Db, condition: SQL | undefined, limit = -1): Promise<SessionOnLake[]> {
+  return db
+    .select({ ...getTableColumns(sessions), lakeId: tours.lakeId, mode: tours.mode })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(condition)
+    .orderBy(desc(sessions.startedAtMs), desc(sessions.key))
+    .limit(limit);
+}
+
+export async function getSession(db: Db, userId: string, id: string): Promise<SessionOnLake | null> {
+  return (await selectSessions(db, and(eq(sessions.id, id), eq(sessions.userId, userId))))[0] ?? null;
+}
+
+/** Those that this phone is recording or has paused: at most one for each user. */
+export function listOpenSessions(db: Db): Promise<SessionOnLake[]> {
+  return selectSessions(db, and(inArray(sessions.state, ["recording", "paused"]), eq(sessions.restored, false)));
+}
+
+export const SESSIONS_PER_PAGE = 30;
+
+/** Newest first, without the one that is open on this phone. `after` is the last session of the page before. */
+export function listPastSessions(db: Db, userId: string, after: Session | null): Promise<SessionOnLake[]> {
+  const past = or(eq(sessions.state, "finished"), eq(sessions.restored, true));
+  const older = after
+    ? sql`(${sessions.startedAtMs}, ${sessions.key}) < (${after.startedAtMs}, ${after.key})`
+    : undefined;
+  return selectSessions(db, and(eq(sessions.userId, userId), past, older), SESSIONS_PER_PAGE);
+}
+
+/** When each of a user's sessions ran, oldest first. `toMs` is null for one that is open. */
+export function listSessionTimes(db: Db, userId: string): Promise<{ fromMs: number; toMs: number | null }[]> {
+  return db
+    .select({ fromMs: sessions.startedAtMs, toMs: sessions.endedAtMs })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(sessions.startedAtMs);
+}
+
+export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {
+  await db.insert(sessions).values(session);
+}
+
+export async function updateSession(db: Db, key: number, changes: Partial<Session>): Promise<void> {
+  await db.update(sessions).set(changes).where(eq(sessions.key, key));
+}
+
+/** A change that the server must hear of. */
+export async function reviseSession(db: Db, key: number, changes: Partial<Session>): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ ...changes, syncState: "local", refusal: null, revision: sql`${sessions.revision} + 1` })
+    .where(eq(sessions.key, key));
+}
+
+/** Deletes it with all that it holds, and leaves a tombstone. */
+export async function discardSession(db: Db, { key, id, userId }: Session): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.key, key));
+  await db.insert(discards).values({ sessionId: id, userId }).onConflictDoNothing();
+}

@@ -1,0 +1,23 @@
+import { eq } from "drizzle-orm";
+import type { Db } from "./database";
+import { settings } from "./schema";
+
+/** What belongs to the phone, whoever is signed in. */
+interface Settings {
+  currentUserId: string;
+  disclosureSeen: boolean;
+  optionalPermissionsAsked: boolean;
+}
+
+export async function getSetting<Name extends keyof Settings>(db: Db, name: Name): Promise<Settings[Name] | undefined> {
+  const row = await db.select().from(settings).where(eq(settings.name, name)).get();
+  return row?.value as Settings[Name] | undefined;
+}
+
+export async function putSetting<Name extends keyof Settings>(
+  db: Db,
+  name: Name,
+  value: Settings[Name],
+): Promise<void> {
+  await db.insert(settings).values({ name, value }).onConflictDoUpdate({ target: settings.name, set: { value } });
+}

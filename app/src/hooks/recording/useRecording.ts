@@ -1,0 +1,54 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import {
+  liveCoveredAtom,
+  liveMedalsAtom,
+  liveProgressAtom,
+  liveReadingAtom,
+  openRecordingAtom,
+  pathPiecesAtom,
+  pathTailAtom,
+  type RecordingView,
+} from "@/atoms/recording";
+import { type EndOptions, loadEndOptions } from "@/services/recording/end-options";
+import { tickRecording } from "@/services/recording/watch";
+
+// One hook for each part of the open recording, so that a fix redraws only what it changed. Null when none is open.
+
+type Part<Name extends keyof RecordingView> = RecordingView[Name] | null;
+
+const TICK_MS = 1000;
+
+export const useOpenRecording = (): Part<"recording"> => useAtomValue(openRecordingAtom);
+export const useLiveProgress = (): Part<"progress"> => useAtomValue(liveProgressAtom);
+export const useLiveCovered = (): Part<"covered"> => useAtomValue(liveCoveredAtom);
+export const useLiveMedals = (): Part<"medals"> => useAtomValue(liveMedalsAtom);
+export const usePathPieces = (): Part<"pathPieces"> => useAtomValue(pathPiecesAtom);
+export const usePathTail = (): Part<"pathTail"> => useAtomValue(pathTailAtom);
+
+/** Changes with each fix, and each second between them. While paused, its status is `waiting`. */
+export function useLiveReading(): Part<"reading"> {
+  const recording = useOpenRecording()?.state === "recording";
+  useEffect(() => {
+    if (!recording) return;
+    const timer = setInterval(() => {
+      if (AppState.currentState === "active") tickRecording().catch(() => undefined);
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [recording]);
+  return useAtomValue(liveReadingAtom);
+}
+
+/** Read once, when the component mounts, so pause first. Null if there is nothing to cut. */
+export function useEndOptions(): UseQueryResult<EndOptions | null> {
+  return useQuery({
+    queryKey: ["endOptions"],
+    queryFn: loadEndOptions,
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+    networkMode: "always",
+  });
+}

@@ -1,0 +1,42 @@
+import type { LatLon } from "@lake-trail/core/geo";
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type Earned, earnedBy } from "@/data/awards";
+import { read } from "@/data/database";
+import type { Tour } from "@/data/schema";
+import { getSession, listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
+import { getTour } from "@/data/tours";
+import { sessionPath } from "@/services/session-track";
+import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../storage/useStoredQuery";
+
+export interface SessionSummary {
+  session: SessionOnLake;
+  /** As it stands now. */
+  tour: Tour;
+  earned: Earned;
+}
+
+/** Null if the user has no such session. */
+export function useSessionSummary(sessionId: string): UseQueryResult<SessionSummary | null> {
+  return useStoredQuery(["summary", sessionId], async (db, userId) => {
+    const session = await getSession(db, userId, sessionId);
+    const tour = session && (await getTour(db, session.tourId));
+    return session && tour ? { session, tour, earned: await earnedBy(db, session) } : null;
+  });
+}
+
+/** Null for a restored session whose fixes have yet to be downloaded. */
+export function useSessionPath(sessionId: string): UseQueryResult<LatLon[][] | null> {
+  return useQuery({ ...useStoredOptions(["path", sessionId]), queryFn: () => sessionPath(sessionId) });
+}
+
+/** Newest first; `fetchNextPage` adds more. */
+export function usePastSessions(): UseInfiniteQueryResult<SessionOnLake[]> {
+  const userId = useCurrentUserId();
+  return useInfiniteQuery({
+    ...useStoredOptions(["sessions"]),
+    initialPageParam: null as SessionOnLake | null,
+    queryFn: ({ pageParam }) => read((db) => listPastSessions(db, userId, pageParam)),
+    getNextPageParam: (page) => (page.length === SESSIONS_PER_PAGE ? page[page.length - 1] : null),
+    select: ({ pages }) => pages.flat(),
+  });
+}

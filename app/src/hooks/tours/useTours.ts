@@ -1,0 +1,60 @@
+import { type LakeId, mergeSpans, type RouteSpan } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useAtomValue, useStore } from "jotai";
+import { useMemo } from "react";
+import { liveCoveredAtom, liveProgressAtom, openRecordingAtom } from "@/atoms/recording";
+import type { Tour } from "@/data/schema";
+import { listActiveTours, listCompletedCircuits, listCoveredSpans } from "@/data/tours";
+import { useStoredQuery } from "../storage/useStoredQuery";
+
+type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: () => unknown };
+
+export interface Tours {
+  /** Newest first. Their progress includes the open recording. */
+  active: Tour[];
+  /** The active tour's; without one, 100 for a circuit that has been completed and otherwise 0. */
+  percentOf(lakeId: LakeId, mode: Mode): number;
+}
+
+export function useTours(): Query<Tours> {
+  const { data, isError, refetch } = useStoredQuery(["tours"], async (db, userId) => ({
+    active: await listActiveTours(db, userId),
+    completed: await listCompletedCircuits(db, userId),
+  }));
+  const liveTourId = useAtomValue(openRecordingAtom)?.tourId;
+  const covered = useAtomValue(liveCoveredAtom);
+  // Read without subscribing: it changes every few steps, and `covered` at a pace that suits the screens beneath.
+  const store = useStore();
+
+  const tours = useMemo((): Tours | undefined => {
+    if (!data) return undefined;
+    const live = store.get(liveProgressAtom);
+    const active = data.active.map((tour) => {
+      if (tour.id !== liveTourId || !live || !covered) return tour;
+      return {
+        ...tour,
+        coveredKm: live.coveredKm,
+        percent: live.percent,
+        neededKm: live.neededKm,
+        covered: [...covered],
+      };
+    });
+    const percentOf = (lakeId: LakeId, mode: Mode): number => {
+      const matches = (tour: { lakeId: LakeId; mode: Mode }): boolean => tour.lakeId === lakeId && tour.mode === mode;
+      return active.find(matches)?.percent ?? (data.completed.some(matches) ? 100 : 0);
+    };
+    return { active, percentOf };
+  }, [data, liveTourId, covered, store]);
+  return { data: tours, isError, refetch };
+}
+
+/** All that the user has covered of a lake's route, in any tour and in the open recording. */
+export function useCoveredSpans(lakeId: LakeId): Query<RouteSpan[]> {
+  const { data, isError, refetch } = useStoredQuery(["covered", lakeId], (db, userId) =>
+    listCoveredSpans(db, userId, lakeId),
+  );
+  const covered = useAtomValue(liveCoveredAtom);
+  const live = useAtomValue(openRecordingAtom)?.lakeId === lakeId ? covered : null;
+  return { data: useMemo(() => data && mergeSpans([...data, ...(live ?? [])]), [data, live]), isError, refetch };
+}

@@ -1,0 +1,38 @@
+import { read, write } from "@/data/database";
+import { getSetting, putSetting } from "@/data/settings";
+import type { LocationObstacle } from "./fix-source";
+import { askAlways, askForeground, askNotifications, findObstacle, hasAlways } from "./permissions";
+
+export interface LocationAccess {
+  /** Our own explanation has been accepted. It must come before any system prompt. */
+  disclosureSeen: boolean;
+  /** Null when recording may start. */
+  obstacle: LocationObstacle | null;
+  /** Without it recording works, but an iPhone cannot relaunch the app: worth a warning. */
+  always: boolean;
+}
+
+export async function readLocationAccess(): Promise<LocationAccess> {
+  return {
+    disclosureSeen: (await read((db) => getSetting(db, "disclosureSeen"))) ?? false,
+    obstacle: await findObstacle(),
+    always: await hasAlways(),
+  };
+}
+
+/** Call once the user has accepted the disclosure. Asks for what is missing; the optional prompts are not repeated. */
+export async function requestLocationAccess(): Promise<LocationAccess> {
+  await write((db) => putSetting(db, "disclosureSeen", true));
+  const obstacle = await findObstacle();
+  const lacksPermission = obstacle !== null && obstacle !== "servicesOff";
+  if (lacksPermission) await askForeground();
+
+  if ((await findObstacle()) === null) {
+    const askedBefore = await read((db) => getSetting(db, "optionalPermissionsAsked"));
+    await write((db) => putSetting(db, "optionalPermissionsAsked", true));
+    // After "Allow once" iOS shows no prompt for "always", so each new grant is a new chance.
+    if ((lacksPermission || !askedBefore) && !(await hasAlways())) await askAlways();
+    if (!askedBefore) await askNotifications();
+  }
+  return readLocationAccess();
+}

@@ -1,0 +1,73 @@
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
+import { i18n } from "@/i18n";
+import { type FixSource, toRawFix } from "./fix-source";
+import { findObstacle } from "./permissions";
+
+/** The OS remembers this name across updates of the app: never change it. */
+const TASK_NAME = "lake-trail-recording";
+
+/** In the background, fixes wait this long in the library's memory, where a kill loses them. */
+const BATCH_INTERVAL_MS = 5000;
+
+/** A permission dialog resolves a moment before the app is in front again. */
+const FRONT_TIMEOUT_MS = 5000;
+
+/** Android refuses to start the service from the background, and iOS would not keep it running. */
+function untilInFront(): Promise<void> {
+  if (AppState.currentState === "active") return Promise.resolve();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      subscription.remove();
+      reject(new Error("Recording can only start while the app is on screen."));
+    }, FRONT_TIMEOUT_MS);
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      clearTimeout(timer);
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+const isStarted = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+
+export const deviceSource: FixSource = {
+  outlivesRuntime: true,
+  drainMs: 1500,
+  findObstacle,
+  isStarted,
+
+  listen(receive) {
+    // iOS also calls the task for each location error, with no locations.
+    defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
+      receive((data?.locations ?? []).map(toRawFix)),
+    );
+  },
+
+  async start() {
+    await untilInFront();
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
+      accuracy: Location.Accuracy.Highest,
+      // Without this, Android sends a fix only every 25 m.
+      distanceInterval: 0,
+      timeInterval: 1000,
+      deferredUpdatesInterval: BATCH_INTERVAL_MS,
+      deferredUpdatesDistance: 0,
+      // By default iOS pauses at a long stop and never resumes.
+      pausesUpdatesAutomatically: false,
+      activityType: Location.ActivityType.Fitness,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: i18n.t("location.notificationTitle"),
+        notificationBody: i18n.t("location.notificationBody"),
+        killServiceOnDestroy: false,
+      },
+    });
+  },
+
+  async stop() {
+    if (await isStarted()) await Location.stopLocationUpdatesAsync(TASK_NAME);
+  },
+};

@@ -1,0 +1,46 @@
+import type { Fix } from "@lake-trail/core/tracking";
+
+/** A fix as it arrives: the recording works out its segment. */
+export interface RawFix extends Omit<Fix, "segment"> {
+  mocked: boolean;
+}
+
+/** Resolves once the fixes are stored. They may be late, repeated or out of order. */
+export type FixReceiver = (fixes: RawFix[]) => Promise<void>;
+
+/** Why location cannot be recorded. `undecided` means that the user has yet to be asked. */
+export type LocationObstacle = "undecided" | "denied" | "approximate" | "servicesOff";
+
+export interface FixSource {
+  /** Whether fixes keep coming after the JavaScript runtime has been restarted. */
+  outlivesRuntime: boolean;
+  /** How long to wait for batches that are still on their way. */
+  drainMs: number;
+  /** Called once, before `start`. */
+  listen(receive: FixReceiver): void;
+  findObstacle(): Promise<LocationObstacle | null>;
+  /** Starting twice and stopping twice are both harmless. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+  /** True does not prove that fixes are coming. */
+  isStarted(): Promise<boolean>;
+}
+
+interface Position {
+  timestamp: number;
+  coords: { latitude: number; longitude: number; accuracy: number | null; speed: number | null };
+  mocked?: boolean;
+}
+
+/** iOS gives fractions of a millisecond, and a negative speed when it knows none. */
+export function toRawFix({ timestamp, coords, mocked = false }: Position): RawFix {
+  const { latitude, longitude, accuracy, speed } = coords;
+  return {
+    timeMs: Math.round(timestamp),
+    lat: latitude,
+    lon: longitude,
+    accuracyM: Number.isFinite(accuracy) ? accuracy : null,
+    speedMps: speed !== null && Number.isFinite(speed) && speed >= 0 ? speed : null,
+    mocked,
+  };
+}

@@ -1,0 +1,82 @@
+import type { Medal } from "@lake-trail/core/awards";
+import type { LatLon } from "@lake-trail/core/geo";
+import { routeOf } from "@lake-trail/core/lakes";
+import { firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
+import { type EndSuggestion, type PathPoint, suggestEnd, totalsAt } from "@lake-trail/core/tracking";
+import { read } from "@/data/database";
+import { listFixes } from "@/data/fixes";
+import { drawnLines } from "./drawn-path";
+import { newMedals, onNewestRoute } from "./live-progress";
+import { inTurn, ownSession, trackOf } from "./open-sessions";
+
+export interface EndPreview {
+  distanceM: number;
+  movingSeconds: number;
+  progress: Progress;
+  medals: Medal[];
+  position: LatLon;
+  /** The path that would be kept. */
+  lines: LatLon[][];
+}
+
+export interface EndOptions {
+  /** The first and the last fix. */
+  fromMs: number;
+  toMs: number;
+  suggestion: EndSuggestion | null;
+  lines: LatLon[][];
+  /** Cheap enough for each move of a slider. Finish measures the cut exactly, which can differ by a few metres. */
+  previewAt(timeMs: number): EndPreview;
+}
+
+/** How many of `length` times, which are in order, are at or before `timeMs`. */
+function countUntil(length: number, timeAt: (index: number) => number, timeMs: number): number {
+  let low = 0;
+  for (let high = length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (timeAt(middle) <= timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function linesUntil(lines: PathPoint[][], timeMs: number, position: LatLon): LatLon[][] {
+  return lines
+    .filter((line) => line[0].timeMs < timeMs)
+    .map((line) =>
+      line[line.length - 1].timeMs <= timeMs ? line : [...line.filter((p) => p.timeMs < timeMs), position],
+    );
+}
+
+/** What "End earlier" needs for the open session. Null if there is none, or nothing in it to cut. */
+export function loadEndOptions(): Promise<EndOptions | null> {
+  return inTurn(async () => {
+    const session = await ownSession();
+    if (!session) return null;
+    const { row, pauses, before } = session;
+    const track = await trackOf(session);
+    const fixes = await read((db) => listFixes(db, row.key, pauses));
+    if (fixes.length < 2) return null;
+
+    const { timeline, coverage, path } = track.tracker.measure();
+    const stepTimes = firstCoveredTimes(routeOf(before.lake), onNewestRoute(session, track, coverage));
+    for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
+    stepTimes.sort();
+    const lines = drawnLines(path);
+
+    return {
+      fromMs: fixes[0].timeMs,
+      toMs: fixes[fixes.length - 1].timeMs,
+      suggestion: suggestEnd(fixes, timeline, row.mode),
+      lines,
+      previewAt(timeMs) {
+        const { distanceM, movingSeconds } = totalsAt(timeline, timeMs);
+        const steps = countUntil(stepTimes.length, (at) => stepTimes[at], timeMs);
+        const progress = progressOf(before.lake, [{ fromIndex: 0, toIndex: steps }]);
+        const position = fixes[Math.max(0, countUntil(fixes.length, (at) => fixes[at].timeMs, timeMs) - 1)];
+        const medals = newMedals(session, progress);
+        return { distanceM, movingSeconds, progress, medals, position, lines: linesUntil(lines, timeMs, position) };
+      },
+    };
+  });
+}

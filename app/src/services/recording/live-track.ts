@@ -1,0 +1,96 @@
+import { routeOf } from "@lake-trail/core/lakes";
+import {
+  createTracker,
+  type Fix,
+  type Pause,
+  type Tracker,
+  TRACKER_VERSION,
+  type TrackerCheckpoint,
+  type TrackerOptions,
+} from "@lake-trail/core/tracking";
+import { deleteCheckpointsFrom, listCheckpoints, putCheckpoints } from "@/data/checkpoints";
+import { read, write } from "@/data/database";
+import { listFixes } from "@/data/fixes";
+import { getLake, getLakeVersion } from "@/data/lakes";
+import type { SessionOnLake } from "@/data/sessions";
+import { GrowingPath } from "./drawn-path";
+
+/** The most that reopening a session or a late fix has to replay. */
+const CHECKPOINT_INTERVAL_MS = 3 * 60_000;
+
+/** An open session's tracker. It always holds what one clean replay of the stored fixes would give. */
+export class LiveTrack {
+  tracker: Tracker;
+  readonly path = new GrowingPath();
+  /** The newest fix that the tracker has taken. */
+  newestMs = -1;
+  private savedCount: number;
+
+  private constructor(
+    private readonly sessionKey: number,
+    readonly options: Required<TrackerOptions>,
+    private checkpoints: TrackerCheckpoint[],
+  ) {
+    this.tracker = createTracker(options);
+    this.savedCount = checkpoints.length;
+  }
+
+  static async load(session: SessionOnLake, pauses: readonly Pause[]): Promise<LiveTrack> {
+    const { key, lakeId, mode, routeVersion } = session;
+    const lake = await read(async (db) => (await getLakeVersion(db, lakeId, routeVersion ?? 0)) ?? getLake(db, lakeId));
+    const stored = await read((db) => listCheckpoints(db, key));
+    const usable = lake.routeVersion === routeVersion && stored.every((c) => c.trackerVersion === TRACKER_VERSION);
+    if (!usable) await write((db) => deleteCheckpointsFrom(db, key, 0));
+    const track = new LiveTrack(key, { mode, route: routeOf(lake) }, usable ? stored : []);
+    await track.replayFrom(Infinity, pauses);
+    return track;
+  }
+
+  /** Takes fixes that have just been stored, in time order. */
+  async add(fixes: readonly Fix[], pauses: readonly Pause[]): Promise<void> {
+    if (fixes[0].timeMs <= this.newestMs) await this.replayFrom(fixes[0].timeMs, pauses);
+    else await this.feed(fixes);
+  }
+
+  /** Goes back to the last checkpoint before `timeMs`, and on through the stored fixes. */
+  async replayFrom(timeMs: number, pauses: readonly Pause[]): Promise<void> {
+    const kept = this.checkpoints.filter((checkpoint) => checkpoint.timeMs < timeMs);
+    const keptUntilMs = kept.at(-1)?.timeMs ?? -1;
+    const fixes = await read((db) => listFixes(db, this.sessionKey, pauses, keptUntilMs));
+    this.checkpoints = kept;
+    this.savedCount = Math.min(this.savedCount, kept.length);
+    this.tracker = createTracker(this.options, kept);
+    this.newestMs = keptUntilMs;
+    this.path.rewind(this.tracker.log.path);
+    await this.feed(fixes);
+  }
+
+  /** The result if the session had ended at `timeMs`. Changes nothing. */
+  async measureUntil(timeMs: number, pauses: readonly Pause[]): Promise<ReturnType<Tracker["measure"]>> {
+    if (timeMs >= this.newestMs) return this.tracker.measure();
+    const kept = this.checkpoints.filter((checkpoint) => checkpoint.timeMs <= timeMs);
+    const tracker = createTracker(this.options, kept);
+    for (const fix of await read((db) => listFixes(db, this.sessionKey, pauses, kept.at(-1)?.timeMs))) {
+      if (fix.timeMs <= timeMs) tracker.push(fix);
+    }
+    return tracker.measure();
+  }
+
+  private async feed(fixes: readonly Fix[]): Promise<void> {
+    for (const fix of fixes) {
+      this.tracker.push(fix);
+      this.newestMs = fix.timeMs;
+      if (fix.timeMs - (this.checkpoints.at(-1)?.timeMs ?? 0) >= CHECKPOINT_INTERVAL_MS) {
+        this.checkpoints.push({ ...this.tracker.checkpoint(), timeMs: fix.timeMs });
+      }
+    }
+    const unsaved = this.checkpoints.slice(this.savedCount);
+    if (unsaved.length === 0) return;
+    try {
+      await write((db) => putCheckpoints(db, this.sessionKey, unsaved));
+      this.savedCount = this.checkpoints.length;
+    } catch {
+      // The fixes are safe, and these are tried again with the next batch.
+    }
+  }
+}

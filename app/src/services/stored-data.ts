@@ -1,0 +1,31 @@
+import { getDefaultStore } from "jotai";
+import { currentUserIdAtom } from "@/atoms/user";
+import { write } from "@/data/database";
+import { putSetting } from "@/data/settings";
+import { createSignal } from "@/utils/signal";
+import { queryClient } from "./query-client";
+
+/** The first part of the key of every query that reads the database. */
+export const STORED_KEY = "stored";
+
+export const storedDataChanged = createSignal();
+
+/** What the server should hear of soon. Each is emitted once it is stored. */
+export const syncTriggers = createSignal<"pause" | "finish" | "discard" | "abandon">();
+
+/** Call after any write. Resolves when the queries on screen have been read again. */
+export function refreshStoredData(): Promise<void> {
+  storedDataChanged.emit();
+  return queryClient.invalidateQueries({ queryKey: [STORED_KEY] });
+}
+
+export function currentUserId(): string {
+  return getDefaultStore().get(currentUserIdAtom);
+}
+
+/** The user before keeps their data, and a recording of theirs goes on unseen. */
+export async function setCurrentUser(userId: string): Promise<void> {
+  await write((db) => putSetting(db, "currentUserId", userId));
+  getDefaultStore().set(currentUserIdAtom, userId);
+  await refreshStoredData();
+}

@@ -1,0 +1,16 @@
+export interface Signal<Event> {
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (event: Event) => void): () => void;
+  emit(event: Event): void;
+}
+
+export function createSignal<Event = void>(): Signal<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+  };
+}

@@ -1,0 +1,86 @@
+// Runs the app without screens on the fake phone, through launches and kills, on jest's fake clock.
+import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
+import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
+import { deliver } from "./fakes/gps";
+import { killApp, phone, resetPhone } from "./fakes/phone";
+
+export const START_MS = Date.UTC(2026, 5, 6, 6);
+
+/** A new phone with the clock at `START_MS`. Time stands still unless a test moves it. */
+export function newPhone(os: "ios" | "android" = "android") {
+  jest.useFakeTimers({ now: START_MS, doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] });
+  resetPhone();
+  phone.os = os;
+}
+
+/** Lets everything run that does not wait for a timer. */
+export const idle = () => new Promise((resolve) => setImmediate(resolve));
+
+/** Awaits work that may wait for timers, moving the clock only as far as it needs. */
+export async function finished<T>(work: Promise<T>): Promise<T> {
+  let done = false;
+  const watched = work.finally(() => (done = true));
+  watched.catch(() => {});
+  for (let waitedMs = 0; await idle(), !done; waitedMs += 100) {
+    if (waitedMs > 60_000) throw new Error("The work never finished.");
+    jest.advanceTimersByTime(100);
+  }
+  return watched;
+}
+
+export async function wait(milliseconds: number) {
+  await idle();
+  await jest.advanceTimersByTimeAsync(milliseconds);
+  await idle();
+}
+
+/** Kills any running app and starts a new runtime, as the OS does for the task: no screen, and nothing opened. */
+export function launchHeadless() {
+  killApp();
+  jest.clearAllTimers();
+  jest.resetModules();
+  delete (globalThis as any).__JOTAI_DEFAULT_STORE__;
+  require("react-native").Platform.OS = phone.os;
+  phone.appState = "background";
+  require("@/services/recording/install");
+
+  const store = require("jotai").getDefaultStore();
+  const atoms = require("@/atoms/recording");
+  return {
+    ...require("@/services/recording/commands"),
+    ...require("@/services/stored-data"),
+    ...require("@/data/database"),
+    store,
+    /** What the screens would show, by the start of its atom's name: "openRecording", "liveReading" and so on. */
+    shown: (part: string) => store.get(atoms[`${part}Atom`]),
+  };
+}
+
+/** The same, by the user. Afterwards, `require` gives the modules of this runtime. */
+export async function launchApp() {
+  const app = launchHeadless();
+  phone.appState = "active";
+  await require("@/services/storage").openStorage();
+  return app;
+}
+
+/** Fixes along a lake's route, by default Velence's, from a second after now. */
+export function alongRoute({ lake = BUNDLED_LAKES.velence, fromM = 0, lengthM, speedKmh = 5, ...simulation }: any) {
+  const path = pathAlongRoute(lake, { fromM, lengthM });
+  return simulateFixes({ path, speedKmh, startMs: Date.now() + 1000, ...simulation });
+}
+
+/** Delivers fixes through the task in batches, with the clock at the last fix of each. */
+export async function travel(fixes: any[], batchSize = 50) {
+  for (let from = 0; from < fixes.length; from += batchSize) {
+    const batch = fixes.slice(from, from + batchSize);
+    jest.setSystemTime(Math.max(Date.now(), ...batch.map((fix) => fix.timeMs)));
+    await finished(deliver(batch));
+  }
+}
+
+/** Reads the database file behind the app's back. */
+export function rows(sql: string): any[] {
+  const [result] = phone.sqlite.file.exec(sql);
+  return (result?.values ?? []).map((row) => Object.fromEntries(row.map((value, at) => [result.columns[at], value])));
+}

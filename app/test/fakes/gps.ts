@@ -1,0 +1,28 @@
+// The OS's side of the location task.
+import { phone } from "./phone";
+
+/** Calls are not queued, a thrown error loses the batch, and a task that is not defined gets unregistered. */
+export async function runTask(body: { data: unknown; error?: unknown }) {
+  for (const taskName of [...phone.registeredTasks.keys()]) {
+    const executor = phone.definedTasks.get(taskName);
+    if (!executor) phone.registeredTasks.delete(taskName);
+    await executor?.({ error: null, executionInfo: { taskName }, ...body }).catch(() => {});
+  }
+}
+
+function toLocation(fix: any) {
+  const ios = phone.os === "ios";
+  return {
+    timestamp: fix.timeMs + (ios ? 0.25 : 0),
+    coords: { latitude: fix.lat, longitude: fix.lon, accuracy: fix.accuracyM, speed: fix.speedMps ?? (ios ? -1 : 0) },
+    ...(ios ? {} : { mocked: fix.mocked ?? false }),
+  };
+}
+
+/** One batch, as the task receives it. Nothing arrives unless the GPS is really running. */
+export async function deliver(fixes: any[]) {
+  if (!phone.gpsRunning || !phone.servicesOn || phone.permissions.foreground !== "granted") return;
+  const locations = fixes.map(toLocation);
+  phone.lastPosition = locations.at(-1) ?? phone.lastPosition;
+  await runTask({ data: { locations } });
+}

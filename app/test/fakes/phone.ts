@@ -1,0 +1,74 @@
+// What a phone keeps when the app's JavaScript dies: its database file, permissions, task registrations and clock.
+// It lives on `globalThis`, so that it outlasts `jest.resetModules()`.
+
+function createPhone() {
+  return {
+    os: "ios",
+    /** Rises at each kill. A fake that was loaded under an older number belongs to a dead runtime. */
+    runtime: 0,
+    appState: "active",
+    appStateListeners: new Set<(state: string) => void>(),
+
+    servicesOn: true,
+    permissions: { foreground: "granted", precise: true, always: "granted" },
+    /** What the user taps when asked. `foreground` may also be "once" or "approximate". */
+    answers: { foreground: "granted", always: "granted" },
+    allowedOnce: false,
+    /** The system prompts shown so far. */
+    prompts: [] as string[],
+    lastPosition: null as any,
+
+    /** Task name to options. Outlives kills, reboots and permissions, whether or not fixes come. */
+    registeredTasks: new Map<string, any>(),
+    definedTasks: new Map<string, (body: any) => Promise<unknown>>(),
+    /** Whether the OS is really sending fixes. */
+    gpsRunning: false,
+
+    vibrations: [] as string[],
+
+    sqlite: {
+      file: null as any,
+      opens: 0,
+      /** Called before each statement: throw to fail it, or kill the app. */
+      before: null as null | ((sql: string, params: unknown[]) => void),
+      failOpen: false,
+    },
+  };
+}
+
+export const phone: ReturnType<typeof createPhone> = ((globalThis as any).fakePhone ??= createPhone());
+
+/** A factory-new phone, on which the user has already allowed location. */
+export function resetPhone() {
+  phone.sqlite.file?.close();
+  Object.assign(phone, createPhone(), { runtime: phone.runtime + 1 });
+}
+
+/** The process dies at once: nothing that it awaits ever answers, and an open transaction is lost. */
+export function killApp() {
+  phone.runtime++;
+  phone.definedTasks.clear();
+  phone.appStateListeners.clear();
+  phone.sqlite.opens = 0;
+  try {
+    phone.sqlite.file?.exec("ROLLBACK");
+  } catch {
+    // No transaction was open.
+  }
+}
+
+export function setAppState(state: "active" | "inactive" | "background") {
+  phone.appState = state;
+  for (const listener of [...phone.appStateListeners]) listener(state);
+}
+
+/** Makes a native module's calls asynchronous, and silent for ever once the runtime that loaded it has died. */
+export function nativeCalls() {
+  const loadedIn = phone.runtime;
+  return (work: (...args: any[]) => any) =>
+    async (...args: any[]): Promise<any> => {
+      await null;
+      const result = phone.runtime === loadedIn ? work(...args) : undefined;
+      return phone.runtime === loadedIn ? result : new Promise(() => {});
+    };
+}

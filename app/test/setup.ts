@@ -1,0 +1,15 @@
+import initSqlJs from "sql.js";
+import { phone } from "./fakes/phone";
+
+jest.mock("expo-sqlite", () => require("./fakes/expo-sqlite"));
+jest.mock("expo-location", () => require("./fakes/expo-location"));
+jest.mock("expo-task-manager", () => require("./fakes/expo-task-manager"));
+jest.mock("expo-haptics", () => require("./fakes/expo-haptics"));
+jest.mock("react-native/Libraries/AppState/AppState", () => require("./fakes/app-state"));
+jest.mock("react-native/Libraries/Vibration/Vibration", () => require("./fakes/vibration"));
+
+beforeAll(async () => {
+  (globalThis as any).sqlJs = await initSqlJs();
+});
+
+afterAll(() => phone.sqlite.file?.close());

@@ -1,4 +1,5 @@
 export * from "./bundled";
+export * from "./clusters";
 export * from "./lake";
 export * from "./route";
 export * from "./snap";

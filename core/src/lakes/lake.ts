@@ -40,6 +40,7 @@ export interface Lake {
   credits: { route: string; towns: string; places: string };
   /** A closed ring: the last joins the first. */
   waypoints: Waypoint[];
+  /** The main ones first: where not all fit, the first are shown. */
   towns: Town[];
   places: Place[];
 }

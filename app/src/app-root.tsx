@@ -7,6 +7,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { MessageBar } from "@/components/shell/message-bar";
+import { StorageGate } from "@/components/shell/storage-gate";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { i18n } from "@/i18n";
@@ -25,14 +26,16 @@ export function AppRoot(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
-          {(fontsLoaded || fontError) && (
-            <NavigationContainer
-              theme={navigationThemeOf(theme)}
-              documentTitle={{ formatter: () => i18n.t("common.appName") }}
-            >
-              <RootStack />
-            </NavigationContainer>
-          )}
+          <StorageGate>
+            {(fontsLoaded || fontError) && (
+              <NavigationContainer
+                theme={navigationThemeOf(theme)}
+                documentTitle={{ formatter: () => i18n.t("common.appName") }}
+              >
+                <RootStack />
+              </NavigationContainer>
+            )}
+          </StorageGate>
           <MessageBar />
         </PaperProvider>
       </QueryClientProvider>

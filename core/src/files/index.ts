@@ -1,3 +1,6 @@
-export { FileError, located, MAX_FILE_BYTES } from "./file-error";
+export * from "./file-error";
+export * from "./read-gpx";
 export * from "./read-track";
+export * from "./table";
+export * from "./values";
 export * from "./write-gpx";

@@ -43,6 +43,14 @@ function readGpxFixes(text: string): Fix[] {
   return segments.flat();
 }
 
+/** Beside latitudes with a decimal point, "1,250" could be a good fix or a useless one. */
+function refuseDoubtfulAccuracy({ accuracy, lat }: { accuracy: string; lat: string }): void {
+  const mark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(accuracy)?.[1];
+  if (mark && lat.includes(mark === "," ? "." : ",")) {
+    throw new FileError(`the accuracy "${accuracy}" is ambiguous. Save the file without thousands separators.`);
+  }
+}
+
 function readCsvFixes(text: string): Fix[] {
   const fixes: Fix[] = [];
   const segments = new Map<string, number>();
@@ -51,6 +59,7 @@ function readCsvFixes(text: string): Fix[] {
     if (!isAbsent(row.segment)) segments.set(row.segment, (segment = segments.get(row.segment) ?? segments.size));
     // Loggers go on writing rows while they have no position.
     if (isAbsent(row.lat) && isAbsent(row.lon) && row.time !== "") return;
+    refuseDoubtfulAccuracy(row);
     const timeMs = isAbsent(row.time) ? NaN : readTime(row.time, row.milliseconds !== "");
     const fix = fixAt(readPosition(row.lat, row.lon), timeMs, row);
     fix.segment = segment;

@@ -2,6 +2,8 @@ import type { LatLon } from "../geo";
 import { FileError, quoted } from "./file-error";
 
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Thousands marks that cannot be taken for a decimal mark: 1,250.5 and 1.250,5, or a space. */
+const GROUPED = /^\d{1,3}((,\d{3})+\.\d+|(\.\d{3})+,\d+|(\s\d{3})+([.,]\d+)?)$/;
 /** How exports and spreadsheets write "no value". */
 const ABSENT = /^(|-|–|—|na|n\/a|#n\/a|nan|null|none|\\n)$/i;
 
@@ -19,8 +21,8 @@ export function plainWord(text: string): string {
 
 /** Takes a decimal point or a decimal comma. */
 export function readNumber(text: string, what: string): number {
-  const signed = text.replace("−", "-");
-  const value = DECIMAL.test(signed) ? Number(signed.replace(",", ".")) : NaN;
+  const bare = GROUPED.test(text) ? text.replace(/\s|[.,](?=.*[.,])/g, "") : text.replace("−", "-");
+  const value = DECIMAL.test(bare) ? Number(bare.replace(",", ".")) : NaN;
   if (Number.isFinite(value)) return value;
   throw new FileError(text === "" ? `the ${what} is missing.` : `the ${what} ${quoted(text)} is not a number.`);
 }

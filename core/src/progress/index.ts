@@ -2,3 +2,4 @@ export * from "./carry-over";
 export * from "./first-covered";
 export * from "./lines";
 export * from "./progress";
+export * from "./towns";

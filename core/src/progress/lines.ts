@@ -1,6 +1,7 @@
-import { type LatLon, metresBetween } from "../geo";
+import type { LatLon } from "../geo";
 import { type Lake, mergeSpans, type Route, routeOf, type RouteSpan, subtractSpans, vertexAt } from "../lakes";
 import { kilometresOf } from "./progress";
+import { nearestTown } from "./towns";
 
 export interface MissingStretch {
   /** The towns nearest to its ends. A short stretch has the same at both. */
@@ -35,11 +36,6 @@ function lineOf(route: Route, { fromIndex, toIndex }: RouteSpan): LatLon[] {
 export function spanLines(lake: Lake, spans: readonly RouteSpan[]): LatLon[][] {
   const route = routeOf(lake);
   return joinedAtSeam(route, mergeSpans(spans)).map((span) => lineOf(route, span));
-}
-
-export function nearestTown(lake: Lake, point: LatLon): string {
-  const distances = lake.towns.map((town) => metresBetween(town, point));
-  return lake.towns[distances.indexOf(Math.min(...distances))].name;
 }
 
 /** What the covered spans leave of the route, longest first. */

@@ -1,0 +1,91 @@
+import { type Column, FileError, isAbsent, plainWord, readPosition, readTable } from "../files";
+import type { Lake, Place } from "../lakes";
+import { choiceReader, LAKE_WORDS, LOCATION_COLUMNS, readText } from "./cells";
+import { isJson, readGeoJson } from "./geojson";
+import { isNearLake, NEAR_LAKE_M, refuseFarFromLake } from "./near-lake";
+import { placeOfFeature } from "./osm-places";
+
+/** Every phone downloads and clusters them all. */
+const MAX_PLACES = 10_000;
+const OSM_CREDIT = "© OpenStreetMap contributors, ODbL 1.0";
+
+const COLUMNS = {
+  ...LOCATION_COLUMNS,
+  category: { names: ["category", "kategória", "type", "típus"], required: true },
+  position: { names: ["position", "pozíció"] },
+  lake: { names: ["lake", "lake_id", "tó"] },
+} satisfies Record<string, Column>;
+
+const readCategory = choiceReader("category", {
+  restaurant: ["restaurants", "étterem", "vendéglő"],
+  beach: ["beaches", "strand"],
+  sight: ["sights", "látnivaló", "nevezetesség"],
+});
+const readExactness = choiceReader("position", { exact: ["pontos"], approximate: ["közelítő"], town: ["település"] });
+const readLake = choiceReader("lake", LAKE_WORDS);
+
+export interface ImportedPlaces {
+  places: Place[];
+  /** How many entries were left out, by reason. */
+  skipped: Record<string, number>;
+  /** What the file's source requires. */
+  credit: string | null;
+}
+
+interface Collector {
+  add(place: Omit<Place, "id">): void;
+  skip(reason: string): void;
+}
+
+function readCsvPlaces(text: string, lake: Lake, { add, skip }: Collector): void {
+  readTable(text, COLUMNS, (row) => {
+    if (row.lake !== "" && readLake(row.lake) !== lake.id) return skip("of another lake");
+    const point = readPosition(row.lat, row.lon);
+    refuseFarFromLake([lake], point);
+    add({
+      name: row.name,
+      category: readCategory(row.category),
+      ...point,
+      address: isAbsent(row.address) ? null : row.address,
+      position: row.position === "" ? "exact" : readExactness(row.position),
+    });
+  });
+}
+
+function readOsmPlaces(text: string, lake: Lake, { add, skip }: Collector): void {
+  for (const place of readGeoJson(text).map(placeOfFeature)) {
+    if (!place) skip("unnamed, or not a restaurant, beach or sight");
+    else if (isNearLake([lake], place)) add(place);
+    else skip(`more than ${NEAR_LAKE_M / 1000} km from the route`);
+  }
+}
+
+/** As "12 of another lake; 1 repeated". */
+export function describeSkipped(skipped: ImportedPlaces["skipped"]): string {
+  return Object.entries(skipped)
+    .map(([reason, count]) => `${count} ${reason}`)
+    .join("; ");
+}
+
+/** A lake's places from CSV or from an OpenStreetMap GeoJSON export. Throws a `FileError` that names the cause. */
+export function readPlaces(text: string, lake: Lake): ImportedPlaces {
+  const places = new Map<string, Place>();
+  const skipped: ImportedPlaces["skipped"] = {};
+  const skip = (reason: string): void => void (skipped[reason] = (skipped[reason] ?? 0) + 1);
+  const add = (place: Omit<Place, "id">): void => {
+    const name = readText(place.name, "name");
+    const key = [name, place.category, place.lat, place.lon].join("\n");
+    if (places.has(key)) return skip("repeated");
+    if (places.size === MAX_PLACES)
+      throw new FileError(`it holds more than ${MAX_PLACES} places, the most for a lake.`);
+    const address = place.address && readText(place.address, "address");
+    places.set(key, { ...place, id: `${plainWord(name)}-${places.size + 1}`, name, address });
+  };
+
+  (isJson(text) ? readOsmPlaces : readCsvPlaces)(text, lake, { add, skip });
+  if (places.size === 0) {
+    const reasons = describeSkipped(skipped);
+    throw new FileError(`it holds no place for ${lake.name}${reasons && ` (left out: ${reasons})`}.`);
+  }
+  return { places: [...places.values()], skipped, credit: isJson(text) ? OSM_CREDIT : null };
+}

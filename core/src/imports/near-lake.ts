@@ -1,0 +1,25 @@
+import { FileError } from "../files";
+import type { LatLon } from "../geo";
+import { distanceToRoute, type Lake, routeOf } from "../lakes";
+import { coordinates, kilometres } from "./lines";
+
+/** A side trip of an hour by bike. Anything farther is most likely a slip in the coordinates. */
+export const NEAR_LAKE_M = 15_000;
+
+function distanceToAny(lakes: readonly Lake[], point: LatLon): number {
+  return Math.min(...lakes.map((lake) => distanceToRoute(routeOf(lake), point)));
+}
+
+export function isNearLake(lakes: readonly Lake[], point: LatLon): boolean {
+  return distanceToAny(lakes, point) <= NEAR_LAKE_M;
+}
+
+export function refuseFarFromLake(lakes: readonly Lake[], point: LatLon): void {
+  if (isNearLake(lakes, point)) return;
+  const isSwapped = isNearLake(lakes, { lat: point.lon, lon: point.lat });
+  throw new FileError(
+    `${coordinates(point)} is ${kilometres(distanceToAny(lakes, point))} from ` +
+      `${lakes.length === 1 ? lakes[0].name : "the nearest lake"}. ` +
+      (isSwapped ? "Its latitude and longitude are swapped." : `The limit is ${NEAR_LAKE_M / 1000} km.`),
+  );
+}

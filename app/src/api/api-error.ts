@@ -1,0 +1,25 @@
+import type { ErrorBody, ErrorCode } from "@lake-trail/core/contracts";
+
+/**
+ * `offline`: the phone has no network, and nothing was sent. `unreachable`: no usable answer came, so the request may
+ * or may not have been carried out. `refused`: the server turned it down, and `code` says why.
+ */
+export type FailureKind = "offline" | "unreachable" | "refused";
+
+export class ApiError extends Error {
+  readonly code?: ErrorCode;
+  readonly retryAfterSeconds?: number;
+
+  constructor(
+    readonly kind: FailureKind,
+    { message, code, retryAfterSeconds }: Partial<ErrorBody>,
+  ) {
+    super(message);
+    this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is ApiError & { code: ErrorCode } {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
+}

@@ -1,0 +1,25 @@
+import { type EndpointName, ENDPOINTS, type InputOf, type ResponseOf } from "@lake-trail/core/contracts";
+import { getDefaultStore } from "jotai";
+import { currentUserIdAtom } from "@/atoms/user";
+import { isRefusal } from "./api-error";
+import { exchange } from "./exchange";
+import { accessTokenFor } from "./tokens";
+
+/**
+ * Calls the API, and throws an `ApiError` if that fails. Work that spans several calls passes the `userId` that it
+ * began with: if someone else has signed in since, the call fails.
+ */
+export async function request<Name extends EndpointName>(
+  name: Name,
+  input: InputOf<Name>,
+  userId = getDefaultStore().get(currentUserIdAtom),
+): Promise<ResponseOf<Name>> {
+  if (ENDPOINTS[name].access === "public") return exchange(name, input);
+  const token = await accessTokenFor(userId);
+  try {
+    return await exchange(name, input, token);
+  } catch (error) {
+    if (!isRefusal(error, "unauthorized")) throw error;
+    return exchange(name, input, await accessTokenFor(userId, token));
+  }
+}

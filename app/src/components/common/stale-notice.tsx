@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useOnline } from "@/hooks/common/useOnline";
+import type { ServerQuery } from "@/hooks/server/useServerQuery";
+import { ActionButton } from "./action-button";
+import { Notice } from "./notice";
+
+/** Says how old the data on screen is, while it cannot be renewed. */
+export function StaleNotice({ query }: { query: Omit<ServerQuery<unknown>, "data"> }): ReactElement | null {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const formats = useFormats();
+  if (!query.stale || query.fetchedAtMs === undefined) return null;
+  const time = formats.dateTime(query.fetchedAtMs);
+  return (
+    <Notice icon="cloud-off-outline" message={t(`account.stale.${online ? "unreachable" : "offline"}`, { time })}>
+      {online && <ActionButton kind="text" label={t("common.retry")} busy={query.isFetching} onPress={query.refetch} />}
+    </Notice>
+  );
+}

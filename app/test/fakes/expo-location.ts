@@ -40,10 +40,9 @@ export const requestBackgroundPermissionsAsync = native(() => {
   return response(phone.permissions.always);
 });
 
-export const getLastKnownPositionAsync = native(() => phone.lastPosition);
-export const getCurrentPositionAsync = native(() => {
-  if (!phone.lastPosition) throw new Error("Current location is unavailable");
-  return phone.lastPosition;
+export const watchPositionAsync = native((_options, listener) => {
+  if (phone.lastPosition) listener(phone.lastPosition);
+  return { remove() {} };
 });
 
 export const hasStartedLocationUpdatesAsync = native((name) => phone.registeredTasks.has(name));

@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { OperatorError } from "./operator-error";
+
+const DEFAULT_PORT = 8080;
+const MIN_SECRET_LENGTH = 32;
+
+const PORT_ERROR = "must be a whole number from 0 to 65535";
+
+const settingsSchema = z.object({
+  NODE_ENV: z.string().optional(),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65_535, PORT_ERROR).default(DEFAULT_PORT),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
+    .transform((url) => url.replace(/\/+$/, ""))
+    .optional(),
+  TRUST_PROXY: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info").optional(),
+});
+
+const NEEDED_IN_PRODUCTION = ["DATABASE_URL", "SMTP_URL", "SERVER_SECRET", "PUBLIC_URL"] as const;
+
+export interface Config {
+  production: boolean;
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  smtpUrl?: string;
+  mailFrom: string;
+  secret?: string;
+  publicUrl?: string;
+  /** The addresses whose X-Forwarded-For is believed. */
+  trustProxy: string | false;
+  operatorContact?: string;
+  logLevel: string;
+}
+
+/** From the environment; `options` are the command line's, and win. A blank setting counts as unset. */
+export function readConfig(env: NodeJS.ProcessEnv, options: { port?: string; dataDir: string }): Config {
+  const given = Object.entries({ ...env, PORT: options.port ?? env.PORT }).filter(([, value]) => value?.trim());
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
+  }
+  const settings = parsed.data;
+  const production = settings.NODE_ENV === "production";
+  const missing = production ? NEEDED_IN_PRODUCTION.filter((name) => !settings[name]) : [];
+  if (missing.length) throw new OperatorError(`Production mode needs these settings: ${missing.join(", ")}.`);
+
+  const mailDomain = settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).hostname : "localhost";
+  return {
+    production,
+    host: settings.HOST,
+    port: settings.PORT,
+    dataDir: options.dataDir,
+    databaseUrl: settings.DATABASE_URL,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM ?? `Lake Trail Tracker <no-reply@${mailDomain}>`,
+    secret: settings.SERVER_SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    // Production runs behind a proxy that ends TLS; without this, all users would share that proxy's limit.
+    trustProxy: settings.TRUST_PROXY ?? (production && "loopback"),
+    operatorContact: settings.OPERATOR_CONTACT,
+    logLevel: settings.LOG_LEVEL ?? (production ? "info" : "warn"),
+  };
+}

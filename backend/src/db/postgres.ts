@@ -1,0 +1,28 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { OperatorError } from "../operator-error";
+import { MIGRATIONS_FOLDER } from "../paths";
+import type { OpenDatabase } from "./database";
+
+/** Long enough to queue behind a burst of uploads, short enough to report a database that does not answer. */
+const CONNECT_TIMEOUT_MS = 20_000;
+
+export async function openPostgres(connectionString: string): Promise<OpenDatabase> {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // A dropped connection fails the query that uses it and is then replaced. Unheard, its event would end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot connect to the database at DATABASE_URL: ${error.message || error.code}.`);
+  });
+  try {
+    // Processes that start together take turns. The lock ends with the connection.
+    await client.query("select pg_advisory_lock(hashtext('lake-trail migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+  } finally {
+    client.release(true);
+  }
+  return { db: drizzle(pool, { casing: "snake_case" }), close: () => pool.end() };
+}

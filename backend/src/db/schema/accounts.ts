@@ -1,0 +1,58 @@
+import type { NotNull } from "drizzle-orm";
+import { doublePrecision, index, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    displayName: text(),
+    /** What a search compares the display name by. */
+    nameKey: text(),
+    certificateName: text(),
+    createdAtMs: doublePrecision().notNull(),
+    /** Rises with each change to the user's records, and each changed row takes the new value: a pull's cursor. */
+    revision: integer().notNull().default(0),
+  },
+  (table) => [index().on(table.nameKey)],
+);
+
+/** A column for a user's id. Deleting the account deletes the row. */
+export function ownerId(): NotNull<PgUUIDBuilderInitial<"">> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+}
+
+export const devices = pgTable(
+  "devices",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    /** Of the newest refresh token that has been used. */
+    generation: integer().notNull().default(0),
+    expiresAtMs: doublePrecision().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const mailedCodes = pgTable("mailed_codes", {
+  /** A keyed hash of purpose and address. */
+  key: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAtMs: doublePrecision().notNull(),
+});
+
+export const rateLimits = pgTable("rate_limits", {
+  /** A keyed hash of the limit's name and of whom it counts. */
+  key: text().primaryKey(),
+  used: integer().notNull(),
+  expiresAtMs: doublePrecision().notNull(),
+});
+
+/** Values that the server makes up once, and all its processes share. */
+export const generatedSettings = pgTable("generated_settings", {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});

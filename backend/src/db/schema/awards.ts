@@ -1,0 +1,65 @@
+import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/awards";
+import type { Partner } from "@lake-trail/core/contracts";
+import type { LakeId } from "@lake-trail/core/lakes";
+import { doublePrecision, index, integer, json, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { ownerId } from "./accounts";
+import { tours } from "./tours";
+
+export const medals = pgTable(
+  "medals",
+  {
+    userId: ownerId(),
+    medalId: text().$type<MedalId>().notNull(),
+    lakeId: text().$type<LakeId>().notNull(),
+    tourId: uuid()
+      .notNull()
+      .references(() => tours.id, { onDelete: "cascade" }),
+    awardedAtMs: doublePrecision().notNull(),
+    revision: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.medalId] }), index().on(table.tourId)],
+);
+
+export const certificates = pgTable(
+  "certificates",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    tourId: uuid()
+      .notNull()
+      .unique()
+      .references(() => tours.id, { onDelete: "cascade" }),
+    serial: text().notNull().unique(),
+    /** The unguessable part of the verification address. */
+    token: text().notNull().unique(),
+    issuedAtMs: doublePrecision().notNull(),
+    facts: json().$type<CertificateFacts>().notNull(),
+    revision: integer().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Never goes down, so that a deleted account's serial is not given out again. */
+export const finisherCounts = pgTable(
+  "finisher_counts",
+  { lakeId: text().$type<LakeId>().notNull(), year: integer().notNull(), finishers: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.lakeId, table.year] })],
+);
+
+export const coupons = pgTable(
+  "coupons",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    challengeId: text().$type<ChallengeId>().notNull(),
+    /** As at issue: a later import does not move a coupon to another partner. */
+    partner: json().$type<Partner>().notNull(),
+    code: text().notNull().unique(),
+    issuedAtMs: doublePrecision().notNull(),
+    expiresAtMs: doublePrecision().notNull(),
+    redeemedAtMs: doublePrecision(),
+    idempotencyKey: uuid(),
+    revision: integer().notNull(),
+  },
+  (table) => [unique("one_coupon_per_challenge").on(table.userId, table.challengeId)],
+);

@@ -1,0 +1,5 @@
+export * from "./accounts";
+export * from "./awards";
+export * from "./catalogue";
+export * from "./leaderboard";
+export * from "./tours";

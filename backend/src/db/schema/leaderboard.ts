@@ -1,0 +1,40 @@
+import type { LeaderboardFilter } from "@lake-trail/core/contracts";
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import { doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { ownerId } from "./accounts";
+import { sessions } from "./tours";
+
+/** What a session adds to the leaderboard on one Budapest day, once overlaps with others are taken off. */
+export const sessionDays = pgTable(
+  "session_days",
+  {
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    userId: ownerId(),
+    lakeId: text().$type<LakeId>().notNull(),
+    mode: text().$type<Mode>().notNull(),
+    date: text().notNull(),
+    distanceM: doublePrecision().notNull(),
+    reachedAtMs: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId, table.lakeId)],
+);
+
+/** Each user's total on each board, kept up at upload so that reading a board adds nothing up. */
+export const standings = pgTable(
+  "standings",
+  {
+    userId: ownerId(),
+    /** Lake, mode and period in one short key, as "tisza bike 2027-06". */
+    board: text().$type<`${LakeId} ${LeaderboardFilter["mode"]} ${string}`>().notNull(),
+    /** Hundredths of a kilometre: the precision at which users tie. */
+    score: integer().notNull(),
+    reachedAtMs: doublePrecision().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.board] }),
+    index("standings_rank").on(table.board, table.score.desc().nullsFirst(), table.reachedAtMs, table.userId),
+  ],
+);

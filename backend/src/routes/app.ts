@@ -1,0 +1,55 @@
+import swagger from "@fastify/swagger";
+import { MAX_BODY_BYTES, Refusal } from "@lake-trail/core/contracts";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import type { Config } from "../config";
+import type { Context } from "../services/context";
+import { checkDatabase } from "../services/upkeep";
+import { accountRoutes } from "./accounts";
+import { OK, routeOn } from "./endpoint";
+import { sendError } from "./errors";
+import { lakeRoutes } from "./lakes";
+import { serveWebApp } from "./web-app";
+
+const RESOURCES = [accountRoutes, lakeRoutes];
+
+/** Lets a full upload through on a weak signal, and frees a connection that has stalled. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export async function buildApp(context: Context, config: Config): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustProxy,
+    logger: { level: config.logLevel },
+    // Fastify's own lines hold the caller's address and the full path, which may be a certificate's secret one.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: sendError,
+  });
+  app.addHook("onResponse", async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, "served");
+  });
+  app.removeContentTypeParser("text/plain");
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(async () => {
+    throw new Refusal("not_found", "There is no such path. /openapi.json lists them all.");
+  });
+
+  await serveWebApp(app, config.production);
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Lake Trail Tracker", version: "1" },
+      components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer", bearerFormat: "JWT" } } },
+    },
+  });
+  app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+
+  const route = routeOn(app, context);
+  route("health", () => checkDatabase(context).then(() => OK));
+  for (const addRoutes of RESOURCES) addRoutes(route, context);
+  return app;
+}

@@ -1,0 +1,64 @@
+import {
+  type Endpoint,
+  type EndpointName,
+  ENDPOINTS,
+  type Endpoints,
+  errorSchema,
+  type RequestOf,
+  type ResponseOf,
+} from "@lake-trail/core/contracts";
+import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Context } from "../services/context";
+import { authenticate } from "../services/tokens";
+
+type Caller<Name extends EndpointName> = Endpoints[Name]["access"] extends "private"
+  ? { userId: string }
+  : { network: string };
+
+type Handler<Name extends EndpointName> = (request: RequestOf<Name> & Caller<Name>) => Promise<ResponseOf<Name>>;
+
+/** Serves one row of the endpoint table, which gives it its path, guard, size limit, validation and documentation. */
+export type Route = <Name extends EndpointName>(name: Name, handler: Handler<Name>) => void;
+
+export const OK = { ok: true } as const;
+
+/** Whom a limit counts: one IPv4 address, or one IPv6 network, whose owner has addresses without end. */
+export function networkOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
+export function routeOn(app: FastifyInstance, context: Context): Route {
+  app.decorateRequest("userId", "");
+  const guard = async (request: FastifyRequest): Promise<void> => {
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+    request.setDecorator("userId", await authenticate(context, token));
+  };
+
+  return (name, handler) => {
+    const { method, path, access, summary, params, query, body, maxBodyBytes, response }: Endpoint = ENDPOINTS[name];
+    const isPrivate = access === "private";
+    app.route({
+      method,
+      url: path,
+      bodyLimit: maxBodyBytes,
+      // The earliest hook: it runs before the body is read.
+      onRequest: isPrivate ? [guard] : [],
+      schema: {
+        operationId: name,
+        summary,
+        security: isPrivate ? [{ accessToken: [] }] : [],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { 200: response, default: errorSchema },
+      },
+      handler: (request, reply) => {
+        reply.header("cache-control", "no-store");
+        const caller = isPrivate ? { userId: request.getDecorator("userId") } : { network: networkOf(request) };
+        const parts = { params: request.params, query: request.query, body: request.body };
+        return handler({ ...parts, ...caller } as unknown as Parameters<typeof handler>[0]);
+      },
+    });
+  };
+}

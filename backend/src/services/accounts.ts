@@ -1,0 +1,42 @@
+import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
+import { eq } from "drizzle-orm";
+import { users } from "../db/schema";
+import type { Context } from "./context";
+import { forgetCodes, spendCode } from "./mailed-codes";
+import { addDevice } from "./tokens";
+
+/** For an account that was deleted while one of its requests was under way. */
+export function existing<Row>(user: Row | undefined): Row {
+  if (!user) throw new Refusal("unauthorized", "This account was deleted.");
+  return user;
+}
+
+export async function signIn(context: Context, email: string, code: string): Promise<SignedIn> {
+  await spendCode(context, "signIn", email, code);
+  const [user] = await context.db
+    .insert(users)
+    .values({ email, createdAtMs: context.now() })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
+  return { ...(await addDevice(context, user.id)), user };
+}
+
+export async function getUser({ db }: Context, userId: string): Promise<User> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  return existing(user);
+}
+
+export async function updateProfile({ db }: Context, userId: string, profile: Profile): Promise<User> {
+  const [user] = await db
+    .update(users)
+    .set({ ...profile, nameKey: nameKey(profile.displayName) })
+    .where(eq(users.id, userId))
+    .returning();
+  return existing(user);
+}
+
+/** Every table that holds something of a user refers to this row, and goes with it. */
+export async function deleteAccount(context: Context, email: string): Promise<void> {
+  await context.db.delete(users).where(eq(users.email, email));
+  await forgetCodes(context, email);
+}

@@ -1,0 +1,78 @@
+import {
+  CODE_DIGITS,
+  CODE_LIFETIME_MS,
+  CODE_TRIES_PER_ADDRESS,
+  type Language,
+  MAILS_PER_ADDRESS,
+  MAILS_PER_ADDRESS_BURST,
+  MAILS_PER_IP,
+  Refusal,
+  TRIES_PER_CODE,
+} from "@lake-trail/core/contracts";
+import { and, eq, gt, inArray, lt, sql } from "drizzle-orm";
+import { randomInt } from "node:crypto";
+import { mailedCodes } from "../db/schema";
+import { CODE_PURPOSES, codeMail, type CodePurpose } from "../views/code-mail";
+import { type Context, inTransaction, keyedHash } from "./context";
+import { refundAllowance, spendAllowance } from "./rate-limits";
+
+interface CodeRequest {
+  purpose: CodePurpose;
+  email: string;
+  language: Language;
+  /** The caller's address, or its IPv6 network. */
+  network: string;
+}
+
+/** Never looks whether the address has an account, so neither the answer nor its timing can tell. */
+export async function mailCode(context: Context, { purpose, email, language, network }: CodeRequest): Promise<void> {
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+  const key = keyedHash(context, purpose, email);
+  const fresh = { codeHash: keyedHash(context, key, code), tries: 0, expiresAtMs: context.now() + CODE_LIFETIME_MS };
+  const daily = { ...MAILS_PER_ADDRESS, what: "codes for this address today", who: email };
+
+  // In one transaction, so that a request which one limit refuses uses up none of the others.
+  await inTransaction(context, async (tx) => {
+    await spendAllowance(tx, daily);
+    await spendAllowance(tx, { ...MAILS_PER_IP, what: "codes from this network", who: network });
+    await spendAllowance(tx, { ...MAILS_PER_ADDRESS_BURST, what: "codes for this address in a minute", who: email });
+    await tx.db
+      .insert(mailedCodes)
+      .values({ key, ...fresh })
+      .onConflictDoUpdate({ target: mailedCodes.key, set: fresh });
+  });
+
+  try {
+    await context.mailer({ to: email, code, ...codeMail(purpose, language, code) });
+  } catch (cause) {
+    // An outage of the mail server must not lock anyone out for a day.
+    await refundAllowance(context, daily);
+    throw Object.assign(new Refusal("mail_failed", "The mail server did not take the message."), { cause });
+  }
+}
+
+/** Succeeds once for the right code, and refuses otherwise. */
+export async function spendCode(context: Context, purpose: CodePurpose, email: string, code: string): Promise<void> {
+  const key = keyedHash(context, purpose, email);
+  const isLive = and(gt(mailedCodes.expiresAtMs, context.now()), lt(mailedCodes.tries, TRIES_PER_CODE));
+
+  const isRight = await inTransaction(context, async (tx) => {
+    const [live] = await tx.db
+      .update(mailedCodes)
+      .set({ tries: sql`${mailedCodes.tries} + 1` })
+      .where(and(eq(mailedCodes.key, key), isLive))
+      .returning();
+    if (!live)
+      throw new Refusal("code_expired", "The code has expired, was used or is out of tries. Ask for a new one.");
+    await spendAllowance(tx, { ...CODE_TRIES_PER_ADDRESS, what: "tries for this address today", who: email });
+    if (live.codeHash !== keyedHash(context, key, code)) return false;
+    await tx.db.delete(mailedCodes).where(eq(mailedCodes.key, key));
+    return true;
+  });
+  if (!isRight) throw new Refusal("code_wrong", "That is not the code that was mailed last.");
+}
+
+export async function forgetCodes(context: Context, email: string): Promise<void> {
+  const keys = CODE_PURPOSES.map((purpose) => keyedHash(context, purpose, email));
+  await context.db.delete(mailedCodes).where(inArray(mailedCodes.key, keys));
+}

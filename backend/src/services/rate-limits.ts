@@ -1,0 +1,38 @@
+import { type RateLimit, Refusal } from "@lake-trail/core/contracts";
+import { eq, sql } from "drizzle-orm";
+import { rateLimits } from "../db/schema";
+import { type Context, keyedHash } from "./context";
+
+/** One limit as it applies to one address, network or user. */
+export interface Allowance extends RateLimit {
+  /** Names the limit, and completes the sentence "Too many …". */
+  what: string;
+  who: string;
+}
+
+/** Counts one use, or refuses. The count is in the database, so all processes share it. */
+export async function spendAllowance(context: Context, { what, who, max, windowMs }: Allowance): Promise<void> {
+  const nowMs = context.now();
+  const isOver = sql`${rateLimits.expiresAtMs} <= ${nowMs}`;
+  const [{ used, expiresAtMs }] = await context.db
+    .insert(rateLimits)
+    .values({ key: keyedHash(context, what, who), used: 1, expiresAtMs: nowMs + windowMs })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        used: sql`case when ${isOver} then 1 else ${rateLimits.used} + 1 end`,
+        expiresAtMs: sql`case when ${isOver} then excluded.expires_at_ms else ${rateLimits.expiresAtMs} end`,
+      },
+    })
+    .returning();
+  if (used <= max) return;
+  const seconds = Math.ceil((expiresAtMs - nowMs) / 1000);
+  throw new Refusal("rate_limited", `Too many ${what}. Try again in ${seconds} s.`, seconds);
+}
+
+export async function refundAllowance(context: Context, { what, who }: Allowance): Promise<void> {
+  await context.db
+    .update(rateLimits)
+    .set({ used: sql`${rateLimits.used} - 1` })
+    .where(eq(rateLimits.key, keyedHash(context, what, who)));
+}

@@ -1,0 +1,65 @@
+import { type Medal, MEDALS } from "@lake-trail/core/awards";
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useFormats } from "@/hooks/common/useFormats";
+import type { MedalDates } from "@/hooks/medals/useMedalDates";
+import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
+import { Panel } from "../common/panel";
+import { Muted, SectionTitle } from "../common/typography";
+import { MedalArt } from "./medal-art";
+
+const MEDAL_SIZE = 76;
+/** Holds the longest word of a title. */
+const NARROWEST_CELL = 96;
+
+export function MedalGrid({ lakeId, dates }: { lakeId: LakeId; dates: MedalDates }): ReactElement {
+  const { t } = useTranslation();
+  const medals = MEDALS[lakeId];
+  const earned = medals.filter((medal) => medal.id in dates).length;
+  return (
+    <Panel>
+      <View style={styles.heading}>
+        <SectionTitle>{t(`common.lakes.${lakeId}`)}</SectionTitle>
+        <Muted>{t("medals.count", { earned, all: medals.length })}</Muted>
+      </View>
+      <View role="list" style={styles.grid}>
+        {medals.map((medal) => (
+          <MedalCell key={medal.id} medal={medal} earnedAtMs={dates[medal.id]} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+function MedalCell({ medal, earnedAtMs }: { medal: Medal; earnedAtMs?: number }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const titleOf = useMedalTitle();
+  const minWidth = NARROWEST_CELL * useWindowDimensions().fontScale;
+  return (
+    <View role="listitem" accessible style={[styles.cell, { minWidth }]}>
+      <MedalArt medal={medal} size={MEDAL_SIZE} locked={earnedAtMs === undefined} />
+      <Text variant="titleSmall" style={[styles.words, styles.title]}>
+        {titleOf(medal)}
+      </Text>
+      <Text variant="bodyMedium" style={styles.words}>
+        {formats.statedKm(medal.thresholdKm)}
+      </Text>
+      <Muted variant="bodySmall" style={styles.words}>
+        {earnedAtMs === undefined ? t("medals.locked") : formats.date(earnedAtMs)}
+      </Muted>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "baseline" },
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACE.lg, marginTop: SPACE.xs },
+  cell: { width: "33.3%", alignItems: "center", paddingHorizontal: 2 },
+  title: { marginTop: SPACE.xs },
+  words: { textAlign: "center", maxWidth: "100%" },
+});

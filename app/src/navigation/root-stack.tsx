@@ -1,8 +1,10 @@
 import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
+import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -13,6 +15,7 @@ function header({ options, back, navigation }: NativeStackHeaderProps): ReactEle
 }
 
 export function RootStack(): ReactElement {
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Stack.Navigator screenOptions={{ header, contentStyle: { paddingBottom: bottom } }}>
@@ -20,7 +23,9 @@ export function RootStack(): ReactElement {
 
       <Stack.Group navigationKey="tours">{null}</Stack.Group>
 
-      <Stack.Group navigationKey="awards">{null}</Stack.Group>
+      <Stack.Group navigationKey="awards">
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
+      </Stack.Group>
 
       <Stack.Group navigationKey="social">{null}</Stack.Group>
 

@@ -9,6 +9,7 @@ import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
 import { MapScreen } from "@/screens/map-screen";
+import { MedalsScreen } from "@/screens/medals-screen";
 import { YouScreen } from "@/screens/you-screen";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -41,6 +42,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   return (
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Medals" component={MedalsScreen} />
 
       <Tab.Screen name="You" component={YouScreen} />
     </Tab.Navigator>

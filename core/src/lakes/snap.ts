@@ -27,39 +27,52 @@ interface Ball extends Vector {
 }
 
 interface Search extends Vector, Snap {
-  anywhere: boolean;
+  /** Added to every corridor. */
+  marginM: number;
+  /** Vertices within `SAME_PASS_STEPS` of this one are left out. */
+  apartFrom: number | null;
+  stepCount: number;
 }
 
 const EARTH_RADIUS_M = METRES_PER_DEGREE / RADIANS_PER_DEGREE;
+/** Two passes of the route this close are one street, and GPS cannot tell which of them someone is on. */
+const TWIN_WITHIN_M = 20;
+const SAME_PASS_STEPS = 5;
 
 const trees = new WeakMap<Route, Ball>();
 
-/** The nearest vertex among the legs whose corridor holds the point, or null when it is off the route. */
-export function snapToRoute(route: Route, point: LatLon): Snap | null {
-  const { index, offsetM, corridorM } = search(route, point, false);
-  return index < 0 ? null : { index, offsetM, corridorM };
+/** The nearest vertex among the legs whose corridor, widened by `marginM`, holds the point. Null off the route. */
+export function snapToRoute(route: Route, point: LatLon, marginM = 0): Snap | null {
+  return search(route, point, marginM, Infinity, null);
 }
 
-/** However far away it is. */
+/** The index of the nearest vertex, however far away it is. */
 export function nearestVertex(route: Route, point: LatLon): number {
-  return search(route, point, true).index;
+  return snapToRoute(route, point, Infinity)!.index;
 }
 
 export function distanceToRoute(route: Route, point: LatLon): number {
   return metresBetween(point, vertexAt(route, nearestVertex(route, point)));
 }
 
-function search(route: Route, point: LatLon, anywhere: boolean): Snap {
+/** The same place on the route's other pass, where it goes out and back along one street. */
+export function twinOf(route: Route, snap: Snap): Snap | null {
+  const twin = search(route, vertexAt(route, snap.index), 0, TWIN_WITHIN_M, snap.index);
+  return twin && { ...snap, index: twin.index };
+}
+
+function search(route: Route, point: LatLon, marginM: number, withinM: number, apartFrom: number | null): Snap | null {
   let tree = trees.get(route);
   if (!tree) trees.set(route, (tree = join(legsOf(route))));
   const { x, y, z } = vectorOf(point);
-  const best: Search = { x, y, z, anywhere, index: -1, offsetM: Infinity, corridorM: 0 };
+  const { stepCount } = route;
+  const best: Search = { x, y, z, marginM, apartFrom, stepCount, index: -1, offsetM: withinM, corridorM: 0 };
   visit(tree, 0, best);
-  return best;
+  return best.index < 0 ? null : { index: best.index, offsetM: best.offsetM, corridorM: best.corridorM };
 }
 
 function visit(ball: Ball, clearanceM: number, best: Search): void {
-  if (clearanceM >= best.offsetM || (clearanceM > ball.corridorM && !best.anywhere)) return;
+  if (clearanceM >= best.offsetM || clearanceM > ball.corridorM + best.marginM) return;
   if (!ball.halves) return visitLeg(ball, best);
   const a = ball.halves[0];
   const b = ball.halves[1];
@@ -79,7 +92,9 @@ function visitLeg(leg: Ball, best: Search): void {
   const steps = Math.round(((Math.max(-1, Math.min(1, along)) + 1) / 2) * (last - first));
   const share = last > first ? (2 * steps) / (last - first) - 1 : 0;
   const offsetM = Math.hypot(x - reach.x * share, y - reach.y * share, z - reach.z * share);
-  if (offsetM >= best.offsetM || (offsetM > leg.corridorM && !best.anywhere)) return;
+  if (offsetM >= best.offsetM || offsetM > leg.corridorM + best.marginM) return;
+  const stepsApart = best.apartFrom === null ? null : Math.abs(first + steps - best.apartFrom);
+  if (stepsApart !== null && Math.min(stepsApart, best.stepCount - stepsApart) <= SAME_PASS_STEPS) return;
   best.index = first + steps;
   best.offsetM = offsetM;
   best.corridorM = leg.corridorM;

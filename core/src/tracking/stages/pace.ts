@@ -1,0 +1,121 @@
+import { metresBetween } from "../../geo";
+import { KMH_PER_MPS, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
+import type { Mode } from "../model";
+import { mpsBetween, outruns, type Sample, secondsBetween, type Stage } from "./sample";
+
+/** A shorter burst is a dash across a road or a GPS catching up, not speed that is held. */
+const HELD_S = 8;
+/** A speed that stays too close to the cap to tell for this long gets the benefit of the doubt. */
+const MAX_UNDECIDED_S = 120;
+/** In a vehicle, slowness that ends sooner is a red light or a bus stop. */
+const HALT_S = 75;
+const MAX_DESCENT_S = 180;
+const MARK_EVERY_S = 5;
+
+interface Speeding {
+  inVehicle: boolean;
+  /** Since when the user has been ahead of a second pacer, at a vehicle's speed. */
+  raceStart: Sample;
+  /** A sample every few seconds: the whole way while it may be a bike's descent, else only the latest. */
+  marks: Sample[];
+  mayBeDescent: boolean;
+}
+
+export interface PaceState {
+  /** The last decided sample, then those that speak for a change between slow enough and too fast. */
+  held: Sample[];
+  speeding: Speeding | null;
+}
+
+export function newPace(): PaceState {
+  return { held: [], speeding: null };
+}
+
+/**
+ * Takes out what was travelled above the mode's cap. It races the user against a pacer that goes at the cap, and
+ * changes its mind only when the lead is more than GPS error can explain; the verdict then holds from the race's start.
+ */
+export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
+  const capMps = SPEED_CAP_KMH[mode] / KMH_PER_MPS;
+  const vehicleMps = VEHICLE_KMH[mode] / KMH_PER_MPS;
+  const leadM = (from: Sample, to: Sample): number => metresBetween(from, to) - capMps * secondsBetween(from, to);
+
+  function release(): void {
+    const { held } = state;
+    for (let index = 1; index < held.length; index++) next.push(held[index]);
+    state.held = held.slice(-1);
+  }
+
+  function whileSlow(sample: Sample): void {
+    if (sample.link === "gap") {
+      settle();
+      state.held = [sample];
+      return next.push(sample);
+    }
+    const start = state.held[0];
+    const seconds = secondsBetween(start, sample);
+    const lead = leadM(start, sample);
+    state.held.push(sample);
+    if (lead <= 0) return release();
+    if (seconds >= HELD_S && lead > start.errorM + sample.errorM) {
+      state.speeding = { inVehicle: false, raceStart: start, marks: [start], mayBeDescent: mode === "bike" };
+      speedOn(state.speeding);
+    } else if (seconds > MAX_UNDECIDED_S) release();
+  }
+
+  /** Writes off everything held as too fast. */
+  function speedOn(speeding: Speeding): void {
+    for (const sample of state.held.slice(1)) {
+      const mark = speeding.marks[speeding.marks.length - 1];
+      if (sample.link === "gap") speeding.mayBeDescent = false;
+      if (secondsBetween(mark, sample) < MARK_EVERY_S) continue;
+      speeding.marks.push(sample);
+      speeding.inVehicle ||= outruns(speeding.raceStart, sample, vehicleMps);
+      if (mpsBetween(speeding.raceStart, sample) <= vehicleMps) speeding.raceStart = sample;
+    }
+    state.held = state.held.slice(-1);
+    const seconds = secondsBetween(speeding.marks[0], state.held[0]);
+    if (speeding.inVehicle || seconds > MAX_DESCENT_S) speeding.mayBeDescent = false;
+    if (!speeding.mayBeDescent) speeding.marks = speeding.marks.slice(-1);
+  }
+
+  function whileSpeeding(speeding: Speeding, sample: Sample): void {
+    const start = state.held[0];
+    const seconds = secondsBetween(start, sample);
+    const lead = leadM(start, sample);
+    state.held.push(sample);
+    if (lead >= 0) return speedOn(speeding);
+    if (seconds >= HALT_S || (!speeding.inVehicle && -lead > start.errorM + sample.errorM)) slowDown(speeding);
+  }
+
+  function slowDown({ mayBeDescent, marks }: Speeding): void {
+    const [start, ...since] = state.held;
+    if (mayBeDescent) {
+      for (const mark of marks.slice(1)) if (mark.timeMs < start.timeMs) next.push({ ...mark, link: "descent" });
+    }
+    next.push({ ...start, link: mayBeDescent ? "descent" : "gap" });
+    state.speeding = null;
+    state.held = [start];
+    since.forEach(push);
+  }
+
+  function settle(): void {
+    while (state.speeding) slowDown(state.speeding);
+    const { held } = state;
+    if (held.length > 1 && outruns(held[0], held[held.length - 1], capMps)) state.held = [];
+    else release();
+  }
+
+  function push(sample: Sample): void {
+    if (state.speeding) whileSpeeding(state.speeding, sample);
+    else whileSlow(sample);
+  }
+
+  return {
+    push,
+    finish() {
+      settle();
+      next.finish();
+    },
+  };
+}

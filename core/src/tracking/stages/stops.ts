@@ -1,0 +1,121 @@
+import { metresBetween } from "../../geo";
+import {
+  CLEARLY_MOVING_MPS,
+  departureIndex,
+  type Halt,
+  leaves,
+  leavingMps,
+  standingBelowMps,
+  strideRadiusM,
+} from "./halt";
+import { mpsBetween, type Sample, secondsBetween, type Stage } from "./sample";
+
+/** A stop up to this long is moving time; a longer one is left out whole. */
+const SHORT_STOP_S = 60;
+/** A briefer halt is a turn, and its shape is kept. */
+const TURN_S = 10;
+/** Someone seen moving off as the minute ends is not told "stopped", unless it then drags on. */
+const MOVING_OFF_FIXES = 5;
+const MOVING_OFF_GRACE_S = 20;
+
+interface Heading {
+  /** A little way back. Progress is getting further from here, which drift to the side is not. */
+  from: Sample;
+  /** Becomes `from` once it is far enough behind. */
+  mark: Sample;
+  standingMps: number;
+}
+
+export interface StopsState {
+  /** The last sample that made progress, and the last one passed on. */
+  arrival: Sample | null;
+  /** Null until the user has moved since a gap. */
+  heading: Heading | null;
+  halt: Halt | null;
+  /** The halt has turned out to be a long stop. */
+  stopped: boolean;
+}
+
+export function newStops(): StopsState {
+  return { arrival: null, heading: null, halt: null, stopped: false };
+}
+
+/** Finds when each stop began and ended, and replaces its drift with one link. */
+export function stopsStage(state: StopsState, next: Stage): Stage {
+  function arrive(sample: Sample): void {
+    state.arrival = sample;
+    state.halt = null;
+    state.stopped = false;
+  }
+
+  function headFrom(from: Sample, mark: Sample, travelMps: number): void {
+    state.heading = { from, mark, standingMps: standingBelowMps(travelMps, mark.errorM) };
+  }
+
+  function progresses({ from, standingMps }: Heading, arrival: Sample, sample: Sample): boolean {
+    const seconds = secondsBetween(arrival, sample);
+    if (state.halt && seconds > SHORT_STOP_S) return false;
+    return metresBetween(from, sample) - metresBetween(from, arrival) >= standingMps * seconds;
+  }
+
+  function advance({ mark }: Heading, arrival: Sample, sample: Sample): void {
+    if (state.halt) {
+      state.halt.samples.push(sample);
+      depart(state.halt, arrival);
+    } else next.push(sample);
+    arrive(sample);
+    if (metresBetween(mark, sample) >= strideRadiusM(sample.errorM)) headFrom(mark, sample, mpsBetween(mark, sample));
+  }
+
+  function depart(halt: Halt, arrival: Sample): void {
+    const index = departureIndex(halt, arrival);
+    const departure = halt.samples[index] ?? arrival;
+    const seconds = secondsBetween(arrival, departure);
+    const metres = metresBetween(arrival, departure);
+    const isLong = seconds > SHORT_STOP_S && metres < seconds * standingBelowMps(0, departure.errorM);
+    if (isLong) next.push({ ...departure, link: metres > strideRadiusM(departure.errorM) ? "creep" : "rest" });
+    const first = isLong ? index + 1 : seconds < TURN_S ? 0 : index;
+    for (const sample of halt.samples.slice(first)) next.push(sample);
+  }
+
+  function linger(arrival: Sample, sample: Sample): void {
+    const halt = (state.halt ??= { centre: arrival, samples: [], outside: false });
+    if (leaves(halt, arrival, sample)) {
+      depart(halt, arrival);
+      arrive(sample);
+      return headFrom(arrival, sample, leavingMps(halt, arrival));
+    }
+    const overS = secondsBetween(arrival, sample) - SHORT_STOP_S;
+    if (state.stopped || overS <= 0 || halt.outside) return;
+    const recent = halt.samples[Math.max(0, halt.samples.length - 1 - MOVING_OFF_FIXES)];
+    state.stopped = overS > MOVING_OFF_GRACE_S || mpsBetween(recent, sample) < CLEARLY_MOVING_MPS;
+  }
+
+  /** The line ends in a halt, with nothing to show how it would have gone on. */
+  function settle(): void {
+    const { arrival, halt, heading } = state;
+    if (!arrival || !halt) return;
+    const last = halt.samples[halt.samples.length - 1];
+    const isShort = secondsBetween(arrival, last) <= SHORT_STOP_S;
+    const cleared = metresBetween(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM));
+    if (cleared && !last.readsStill && leavingMps(halt, arrival) > CLEARLY_MOVING_MPS) depart(halt, arrival);
+    else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "step" });
+  }
+
+  return {
+    push(sample) {
+      const { arrival, heading } = state;
+      if (sample.link !== "step") {
+        settle();
+        arrive(sample);
+        state.heading = null;
+        next.push(sample);
+      } else if (heading && progresses(heading, arrival!, sample)) advance(heading, arrival!, sample);
+      else linger(arrival!, sample);
+    },
+    finish() {
+      settle();
+      next.finish();
+    },
+  };
+}

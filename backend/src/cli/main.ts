@@ -1,16 +1,20 @@
 import { LAKE_IDS } from "@lake-trail/core/lakes";
 import { MODES } from "@lake-trail/core/tracking";
-import { Command, Option } from "commander";
+import { Argument, Command, Option } from "commander";
 import { OperatorError } from "../operator-error";
 
 // Each command imports its code only when it runs, so that `replay` does not wait for the server's libraries.
 const program = new Command("lake-trail").description("The Lake Trail Tracker server and its tools.");
 
+const dataOption = new Option("--data <dir>", "the embedded database's folder").default("./data");
+const creditOption = new Option("--credit <text>", "the data's source, shown with the map");
+const lakeArgument = new Argument("<lake>", "the lake").choices(LAKE_IDS);
+
 program
   .command("serve")
   .description("run the server, and the browser app with it")
   .option("--port <number>", "0 takes any free one (default: PORT, or 8080)")
-  .option("--data <dir>", "the embedded database's folder", "./data")
+  .addOption(dataOption)
   .action(async (options) => (await import("./serve")).serve(options));
 
 program
@@ -21,6 +25,32 @@ program
   .addOption(new Option("--lake <id>", "also measure progress round this lake").choices(LAKE_IDS))
   .option("--json", "print one line of JSON for each file")
   .action(async (files, options) => (await import("./replay")).replay(files, options));
+
+program
+  .command("import-route")
+  .description("give a lake a new route; progress carries over")
+  .addArgument(lakeArgument)
+  .argument("<file>", "the whole circuit, as GPX or GeoJSON")
+  .option("--also <file...>", "other signed ways or diversions, for which the corridor is widened")
+  .addOption(creditOption)
+  .addOption(dataOption)
+  .action(async (lake, file, options) => (await import("./imports")).importRoute(lake, file, options));
+
+program
+  .command("import-places")
+  .description("replace a lake's restaurants, beaches and sights")
+  .addArgument(lakeArgument)
+  .argument("<file>", "CSV, or a GeoJSON export from OpenStreetMap")
+  .addOption(creditOption)
+  .addOption(dataOption)
+  .action(async (lake, file, options) => (await import("./imports")).importPlaces(lake, file, options));
+
+program
+  .command("import-partners")
+  .description("set who honours each challenge's coupon")
+  .argument("<file>", "CSV")
+  .addOption(dataOption)
+  .action(async (file, options) => (await import("./imports")).importPartners(file, options));
 
 await program.parseAsync().catch((error) => {
   if (error instanceof OperatorError) program.error(error.message);

@@ -1,5 +1,6 @@
-import { FileError, located, MAX_FILE_BYTES } from "@lake-trail/core/files";
+import { FileError, MAX_FILE_BYTES } from "@lake-trail/core/files";
 import { createReadStream } from "node:fs";
+import { OperatorError } from "../operator-error";
 import { userPath } from "./user-path";
 
 const CAUSES: Record<string, string> = {
@@ -24,11 +25,11 @@ async function readText(file: string): Promise<string> {
   }
 }
 
-/** Reads a file named on the command line. Any `FileError` on the way names it. */
+/** Reads a file named on the command line. A `FileError` on the way becomes a message that names the file. */
 export async function readUserFile<Content>(file: string, read: (text: string) => Content): Promise<Content> {
   try {
     return read(await readText(file));
   } catch (error) {
-    throw located(error, file);
+    throw error instanceof FileError ? new OperatorError(`${file}: ${error.message}`) : error;
   }
 }

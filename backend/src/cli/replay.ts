@@ -1,9 +1,11 @@
 import { medalsReached } from "@lake-trail/core/awards";
-import { FileError, readTrack } from "@lake-trail/core/files";
+import { readTrack } from "@lake-trail/core/files";
 import { BUNDLED_LAKES, type Lake, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { missingStretches, progressOf } from "@lake-trail/core/progress";
 import { createTracker, type Fix, type Measurement, type Mode } from "@lake-trail/core/tracking";
+import { OperatorError } from "../operator-error";
 import { readUserFile } from "./read-file";
+import { printReport, type ReportRow } from "./report";
 
 export interface ReplayOptions {
   mode: Mode;
@@ -46,23 +48,23 @@ function clockOf(seconds: number): string {
   return parts.map((part) => String(Math.floor(part)).padStart(2, "0")).join(":");
 }
 
-function tourRows(lake: Lake, { coverage }: Replayed): [string, string][] {
+function tourRows(lake: Lake, { coverage }: Replayed): ReportRow[] {
   const progress = progressOf(lake, coverage);
   const missing = progress.completed ? [] : missingStretches(lake, coverage).slice(0, LISTED_MISSING_STRETCHES);
   return [
     [lake.name, `${progress.coveredKm.toFixed(2)} of ${lake.routeLengthKm} km, ${progress.percent} %`],
     ["Completed", progress.completed ? "yes" : `no, ${progress.neededKm.toFixed(2)} km to go`],
     ["Medals", String(medalsReached(lake.id, progress).length)],
-    ...missing.map(({ fromTown, toTown, km }, index): [string, string] => [
+    ...missing.map(({ fromTown, toTown, km }, index): ReportRow => [
       index === 0 ? "Missing" : "",
       `${fromTown === toTown ? fromTown : `${fromTown} – ${toTown}`}, ${km.toFixed(2)} km`,
     ]),
   ];
 }
 
-function report(replayed: Replayed, lake?: Lake): string {
-  const { file, fixCount, distanceM, movingSeconds, speedKmh } = replayed;
-  const rows: [string, string][] = [
+function reportRows(replayed: Replayed, lake?: Lake): ReportRow[] {
+  const { fixCount, distanceM, movingSeconds, speedKmh } = replayed;
+  return [
     ["Fixes", String(fixCount)],
     ["Distance", `${(distanceM / 1000).toFixed(2)} km`],
     ["Moving time", clockOf(movingSeconds)],
@@ -70,19 +72,21 @@ function report(replayed: Replayed, lake?: Lake): string {
     ["Last speed", `${speedKmh.toFixed(1)} km/h`],
     ...(lake ? tourRows(lake, replayed) : []),
   ];
-  return [file, ...rows.map(([label, value]) => `  ${label.padEnd(15)}${value}`), ""].join("\n");
 }
 
 /** A bad file is reported and fails the command, but does not keep the others from being measured. */
 export async function replay(files: string[], options: ReplayOptions): Promise<void> {
+  // A reader such as `head` may close the pipe before the last file.
+  process.stdout.on("error", (error: NodeJS.ErrnoException) => process.exit(error.code === "EPIPE" ? 0 : 1));
   const lake = options.lake && BUNDLED_LAKES[options.lake];
   for (const file of files) {
     try {
       const replayed = measure(file, await readUserFile(file, readTrack), options.mode, lake);
-      console.log(options.json ? jsonLine(replayed, lake) : report(replayed, lake));
+      if (options.json) console.log(jsonLine(replayed, lake));
+      else printReport(file, reportRows(replayed, lake));
     } catch (error) {
-      if (!(error instanceof FileError)) throw error;
-      console.error(`error: ${error.message}`);
+      if (!(error instanceof OperatorError)) throw error;
+      console.error(error.message);
       process.exitCode = 1;
     }
   }

@@ -10,6 +10,15 @@ const BUSY_HOLDER_MS = 60_000;
 const DEAD_HOLDER_MS = 2_000;
 const RETRY_MS = 200;
 
+export class FolderInUseError extends OperatorError {
+  constructor(
+    folder: string,
+    readonly holder: number,
+  ) {
+    super(`${folder} is in use by process ${holder}. Stop that first, or choose another --data.`);
+  }
+}
+
 function isRunning(pid: number): boolean {
   try {
     return pid > 0 && process.kill(pid, 0);
@@ -31,9 +40,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
       return release;
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== "ELOCKED") throw error;
-      if (held) {
-        throw new OperatorError(`${folder} is in use by process ${holder}. Stop that first, or choose another --data.`);
-      }
+      if (held) throw new FolderInUseError(folder, holder);
       await sleep(RETRY_MS);
     }
   }

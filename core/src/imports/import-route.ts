@@ -5,7 +5,8 @@ import { coordinates, kilometres, lengthOfLine, withShortLegs } from "./lines";
 import { closeRing } from "./ring";
 import { refuseOtherLake, refuseUnfinishable, refuseWrongLength } from "./route-checks";
 
-const CORRIDOR_M = 150;
+/** How far from an imported line a fix still snaps, unless another way needs more. */
+export const CORRIDOR_M = 150;
 /** Finer than a phone can tell, and it keeps the route small enough to send. */
 const SIMPLIFY_TOLERANCE_M = 5;
 

@@ -1,0 +1,111 @@
+import {
+  coordinates,
+  CORRIDOR_M,
+  describeRouteChange,
+  describeSkipped,
+  kilometres,
+  readLines,
+  readPartners,
+  readPlaces,
+  withImportedRoute,
+  withOtherWay,
+} from "@lake-trail/core/imports";
+import { BUNDLED_LAKES, type Lake, type LakeId, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
+import { readConfig } from "../config";
+import type { Db } from "../db/database";
+import { FolderInUseError } from "../db/folder-lock";
+import { openDatabase } from "../db/open";
+import { OperatorError } from "../operator-error";
+import { storePartners, storePlaces, storeRoute } from "../services/imports";
+import { readUserFile } from "./read-file";
+import { printReport, type ReportRow } from "./report";
+import { userPath } from "./user-path";
+
+export interface ImportOptions {
+  data: string;
+  credit?: string;
+  also?: string[];
+}
+
+const DEFAULT_CREDIT = "Lake Trail Tracker";
+
+/** Called only once a file has passed every check, so that a bad one does not even create the data folder. */
+async function store<Result>(
+  { data }: ImportOptions,
+  work: (db: Db) => Promise<Result>,
+): Promise<{ result: Result; storedIn: ReportRow }> {
+  // An import needs none of the server's other settings, even in production.
+  const config = readConfig({ DATABASE_URL: process.env.DATABASE_URL }, { dataDir: userPath(data) });
+  const { db, close } = await openDatabase(config).catch((error) => {
+    if (!(error instanceof FolderInUseError)) throw error;
+    throw new OperatorError(
+      `Nothing was imported: ${config.dataDir} is in use by process ${error.holder}. ` +
+        "Stop the server, run this command again, and then start the server.",
+    );
+  });
+  const result = await work(db).finally(close);
+  return { result, storedIn: ["Database", config.databaseUrl ? "PostgreSQL, from DATABASE_URL" : config.dataDir] };
+}
+
+export async function importRoute(id: LakeId, file: string, options: ImportOptions): Promise<void> {
+  const imported = await readUserFile(file, (text) => withImportedRoute(BUNDLED_LAKES[id], readLines(text)));
+  let { lake } = imported;
+  for (const other of options.also ?? [])
+    lake = await readUserFile(other, (text) => withOtherWay(lake, readLines(text)));
+
+  const { result, storedIn } = await store(options, (db) =>
+    storeRoute(db, id, lake.waypoints, options.credit ?? DEFAULT_CREDIT),
+  );
+  const { before, after } = result;
+  if (after === before) return printReport(`${lake.name} has this route already.`, [storedIn]);
+
+  const change = describeRouteChange(before, after);
+  const metres = (value: number): string => `${Math.round(value)} m`;
+  const widened =
+    change.widenedM > 0 ? `; up to ${metres(change.widestCorridorM)} on ${kilometres(change.widenedM)}` : "";
+  printReport(`Imported route version ${after.routeVersion} of ${lake.name}.`, [
+    ["Length", `${kilometres(change.lengthM)} (stated: ${lake.routeLengthKm} km)`],
+    ["End gap closed", metres(imported.gapM)],
+    [
+      "Line moved",
+      `${metres(change.meanMoveM)} on average; ${metres(change.greatestMoveM)} at most, at ${coordinates(change.greatestMoveAt)}`,
+    ],
+    ["Corridor", metres(CORRIDOR_M) + widened],
+    ["Credit", after.credits.route],
+    storedIn,
+  ]);
+}
+
+export async function importPlaces(id: LakeId, file: string, options: ImportOptions): Promise<void> {
+  const { places, skipped, credit } = await readUserFile(file, (text) => readPlaces(text, BUNDLED_LAKES[id]));
+  const { result, storedIn } = await store(options, (db) =>
+    storePlaces(db, id, places, options.credit ?? credit ?? DEFAULT_CREDIT),
+  );
+  const { before, after } = result;
+  if (after === before) return printReport(`${after.name} has these places already.`, [storedIn]);
+
+  const count = (lake: Lake, category: string): number =>
+    lake.places.filter((place) => place.category === category).length;
+  printReport(`Imported places version ${after.placesVersion} of ${after.name}.`, [
+    ...PLACE_CATEGORIES.map((each): ReportRow => [each, `${count(after, each)} (before: ${count(before, each)})`]),
+    ["Left out", describeSkipped(skipped) || "none"],
+    ["Credit", after.credits.places],
+    storedIn,
+  ]);
+}
+
+export async function importPartners(file: string, options: ImportOptions): Promise<void> {
+  const { partners, unusedRows } = await readUserFile(file, readPartners);
+  const { result, storedIn } = await store(options, (db) => storePartners(db, partners));
+  const isImported = (id: string): boolean => partners.some(({ challengeId }) => challengeId === id);
+  printReport(`Imported the partners of ${partners.length} of ${result.length} challenges.`, [
+    ...result.map(({ challengeId, name, sample }): ReportRow => [
+      challengeId,
+      sample
+        ? "still a sample: production mode will not start"
+        : name + (isImported(challengeId) ? "" : " (as before)"),
+    ]),
+    ["Rows not used", unusedRows > 0 ? `${unusedRows}, since a challenge has one partner` : "none"],
+    storedIn,
+  ]);
+}

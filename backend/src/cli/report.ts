@@ -1,0 +1,6 @@
+export type ReportRow = [label: string, value: string];
+
+export function printReport(title: string, rows: ReportRow[]): void {
+  const width = Math.max(...rows.map(([label]) => label.length));
+  console.log([title, ...rows.map(([label, value]) => `  ${label.padEnd(width)}  ${value}`)].join("\n"));
+}

@@ -1,0 +1,69 @@
+import type { ChallengeId } from "@lake-trail/core/awards";
+import type { ImportedPartners } from "@lake-trail/core/imports";
+import type { Lake, LakeId, Place, Waypoint } from "@lake-trail/core/lakes";
+import { and, eq } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
+import type { Db } from "../db/database";
+import { readLake } from "../db/lakes";
+import { lakeVersions, partners } from "../db/schema";
+
+/** They are the same object when the import held nothing new, so that phones download nothing. */
+export interface LakeUpdate {
+  before: Lake;
+  after: Lake;
+}
+
+/** Imports for one lake take turns, so that neither builds on a version that the other is replacing. */
+function updateLake(db: Db, id: LakeId, change: (lake: Lake) => Lake): Promise<LakeUpdate> {
+  return db.transaction(async (db) => {
+    const { lakeId, routeVersion } = lakeVersions;
+    await db
+      .select({ lakeId })
+      .from(lakeVersions)
+      .where(and(eq(lakeId, id), eq(routeVersion, 1)))
+      .for("no key update");
+    const before = await readLake(db, id);
+    if (!before) throw new Error(`The database has no route for ${id}.`);
+    const after = change(before);
+    const content = { placesVersion: after.placesVersion, lake: after };
+    await db
+      .insert(lakeVersions)
+      .values({ lakeId: id, routeVersion: after.routeVersion, ...content })
+      .onConflictDoUpdate({ target: [lakeId, routeVersion], set: content });
+    return { before, after };
+  });
+}
+
+/** Adds a version. The earlier ones stay, since coverage is carried over from the route that it was measured on. */
+export function storeRoute(db: Db, id: LakeId, waypoints: Waypoint[], credit: string): Promise<LakeUpdate> {
+  return updateLake(db, id, (lake) =>
+    isDeepStrictEqual([lake.waypoints, lake.credits.route], [waypoints, credit])
+      ? lake
+      : { ...lake, routeVersion: lake.routeVersion + 1, waypoints, credits: { ...lake.credits, route: credit } },
+  );
+}
+
+/** Replaces all of the lake's places. */
+export function storePlaces(db: Db, id: LakeId, places: Place[], credit: string): Promise<LakeUpdate> {
+  return updateLake(db, id, (lake) =>
+    isDeepStrictEqual([lake.places, lake.credits.places], [places, credit])
+      ? lake
+      : { ...lake, placesVersion: lake.placesVersion + 1, places, credits: { ...lake.credits, places: credit } },
+  );
+}
+
+/** Returns every challenge's partner, also those that the import left as they were. */
+export function storePartners(
+  db: Db,
+  imported: ImportedPartners["partners"],
+): Promise<{ challengeId: ChallengeId; name: string; sample: boolean }[]> {
+  return db.transaction(async (db) => {
+    for (const { challengeId, ...partner } of imported) {
+      await db
+        .update(partners)
+        .set({ ...partner, sample: false })
+        .where(eq(partners.challengeId, challengeId));
+    }
+    return db.select().from(partners).orderBy(partners.challengeId);
+  });
+}

@@ -1,8 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
@@ -10,7 +11,7 @@ import { MessageBar } from "@/components/shell/message-bar";
 import { StorageGate } from "@/components/shell/storage-gate";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
-import { i18n } from "@/i18n";
+import { i18n, languageAmong } from "@/i18n";
 import { navigationThemeOf } from "@/navigation/navigation-theme";
 import { RootStack } from "@/navigation/root-stack";
 import { followDeviceState } from "@/services/network";
@@ -21,6 +22,10 @@ followDeviceState();
 export function AppRoot(): ReactElement {
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
   const [fontsLoaded, fontError] = useFonts(INTERFACE_FONTS);
+  // Android and browsers change language without restarting the app.
+  const language = languageAmong(useLocales());
+  useEffect(() => void i18n.changeLanguage(language), [language]);
+
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <QueryClientProvider client={queryClient}>

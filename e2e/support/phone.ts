@@ -4,6 +4,7 @@ import type { Fix } from "@lake-trail/core/tracking";
 import type { Browser, BrowserContextOptions, CDPSession, Page } from "@playwright/test";
 import { join } from "node:path";
 import { deviceScript } from "./device-script";
+import { auditScreen } from "./screen-audit";
 import { type Server, SERVER_START_MS } from "./server";
 
 export const OUTPUT = join(import.meta.dirname, "../output");
@@ -73,12 +74,8 @@ export class Phone {
     }
   }
 
-  /** Saves the screen in light and dark, as e2e/output/screens/NAME-light.png and NAME-dark.png. */
-  async photograph(name: string) {
-    for (const colorScheme of ["dark", "light"] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.evaluate("new Promise((done) => setTimeout(() => requestAnimationFrame(done), 200))");
-      await this.page.screenshot({ path: join(OUTPUT, "screens", `${name}-${colorScheme}.png`) });
-    }
+  /** Saves and audits the screen in each look, as e2e/output/screens/NAME-LOOK.png. */
+  photograph(name: string) {
+    return auditScreen(this.page, join(OUTPUT, "screens", name));
   }
 }

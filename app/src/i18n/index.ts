@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { getLocales, type Locale } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { en } from "./en";
@@ -14,8 +14,8 @@ declare module "i18next" {
 }
 
 /** The first of the phone's preferred languages that the app speaks. */
-function deviceLanguage(): Language {
-  const preferred = getLocales().map((locale) => locale.languageCode);
+export function languageAmong(locales: Locale[]): Language {
+  const preferred = locales.map((locale) => locale.languageCode);
   return preferred.find((code): code is Language => LANGUAGES.some((language) => language === code)) ?? "en";
 }
 
@@ -23,7 +23,7 @@ function deviceLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  lng: deviceLanguage(),
+  lng: languageAmong(getLocales()),
   initAsync: false,
   resources: { en: { translation: en }, hu: { translation: hu satisfies typeof en } },
   // React draws values as text; `skipOnVariables` (the default) keeps a name like "{{x}}" from being expanded.

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
+import { CouponScreen } from "@/screens/coupon-screen";
+import { CouponsScreen } from "@/screens/coupons-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { Tabs } from "./tabs";
 
@@ -25,6 +27,11 @@ export function RootStack(): ReactElement {
 
       <Stack.Group navigationKey="awards">
         <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
+      </Stack.Group>
+
+      <Stack.Group navigationKey="coupons">
+        <Stack.Screen name="Coupons" component={CouponsScreen} options={{ title: t("common.you.coupons") }} />
+        <Stack.Screen name="Coupon" component={CouponScreen} options={{ title: t("coupons.coupon") }} />
       </Stack.Group>
 
       <Stack.Group navigationKey="social">{null}</Stack.Group>

@@ -8,6 +8,7 @@ import { TopBar } from "@/components/shell/top-bar";
 import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
+import { LeaderboardScreen } from "@/screens/leaderboard-screen";
 import { MapScreen } from "@/screens/map-screen";
 import { MedalsScreen } from "@/screens/medals-screen";
 import { YouScreen } from "@/screens/you-screen";
@@ -43,7 +44,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Medals" component={MedalsScreen} />
-
+      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Tab.Screen name="You" component={YouScreen} />
     </Tab.Navigator>
   );

@@ -1,14 +1,66 @@
-import { BUNDLED_LAKES, type LakeId } from "@lake-trail/core/lakes";
-import { type ReactElement, useState } from "react";
+import { PLACE_CATEGORIES, type PlaceCategory } from "@lake-trail/core/lakes";
+import { spanLines } from "@lake-trail/core/progress";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Choices } from "@/components/common/choices";
+import { PAGE_CONTENT } from "@/components/common/page";
 import { LakePicker } from "@/components/common/pickers";
-import { TrailMap } from "@/components/map/trail-map";
+import type { MapLine } from "@/components/map/model";
+import { MapActions } from "@/components/places/map-actions";
+import { PlacesMap } from "@/components/places/places-map";
+import { PLACE_ICONS } from "@/constants/icons";
+import { SPACE } from "@/constants/layout";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { usePosition } from "@/hooks/location/usePosition";
+import { useChosenLake } from "@/hooks/lakes/useChosenLake";
+import { useCoveredSpans } from "@/hooks/tours/useTours";
 
 export function MapScreen(): ReactElement {
-  const [lakeId, setLakeId] = useState<LakeId>("balaton");
+  const { t } = useTranslation();
+  const [lakeId, chooseLake] = useChosenLake();
+  const [categories, setCategories] = useState<PlaceCategory[]>([...PLACE_CATEGORIES]);
+  const lake = useLakes()[lakeId];
+  const position = usePosition(useIsFocused());
+  const covered = useCoveredSpans(lakeId).data;
+  const lines = useMemo(
+    () =>
+      spanLines(lake, covered ?? []).map((points, index): MapLine => ({
+        id: `covered-${index}`,
+        kind: "covered",
+        points,
+      })),
+    [lake, covered],
+  );
+
+  const toggle = (category: PlaceCategory): void =>
+    setCategories(PLACE_CATEGORIES.filter((each) => categories.includes(each) !== (each === category)));
+
   return (
     <>
-      <LakePicker value={lakeId} onChange={setLakeId} />
-      <TrailMap lake={BUNDLED_LAKES[lakeId]} />
+      <View style={[PAGE_CONTENT, styles.filters]}>
+        <LakePicker value={lakeId} onChange={chooseLake} />
+        <Choices
+          label={t("map.places")}
+          options={PLACE_CATEGORIES.map((value) => ({
+            value,
+            label: t(`map.categories.${value}`),
+            icon: PLACE_ICONS[value],
+          }))}
+          chosen={categories}
+          onPress={toggle}
+        />
+      </View>
+      <View style={styles.map}>
+        <PlacesMap key={lakeId} lake={lake} categories={categories} lines={lines} position={position} />
+        <MapActions lake={lake} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACE.xs, paddingVertical: SPACE.sm },
+  map: { flex: 1 },
+});

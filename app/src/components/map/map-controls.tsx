@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useTrailTheme } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/map/useCamera";
-import { GlyphButton } from "../common/glyph-button";
+import { MapButton } from "./map-button";
 
 interface Props {
   control: CameraControl;
@@ -14,17 +13,14 @@ interface Props {
 
 export function MapControls({ control, canFollow, onWholeLake }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTrailTheme();
-  const plain = { style: [styles.button, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }] };
-  const lit = { style: { backgroundColor: colors.primary }, color: colors.onPrimary };
   return (
     <View style={styles.column}>
-      <GlyphButton {...plain} icon="plus" label={t("map.zoomIn")} onPress={() => control.zoom(2)} />
-      <GlyphButton {...plain} icon="minus" label={t("map.zoomOut")} onPress={() => control.zoom(0.5)} />
-      <GlyphButton {...plain} icon="arrow-expand-all" label={t("map.wholeLake")} onPress={onWholeLake} />
+      <MapButton icon="plus" label={t("map.zoomIn")} onPress={() => control.zoom(2)} />
+      <MapButton icon="minus" label={t("map.zoomOut")} onPress={() => control.zoom(0.5)} />
+      <MapButton icon="arrow-expand-all" label={t("map.wholeLake")} onPress={onWholeLake} />
       {canFollow && (
-        <GlyphButton
-          {...(control.following ? lit : plain)}
+        <MapButton
+          lit={control.following}
           icon={control.following ? "crosshairs-gps" : "crosshairs"}
           label={t("map.follow")}
           onPress={control.startFollowing}
@@ -46,5 +42,4 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     pointerEvents: "box-none",
   },
-  button: { borderWidth: 1 },
 });

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { CORNER, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import type { StoredCoupon } from "@/data/schema";
+import { useFormats } from "@/hooks/common/useFormats";
+import { statusOf } from "@/services/coupons";
+import { Glyph } from "../common/glyph";
+import { Panel } from "../common/panel";
+import { Muted } from "../common/typography";
+import { CouponStatusTag } from "./coupon-status-tag";
+
+/** What the partner's staff look at. */
+export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const formats = useFormats();
+  const { confirmed } = coupon;
+  const usable = statusOf(coupon) === "issued";
+
+  return (
+    <Panel style={styles.ticket}>
+      <Glyph name="ice-cream" size={56} color={usable ? colors.tertiary : colors.outline} />
+      <Text variant="titleLarge" style={styles.centred}>
+        {confirmed?.partner.name ?? t("coupons.coupon")}
+      </Text>
+      <Muted style={styles.centred}>
+        {confirmed?.partner.address ?? t(`coupons.challenges.${coupon.challengeId}`)}
+      </Muted>
+      <View>
+        <CouponStatusTag coupon={coupon} />
+      </View>
+      {confirmed && (
+        <>
+          <View style={[styles.stub, { borderColor: colors.outline }]}>
+            <Muted>{t("coupons.code")}</Muted>
+            <Text
+              selectable
+              variant="headlineMedium"
+              maxFontSizeMultiplier={1.2}
+              style={[styles.code, !usable && styles.spent]}
+            >
+              {confirmed.code}
+            </Text>
+          </View>
+          <Muted style={styles.centred}>
+            {confirmed.redeemedAtMs === null
+              ? t("coupons.expires", { date: formats.dateTime(confirmed.expiresAtMs) })
+              : t("coupons.redeemedAt", { date: formats.dateTime(confirmed.redeemedAtMs) })}
+          </Muted>
+        </>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { alignItems: "center", paddingVertical: SPACE.xl },
+  centred: { textAlign: "center", maxWidth: "100%" },
+  stub: {
+    alignSelf: "stretch",
+    alignItems: "center",
+    marginVertical: SPACE.sm,
+    paddingVertical: SPACE.md,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderRadius: CORNER,
+  },
+  code: { letterSpacing: 2 },
+  spent: { textDecorationLine: "line-through" },
+});

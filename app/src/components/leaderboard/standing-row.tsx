@@ -1,0 +1,51 @@
+import type { LeaderboardRow } from "@lake-trail/core/contracts";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useFormats } from "@/hooks/common/useFormats";
+import { Panel } from "../common/panel";
+
+const PODIUM_PLACES = 3;
+
+interface Props extends Pick<LeaderboardRow, "displayName" | "totalKm"> {
+  /** Null for someone with no distance on this board. */
+  rank: number | null;
+  own: boolean;
+  testID: string;
+}
+
+export function StandingRow({ rank, displayName, totalKm, own, testID }: Props): ReactElement {
+  const { colors } = useTrailTheme();
+  const formats = useFormats();
+  const podium = rank !== null &&
+    rank <= PODIUM_PLACES && { backgroundColor: colors.tertiary, color: colors.onTertiary };
+  return (
+    <Panel testID={testID} style={[styles.row, own && { backgroundColor: colors.primaryContainer }]}>
+      <Text variant="labelLarge" style={[styles.rank, podium]}>
+        {rank === null ? "–" : formats.number(rank, 0)}
+      </Text>
+      <Text variant="bodyLarge" style={styles.name}>
+        {displayName}
+      </Text>
+      <Text variant="titleSmall" style={styles.figure}>
+        {formats.km(totalKm)}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    padding: SPACE.md,
+    columnGap: SPACE.md,
+    rowGap: 0,
+  },
+  rank: { minWidth: 28, padding: SPACE.xs, borderRadius: 28, overflow: "hidden", textAlign: "center" },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  figure: { marginLeft: "auto", fontVariant: ["tabular-nums"] },
+});

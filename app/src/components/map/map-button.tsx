@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { IconName } from "@/constants/icons";
+import { useTrailTheme } from "@/constants/theme";
+import { GlyphButton } from "../common/glyph-button";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  lit?: boolean;
+  onPress: () => void;
+}
+
+/** A round button that floats over a map. */
+export function MapButton({ lit, ...button }: Props): ReactElement {
+  const { colors } = useTrailTheme();
+  const fill = { backgroundColor: lit ? colors.primary : colors.surface, borderColor: colors.outlineVariant };
+  return <GlyphButton {...button} color={lit ? colors.onPrimary : undefined} style={[styles.button, fill]} />;
+}
+
+const styles = StyleSheet.create({
+  button: { borderWidth: 1 },
+});

@@ -1,0 +1,22 @@
+import type { Lake } from "@lake-trail/core/lakes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { ActionButton } from "../common/action-button";
+import { Sheet } from "../common/sheet";
+import { Muted } from "../common/typography";
+
+export function CreditsSheet({ lake, onDismiss }: { lake: Lake; onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet visible title={t("map.credits.title")} onDismiss={onDismiss}>
+      {(["route", "towns", "places"] as const).map((part) => (
+        <Text key={part} variant="bodyLarge">
+          {t(`map.credits.${part}`, { source: lake.credits[part] })}
+        </Text>
+      ))}
+      <Muted>{t("map.credits.note")}</Muted>
+      <ActionButton kind="secondary" label={t("common.close")} onPress={onDismiss} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BlankState } from "@/components/common/blank-state";
+import { Loaded } from "@/components/common/loaded";
+import { Notice } from "@/components/common/notice";
+import { Page } from "@/components/common/page";
+import { CouponTicket } from "@/components/coupons/coupon-ticket";
+import { RedeemAction } from "@/components/coupons/redeem-action";
+import type { ScreenProps } from "@/constants/routes";
+import { useCoupons } from "@/hooks/coupons/useCoupons";
+
+export function CouponScreen({ route }: ScreenProps<"Coupon">): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <Loaded query={useCoupons()}>
+        {(coupons) => {
+          const stored = coupons.find((coupon) => coupon.challengeId === route.params.challengeId);
+          if (!stored) {
+            return (
+              <BlankState icon="ice-cream" title={t("coupons.missing.title")} message={t("coupons.missing.message")} />
+            );
+          }
+          return (
+            <>
+              <CouponTicket coupon={stored} />
+              {stored.confirmed?.partner.sample && <Notice tone="warning" message={t("coupons.sample")} />}
+              {stored.confirmed ? (
+                <RedeemAction stored={stored} coupon={stored.confirmed} />
+              ) : (
+                <Notice icon="cloud-sync-outline" message={t("coupons.pending")} />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}

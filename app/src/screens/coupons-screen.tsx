@@ -1,0 +1,55 @@
+import { CHALLENGE_IDS } from "@lake-trail/core/awards";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LinkRow } from "@/components/common/link-row";
+import { Loaded } from "@/components/common/loaded";
+import { Page } from "@/components/common/page";
+import { Muted, SectionTitle } from "@/components/common/typography";
+import { CouponStatusTag } from "@/components/coupons/coupon-status-tag";
+import type { ScreenProps } from "@/constants/routes";
+import { useCoupons } from "@/hooks/coupons/useCoupons";
+import { useServerQuery } from "@/hooks/server/useServerQuery";
+
+export function CouponsScreen({ navigation }: ScreenProps<"Coupons">): ReactElement {
+  const { t } = useTranslation();
+  const partners = useServerQuery("listPartners", {}).data?.partners;
+  return (
+    <Page>
+      <Loaded query={useCoupons()}>
+        {(coupons) => {
+          const toEarn = CHALLENGE_IDS.filter((id) => !coupons.some((coupon) => coupon.challengeId === id));
+          return (
+            <>
+              {coupons.length > 0 && <SectionTitle>{t("coupons.yours")}</SectionTitle>}
+              {coupons.map((coupon) => (
+                <LinkRow
+                  key={coupon.challengeId}
+                  icon="ice-cream"
+                  title={t(`coupons.challenges.${coupon.challengeId}`)}
+                  detail={coupon.confirmed?.partner.name}
+                  onPress={() => navigation.navigate("Coupon", { challengeId: coupon.challengeId })}
+                >
+                  <CouponStatusTag coupon={coupon} />
+                </LinkRow>
+              ))}
+              {toEarn.length > 0 && (
+                <>
+                  <SectionTitle>{t("coupons.toEarn")}</SectionTitle>
+                  <Muted>{t("coupons.toEarnHint")}</Muted>
+                </>
+              )}
+              {toEarn.map((id) => (
+                <LinkRow
+                  key={id}
+                  icon="lock-outline"
+                  title={t(`coupons.challenges.${id}`)}
+                  detail={partners?.find((partner) => partner.challengeId === id)?.name}
+                />
+              ))}
+            </>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import type { LeaderboardFilter } from "@lake-trail/core/contracts";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { BlankState } from "@/components/common/blank-state";
+import { Loaded } from "@/components/common/loaded";
+import { PAGE_CONTENT } from "@/components/common/page";
+import { StaleNotice } from "@/components/common/stale-notice";
+import { BoardFilters } from "@/components/leaderboard/board-filters";
+import { StandingRow } from "@/components/leaderboard/standing-row";
+import { SPACE } from "@/constants/layout";
+import { useChosenLake } from "@/hooks/lakes/useChosenLake";
+import { useServerQuery } from "@/hooks/server/useServerQuery";
+
+export function LeaderboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [lake] = useChosenLake();
+  const [picked, pick] = useState<LeaderboardFilter>();
+  const filter = picked ?? { lake, period: "week", mode: "all" };
+  const board = useServerQuery("getLeaderboard", { query: filter });
+  const me = board.data?.me;
+
+  return (
+    <>
+      <FlatList
+        data={board.data?.rows}
+        keyExtractor={(row) => row.userId}
+        renderItem={({ item }) => <StandingRow {...item} own={item.userId === me?.userId} testID="standing" />}
+        contentContainerStyle={[PAGE_CONTENT, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <BoardFilters filter={filter} onChange={pick} />
+            <StaleNotice query={board} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Loaded remote query={board}>
+            {() => (
+              <BlankState
+                icon="trophy-outline"
+                title={t("leaderboard.empty.title")}
+                message={t("leaderboard.empty.message")}
+              />
+            )}
+          </Loaded>
+        }
+      />
+      {board.data && (
+        <View style={[PAGE_CONTENT, styles.pinned]}>
+          <StandingRow
+            own
+            rank={me?.rank ?? null}
+            displayName={t("leaderboard.you")}
+            totalKm={me?.totalKm ?? 0}
+            testID="own-standing"
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: SPACE.xs, paddingVertical: SPACE.sm },
+  header: { gap: SPACE.sm, marginBottom: SPACE.sm },
+  pinned: { paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,36 @@
+import { couponStatusAt, type CouponStatus } from "@lake-trail/core/awards";
+import type { Coupon } from "@lake-trail/core/contracts";
+import uuid from "react-native-uuid";
+import { isRefusal } from "@/api/api-error";
+import { request } from "@/api/request";
+import { updateCoupon } from "@/data/coupons";
+import { write } from "@/data/database";
+import type { StoredCoupon } from "@/data/schema";
+import { clock } from "./clock";
+import { refreshStoredData } from "./stored-data";
+
+export type ShownStatus = CouponStatus | "pending";
+
+/** The server's word holds; an issued coupon also runs out by the phone's clock. */
+export function statusOf({ confirmed }: StoredCoupon): ShownStatus {
+  if (!confirmed) return "pending";
+  return confirmed.status === "issued" ? couponStatusAt(confirmed, clock.now()) : confirmed.status;
+}
+
+/** Throws if the coupon was not redeemed by this attempt. A refusal also updates its status. */
+export async function redeemCoupon(stored: StoredCoupon, coupon: Coupon): Promise<void> {
+  // Kept until an answer comes: after a lost reply, the retry must be told "done", not "already redeemed".
+  const idempotencyKey = stored.redeemKey ?? uuid.v4();
+  await write((db) => updateCoupon(db, stored, { redeemKey: idempotencyKey }));
+  const settle = (confirmed: Coupon): Promise<void> =>
+    write((db) => updateCoupon(db, stored, { confirmed, redeemKey: null }));
+  try {
+    await settle(await request("redeemCoupon", { params: { id: coupon.id }, body: { idempotencyKey } }, stored.userId));
+  } catch (error) {
+    if (isRefusal(error, "coupon_redeemed")) await settle({ ...coupon, status: "redeemed" });
+    if (isRefusal(error, "coupon_expired")) await settle({ ...coupon, status: "expired" });
+    throw error;
+  } finally {
+    await refreshStoredData();
+  }
+}

@@ -1,0 +1,76 @@
+import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
+import { expect, test } from "./support/fixtures";
+
+const { velence } = BUNDLED_LAKES;
+
+test("the Map tab clusters places, filters them and opens a place's sheet, offline too", async ({ phone }) => {
+  const { page } = phone;
+  await phone.standAt(velence.waypoints[6]);
+  await page.context().setOffline(true);
+  await page.getByRole("tab", { name: "Map" }).click();
+  const clusters = page.getByRole("button", { name: /^\d+ places$/ });
+  await expect(clusters.first()).toBeVisible();
+  await phone.photograph("map-balaton");
+
+  await page.getByRole("radio", { name: "Velence" }).click();
+  await expect(page.getByRole("img", { name: "Your position" })).toBeInViewport();
+  await expect(page.getByText("Approximate route")).toBeVisible();
+  const map = page.getByRole("group", { name: "Map: Lake Velence" });
+  const placesOnMap = async () => {
+    const labels = await map.getByRole("button").evaluateAll((pins) => pins.map((pin) => pin.ariaLabel!));
+    const isPlace = (label: string) => velence.places.some((place) => place.name === label);
+    return labels.reduce((sum, label) => sum + (isPlace(label) ? 1 : parseInt(label) || 0), 0);
+  };
+  await expect.poll(placesOnMap).toBe(velence.places.length);
+  await phone.photograph("map-velence");
+
+  await page.getByRole("checkbox", { name: "Beach" }).click();
+  await page.getByRole("checkbox", { name: "Sight" }).click();
+  const restaurants = velence.places.filter((place) => place.category === "restaurant");
+  await expect.poll(placesOnMap).toBe(restaurants.length);
+
+  const sheet = page.getByRole("dialog");
+  await expect(async () => {
+    await map.getByRole("button").first().click({ timeout: 2000 });
+    await expect(sheet).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const shown = (await sheet.textContent())!;
+  const place = restaurants.find(({ name }) => shown.includes(name))!;
+  await expect(sheet).toContainText("Restaurant");
+  await expect(sheet).toContainText(place.address ?? "No address is on record.");
+  await expect(sheet).toContainText(place.position === "town" ? "Only the town is known" : "The pin is approximate");
+  await phone.photograph("map-place");
+  await sheet.getByRole("button", { name: "Close" }).click();
+
+  await page.getByRole("button", { name: "Map data" }).click();
+  await expect(sheet).toContainText("GeoNames, CC BY 4.0");
+  await phone.photograph("map-credits");
+});
+
+test("the map pans, zooms and follows the position", async ({ phone }) => {
+  const { page } = phone;
+  await phone.standAt(velence.waypoints[6]);
+  await page.getByRole("tab", { name: "Map" }).click();
+  await page.getByRole("radio", { name: "Velence" }).click();
+  const map = (await page.getByRole("group", { name: "Map: Lake Velence" }).boundingBox())!;
+  const fromMiddle = async () => {
+    const { x, y, width, height } = (await page.getByRole("img", { name: "Your position" }).boundingBox())!;
+    return { x: x + width / 2 - map.x - map.width / 2, y: y + height / 2 - map.y - map.height / 2 };
+  };
+
+  const framed = await fromMiddle();
+  await page.getByRole("button", { name: "Zoom in" }).click();
+  await expect.poll(async () => (await fromMiddle()).y / framed.y).toBeCloseTo(2, 1);
+
+  await page.getByRole("button", { name: "Follow my position" }).click();
+  await expect.poll(async () => Math.hypot(...Object.values(await fromMiddle()))).toBeLessThan(1);
+  await phone.standAt(velence.waypoints[9]);
+  await page.waitForTimeout(1500);
+  expect(Math.hypot(...Object.values(await fromMiddle()))).toBeLessThan(1);
+
+  await page.mouse.move(map.x + 40, map.y + 100);
+  await page.mouse.down();
+  await page.mouse.move(map.x + 160, map.y + 100, { steps: 12 });
+  await page.mouse.up();
+  await expect.poll(async () => (await fromMiddle()).x).toBeGreaterThan(90);
+});

@@ -116,6 +116,34 @@ CREATE TABLE "standings" (
 	CONSTRAINT "standings_user_id_board_pk" PRIMARY KEY("user_id","board")
 );
 --> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at_ms" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "planned_tours" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"lake_id" text NOT NULL,
+	"mode" text NOT NULL,
+	"starts_at_ms" double precision NOT NULL,
+	"meet_lat" double precision NOT NULL,
+	"meet_lon" double precision NOT NULL,
+	"note" text NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tour_invites" (
+	"planned_tour_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"seen_revision" integer NOT NULL,
+	CONSTRAINT "tour_invites_planned_tour_id_user_id_pk" PRIMARY KEY("planned_tour_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "discarded_sessions" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -176,6 +204,11 @@ ALTER TABLE "medals" ADD CONSTRAINT "medals_tour_id_tours_id_fk" FOREIGN KEY ("t
 ALTER TABLE "session_days" ADD CONSTRAINT "session_days_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_days" ADD CONSTRAINT "session_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "standings" ADD CONSTRAINT "standings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_tours" ADD CONSTRAINT "planned_tours_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tour_invites" ADD CONSTRAINT "tour_invites_planned_tour_id_planned_tours_id_fk" FOREIGN KEY ("planned_tour_id") REFERENCES "public"."planned_tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tour_invites" ADD CONSTRAINT "tour_invites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "discarded_sessions" ADD CONSTRAINT "discarded_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merged_tours" ADD CONSTRAINT "merged_tours_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -188,6 +221,11 @@ CREATE INDEX "certificates_user_id_index" ON "certificates" USING btree ("user_i
 CREATE INDEX "medals_tour_id_index" ON "medals" USING btree ("tour_id");--> statement-breakpoint
 CREATE INDEX "session_days_user_id_lake_id_index" ON "session_days" USING btree ("user_id","lake_id");--> statement-breakpoint
 CREATE INDEX "standings_rank" ON "standings" USING btree ("board","score" DESC NULLS FIRST,"reached_at_ms","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
+CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
+CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "planned_tours_owner_id_starts_at_ms_index" ON "planned_tours" USING btree ("owner_id","starts_at_ms");--> statement-breakpoint
+CREATE INDEX "tour_invites_user_id_index" ON "tour_invites" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "merged_tours_tour_id_index" ON "merged_tours" USING btree ("tour_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_revision_index" ON "sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_tour_id_index" ON "sessions" USING btree ("tour_id");--> statement-breakpoint

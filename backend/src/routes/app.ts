@@ -9,9 +9,10 @@ import { accountRoutes } from "./accounts";
 import { OK, routeOn } from "./endpoint";
 import { sendError } from "./errors";
 import { lakeRoutes } from "./lakes";
+import { socialRoutes } from "./social";
 import { serveWebApp } from "./web-app";
 
-const RESOURCES = [accountRoutes, lakeRoutes];
+const RESOURCES = [accountRoutes, lakeRoutes, socialRoutes];
 
 /** Lets a full upload through on a weak signal, and frees a connection that has stalled. */
 const REQUEST_TIMEOUT_MS = 120_000;

@@ -7,6 +7,7 @@ import { leaderboardQuerySchema, leaderboardSchema } from "./leaderboard";
 import { MAX_UPLOAD_BYTES } from "./limits";
 import { profileSchema, userSchema } from "./profile";
 import { sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
+import { SOCIAL_ENDPOINTS } from "./social-endpoints";
 import { pullQuerySchema, pullReplySchema, recordsSchema, uploadReplySchema } from "./sync";
 
 /** The whole API. The server's routes, the app's requests, its fake and the OpenAPI document all come from here. */
@@ -163,6 +164,7 @@ export const ENDPOINTS = {
     body: redeemSchema,
     response: couponSchema,
   },
+  ...SOCIAL_ENDPOINTS,
 } as const satisfies Record<string, Endpoint>;
 
 export type Endpoints = typeof ENDPOINTS;

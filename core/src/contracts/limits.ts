@@ -36,3 +36,14 @@ export const MAX_FIX_AHEAD_MS = 5 * MINUTE_MS;
 
 export const SESSIONS_PER_PULL = 50;
 export const LEADERBOARD_ROWS = 100;
+
+export const FRIEND_REQUESTS_PER_USER: RateLimit = { max: 20, windowMs: MS_PER_DAY };
+/** Keeps anyone from testing a list of addresses for accounts. */
+export const EMAIL_SEARCHES_PER_USER: RateLimit = { max: 30, windowMs: MS_PER_DAY };
+export const MAX_SEARCH_MATCHES = 10;
+export const MAX_FRIENDS = 500;
+export const MAX_INVITEES = 50;
+export const MAX_FUTURE_PLANS = 100;
+export const NOTE_MAX_LENGTH = 200;
+/** The calendar is fetched whole, so it reaches back only this far. */
+export const PAST_PLANS_LISTED_MS = 365 * MS_PER_DAY;

@@ -4,11 +4,11 @@ import { fieldError } from "./errors";
 import { CERTIFICATE_NAME_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, NAME_MIN_LENGTH } from "./limits";
 
 /** Control characters, line separators, direction marks and overrides, and halves of a surrogate pair. */
-const FORBIDDEN_IN_NAMES = /[\x00-\x1f\x7f-\x9f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/u;
+export const FORBIDDEN_IN_NAMES = /[\x00-\x1f\x7f-\x9f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/u;
 /** Spaces, joiners and fillers are fine within a name, but do not make one. */
 const VISIBLE = /[^\s\u00ad\u200b-\u200d\u2060\u2800\u3164]/;
 
-const codePoints = (text: string): number => [...text].length;
+export const codePoints = (text: string): number => [...text].length;
 
 function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }): z.ZodString {
   const isLongEnough = (name: string): boolean => codePoints(name) >= NAME_MIN_LENGTH && VISIBLE.test(name);

@@ -1,0 +1,55 @@
+import type { RequestStatus } from "@lake-trail/core/contracts";
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import { sql } from "drizzle-orm";
+import { doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { ownerId } from "./accounts";
+
+export const friendships = pgTable(
+  "friendships",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    requesterId: ownerId(),
+    addresseeId: ownerId(),
+    status: text().$type<RequestStatus>().notNull(),
+    createdAtMs: doublePrecision().notNull(),
+  },
+  (table) => [
+    uniqueIndex("friendships_one_per_pair").on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
+    index().on(table.requesterId),
+    index().on(table.addresseeId),
+  ],
+);
+
+export const plannedTours = pgTable(
+  "planned_tours",
+  {
+    id: uuid().primaryKey(),
+    ownerId: ownerId(),
+    lakeId: text().$type<LakeId>().notNull(),
+    mode: text().$type<Mode>().notNull(),
+    startsAtMs: doublePrecision().notNull(),
+    meetLat: doublePrecision().notNull(),
+    meetLon: doublePrecision().notNull(),
+    note: text().notNull(),
+    revision: integer().notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.startsAtMs)],
+);
+
+export const tourInvites = pgTable(
+  "tour_invites",
+  {
+    plannedTourId: uuid()
+      .notNull()
+      .references(() => plannedTours.id, { onDelete: "cascade" }),
+    userId: ownerId(),
+    status: text().$type<RequestStatus>().notNull(),
+    /** While it is below the plan's revision, the app shows the plan as changed. */
+    seenRevision: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.plannedTourId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,217 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
+import { randomUUID } from "node:crypto";
+import { describe, expect, it } from "vitest";
+import { testServer, type TestUser } from "../../../test/server";
+import { befriend, crowd, idsOf, planBody, twoFriends } from "../../../test/social";
+
+const server = testServer();
+
+const plansOf = async (user: TestUser) => (await user.call("listPlans")).plans;
+const edit = (user: TestUser, body: ReturnType<typeof planBody>) =>
+  user.send("updatePlan", { params: { id: body.id }, body });
+const answer = (user: TestUser, id: string, status: string, userId = user.id) =>
+  user.send("setInvite", { params: { id, userId }, body: { status } });
+const invite = (user: TestUser, id: string, userId: string) => user.send("setInvite", { params: { id, userId } });
+
+async function plan(owner: TestUser, ...invitees: TestUser[]) {
+  const body = planBody(server, { inviteeIds: idsOf(invitees) });
+  await owner.call("createPlan", { body });
+  return body;
+}
+
+describe("planning", () => {
+  it("shows an invitation as pending, and then with its answer to both", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const { id, meetingPoint, startsAtMs } = await plan(anna, bence);
+    expect(await plansOf(bence)).toMatchObject([
+      {
+        id,
+        meetingPoint,
+        startsAtMs,
+        owner: { displayName: "Anna" },
+        invitation: { status: "pending", changed: false },
+      },
+    ]);
+    for (const status of ["declined", "accepted"]) {
+      expect((await answer(bence, id, status)).body.plans[0].invitation.status).toBe(status);
+      expect(await plansOf(anna)).toMatchObject([{ invitation: null, invitees: [{ id: bence.id, status }] }]);
+    }
+    expect(JSON.stringify(await plansOf(bence))).not.toContain("@");
+  });
+
+  it("plans a tour once when its reply was lost", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = planBody(server, { inviteeIds: [bence.id, bence.id] });
+    await Promise.all([1, 2, 3].map(() => anna.call("createPlan", { body })));
+    expect(await plansOf(bence)).toMatchObject([{ invitees: [{ id: bence.id }], invitation: { changed: false } }]);
+  });
+
+  it("takes only a start in the future, and no answer after it", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    const now = { startsAtMs: server.nowMs };
+    expect((await anna.send("createPlan", { body: planBody(server, now) })).body.code).toBe("plan_in_past");
+    expect((await edit(anna, { ...body, ...now })).body.code).toBe("plan_in_past");
+
+    server.nowMs = body.startsAtMs;
+    await bence.renew();
+    expect((await answer(bence, body.id, "accepted")).body.code).toBe("plan_in_past");
+    expect(await plansOf(bence)).toHaveLength(1);
+    server.nowMs += 365 * MS_PER_DAY;
+    await bence.renew();
+    expect(await plansOf(bence)).toEqual([]);
+  });
+
+  it("invites only accepted friends, and saves nothing otherwise", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const asked = await server.signIn();
+    await anna.call("requestFriend", { body: { userId: asked.id } });
+    for (const id of [asked.id, anna.id, randomUUID()]) {
+      const { status, body } = await anna.send("createPlan", {
+        body: planBody(server, { inviteeIds: [bence.id, id] }),
+      });
+      expect([status, body.code]).toEqual([404, "not_a_friend"]);
+    }
+    expect(await plansOf(anna)).toEqual([]);
+
+    const { id } = await plan(anna);
+    expect((await invite(anna, id, asked.id)).body.code).toBe("not_a_friend");
+    expect((await invite(anna, id, bence.id)).body.plans[0].invitees).toMatchObject([{ status: "pending" }]);
+  });
+
+  it("keeps a note of 200 characters as text, and names what is wrong with another", async () => {
+    const anna = await server.signIn();
+    const save = (note: string) => anna.send("createPlan", { body: planBody(server, { note }) });
+    expect((await save(" <b>9:00</b>\r\n'; -- ")).body.plans[0].note).toBe("<b>9:00</b>\n'; --");
+    expect((await save("🚲".repeat(200))).status).toBe(200);
+    expect((await save("x".repeat(201))).body.message).toBe("note: The note is over 200 characters.");
+    expect((await save("a\0b")).body.message).toContain("control");
+  });
+
+  it("stops at 50 invitees", async () => {
+    const anna = await server.signIn();
+    const [extra, ...fifty] = await crowd(server, 51, { friendOf: anna });
+    const body = planBody(server, { inviteeIds: fifty });
+    expect((await anna.call("createPlan", { body })).plans[0].invitees).toHaveLength(50);
+    expect((await edit(anna, { ...body, inviteeIds: [...fifty, extra] })).body.message).toContain("at most 50");
+    expect((await invite(anna, body.id, extra)).body.code).toBe("too_many_invitees");
+  });
+
+  it("stops at 100 future plans, also when they come at once, and still edits them", async () => {
+    const anna = await server.signIn();
+    const soon = planBody(server, { startsAtMs: server.nowMs + 1000 });
+    await anna.call("createPlan", { body: soon });
+    const create = () => anna.send("createPlan", { body: planBody(server) });
+    const replies = await Promise.all(Array.from({ length: 102 }, create));
+    expect(replies.filter(({ body }) => body.code === "too_many_plans")).toHaveLength(3);
+    expect((await edit(anna, { ...soon, note: "Early" })).status).toBe(200);
+    server.nowMs = soon.startsAtMs;
+    expect((await create()).body.plans).toHaveLength(101);
+  });
+});
+
+describe("changes", () => {
+  it("marks an edited plan as changed until the invitee has seen that edit, and keeps the answer", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await answer(bence, body.id, "accepted");
+    const seen = async (revision: number) =>
+      (await bence.call("markPlanSeen", { params: { id: body.id }, body: { revision } })).plans[0].invitation;
+
+    await edit(anna, { ...body, mode: "run" });
+    const [shown] = await plansOf(bence);
+    expect(shown).toMatchObject({ mode: "run", invitation: { status: "accepted", changed: true } });
+    await edit(anna, { ...body, mode: "run", meetingPoint: { lat: 47.6, lon: 20.7 } });
+    expect(await seen(shown.revision)).toMatchObject({ changed: true });
+    expect(await seen(shown.revision + 1)).toMatchObject({ changed: false });
+    expect(await seen(shown.revision)).toMatchObject({ changed: false });
+  });
+
+  it("adds and drops invitees without calling the plan changed", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const csilla = await server.signIn("Csilla");
+    await befriend(csilla, anna);
+    const body = await plan(anna, bence);
+    await edit(anna, { ...body, inviteeIds: [bence.id, csilla.id] });
+    expect(await plansOf(bence)).toMatchObject([{ invitation: { changed: false } }]);
+    await edit(anna, { ...body, inviteeIds: [csilla.id] });
+    expect([await plansOf(bence), idsOf(await plansOf(csilla))]).toEqual([[], [body.id]]);
+  });
+
+  it("takes a deleted plan off every calendar, and no edit revives it", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await Promise.all([edit(anna, body), anna.call("deletePlan", { params: { id: body.id } }), edit(anna, body)]);
+    expect((await edit(anna, body)).status).toBe(404);
+    expect([await plansOf(anna), await plansOf(bence)]).toEqual([[], []]);
+  });
+
+  it("cancels the unaccepted invitations of both when a friendship ends, and no others", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const csilla = await server.signIn("Csilla");
+    await befriend(csilla, bence);
+    const [accepted, declined, fromCsilla] = [
+      await plan(anna, bence),
+      await plan(anna, bence),
+      await plan(csilla, bence),
+    ];
+    await plan(anna, bence);
+    const toBoth = await plan(bence, anna, csilla);
+    await answer(bence, accepted.id, "accepted");
+    await answer(bence, declined.id, "declined");
+
+    await anna.call("removeFriend", { params: { userId: bence.id } });
+    expect(idsOf(await plansOf(bence)).sort()).toEqual(idsOf([accepted, fromCsilla, toBoth]).sort());
+    expect(idsOf(await plansOf(anna))).not.toContain(toBoth.id);
+    expect(idsOf(await plansOf(csilla))).toContain(toBoth.id);
+    expect((await edit(anna, { ...accepted, note: "Still on" })).status).toBe(200);
+    expect((await edit(anna, declined)).body.code).toBe("not_a_friend");
+  });
+
+  it("leaves no invitation that was sent as the friendship ended", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const create = () => anna.send("createPlan", { body: planBody(server, { inviteeIds: [bence.id] }) });
+    const remove = () => bence.send("removeFriend", { params: { userId: anna.id } });
+    const replies = await Promise.all([create, create, create, remove, create, create].map((send) => send()));
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(await plansOf(bence)).toEqual([]);
+  });
+
+  it("clears a deleted account's friendships, requests, plans and invitations, even in mid-edit", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const asked = await server.signIn();
+    await bence.call("requestFriend", { body: { userId: asked.id } });
+    await plan(bence, anna);
+    const body = await plan(anna, bence);
+
+    const replies = await Promise.all([edit(anna, body), bence.send("deleteMe"), edit(anna, body)]);
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(await plansOf(anna)).toMatchObject([{ id: body.id, invitees: [] }]);
+    expect(await anna.call("listFriends")).toMatchObject({ friends: [] });
+    expect(await asked.call("listFriends")).toMatchObject({ incoming: [] });
+  });
+
+  it("gives 404 for another user's plan or invitation, and changes nothing", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const stranger = await server.signIn();
+    await befriend(bence, stranger);
+    const body = await plan(anna, bence);
+    const [before, params] = [await plansOf(anna), { id: body.id }];
+    const taken = { ...body, note: "Mine now", inviteeIds: [] };
+
+    const replies = await Promise.all([
+      ...[bence, stranger].flatMap((user) => [
+        user.send("createPlan", { body: taken }),
+        edit(user, taken),
+        user.send("deletePlan", { params }),
+        invite(user, body.id, stranger.id),
+      ]),
+      answer(stranger, body.id, "accepted"),
+      answer(stranger, body.id, "accepted", bence.id),
+      answer(anna, body.id, "accepted", bence.id),
+      stranger.send("markPlanSeen", { params, body: { revision: 1 } }),
+    ]);
+    expect(new Set(replies.map((reply) => `${reply.status} ${reply.body.code}`))).toEqual(new Set(["404 not_found"]));
+    expect([await plansOf(anna), await plansOf(stranger)]).toEqual([before, []]);
+  });
+});

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { idParamsSchema, idSchema, lakeIdSchema, latLonSchema, modeSchema, timeMsSchema } from "./common";
+import { fieldError } from "./errors";
+import { answerSchema, personSchema, REQUEST_STATUSES, userRefSchema } from "./friends";
+import { MAX_INVITEES, NOTE_MAX_LENGTH } from "./limits";
+import { codePoints, FORBIDDEN_IN_NAMES } from "./profile";
+
+const noteSchema = z
+  .string()
+  .trim()
+  .normalize("NFC")
+  .overwrite((note) => note.replace(/\r\n?/g, "\n"))
+  .refine((note) => !FORBIDDEN_IN_NAMES.test(note.replace(/[\n\t]/g, " ")), fieldError("noteCharacters"))
+  .refine((note) => codePoints(note) <= NOTE_MAX_LENGTH, fieldError("noteTooLong"));
+
+/** What invitees are told about when it changes. */
+const planDetailsSchema = z.object({
+  lakeId: lakeIdSchema,
+  mode: modeSchema,
+  startsAtMs: timeMsSchema,
+  meetingPoint: z.object(latLonSchema.shape, fieldError("meetingPointMissing")),
+  note: z.string(),
+});
+export type PlanDetails = z.infer<typeof planDetailsSchema>;
+
+/** The Plan tour form, and the body of an edit. `inviteeIds` is everyone who is to be invited afterwards. */
+export const planDraftSchema = planDetailsSchema.extend({
+  note: noteSchema.default(""),
+  inviteeIds: z
+    .array(idSchema)
+    .overwrite((ids) => [...new Set(ids)])
+    .max(MAX_INVITEES, fieldError("tooManyInvitees"))
+    .default([]),
+});
+export type PlanDraft = z.output<typeof planDraftSchema>;
+
+/** The phone makes the id, so that saving again after a lost reply does not plan the tour twice. */
+export const newPlanSchema = planDraftSchema.extend({ id: idSchema });
+
+export const inviteParamsSchema = idParamsSchema.extend(userRefSchema.shape);
+
+/** With a status, the invitee answers. Without one, the owner invites. */
+export const inviteSchema = answerSchema.partial().nullish();
+
+export const planRevisionSchema = z.object({ revision: z.int32().min(0) });
+
+export const planSchema = planDetailsSchema.extend({
+  id: idSchema,
+  owner: personSchema,
+  /** Rises with each change of the details. */
+  revision: z.int(),
+  invitees: z.array(personSchema.extend({ status: z.enum(REQUEST_STATUSES) })),
+  /** The caller's own, and null for the owner. `changed` holds until the caller has seen this revision. */
+  invitation: z.object({ status: z.enum(REQUEST_STATUSES), changed: z.boolean() }).nullable(),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+/** Earliest first. */
+export const planListSchema = z.object({ plans: z.array(planSchema) });
+export type PlanList = z.infer<typeof planListSchema>;

@@ -20,7 +20,10 @@ export default defineConfig(
   expo,
   typescript.configs.recommended,
   {
-    settings: { "import/resolver": { typescript: { project: "*/tsconfig.json", noWarnOnMultipleProjects: true } } },
+    settings: {
+      "import/ignore": ["node_modules"],
+      "import/resolver": { typescript: { project: "*/tsconfig.json", noWarnOnMultipleProjects: true } },
+    },
     rules: {
       // tsc checks these faster.
       "import/namespace": "off",

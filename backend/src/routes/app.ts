@@ -6,13 +6,16 @@ import type { Config } from "../config";
 import type { Context } from "../services/context";
 import { checkDatabase } from "../services/upkeep";
 import { accountRoutes } from "./accounts";
+import { couponRoutes } from "./coupons";
 import { OK, routeOn } from "./endpoint";
 import { sendError } from "./errors";
 import { lakeRoutes } from "./lakes";
+import { leaderboardRoutes } from "./leaderboard";
 import { socialRoutes } from "./social";
+import { syncRoutes } from "./sync";
 import { serveWebApp } from "./web-app";
 
-const RESOURCES = [accountRoutes, lakeRoutes, socialRoutes];
+const RESOURCES = [accountRoutes, lakeRoutes, syncRoutes, leaderboardRoutes, couponRoutes, socialRoutes];
 
 /** Lets a full upload through on a weak signal, and frees a connection that has stalled. */
 const REQUEST_TIMEOUT_MS = 120_000;

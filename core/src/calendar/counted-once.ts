@@ -75,12 +75,14 @@ export function distancePerDay(timeline: Timeline, counted: readonly Timeline[] 
   return [...days.values()];
 }
 
-/** The totals of several sessions of one user, in any order. Time that they share counts for the one begun first. */
+/** Sorts timelines that are not empty. Time that sessions share counts for the one begun first. */
+export function byCountingOrder(a: Timeline, b: Timeline): number {
+  return a[0].timeMs - b[0].timeMs || b[b.length - 1].distanceM - a[a.length - 1].distanceM;
+}
+
+/** The totals of several sessions of one user, in any order, with shared time counted once. */
 export function totalsCountedOnce(timelines: readonly Timeline[]): Amounts {
-  const endOf = (timeline: Timeline): Totals => timeline[timeline.length - 1];
-  const inOrder = timelines
-    .filter((timeline) => timeline.length > 0)
-    .sort((a, b) => a[0].timeMs - b[0].timeMs || endOf(b).distanceM - endOf(a).distanceM);
+  const inOrder = timelines.filter((timeline) => timeline.length > 0).sort(byCountingOrder);
   const moves = inOrder.flatMap((timeline, index) => movesBeyond(timeline, inOrder.slice(0, index)));
   return {
     distanceM: moves.reduce((sum, move) => sum + move.distanceM, 0),

@@ -11,7 +11,7 @@ const lockHash = () =>
     .digest("hex");
 
 if (!existsSync(stamp) || readFileSync(stamp, "utf8") !== lockHash()) {
-  const verb = existsSync(stamp) ? "install --no-save" : "ci";
+  const verb = existsSync(new URL("node_modules/.package-lock.json", root)) ? "install --no-save" : "ci";
   // npm's output goes to stderr, so that `replay --json` prints only its results.
   execSync(`npm ${verb} --include=dev --ignore-scripts`, { cwd: root, stdio: ["ignore", 2, 2] });
   rmSync(stamp, { force: true });

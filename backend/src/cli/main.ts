@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { LAKE_IDS } from "@lake-trail/core/lakes";
 import { MODES } from "@lake-trail/core/tracking";
 import { Argument, Command, Option } from "commander";

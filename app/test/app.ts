@@ -6,9 +6,13 @@ import { killApp, phone, resetPhone } from "./fakes/phone";
 
 export const START_MS = Date.UTC(2026, 5, 6, 6);
 
+function stopClockAt(now: number) {
+  jest.useFakeTimers({ now, doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] });
+}
+
 /** A new phone with the clock at `START_MS`. Time stands still unless a test moves it. */
 export function newPhone(os: "ios" | "android" = "android") {
-  jest.useFakeTimers({ now: START_MS, doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] });
+  stopClockAt(START_MS);
   resetPhone();
   phone.os = os;
 }
@@ -37,7 +41,10 @@ export async function wait(milliseconds: number) {
 /** Kills any running app and starts a new runtime, as the OS does for the task: no screen, and nothing opened. */
 export function launchHeadless() {
   killApp();
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  // Clearing the timers also winds the clock back.
+  jest.setSystemTime(nowMs);
   jest.resetModules();
   delete (globalThis as any).__JOTAI_DEFAULT_STORE__;
   require("react-native").Platform.OS = phone.os;
@@ -51,6 +58,12 @@ export function launchHeadless() {
     ...require("@/services/stored-data"),
     ...require("@/data/database"),
     store,
+    /** Finishes the open session, and gives its id. */
+    async finish(cutAtMs?: number) {
+      const { sessionId } = store.get(atoms.openRecordingAtom);
+      await finished(this.finishRecording(sessionId, cutAtMs));
+      return sessionId;
+    },
     /** What the screens would show, by the start of its atom's name: "openRecording", "liveReading" and so on. */
     shown: (part: string) => store.get(atoms[`${part}Atom`]),
   };
@@ -62,6 +75,14 @@ export async function launchApp() {
   phone.appState = "active";
   await require("@/services/storage").openStorage();
   return app;
+}
+
+/** For the running app's React. Loading it resets the fake timers, so call it straight after a launch. */
+export function testingLibrary() {
+  const nowMs = Date.now();
+  const library = require("@testing-library/react-native/pure");
+  stopClockAt(nowMs);
+  return library;
 }
 
 /** Fixes along a lake's route, by default Velence's, from a second after now. */

@@ -1,4 +1,4 @@
-import { alongRoute, finished, launchApp, launchHeadless, newPhone, rows, travel, wait } from "@test/app";
+import { alongRoute, launchApp, launchHeadless, newPhone, rows, travel, wait } from "@test/app";
 import { runTask } from "@test/fakes/gps";
 import { phone, setAppState } from "@test/fakes/phone";
 
@@ -22,7 +22,7 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
 
     expect(rows("select * from fixes")).toHaveLength(walk.length);
     expect(Math.abs(app.shown("liveReading").distanceM - beforeM - 500)).toBeLessThan(25);
-    await finished(app.finishRecording(app.shown("openRecording").sessionId));
+    await app.finish();
     expect(Math.abs(rows("select * from sessions")[0].distance_m - 700)).toBeLessThan(30);
     expect(phone.registeredTasks.size).toBe(0);
   });

@@ -1,0 +1,65 @@
+import { launchHeadless, newPhone, rows } from "@test/app";
+import { phone } from "@test/fakes/phone";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import bundle from "../migrations/bundle.json";
+
+let app, settings;
+beforeEach(() => {
+  newPhone();
+  app = launchHeadless();
+  settings = require("../settings");
+});
+
+test("the bundled migrations are drizzle-kit's files", () => {
+  const folder = join(__dirname, "../migrations");
+  const files = readdirSync(folder).filter((file) => file.endsWith(".sql"));
+  const text = (file) => readFileSync(join(folder, file), "utf8").replaceAll("--> statement-breakpoint", "");
+  expect(bundle).toEqual(files.sort().map(text));
+});
+
+test("the migrations make every column of the schema", async () => {
+  const tables = Object.values(require("../schema"));
+  const found = await app.read((db) => Promise.all(tables.map((table) => db.select().from(table))));
+  expect(found.flat()).toEqual([]);
+});
+
+test("a transaction that fails takes nothing of another with it", async () => {
+  const results = await Promise.allSettled([
+    app.write((db) => settings.putSetting(db, "currentUserId", "anna")),
+    app.write(async (db) => {
+      await settings.putSetting(db, "disclosureSeen", true);
+      throw new Error("changed its mind");
+    }),
+    app.write((db) => settings.putSetting(db, "optionalPermissionsAsked", true)),
+  ]);
+
+  expect(results.map((result) => result.status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
+  expect(rows("select name from settings").map((row) => row.name)).toEqual([
+    "currentUserId",
+    "optionalPermissionsAsked",
+  ]);
+});
+
+test("a failed open and a failed migration can be tried again, on one handle", async () => {
+  const use = () => app.read((db) => settings.getSetting(db, "currentUserId"));
+  phone.sqlite.failOpen = true;
+  await expect(use()).rejects.toThrow("unable to open");
+
+  phone.sqlite.failOpen = false;
+  phone.sqlite.before = (sql) => {
+    if (sql === "COMMIT") throw new Error("database or disk is full");
+  };
+  await expect(use()).rejects.toThrow("full");
+
+  phone.sqlite.before = null;
+  await expect(use()).resolves.toBeUndefined();
+  expect(phone.sqlite.opens).toBe(1);
+});
+
+test("a database from a newer app is left alone", async () => {
+  await app.read(async () => {});
+  phone.sqlite.file.exec("pragma user_version = 999");
+
+  await expect(launchHeadless().read(async () => {})).rejects.toThrow("newer version");
+});

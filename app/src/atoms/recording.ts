@@ -59,6 +59,7 @@ function partAtom<Part extends keyof RecordingView>(part: Part): Atom<RecordingV
 
 export const openRecordingAtom = partAtom("recording");
 export const liveReadingAtom = partAtom("reading");
+export const livePositionAtom = atom((get) => get(liveReadingAtom)?.position ?? null);
 export const liveProgressAtom = partAtom("progress");
 export const liveCoveredAtom = partAtom("covered");
 export const liveMedalsAtom = partAtom("medals");

@@ -19,7 +19,9 @@ export type StackRoutes = {
   Settings: undefined;
 
   TourStart: { lakeId: LakeId; mode?: Mode };
+  Missing: { lakeId: LakeId; mode: Mode };
   Recording: undefined;
+  EndEarlier: undefined;
   Summary: { sessionId: string };
   Sessions: undefined;
 

@@ -7,6 +7,12 @@ import type { StackRoutes } from "@/constants/routes";
 import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
+import { EndEarlierScreen } from "@/screens/end-earlier-screen";
+import { MissingScreen } from "@/screens/missing-screen";
+import { RecordingScreen } from "@/screens/recording-screen";
+import { SessionsScreen } from "@/screens/sessions-screen";
+import { SummaryScreen } from "@/screens/summary-screen";
+import { TourStartScreen } from "@/screens/tour-start-screen";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -23,7 +29,22 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{ header, contentStyle: { paddingBottom: bottom } }}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, contentStyle: {} }} />
 
-      <Stack.Group navigationKey="tours">{null}</Stack.Group>
+      <Stack.Group navigationKey="tours">
+        <Stack.Screen
+          name="TourStart"
+          component={TourStartScreen}
+          options={({ route }) => ({ title: t(`common.lakes.${route.params.lakeId}`) })}
+        />
+        <Stack.Screen name="Missing" component={MissingScreen} options={{ title: t("home.missing.title") }} />
+        <Stack.Screen name="Recording" component={RecordingScreen} options={{ title: t("recording.title") }} />
+        <Stack.Screen
+          name="EndEarlier"
+          component={EndEarlierScreen}
+          options={{ title: t("recording.finishing.endEarlier") }}
+        />
+        <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />
+        <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
+      </Stack.Group>
 
       <Stack.Group navigationKey="awards">
         <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />

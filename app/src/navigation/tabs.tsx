@@ -1,13 +1,20 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph } from "@/components/common/glyph";
 import { GlyphButton } from "@/components/common/glyph-button";
+import { RecordingBar } from "@/components/recording/recording-bar";
 import { TopBar } from "@/components/shell/top-bar";
 import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
+import { HomeScreen } from "@/screens/home-screen";
 import { LeaderboardScreen } from "@/screens/leaderboard-screen";
 import { MapScreen } from "@/screens/map-screen";
 import { MedalsScreen } from "@/screens/medals-screen";
@@ -16,6 +23,15 @@ import { YouScreen } from "@/screens/you-screen";
 const Tab = createBottomTabNavigator<TabRoutes>();
 const TAB_ICONS = { Home: "home", Map: "map", Medals: "medal", Leaderboard: "trophy", You: "account" } as const;
 const TAB_BAR_HEIGHT = 58;
+
+function tabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <RecordingBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
 
 export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +57,8 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   });
 
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tab.Navigator tabBar={tabBar} screenOptions={({ route }) => optionsOf(route.name)}>
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Medals" component={MedalsScreen} />
       <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />

@@ -5,3 +5,5 @@ import { i18n } from "@/i18n";
 export function openSystemSettings(): void {
   showMessage(i18n.t("common.browserSettings"));
 }
+
+export const openLocationSwitch = openSystemSettings;

@@ -6,6 +6,9 @@ import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/lay
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "./glyph";
 
+/** Two large buttons must fit side by side on the narrowest phone. */
+const LARGE_LABEL_SCALE = 1.3;
+
 interface Props {
   label: string;
   onPress: () => void;
@@ -42,7 +45,11 @@ export function ActionButton(props: Props): ReactElement {
     >
       <View style={styles.content}>
         {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} size={20} color={color} />}
-        <Text variant={large ? "titleMedium" : "labelLarge"} style={[styles.label, { color }]}>
+        <Text
+          variant={large ? "titleMedium" : "labelLarge"}
+          maxFontSizeMultiplier={large ? LARGE_LABEL_SCALE : undefined}
+          style={[styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
@@ -5,6 +6,7 @@ import { AppState } from "react-native";
 import {
   liveCoveredAtom,
   liveMedalsAtom,
+  livePositionAtom,
   liveProgressAtom,
   liveReadingAtom,
   openRecordingAtom,
@@ -22,6 +24,7 @@ type Part<Name extends keyof RecordingView> = RecordingView[Name] | null;
 const TICK_MS = 1000;
 
 export const useOpenRecording = (): Part<"recording"> => useAtomValue(openRecordingAtom);
+export const useLivePosition = (): LatLon | null => useAtomValue(livePositionAtom);
 export const useLiveProgress = (): Part<"progress"> => useAtomValue(liveProgressAtom);
 export const useLiveCovered = (): Part<"covered"> => useAtomValue(liveCoveredAtom);
 export const useLiveMedals = (): Part<"medals"> => useAtomValue(liveMedalsAtom);

@@ -2,7 +2,6 @@ import account from "./account.json";
 import certificate from "./certificate.json";
 import common from "./common.json";
 import coupons from "./coupons.json";
-import demo from "./demo.json";
 import friends from "./friends.json";
 import home from "./home.json";
 import leaderboard from "./leaderboard.json";
@@ -19,7 +18,6 @@ export const en = {
   certificate,
   common,
   coupons,
-  demo,
   friends,
   home,
   leaderboard,

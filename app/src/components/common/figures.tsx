@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { Muted } from "./typography";
+
+/** A row of labelled values, which wraps when they need the room. */
+export function Figures({ figures }: { figures: readonly { label: string; value: string }[] }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
+          <Muted variant="bodySmall">{label}</Muted>
+          <Text variant="titleLarge" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.sm },
+  value: { fontSize: 20, fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,46 @@
+import type { Lake } from "@lake-trail/core/lakes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import type { Tour } from "@/data/schema";
+import { useTourName } from "@/hooks/tours/useTourName";
+import { Glyph } from "../common/glyph";
+import { Panel } from "../common/panel";
+import { CircuitBadge } from "../tours/circuit-badge";
+import { TourProgress } from "../tours/tour-progress";
+
+interface Props {
+  lake: Lake;
+  tour: Tour;
+  onPress: () => void;
+}
+
+export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const nameOf = useTourName();
+  return (
+    <Panel onPress={onPress} style={styles.card}>
+      <View style={styles.row}>
+        <CircuitBadge lake={lake} covered={tour.covered} />
+        <View style={styles.words}>
+          <Text variant="labelLarge" style={{ color: colors.tertiary }}>
+            {t("home.activeTour")}
+          </Text>
+          <Text variant="titleMedium">{nameOf(tour)}</Text>
+        </View>
+        <Glyph name="chevron-right" />
+      </View>
+      <TourProgress lake={lake} progress={tour} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.sm, gap: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  words: { flex: 1 },
+});

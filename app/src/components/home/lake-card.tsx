@@ -1,0 +1,69 @@
+import type { Lake } from "@lake-trail/core/lakes";
+import { type Mode, MODES } from "@lake-trail/core/tracking";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { MODE_ICONS } from "@/constants/icons";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useFormats } from "@/hooks/common/useFormats";
+import { LakeScene } from "../art/lake-scene";
+import { Glyph } from "../common/glyph";
+import { Panel } from "../common/panel";
+import { ProgressTrack } from "../tours/progress-track";
+
+interface Props {
+  lake: Lake;
+  percentOf: (mode: Mode) => number;
+  onPress: () => void;
+}
+
+export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { ink } = useTrailTheme().lakes[lake.id];
+  const name = t(`common.lakes.${lake.id}`);
+  const length = useFormats().statedKm(lake.routeLengthKm);
+  const done = (mode: Mode): string => t("home.percent", { percent: percentOf(mode) });
+  const spoken = [name, length, ...MODES.map((mode) => `${t(`common.modes.${mode}`)} ${done(mode)}`)].join(", ");
+
+  return (
+    <Panel onPress={onPress} label={spoken} style={styles.card}>
+      <LakeScene lakeId={lake.id} height={104} />
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <Text variant="titleLarge">{name}</Text>
+          <Text variant="titleMedium" style={{ color: ink }}>
+            {length}
+          </Text>
+        </View>
+        <View style={styles.modes}>
+          {MODES.map((mode) => (
+            <View key={mode} style={styles.mode}>
+              <View style={styles.modeFigure}>
+                <Glyph name={MODE_ICONS[mode]} size={20} />
+                <Text variant="labelLarge">{done(mode)}</Text>
+              </View>
+              <ProgressTrack percent={percentOf(mode)} color={ink} />
+            </View>
+          ))}
+        </View>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  body: { padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.sm },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: SPACE.sm,
+  },
+  modes: { flexDirection: "row", gap: SPACE.md },
+  mode: { flex: 1, justifyContent: "flex-end", gap: SPACE.xs },
+  modeFigure: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/layout";
+import type { LocationGate } from "@/hooks/location/useLocationGate";
+import { openLocationSwitch, openSystemSettings } from "@/services/system-settings";
+import { ActionButton } from "../common/action-button";
+import { Notice } from "../common/notice";
+
+interface Props {
+  problem: NonNullable<LocationGate["problem"]>;
+  /** What the problem has already done. */
+  consequence?: string;
+  onRetry?: () => void;
+}
+
+export function LocationProblem({ problem, consequence, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const message = [t(`location.${problem}.message`), consequence].join(" ").trim();
+  return (
+    <Notice tone="error" icon="map-marker-off-outline" title={t(`location.${problem}.title`)} message={message}>
+      <View style={styles.buttons}>
+        <ActionButton
+          style={styles.button}
+          label={t("common.settings")}
+          onPress={problem === "servicesOff" ? openLocationSwitch : openSystemSettings}
+        />
+        {onRetry && <ActionButton kind="text" style={styles.button} label={t("common.retry")} onPress={onRetry} />}
+      </View>
+    </Notice>
+  );
+}
+
+export function NotAlwaysWarning(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="warning" title={t("location.notAlways.title")} message={t("location.notAlways.message")}>
+      <ActionButton kind="text" label={t("common.settings")} onPress={openSystemSettings} />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import type { LocationGate } from "@/hooks/location/useLocationGate";
+import { openPrivacyNotice } from "@/services/privacy-notice";
+import { openSystemSettings } from "@/services/system-settings";
+import { ActionButton } from "../common/action-button";
+import { Glyph } from "../common/glyph";
+import { Sheet } from "../common/sheet";
+import { TapGuard } from "../common/tap-guard";
+
+const DISCLOSED = [
+  { point: "what", icon: "map-marker-path" },
+  { point: "background", icon: "cellphone-lock" },
+  { point: "sharing", icon: "shield-account-outline" },
+] as const;
+
+/** The sheets of a `LocationGate`. */
+export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  return (
+    <>
+      <Sheet visible={gate.question === "disclosure"} title={t("location.disclosure.title")} onDismiss={gate.decline}>
+        {DISCLOSED.map(({ point, icon }) => (
+          <View key={point} style={styles.point}>
+            <Glyph name={icon} color={colors.primary} />
+            <Text variant="bodyMedium" style={styles.words}>
+              {t(`location.disclosure.${point}`)}
+            </Text>
+          </View>
+        ))}
+        <TapGuard style={styles.buttons}>
+          <ActionButton
+            kind="text"
+            icon="open-in-new"
+            label={t("location.disclosure.privacy")}
+            onPress={openPrivacyNotice}
+          />
+          <ActionButton label={t("location.disclosure.accept")} onPress={gate.agree} />
+          <ActionButton kind="text" label={t("location.disclosure.decline")} onPress={gate.decline} />
+        </TapGuard>
+      </Sheet>
+      <Sheet visible={gate.question === "notAlways"} title={t("location.notAlways.title")} onDismiss={gate.decline}>
+        <Text variant="bodyLarge">{t("location.notAlways.message")}</Text>
+        <ActionButton label={t("location.notAlways.anyway")} onPress={gate.agree} />
+        <ActionButton kind="secondary" label={t("common.settings")} onPress={openSystemSettings} />
+        <ActionButton kind="text" label={t("common.cancel")} onPress={gate.decline} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  point: { flexDirection: "row", gap: SPACE.md },
+  words: { flex: 1 },
+  buttons: { gap: SPACE.xs },
+});

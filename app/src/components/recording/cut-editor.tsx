@@ -1,0 +1,106 @@
+import { boundsOf } from "@lake-trail/core/geo";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import type { OpenRecording } from "@/atoms/recording";
+import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { useFinish } from "@/hooks/recording/useFinish";
+import type { EndOptions } from "@/services/recording/end-options";
+import { ActionButton } from "../common/action-button";
+import { Figures } from "../common/figures";
+import { GlyphButton } from "../common/glyph-button";
+import { PAGE_CONTENT } from "../common/page";
+import { TapGuard } from "../common/tap-guard";
+import { Muted } from "../common/typography";
+import { TrailMap } from "../map/trail-map";
+import { linesOfKind } from "../tours/tour-lines";
+import { CutSlider } from "./cut-slider";
+
+/** Chooses where the session ends, starting from the suggested end if there is one. */
+export function CutEditor({ recording, options }: { recording: OpenRecording; options: EndOptions }): ReactElement {
+  const { fromMs, toMs, suggestion } = options;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { colors } = useTrailTheme();
+  const lake = useLakes()[recording.lakeId];
+  const finish = useFinish(recording.sessionId);
+  const [cutMs, setCutMs] = useState(suggestion?.timeMs ?? toMs);
+
+  const whole = useMemo(() => options.previewAt(toMs), [options, toMs]);
+  const frame = useMemo(() => boundsOf([...options.lines.flat(), whole.position]), [options, whole]);
+  const kept = options.previewAt(cutMs);
+  const cuts = cutMs < toMs;
+  const endAt = t("recording.cut.endAt", { time: formats.time(cutMs) });
+  const loss =
+    (whole.progress.completed && !kept.progress.completed && t("recording.cut.losesCompletion")) ||
+    (kept.medals.length < whole.medals.length && t("recording.cut.losesMedal"));
+
+  return (
+    <>
+      <TrailMap
+        lake={lake}
+        frame={frame}
+        lines={[...linesOfKind("cut", options.lines), ...linesOfKind("path", kept.lines)]}
+        pins={[{ id: "end", lat: kept.position.lat, lon: kept.position.lon, face: "flag-checkered", label: endAt }]}
+        style={styles.map}
+      />
+      <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+        <ScrollView contentContainerStyle={[PAGE_CONTENT, styles.content]}>
+          {/* What comes and goes lies above the slider, which would otherwise move under the finger. */}
+          {loss ? (
+            <Text role="alert" variant="labelLarge" style={{ color: colors.tertiary }}>
+              {loss}
+            </Text>
+          ) : null}
+          <Muted>
+            {suggestion?.timeMs === cutMs &&
+              `${t(`recording.finishing.${suggestion.reason}`, { time: formats.time(cutMs) })} `}
+            {t(cuts ? "recording.cut.deletes" : "recording.cut.hint")}
+          </Muted>
+          <View style={styles.heading}>
+            <Text variant="titleLarge" style={styles.endAt}>
+              {endAt}
+            </Text>
+            {suggestion && suggestion.timeMs !== cutMs && (
+              <GlyphButton
+                icon="restore"
+                label={t("recording.cut.useSuggestion")}
+                onPress={() => setCutMs(suggestion.timeMs)}
+              />
+            )}
+          </View>
+          <CutSlider fromMs={fromMs} toMs={toMs} valueMs={cutMs} onChange={setCutMs} />
+          <Figures
+            figures={[
+              { label: t("recording.distance"), value: formats.km(kept.distanceM / 1000) },
+              { label: t("recording.movingTime"), value: formats.duration(kept.movingSeconds) },
+              { label: t("recording.cut.tour"), value: t("home.percent", { percent: kept.progress.percent }) },
+            ]}
+          />
+        </ScrollView>
+        <TapGuard style={[PAGE_CONTENT, styles.footer]}>
+          <ActionButton
+            large
+            icon="flag-checkered"
+            label={t("recording.cut.confirm")}
+            busy={finish.isPending}
+            onPress={() => finish.mutate({ cutAtMs: cuts ? cutMs : undefined })}
+          />
+        </TapGuard>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, minHeight: 140 },
+  panel: { flexShrink: 1 },
+  content: { gap: 0 },
+  heading: { flexDirection: "row", alignItems: "center", minHeight: TOUCH_TARGET },
+  endAt: { flex: 1, fontVariant: ["tabular-nums"] },
+  footer: { paddingTop: SPACE.xs },
+});

@@ -1,0 +1,54 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useFormats } from "@/hooks/common/useFormats";
+import { GlyphButton } from "../common/glyph-button";
+
+/** A point of the slider is minutes of a long session, so the buttons do the fine work. */
+const NUDGE_MS = 60_000;
+
+interface Props {
+  fromMs: number;
+  toMs: number;
+  valueMs: number;
+  onChange: (timeMs: number) => void;
+}
+
+export function CutSlider({ fromMs, toMs, valueMs, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { colors, map } = useTrailTheme();
+  const move = (timeMs: number): void => onChange(Math.min(toMs, Math.max(fromMs, timeMs)));
+  // A native slider holds a float, which is too coarse for a date.
+  const secondsTo = (timeMs: number): number => Math.ceil((timeMs - fromMs) / 1000);
+  return (
+    <View style={styles.row}>
+      <GlyphButton icon="chevron-left" label={t("recording.cut.earlier")} onPress={() => move(valueMs - NUDGE_MS)} />
+      <Slider
+        aria-label={t("recording.cut.slider")}
+        aria-valuemin={0}
+        aria-valuemax={secondsTo(toMs)}
+        aria-valuenow={secondsTo(valueMs)}
+        aria-valuetext={formats.time(valueMs)}
+        tapToSeek
+        step={1}
+        maximumValue={secondsTo(toMs)}
+        value={secondsTo(valueMs)}
+        onValueChange={(seconds) => move(fromMs + seconds * 1000)}
+        minimumTrackTintColor={map.path}
+        maximumTrackTintColor={map.cut}
+        thumbTintColor={colors.tertiary}
+        style={styles.slider}
+      />
+      <GlyphButton icon="chevron-right" label={t("recording.cut.later")} onPress={() => move(valueMs + NUDGE_MS)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  slider: { flex: 1, height: TOUCH_TARGET },
+});

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useCommand } from "@/hooks/recording/useCommand";
+import { useDiscard, useFinish } from "@/hooks/recording/useFinish";
+import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
+import { pauseRecording } from "@/services/recording/commands";
+import { ActionButton } from "../common/action-button";
+import { Figures } from "../common/figures";
+import { Notice } from "../common/notice";
+import { Sheet } from "../common/sheet";
+import { TapGuard } from "../common/tap-guard";
+
+interface Props {
+  sessionId: string;
+  onDismiss: () => void;
+}
+
+/** Recording goes on beneath it, so a press in a pocket costs nothing. */
+export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<"finishing" | "discarding">("finishing");
+  const discard = useDiscard();
+  // One sheet for both steps: iOS cannot present a modal while it is dismissing another.
+  return (
+    <Sheet visible title={t(`recording.${step}.title`)} onDismiss={onDismiss}>
+      <TapGuard phase={step} style={styles.content}>
+        {step === "finishing" ? (
+          <WaysToFinish sessionId={sessionId} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
+        ) : (
+          <>
+            <Text variant="bodyLarge">{t("recording.discarding.message")}</Text>
+            <ActionButton
+              kind="danger"
+              icon="delete-outline"
+              label={t("recording.discarding.confirm")}
+              busy={discard.isPending}
+              onPress={() => discard.mutate()}
+            />
+            <ActionButton label={t("recording.discarding.keep")} onPress={() => setStep("finishing")} />
+          </>
+        )}
+      </TapGuard>
+    </Sheet>
+  );
+}
+
+function WaysToFinish({ sessionId, onDismiss, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { navigate } = useNavigation();
+  const reading = useLiveReading();
+  const suggestion = useEndOptions().data?.suggestion;
+  const finish = useFinish(sessionId);
+  const endEarlier = useCommand(async () => {
+    onDismiss();
+    await pauseRecording();
+    navigate("EndEarlier");
+  });
+
+  return (
+    <>
+      {reading && (
+        <Figures
+          figures={[
+            { label: t("recording.distance"), value: formats.km(reading.distanceM / 1000) },
+            { label: t("recording.movingTime"), value: formats.duration(reading.movingSeconds) },
+          ]}
+        />
+      )}
+      {suggestion && (
+        <Notice
+          tone="warning"
+          message={t(`recording.finishing.${suggestion.reason}`, { time: formats.time(suggestion.timeMs) })}
+        />
+      )}
+      <ActionButton
+        large
+        kind={suggestion ? "secondary" : "primary"}
+        icon="flag-checkered"
+        label={t("recording.finishing.save")}
+        busy={finish.isPending}
+        onPress={() => finish.mutate({})}
+      />
+      <ActionButton
+        kind={suggestion ? "primary" : "secondary"}
+        icon="content-cut"
+        label={t("recording.finishing.endEarlier")}
+        disabled={finish.isPending}
+        onPress={() => endEarlier.mutate()}
+      />
+      <View style={styles.row}>
+        <ActionButton
+          kind="danger"
+          style={styles.half}
+          label={t("recording.finishing.discard")}
+          disabled={finish.isPending}
+          onPress={onDiscard}
+        />
+        <ActionButton kind="text" style={styles.half} label={t("recording.finishing.notYet")} onPress={onDismiss} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md },
+  row: { flexDirection: "row", gap: SPACE.sm },
+  half: { flex: 1 },
+});

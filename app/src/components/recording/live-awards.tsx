@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
+import { useLiveMedals, useLiveProgress } from "@/hooks/recording/useRecording";
+import { Glyph } from "../common/glyph";
+import { GlyphButton } from "../common/glyph-button";
+import { Muted } from "../common/typography";
+import { MedalArt } from "../medals/medal-art";
+import { PrintedNameNotice } from "../profile/printed-name-notice";
+
+const ART_SIZE = 52;
+
+/** The newest thing that this session has reached. It stays until closed, since the phone is mostly in a pocket. */
+export function LiveAwards(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const titleOf = useMedalTitle();
+  const medal = useLiveMedals()?.at(-1);
+  const progress = useLiveProgress();
+  const [closed, setClosed] = useState<string>();
+  const reached = progress?.completed ? "completion" : medal?.id;
+  if (!progress || !reached || reached === closed) return null;
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+      <View role="status" aria-live="polite" style={styles.row}>
+        {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Glyph name="flag-checkered" color={colors.tertiary} />}
+        <View style={styles.words}>
+          {progress.completed && <Text variant="titleMedium">{t("home.completed")}</Text>}
+          {medal && (
+            <Text variant="titleSmall" style={{ color: colors.tertiary }}>
+              {t("recording.newMedal", { title: titleOf(medal) })}
+            </Text>
+          )}
+          <Muted>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
+        </View>
+        <GlyphButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
+      </View>
+      {progress.completed && <PrintedNameNotice percent={progress.percent} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: SPACE.sm, gap: SPACE.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { Lake } from "@lake-trail/core/lakes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useLiveProgress } from "@/hooks/recording/useRecording";
+import { GlyphButton } from "../common/glyph-button";
+import { TourProgress } from "../tours/tour-progress";
+import { DASHBOARD_TEXT_SCALE } from "./text-scale";
+
+export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissing: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const progress = useLiveProgress();
+  if (!progress) return null;
+  return (
+    <View style={styles.row}>
+      <TourProgress brief lake={lake} progress={progress} maxFontSizeMultiplier={DASHBOARD_TEXT_SCALE} />
+      <GlyphButton
+        icon="map-marker-path"
+        color={colors.primary}
+        label={t("home.missing.title")}
+        onPress={onShowMissing}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    gap: SPACE.xs,
+  },
+});

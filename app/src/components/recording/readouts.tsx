@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "react-native-paper";
+import type { OpenRecording } from "@/atoms/recording";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useLiveReading } from "@/hooks/recording/useRecording";
+import { Muted } from "../common/typography";
+import { statusOf } from "./status";
+import { Strip } from "./strip";
+import { DASHBOARD_TEXT_SCALE } from "./text-scale";
+
+/** In points. A short phone gives up some size to keep the map. */
+const FIGURE_SIZES = { roomy: { main: 68, side: 34 }, short: { main: 44, side: 28 } };
+const ROOMY_HEIGHT = 700;
+
+interface ReadoutProps {
+  label: string;
+  value: string;
+  size: number;
+}
+
+const Readout = memo(function Readout({ label, value, size }: ReadoutProps): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.readout}>
+      <Text
+        variant="displayLarge"
+        allowFontScaling={false}
+        style={[styles.value, { fontSize: size, lineHeight: size * 1.15 }]}
+      >
+        {value}
+      </Text>
+      <Muted variant="labelMedium" maxFontSizeMultiplier={DASHBOARD_TEXT_SCALE}>
+        {label}
+      </Muted>
+    </View>
+  );
+});
+
+/** The status line and the three figures. */
+export function Readouts({ recording }: { recording: OpenRecording }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const reading = useLiveReading();
+  const { main, side } = FIGURE_SIZES[useWindowDimensions().height >= ROOMY_HEIGHT ? "roomy" : "short"];
+  if (!reading) return null;
+  return (
+    <>
+      <Strip {...statusOf(recording, reading, t, formats)} />
+      <View style={styles.figures}>
+        <Readout
+          label={`${t("recording.distance")} (km)`}
+          value={formats.number(reading.distanceM / 1000, 2)}
+          size={main}
+        />
+        <View style={styles.row}>
+          <View style={styles.half}>
+            <Readout label={`${t("recording.speed")} (km/h)`} value={formats.number(reading.speedKmh, 1)} size={side} />
+          </View>
+          <View style={styles.half}>
+            <Readout label={t("recording.movingTime")} value={formats.duration(reading.movingSeconds)} size={side} />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    padding: SPACE.sm,
+    paddingBottom: 0,
+    gap: SPACE.xs,
+  },
+  row: { flexDirection: "row" },
+  half: { flex: 1 },
+  readout: { alignItems: "center" },
+  value: { fontVariant: ["tabular-nums"] },
+});

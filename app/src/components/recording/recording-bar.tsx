@@ -1,0 +1,73 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import type { OpenRecording } from "@/atoms/recording";
+import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useLiveReading, useOpenRecording } from "@/hooks/recording/useRecording";
+import { useTourName } from "@/hooks/tours/useTourName";
+import { Glyph } from "../common/glyph";
+import { statusOf } from "./status";
+import { DASHBOARD_TEXT_SCALE } from "./text-scale";
+
+/** Sits above the tabs while a recording is open, and opens one that has paused itself, so that its notice is seen. */
+export function RecordingBar(): ReactElement | null {
+  const navigation = useNavigation();
+  const recording = useOpenRecording();
+  const focused = useIsFocused();
+  const haltedAtMs = recording?.state === "paused" ? recording.notice?.atMs : undefined;
+  useEffect(() => {
+    if (haltedAtMs !== undefined && navigation.isFocused()) navigation.navigate("Recording");
+  }, [haltedAtMs, navigation]);
+
+  return recording && focused ? <Bar recording={recording} onPress={() => navigation.navigate("Recording")} /> : null;
+}
+
+function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { colors } = useTrailTheme();
+  const nameOf = useTourName();
+  const reading = useLiveReading();
+  if (!reading) return null;
+
+  const status = statusOf(recording, reading, t, formats);
+  const troubled = recording.saveFailed || status.tone === "waiting";
+  const [backgroundColor, color] = troubled ? [colors.tertiary, colors.onTertiary] : [colors.primary, colors.onPrimary];
+  const words = { style: { color }, maxFontSizeMultiplier: DASHBOARD_TEXT_SCALE };
+  return (
+    <TouchableRipple role="button" onPress={onPress} style={{ backgroundColor }}>
+      <View style={styles.row}>
+        <Glyph name={status.icon} color={color} />
+        <View style={styles.words}>
+          <Text variant="labelLarge" {...words}>
+            {recording.saveFailed ? t("recording.saveFailedTitle") : status.text}
+          </Text>
+          <Text variant="bodySmall" {...words}>
+            {nameOf(recording)}
+          </Text>
+        </View>
+        <Text variant="titleMedium" {...words} style={[styles.distance, { color }]}>
+          {formats.km(reading.distanceM / 1000)}
+        </Text>
+        <Glyph name="chevron-right" color={color} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH_TARGET,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.md,
+    gap: SPACE.sm,
+  },
+  words: { flex: 1 },
+  distance: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { OpenRecording } from "@/atoms/recording";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import type { LocationGate } from "@/hooks/location/useLocationGate";
+import { useCommand } from "@/hooks/recording/useCommand";
+import { pauseRecording } from "@/services/recording/commands";
+import { ActionButton } from "../common/action-button";
+import { TapGuard } from "../common/tap-guard";
+import { LocationQuestions } from "../location/location-questions";
+import { FinishSheet } from "./finish-sheet";
+
+export function RecordingButtons({
+  recording,
+  resume,
+}: {
+  recording: OpenRecording;
+  resume: LocationGate;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [finishing, setFinishing] = useState(false);
+  const pause = useCommand(pauseRecording);
+  const toggle =
+    recording.state === "paused"
+      ? ({ icon: "play", label: t("recording.resume"), busy: resume.busy, onPress: resume.enter } as const)
+      : ({ icon: "pause", label: t("recording.pause"), busy: pause.isPending, onPress: () => pause.mutate() } as const);
+
+  return (
+    <>
+      <TapGuard phase={recording.state} style={styles.row}>
+        <ActionButton large style={styles.button} {...toggle} />
+        <ActionButton
+          large
+          kind="secondary"
+          icon="flag-checkered"
+          style={styles.button}
+          label={t("recording.finish")}
+          onPress={() => setFinishing(true)}
+        />
+      </TapGuard>
+      {finishing && <FinishSheet sessionId={recording.sessionId} onDismiss={() => setFinishing(false)} />}
+      <LocationQuestions gate={resume} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    flexDirection: "row",
+    padding: SPACE.md,
+    paddingTop: SPACE.xs,
+    gap: SPACE.sm,
+  },
+  button: { flex: 1, paddingHorizontal: SPACE.xs },
+});

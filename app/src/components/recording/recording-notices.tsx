@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { OpenRecording, RecordingNotice } from "@/atoms/recording";
+import { useFormats } from "@/hooks/common/useFormats";
+import type { LocationGate } from "@/hooks/location/useLocationGate";
+import { useCommand } from "@/hooks/recording/useCommand";
+import { dismissNotice } from "@/services/recording/commands";
+import { ActionButton } from "../common/action-button";
+import { Notice } from "../common/notice";
+import { LocationProblem } from "../location/location-notices";
+import { BatteryHelp } from "./battery-help";
+
+interface Props {
+  recording: OpenRecording;
+  /** What stood in the way of the last attempt to resume. */
+  problem: LocationGate["problem"];
+}
+
+/** What has gone wrong, and the way out. */
+export function RecordingNotices({ recording: { notice, saveFailed }, problem }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {saveFailed && <Notice tone="error" title={t("recording.saveFailedTitle")} message={t("recording.saveFailed")} />}
+      {problem ? <LocationProblem problem={problem} /> : notice && <StoredNotice notice={notice} />}
+    </>
+  );
+}
+
+function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const dismiss = useCommand(dismissNotice);
+  const { kind } = notice;
+  const times = { time: formats.time(notice.atMs), until: "untilMs" in notice ? formats.time(notice.untilMs) : "" };
+
+  if (kind === "denied" || kind === "approximate" || kind === "servicesOff") {
+    return <LocationProblem problem={kind} consequence={t("recording.notice.locationLost", times)} />;
+  }
+  const mayBeBatterySaver = kind === "interrupted" || kind === "signalGap";
+  const stillRecording = kind === "signalGap" || kind === "continued";
+  return (
+    <Notice
+      tone={kind === "continued" ? "info" : "warning"}
+      title={t(`recording.notice.${kind}.title`, times)}
+      message={t(`recording.notice.${kind}.message`, times)}
+    >
+      {(mayBeBatterySaver || stillRecording) && (
+        <View style={styles.buttons}>
+          {mayBeBatterySaver && <BatteryHelp />}
+          {stillRecording && <ActionButton kind="text" label={t("common.close")} onPress={() => dismiss.mutate()} />}
+        </View>
+      )}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+});

@@ -1,0 +1,38 @@
+import type { LiveReading } from "@lake-trail/core/tracking";
+import type { TFunction } from "i18next";
+import type { OpenRecording } from "@/atoms/recording";
+import type { IconName } from "@/constants/icons";
+import type { Formats } from "@/i18n/formats";
+import type { TagTone } from "../common/tag";
+
+export interface Status {
+  text: string;
+  icon: IconName;
+  tone: TagTone;
+}
+
+const LOOKS = {
+  counting: { icon: "record-circle-outline", tone: "good" },
+  paused: { icon: "pause-circle-outline", tone: "waiting" },
+  stopped: { icon: "timer-pause-outline", tone: "neutral" },
+  waiting: { icon: "crosshairs-question", tone: "waiting" },
+  weakSignal: { icon: "signal-cellular-1", tone: "waiting" },
+  tooFast: { icon: "speedometer", tone: "waiting" },
+  offRoute: { icon: "sign-direction", tone: "waiting" },
+} as const;
+
+/** In steps of 10 m, since a GPS knows no better. */
+function shortDistance(metres: number, formats: Formats): string {
+  const rounded = Math.round(metres / 10) * 10;
+  return rounded < 1000 ? `${rounded}\u00a0m` : formats.km(metres / 1000, 1);
+}
+
+/** Whether the recording is counting and, if not, why. */
+export function statusOf(recording: OpenRecording, reading: LiveReading, t: TFunction, formats: Formats): Status {
+  const status = recording.state === "paused" ? "paused" : reading.status;
+  const text =
+    status === "tooFast"
+      ? t(`recording.status.tooFast.${recording.mode}`)
+      : t(`recording.status.${status}`, { distance: shortDistance(reading.offRouteM ?? 0, formats) });
+  return { text, ...LOOKS[status] };
+}

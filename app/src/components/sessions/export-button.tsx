@@ -1,0 +1,38 @@
+import { budapestDate } from "@lake-trail/core/calendar";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { showMessage } from "@/atoms/message";
+import type { SessionOnLake } from "@/data/sessions";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useTourName } from "@/hooks/tours/useTourName";
+import { sessionGpx } from "@/services/session-track";
+import { shareTextFile } from "@/services/share-file";
+import { ActionButton } from "../common/action-button";
+
+const GPX = { mimeType: "application/gpx+xml", uti: "com.topografix.gpx" };
+
+export function ExportButton({ session }: { session: SessionOnLake }): ReactElement {
+  const { id, lakeId, mode, startedAtMs } = session;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const nameOf = useTourName();
+  const share = useMutation({
+    async mutationFn() {
+      const gpx = await sessionGpx(id, `${nameOf(session)} · ${formats.date(startedAtMs)}`);
+      if (gpx === null) return showMessage(t("sessions.pathElsewhere"));
+      const started = `${budapestDate(startedAtMs)}-${formats.time(startedAtMs).replace(/\D/g, "")}`;
+      await shareTextFile({ ...GPX, name: `${lakeId}-${mode}-${started}.gpx` }, gpx);
+    },
+    onError: () => showMessage(t("sessions.exportFailed")),
+  });
+  return (
+    <ActionButton
+      kind="secondary"
+      icon="export-variant"
+      label={t("sessions.export")}
+      busy={share.isPending}
+      onPress={() => share.mutate()}
+    />
+  );
+}

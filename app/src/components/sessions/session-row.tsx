@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { MODE_ICONS } from "@/constants/icons";
+import { SPACE } from "@/constants/layout";
+import type { SessionOnLake } from "@/data/sessions";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useTourName } from "@/hooks/tours/useTourName";
+import { LinkRow } from "../common/link-row";
+import { SyncState } from "./sync-state";
+
+export function SessionRow({ session, onPress }: { session: SessionOnLake; onPress: () => void }): ReactElement {
+  const formats = useFormats();
+  const nameOf = useTourName();
+  return (
+    <LinkRow
+      icon={MODE_ICONS[session.mode]}
+      title={nameOf(session)}
+      detail={formats.dateTime(session.startedAtMs)}
+      onPress={onPress}
+    >
+      <Text variant="titleMedium" style={styles.figures}>
+        {formats.km(session.distanceM / 1000)} · {formats.duration(session.movingSeconds)}
+      </Text>
+      <SyncState session={session} />
+    </LinkRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { marginBottom: SPACE.xs, fontVariant: ["tabular-nums"] },
+});

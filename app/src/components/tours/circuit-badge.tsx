@@ -1,0 +1,35 @@
+import { boundsOf } from "@lake-trail/core/geo";
+import type { Lake, RouteSpan } from "@lake-trail/core/lakes";
+import type { ReactElement } from "react";
+import Svg from "react-native-svg";
+import { metresFrom } from "@/utils/camera";
+import { DrawnLake, DrawnLine } from "../map/drawn-lines";
+import { useCoveredLines } from "./tour-lines";
+
+const SIDE = 76;
+const MARGIN = 4;
+/** The map's lines are too heavy at this size. */
+const LINE_SCALE = 0.6;
+
+/** The lake's outline in small, with the covered part drawn in. */
+export function CircuitBadge({ lake, covered }: { lake: Lake; covered: readonly RouteSpan[] }): ReactElement {
+  const lines = useCoveredLines(lake, covered);
+  const origin = lake.waypoints[0];
+  const [west, south, east, north] = boundsOf(lake.waypoints);
+  const from = metresFrom(origin, { lat: north, lon: west });
+  const to = metresFrom(origin, { lat: south, lon: east });
+  const [widthM, heightM] = [to.x - from.x, to.y - from.y];
+  const metresPerPoint = Math.max(widthM, heightM) / (SIDE - 2 * MARGIN);
+  const marginM = MARGIN * metresPerPoint;
+  const box = [from.x - marginM, from.y - marginM, widthM + 2 * marginM, heightM + 2 * marginM];
+  const pen = { origin, metresPerPoint: metresPerPoint * LINE_SCALE };
+  return (
+    <Svg aria-hidden width={SIDE} height={SIDE} viewBox={box.join(" ")}>
+      <DrawnLake origin={origin} ring={lake.waypoints} />
+      <DrawnLine {...pen} id="route" kind="route" points={[...lake.waypoints, origin]} />
+      {lines.map((line) => (
+        <DrawnLine key={line.id} {...pen} {...line} />
+      ))}
+    </Svg>
+  );
+}

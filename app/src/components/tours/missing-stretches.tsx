@@ -1,0 +1,78 @@
+import { boundsOf } from "@lake-trail/core/geo";
+import type { Lake } from "@lake-trail/core/lakes";
+import { type MissingStretch, missingStretches } from "@lake-trail/core/progress";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { SPACE } from "@/constants/layout";
+import type { Tour } from "@/data/schema";
+import { useFormats } from "@/hooks/common/useFormats";
+import { usePosition } from "@/hooks/location/usePosition";
+import { BlankState } from "../common/blank-state";
+import { LinkRow } from "../common/link-row";
+import { PAGE_CONTENT } from "../common/page";
+import { Panel } from "../common/panel";
+import { SectionTitle } from "../common/typography";
+import { TrailMap } from "../map/trail-map";
+import { linesOfKind, useCoveredLines } from "./tour-lines";
+import { TourProgress } from "./tour-progress";
+
+/** Below this, one decimal would read 0.0 km. */
+const SHORT_KM = 0.1;
+
+/** What a tour lacks, on the map and as a list. Pressing a stretch moves the map to it. */
+export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [frame, setFrame] = useState(() => boundsOf(lake.waypoints));
+  const stretches = useMemo(() => missingStretches(lake, tour.covered), [lake, tour.covered]);
+  const untouched = tour.covered.length === 0;
+  const listed = untouched ? [] : stretches;
+  const lines = [
+    ...useCoveredLines(lake, tour.covered),
+    ...linesOfKind(
+      "missing",
+      listed.map((stretch) => stretch.line),
+    ),
+  ];
+
+  const titleOf = ({ fromTown: from, toTown: to, km }: MissingStretch): string =>
+    t(`home.missing.${from === to ? "near" : "between"}`, { from, to, length: formats.km(km, km < SHORT_KM ? 2 : 1) });
+  const blank = untouched ? "whole" : "none";
+
+  return (
+    <>
+      <TrailMap lake={lake} lines={lines} frame={frame} position={usePosition()} style={styles.half} />
+      <FlatList
+        tabIndex={0}
+        style={styles.half}
+        contentContainerStyle={[PAGE_CONTENT, styles.list]}
+        data={listed}
+        ListHeaderComponentStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            <Panel>
+              <TourProgress lake={lake} progress={tour} />
+            </Panel>
+            {listed.length > 0 && <SectionTitle>{t("home.missing.longestFirst")}</SectionTitle>}
+          </>
+        }
+        ListEmptyComponent={
+          <BlankState
+            icon="map-marker-path"
+            title={t(`home.missing.${blank}Title`)}
+            message={t(`home.missing.${blank}`)}
+          />
+        }
+        renderItem={({ item }) => (
+          <LinkRow icon="map-marker-distance" title={titleOf(item)} onPress={() => setFrame(boundsOf(item.line))} />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  list: { gap: SPACE.sm },
+});

@@ -1,0 +1,54 @@
+import { MEDALS } from "@lake-trail/core/awards";
+import type { Lake } from "@lake-trail/core/lakes";
+import type { Progress } from "@lake-trail/core/progress";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import { useFormats } from "@/hooks/common/useFormats";
+import { Muted } from "../common/typography";
+import { ProgressTrack } from "./progress-track";
+
+interface Props {
+  lake: Lake;
+  progress: Omit<Progress, "completed">;
+  /** Leaves out the distance still needed. */
+  brief?: boolean;
+  maxFontSizeMultiplier?: number;
+}
+
+/** How much of the circuit is covered, on a bar with a notch for each medal on the way. */
+export function TourProgress({ lake, progress, brief, maxFontSizeMultiplier }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { coveredKm, percent, neededKm } = progress;
+  const medalMarks = MEDALS[lake.id].slice(0, -1).map((medal) => (100 * medal.thresholdKm) / lake.routeLengthKm);
+  return (
+    <View style={styles.frame}>
+      <View style={styles.row}>
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={[styles.figure, styles.covered]}
+        >
+          {t("home.covered", { covered: formats.km(coveredKm), length: formats.statedKm(lake.routeLengthKm) })}
+        </Text>
+        <Text variant="titleMedium" maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.figure}>
+          {t("home.percent", { percent })}
+        </Text>
+      </View>
+      <ProgressTrack percent={percent} marks={medalMarks} />
+      {!brief && (
+        <Muted>{neededKm > 0 ? t("home.needed", { needed: formats.km(neededKm) }) : t("home.completed")}</Muted>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+  row: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
+  covered: { flex: 1 },
+  figure: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import type { UseMutationResult } from "@tanstack/react-query";
+import { discardRecording, finishRecording } from "@/services/recording/commands";
+import { useCommand } from "./useCommand";
+
+/** Leads to the summary, with only Home behind it: there is no recording to go back to. */
+export function useFinish(sessionId: string): UseMutationResult<void, Error, { cutAtMs?: number }> {
+  const navigation = useNavigation();
+  return useCommand(async ({ cutAtMs }) => {
+    await finishRecording(sessionId, cutAtMs);
+    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionId } }] });
+  });
+}
+
+export function useDiscard(): UseMutationResult<void, Error, void> {
+  const navigation = useNavigation();
+  return useCommand(async () => {
+    await discardRecording();
+    navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+  });
+}

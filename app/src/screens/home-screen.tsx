@@ -1,0 +1,44 @@
+import { LAKE_IDS } from "@lake-trail/core/lakes";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Loaded } from "@/components/common/loaded";
+import { Page } from "@/components/common/page";
+import { SectionTitle } from "@/components/common/typography";
+import { ActiveTourCard } from "@/components/home/active-tour-card";
+import { LakeCard } from "@/components/home/lake-card";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { useTours } from "@/hooks/tours/useTours";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const lakes = useLakes();
+  return (
+    <Page>
+      <Loaded query={useTours()}>
+        {({ active, percentOf }) => (
+          <>
+            {active.map((tour) => (
+              <ActiveTourCard
+                key={tour.id}
+                lake={lakes[tour.lakeId]}
+                tour={tour}
+                onPress={() => navigate("TourStart", { lakeId: tour.lakeId, mode: tour.mode })}
+              />
+            ))}
+            <SectionTitle>{t("home.chooseLake")}</SectionTitle>
+            {LAKE_IDS.map((lakeId) => (
+              <LakeCard
+                key={lakeId}
+                lake={lakes[lakeId]}
+                percentOf={(mode) => percentOf(lakeId, mode)}
+                onPress={() => navigate("TourStart", { lakeId })}
+              />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import type { OpenRecording } from "@/atoms/recording";
+import { LiveAwards } from "@/components/recording/live-awards";
+import { LiveMap } from "@/components/recording/live-map";
+import { LiveProgress } from "@/components/recording/live-progress";
+import { Readouts } from "@/components/recording/readouts";
+import { RecordingButtons } from "@/components/recording/recording-buttons";
+import { RecordingNotices } from "@/components/recording/recording-notices";
+import { Strip } from "@/components/recording/strip";
+import { WithOpenRecording } from "@/components/recording/with-open-recording";
+import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { PlaybackNotice } from "@/demo";
+import { useOnline } from "@/hooks/common/useOnline";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { useResume } from "@/hooks/recording/useResume";
+import { useTourName } from "@/hooks/tours/useTourName";
+
+export function RecordingScreen(): ReactElement {
+  return <WithOpenRecording>{(recording) => <Dashboard recording={recording} />}</WithOpenRecording>;
+}
+
+/** Reads nothing that changes with a fix: each part below follows what it shows. */
+function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
+  const { lakeId, mode } = recording;
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const navigation = useNavigation();
+  const lake = useLakes()[lakeId];
+  const online = useOnline();
+  const resume = useResume(recording.state);
+  const title = useTourName()(recording);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <>
+      {!online && <Strip tone="neutral" icon="cloud-off-outline" text={t("recording.offline")} />}
+      {/* Notices take their room from the map, never from the figures and buttons. */}
+      <View style={styles.top}>
+        <LiveMap lake={lake} />
+        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+          <RecordingNotices recording={recording} problem={resume.problem} />
+          <LiveAwards />
+          <PlaybackNotice recording={recording} />
+        </ScrollView>
+      </View>
+      <View style={{ backgroundColor: colors.surface }}>
+        <Readouts recording={recording} />
+        <LiveProgress lake={lake} onShowMissing={() => navigation.navigate("Missing", { lakeId, mode })} />
+        <RecordingButtons recording={recording} resume={resume} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flex: 1, flexDirection: "column-reverse" },
+  notices: { flexGrow: 0, flexShrink: 1 },
+  noticeList: { gap: SPACE.xs },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { ActionButton } from "@/components/common/action-button";
+import { BlankState } from "@/components/common/blank-state";
+import { Loaded } from "@/components/common/loaded";
+import { PAGE_CONTENT } from "@/components/common/page";
+import { SessionRow } from "@/components/sessions/session-row";
+import type { ScreenProps } from "@/constants/routes";
+import { usePastSessions } from "@/hooks/sessions/useSessions";
+
+export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactElement {
+  const { t } = useTranslation();
+  const query = usePastSessions();
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  };
+  return (
+    <FlatList
+      tabIndex={0}
+      contentContainerStyle={[PAGE_CONTENT, styles.list]}
+      data={query.data}
+      onEndReached={loadMore}
+      renderItem={({ item }) => (
+        <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionId: item.id })} />
+      )}
+      ListEmptyComponent={
+        <Loaded query={query}>
+          {() => <BlankState icon="history" title={t("sessions.emptyTitle")} message={t("sessions.empty")} />}
+        </Loaded>
+      }
+      ListFooterComponent={
+        query.isFetchNextPageError ? (
+          <ActionButton kind="secondary" label={t("common.retry")} onPress={loadMore} />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+});

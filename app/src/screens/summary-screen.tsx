@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "@/components/common/action-button";
+import { BlankState } from "@/components/common/blank-state";
+import { Loaded } from "@/components/common/loaded";
+import { Notice } from "@/components/common/notice";
+import { Page } from "@/components/common/page";
+import { Panel } from "@/components/common/panel";
+import { TapGuard } from "@/components/common/tap-guard";
+import { Muted, SectionTitle } from "@/components/common/typography";
+import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
+import { ExportButton } from "@/components/sessions/export-button";
+import { NewAwards } from "@/components/sessions/new-awards";
+import { SessionCard } from "@/components/sessions/session-card";
+import { TourProgress } from "@/components/tours/tour-progress";
+import { SPACE } from "@/constants/layout";
+import type { ScreenProps } from "@/constants/routes";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { type SessionSummary, useSessionPath, useSessionSummary } from "@/hooks/sessions/useSessions";
+
+export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
+  const { t } = useTranslation();
+  const query = useSessionSummary(route.params.sessionId);
+  return (
+    <Page footer={query.data !== undefined && <WaysOn tour={query.data?.tour} />}>
+      <Loaded query={query}>
+        {(summary) =>
+          summary ? (
+            <Summary {...summary} />
+          ) : (
+            <BlankState icon="history" title={t("sessions.goneTitle")} message={t("sessions.gone")} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+function Summary({ session, tour, earned }: SessionSummary): ReactElement {
+  const { t } = useTranslation();
+  const lake = useLakes()[session.lakeId];
+  const path = useSessionPath(session.id).data;
+  const abandoned = tour.status === "abandoned";
+  return (
+    <>
+      <SessionCard lake={lake} session={session} path={path} />
+      {path === null && <Notice icon="cloud-download-outline" message={t("sessions.pathElsewhere")} />}
+      <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
+      <Panel>
+        <TourProgress lake={lake} progress={tour} brief={abandoned} />
+        {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
+      </Panel>
+      {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}
+      <NewAwards lakeId={lake.id} earned={earned} />
+      <ExportButton session={session} />
+    </>
+  );
+}
+
+function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const completed = tour?.status === "completed";
+  return (
+    <TapGuard style={styles.buttons}>
+      {completed && (
+        <ActionButton
+          icon="certificate-outline"
+          label={t("sessions.viewCertificate")}
+          onPress={() => navigation.navigate("Certificate", { tourId: tour.id })}
+        />
+      )}
+      <ActionButton
+        kind={completed ? "text" : "primary"}
+        label={t("sessions.home")}
+        onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
+      />
+    </TapGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACE.xs },
+});

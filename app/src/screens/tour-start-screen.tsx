@@ -1,0 +1,88 @@
+import type { Mode } from "@lake-trail/core/tracking";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/common/action-button";
+import { LinkRow } from "@/components/common/link-row";
+import { Loaded } from "@/components/common/loaded";
+import { Notice } from "@/components/common/notice";
+import { Page } from "@/components/common/page";
+import { ModePicker } from "@/components/common/pickers";
+import { TapGuard } from "@/components/common/tap-guard";
+import { SectionTitle } from "@/components/common/typography";
+import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
+import { LocationQuestions } from "@/components/location/location-questions";
+import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
+import { AbandonTour } from "@/components/tours/abandon-tour";
+import { FarWarning } from "@/components/tours/far-warning";
+import { TourOverview } from "@/components/tours/tour-overview";
+import type { ScreenProps } from "@/constants/routes";
+import { DemoPanel } from "@/demo";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { useLocationGate } from "@/hooks/location/useLocationGate";
+import { useOpenRecording } from "@/hooks/recording/useRecording";
+import { useTourName } from "@/hooks/tours/useTourName";
+import { useTours } from "@/hooks/tours/useTours";
+import { startRecording } from "@/services/recording/commands";
+
+export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">): ReactElement {
+  const { lakeId } = route.params;
+  const { t } = useTranslation();
+  const nameOf = useTourName();
+  const lake = useLakes()[lakeId];
+  const tours = useTours();
+  const open = useOpenRecording();
+  const [chosenMode, setMode] = useState<Mode | undefined>(route.params.mode);
+
+  const toursHere = tours.data?.active.filter((tour) => tour.lakeId === lakeId) ?? [];
+  const mode = chosenMode ?? toursHere[0]?.mode ?? "walk";
+  const tour = toursHere.find((active) => active.mode === mode);
+  const openHere = open?.lakeId === lakeId && open.mode === mode;
+
+  const showRecording = (): void => navigation.replace("Recording");
+  const gate = useLocationGate(() => startRecording({ lakeId, mode }).then(showRecording));
+  const { access, problem } = gate;
+
+  const action = open ? (
+    <ActionButton large label={t("home.start.goToRecording")} onPress={showRecording} />
+  ) : (
+    <ActionButton
+      large
+      icon="play"
+      label={t(tour ? "home.start.resume" : "home.start.new")}
+      disabled={problem !== null}
+      busy={gate.busy}
+      onPress={gate.enter}
+    />
+  );
+
+  return (
+    <Page footer={tours.data && <TapGuard>{action}</TapGuard>}>
+      {open && !openHere && (
+        <Notice title={t("home.start.otherOpenTitle")} message={t("home.start.otherOpen", { tour: nameOf(open) })} />
+      )}
+      {problem && <LocationProblem problem={problem} onRetry={open ? undefined : gate.enter} />}
+      {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
+      <FarWarning lake={lake} />
+      <Loaded query={tours}>
+        {() => (
+          <>
+            <SectionTitle>{t("home.start.mode")}</SectionTitle>
+            <ModePicker value={mode} onChange={setMode} />
+            <TourOverview lake={lake} tour={tour} />
+            {tour && (
+              <LinkRow
+                icon="map-marker-path"
+                title={t("home.missing.title")}
+                onPress={() => navigation.navigate("Missing", { lakeId, mode })}
+              />
+            )}
+            {tour && <PrintedNameNotice percent={tour.percent} />}
+            {!open && <DemoPanel lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
+            {tour && !openHere && <AbandonTour tourId={tour.id} />}
+          </>
+        )}
+      </Loaded>
+      <LocationQuestions gate={gate} />
+    </Page>
+  );
+}

@@ -4,18 +4,24 @@ export interface Formats {
   number(value: number, decimals: number): string;
   /** With the unit, and with two decimals unless told otherwise. */
   km(kilometres: number, decimals?: number): string;
-  /** A stated length or threshold, with only the decimals that it has: "204 km", "28.9 km". */
+  /** A stated length or threshold, with only the decimals that it has: "204", "28.9". */
+  stated(value: number): string;
   statedKm(kilometres: number): string;
   speed(kmh: number): string;
   /** As hh:mm:ss. */
   duration(seconds: number): string;
   date(timeMs: number): string;
+  /** As "16 Jun". */
+  dayAndMonth(timeMs: number): string;
+  numericDate(timeMs: number): string;
   time(timeMs: number): string;
   dateTime(timeMs: number): string;
 }
 
 const LOCALES: Record<Language, string> = { en: "en-GB", hu: "hu-HU" };
 const DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: "numeric" };
+const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { month: "short", day: "numeric" };
+const NUMERIC_DATE: Intl.DateTimeFormatOptions = { year: "2-digit", month: "2-digit", day: "2-digit" };
 const TIME: Intl.DateTimeFormatOptions = { hour: "2-digit", minute: "2-digit" };
 const NO_BREAK_SPACE = "\u00a0";
 
@@ -42,13 +48,16 @@ export const formatsFor = once((language: Language): Formats => {
   const formats: Formats = {
     number: (value, decimals) => numbers(decimals).format(value),
     km: (kilometres, decimals = 2) => `${formats.number(kilometres, decimals)}${NO_BREAK_SPACE}km`,
-    statedKm: (kilometres) => formats.km(kilometres, String(kilometres).split(".")[1]?.length ?? 0),
+    stated: (value) => formats.number(value, String(value).split(".")[1]?.length ?? 0),
+    statedKm: (kilometres) => `${formats.stated(kilometres)}${NO_BREAK_SPACE}km`,
     speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,
     duration: (seconds) =>
       [seconds / 3600, (seconds / 60) % 60, seconds % 60]
         .map((part) => String(Math.floor(part)).padStart(2, "0"))
         .join(":"),
     date: (timeMs) => dates(DATE).format(timeMs),
+    dayAndMonth: (timeMs) => dates(DAY_AND_MONTH).format(timeMs),
+    numericDate: (timeMs) => dates(NUMERIC_DATE).format(timeMs),
     time: (timeMs) => dates(TIME).format(timeMs),
     dateTime: (timeMs) => `${formats.date(timeMs)}${language === "en" ? "," : ""} ${formats.time(timeMs)}`,
   };

@@ -6,6 +6,8 @@ import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
 import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
+import { CertificateScreen } from "@/screens/certificate-screen";
+import { CertificatesScreen } from "@/screens/certificates-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
 import { MissingScreen } from "@/screens/missing-screen";
@@ -47,6 +49,12 @@ export function RootStack(): ReactElement {
       </Stack.Group>
 
       <Stack.Group navigationKey="awards">
+        <Stack.Screen
+          name="Certificates"
+          component={CertificatesScreen}
+          options={{ title: t("common.you.certificates") }}
+        />
+        <Stack.Screen name="Certificate" component={CertificateScreen} options={{ title: t("certificate.title") }} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
       </Stack.Group>
 

@@ -34,7 +34,7 @@ export function Loaded<Data>({ query, remote, children }: Props<Data>): ReactNod
   );
 }
 
-function Skeleton(): ReactElement {
+export function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useTrailTheme().colors.surfaceVariant;
   return (

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SPACE } from "@/constants/layout";
+import type { StoredCertificate } from "@/data/schema";
+import { useFormats } from "@/hooks/common/useFormats";
+import { LakeScene } from "../art/lake-scene";
+import { Glyph } from "../common/glyph";
+import { Panel } from "../common/panel";
+import { Tag } from "../common/tag";
+import { Muted } from "../common/typography";
+
+export function CertificateRow(props: { certificate: StoredCertificate; onPress: () => void }): ReactElement {
+  const { facts, serial } = props.certificate;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <Panel onPress={props.onPress} style={styles.card}>
+      <LakeScene lakeId={facts.lakeId} height={88} />
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="titleMedium">{`${t(`common.lakes.${facts.lakeId}`)} · ${t(`common.modes.${facts.mode}`)}`}</Text>
+          <Muted>{formats.date(facts.completedAtMs)}</Muted>
+          <Tag label={serial ?? t("certificate.pending")} tone={serial ? "good" : "waiting"} />
+        </View>
+        <Glyph name="chevron-right" />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  row: { flexDirection: "row", alignItems: "center", padding: SPACE.lg },
+  words: { flex: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,108 @@
+import type { CertificateFacts } from "@lake-trail/core/awards";
+import type { LatLon } from "@lake-trail/core/geo";
+import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
+import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
+import type { Offset } from "@/utils/camera";
+import { boxAround, distance, nearestOf, pathThrough, pointsAlong, roundCorners } from "./geometry";
+import { badgeNumber, type DayBadge } from "./ledger";
+import { MapRoom } from "./map-labels";
+import type { Box, Caption, Phrase, WidthOf } from "./model";
+import { projectionFor } from "./projection";
+import type { Wording } from "./wording";
+
+const MOST_TOWNS = 12;
+const TOWN_SIZE = 17;
+const CORNER_RADIUS = 16;
+const START_RADIUS = 11;
+/** Between the circuit and the frame, for the names of the outermost towns. */
+const LABEL_ROOM = { x: 76, y: 32 };
+const SCALE_BAR_KM = [20, 10, 5, 2, 1];
+const LONGEST_SCALE_BAR = 130;
+
+export interface Circuit {
+  /** Path data, as is each day's `path`. */
+  outline: string;
+  days: { path: string; color: string }[];
+  start: Offset & { radius: number };
+  towns: Offset[];
+  badges: DayBadge[];
+  scaleBar: Offset & { length: number };
+  captions: Caption[];
+}
+
+interface Plan {
+  /** All the sky that the map may use. */
+  frame: Box;
+  title: Box;
+  colors: string[];
+  /** The days carry their numbers, to be looked up in the table. */
+  numbered: boolean;
+}
+
+const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
+const townPhrase = ({ name }: Town): Phrase => ({ text: name, face: "italic" });
+const startPhrase = ({ start }: Wording): Phrase => ({ text: start, face: "bold" });
+
+export const circuitPhrases = (lakeId: LakeId, wording: Wording): Phrase[] => [
+  startPhrase(wording),
+  ...mainTowns(lakeId).map(townPhrase),
+];
+
+/** As near to the middle of the day's longest piece as there is room. */
+function placeBadge(lines: Offset[][], radius: number, room: MapRoom): Offset | undefined {
+  const [points = []] = lines.map((line) => pointsAlong(line, 2)).sort((a, b) => b.length - a.length);
+  const place = points
+    .map((point, index) => ({ point, offMiddle: Math.abs(index - points.length / 2) }))
+    .sort((a, b) => a.offMiddle - b.offMiddle)
+    .find(({ point }) => room.isFree(boxAround(point, 2 * radius)))?.point;
+  if (place) room.take(boxAround(place, 2 * radius));
+  return place;
+}
+
+export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: Plan, widthOf: WidthOf): Circuit {
+  const { frame, title, colors, numbered } = plan;
+  const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
+  const inner = boxAround(middle, frame.width - 2 * LABEL_ROOM.x, frame.height - 2 * LABEL_ROOM.y);
+  const { place, unitsPerMetre } = projectionFor(facts.outline, inner, title);
+  const drawn = (line: LatLon[]): Offset[] => roundCorners(line.map(place), CORNER_RADIUS);
+  const ring = drawn([...facts.outline, facts.outline[0]]);
+  const route = pointsAlong(ring, 3);
+  const dayLines = wording.days.map((day) => day.lines.map(drawn));
+  const start = { ...nearestOf(route, place(facts.start)), radius: START_RADIUS };
+
+  const room = new MapRoom(route, frame, [title, boxAround(start, 2 * START_RADIUS)]);
+  const captions: Caption[] = [];
+  const label = (mark: Offset, phrase: Phrase, color: string): boolean => {
+    const at = room.takeBeside(mark, widthOf(phrase) * TOWN_SIZE, TOWN_SIZE);
+    if (at) captions.push({ ...phrase, size: TOWN_SIZE, x: at.x, y: at.y + TOWN_SIZE * 0.28, color });
+    return at !== null;
+  };
+
+  // Towns stand on the line like stations. One that finds no room for its name is left out.
+  const towns: Offset[] = [];
+  label(start, startPhrase(wording), GOLD.light);
+  for (const town of mainTowns(facts.lakeId)) {
+    const station = nearestOf(route, place(town));
+    if (towns.every((other) => distance(other, station) > 2 * TOWN_SIZE) && label(station, townPhrase(town), PAPER)) {
+      towns.push(station);
+      room.take(boxAround(station, 7));
+    }
+  }
+
+  const radius = dayLines.length > 16 ? 7.5 : 10.5;
+  const badges = (numbered ? dayLines : []).flatMap((lines, day) => {
+    const at = placeBadge(lines, radius, room);
+    if (!at) return [];
+    const badge = { ...at, radius, color: colors[day] };
+    captions.push(badgeNumber(badge, day, LAKE_INKS[facts.lakeId].deep));
+    return [badge];
+  });
+
+  const barKm = SCALE_BAR_KM.find((km) => km * 1000 * unitsPerMetre <= LONGEST_SCALE_BAR) ?? 1;
+  const scaleBar = { x: title.x, y: title.y + title.height - 6, length: barKm * 1000 * unitsPerMetre };
+  const beside = { x: scaleBar.x + scaleBar.length + 9, y: scaleBar.y + 2 };
+  captions.push({ ...beside, text: `${barKm} km`, face: "italic", size: 13, align: "left", color: GOLD.light });
+
+  const days = dayLines.map((lines, day) => ({ path: lines.map(pathThrough).join(""), color: colors[day] }));
+  return { outline: `${pathThrough(ring)}z`, days, start, towns, badges, scaleBar, captions };
+}

@@ -1,0 +1,58 @@
+import type { LakeInks } from "@/constants/award-colors";
+import { type Box, type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
+import { fitName, namePhrase, settingsOf } from "./name-lines";
+import type { Wording } from "./wording";
+
+export const CITATION_HEIGHT = 296;
+/** From the top of the block. */
+const AT = { certifies: 14, nameMiddle: 80, deed: 162, date: 196, figures: 222 };
+/** Leaves room for the accents of one line under the descenders of another. */
+const NAME_LEADING = 1.2;
+
+export interface Citation {
+  /** Path data. */
+  rules: string;
+  captions: Caption[];
+}
+
+const datePhrase = ({ date }: Wording): Phrase => ({ text: date, face: "bold" });
+
+export const citationPhrases = (wording: Wording): Phrase[] => [
+  datePhrase(wording),
+  ...settingsOf(wording.name).flatMap(({ lines }) => lines.map(namePhrase)),
+];
+
+/** Who did what and when, and the figures of it. */
+export function layOutCitation(wording: Wording, box: Box, inks: LakeInks, widthOf: WidthOf): Citation {
+  const x = box.x + box.width / 2;
+  const { lines, size } = fitName(wording.name, box.width, widthOf);
+  const name = lines.map((line, index): Caption => {
+    const fromMiddle = (index - (lines.length - 1) / 2) * NAME_LEADING + 0.28;
+    return { ...namePhrase(line), size, x, y: box.y + AT.nameMiddle + fromMiddle * size, color: inks.deep };
+  });
+
+  const top = box.y + AT.figures;
+  const cell = box.width / wording.figures.length;
+  const figures = wording.figures.flatMap(({ label, value, unit }, index): Caption[] => {
+    const middle = box.x + (index + 0.5) * cell;
+    return [
+      { text: value, unit, face: "roman", size: 35, x: middle, y: top + 37, color: inks.deep },
+      { ...spacedCapitals(label), size: 10.5, x: middle, y: top + 61, color: inks.accent },
+    ];
+  });
+  const dividers = wording.figures.slice(1).map((_, index) => `M${box.x + (index + 1) * cell} ${top + 14}v48`);
+
+  const dateSize = 20;
+  const besideDate = (dateSize * widthOf(datePhrase(wording))) / 2 + 18;
+  const ruleY = box.y + AT.date - 5;
+  return {
+    rules: `M${box.x} ${ruleY}H${x - besideDate}M${x + besideDate} ${ruleY}H${box.x + box.width}${dividers.join("")}`,
+    captions: [
+      { text: wording.certifies, face: "italic", size: 19, x, y: box.y + AT.certifies, color: inks.accent },
+      ...name,
+      { text: wording.deed, face: "italic", size: 26, x, y: box.y + AT.deed - 4, color: inks.deep },
+      { ...datePhrase(wording), size: dateSize, x, y: box.y + AT.date, color: inks.accent },
+      ...figures,
+    ],
+  };
+}

@@ -1,0 +1,63 @@
+import type { Offset } from "@/utils/camera";
+import type { Box } from "./model";
+
+export const distance = (a: Offset, b: Offset): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+const between = (a: Offset, b: Offset, share: number): Offset => ({
+  x: a.x + (b.x - a.x) * share,
+  y: a.y + (b.y - a.y) * share,
+});
+
+export function boxAround({ x, y }: Offset, width: number, height = width): Box {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+export function contains(box: Box, { x, y }: Offset, margin = 0): boolean {
+  return (
+    x >= box.x - margin && x <= box.x + box.width + margin && y >= box.y - margin && y <= box.y + box.height + margin
+  );
+}
+
+export function overlap(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+export function isInsideRing(ring: readonly Offset[], { x, y }: Offset): boolean {
+  const crossings = ring.filter((a, index) => {
+    const b = ring[(index + 1) % ring.length];
+    return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
+  });
+  return crossings.length % 2 === 1;
+}
+
+/** The line with each corner replaced by a short curve. Its ends stay. */
+export function roundCorners(line: readonly Offset[], radius: number): Offset[] {
+  return line.flatMap((corner, index) => {
+    if (index === 0 || index === line.length - 1) return [corner];
+    const towards = (other: Offset): Offset => between(corner, other, Math.min(0.5, radius / distance(corner, other)));
+    const [from, to] = [towards(line[index - 1]), towards(line[index + 1])];
+    return [0, 0.2, 0.4, 0.6, 0.8, 1].map((share) =>
+      between(between(from, corner, share), between(corner, to, share), share),
+    );
+  });
+}
+
+/** Points along the line, `step` apart, from its start. */
+export function pointsAlong(line: readonly Offset[], step: number): Offset[] {
+  const points: Offset[] = [];
+  let ahead = 0;
+  for (let index = 1; index < line.length; index++) {
+    const length = distance(line[index - 1], line[index]);
+    for (; ahead < length; ahead += step) points.push(between(line[index - 1], line[index], ahead / length));
+    ahead -= length;
+  }
+  return points;
+}
+
+export function nearestOf(points: readonly Offset[], target: Offset): Offset {
+  return points.reduce((best, point) => (distance(point, target) < distance(best, target) ? point : best));
+}
+
+export function pathThrough(line: readonly Offset[]): string {
+  return `M${line.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
+}

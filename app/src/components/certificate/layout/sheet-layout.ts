@@ -1,0 +1,107 @@
+import type { LakeId } from "@lake-trail/core/lakes";
+import type { Mode } from "@lake-trail/core/tracking";
+import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
+import { SHEET_PIXELS, type SheetFormat } from "@/constants/certificate";
+import type { StoredCertificate } from "@/data/schema";
+import type { Size } from "@/utils/camera";
+import { mix } from "@/utils/colors";
+import { LANDSCAPE } from "../../art/landscapes";
+import { type Circuit, circuitPhrases, layOutCircuit } from "./circuit";
+import { CITATION_HEIGHT, citationPhrases, layOutCitation } from "./citation";
+import { dayColors } from "./day-colors";
+import { type Footer, FOOTER_HEIGHT, layOutFooter } from "./footer";
+import { layOutLedger, type Ledger, ledgerHeight, ledgerPhrases } from "./ledger";
+import { type Box, type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
+import type { Wording } from "./wording";
+
+/**
+ * The print has a paper border, for a frame's mount. The story is narrower, which makes all its type larger, and
+ * keeps its top and foot clear of the controls that apps lay over it.
+ */
+const PAGES = {
+  print: { width: 1000, border: 34, margin: 78, top: 44, foot: 62, titleSize: 68, hasLedger: true },
+  story: { width: 800, border: 0, margin: 48, top: 104, foot: 104, titleSize: 72, hasLedger: false },
+};
+const BLOCK_GAP = 26;
+/** The share of the landscape's height that the map leaves to it; the rest is mostly sky. */
+const SKYLINE_SHARE = 0.74;
+
+export type Printable = Pick<StoredCertificate, "facts" | "serial" | "verifyUrl">;
+
+export interface SheetLayout extends Size {
+  lakeId: LakeId;
+  mode: Mode;
+  verifyUrl: string | null;
+  poster: Box;
+  circuit: Circuit;
+  ledger: Ledger | null;
+  footer: Footer;
+  /** Path data for the hairlines. */
+  rules: string;
+  captions: Caption[];
+}
+
+const titlePhrase = ({ lake }: Wording): Phrase => ({ text: lake, face: "bold" });
+
+/** All that `layOutSheet` asks the width of. */
+export function phrasesOf(lakeId: LakeId, wording: Wording): Phrase[] {
+  return [
+    titlePhrase(wording),
+    ...circuitPhrases(lakeId, wording),
+    ...citationPhrases(wording),
+    ...ledgerPhrases(wording.days),
+  ];
+}
+
+/** Stacks the blocks from the foot up. The poster takes what is left, so it grows when there are few days to list. */
+export function layOutSheet(
+  { facts, serial, verifyUrl }: Printable,
+  wording: Wording,
+  format: SheetFormat,
+  widthOf: WidthOf,
+): SheetLayout {
+  const { width, border, margin, top, foot, titleSize, hasLedger } = PAGES[format];
+  const height = (width * SHEET_PIXELS[format].height) / SHEET_PIXELS[format].width;
+  const inks = LAKE_INKS[facts.lakeId];
+  const colors = dayColors(wording.days.length);
+  const blockAbove = (y: number, blockHeight: number): Box => ({
+    x: margin,
+    y: y - blockHeight,
+    width: width - 2 * margin,
+    height: blockHeight,
+  });
+
+  const footerBox = blockAbove(height - foot, FOOTER_HEIGHT);
+  const ruleY = footerBox.y - BLOCK_GAP * 0.7;
+  const ledgerBox = blockAbove(ruleY - BLOCK_GAP * 0.6, hasLedger ? ledgerHeight(wording.days.length) : 0);
+  const citationBox = blockAbove(ledgerBox.y - (hasLedger ? 10 : 0), CITATION_HEIGHT);
+  const poster = { x: border, y: border, width: width - 2 * border, height: citationBox.y - BLOCK_GAP - border };
+
+  const titleWidth = titleSize * widthOf(titlePhrase(wording));
+  const title = { x: margin, y: border + top, width: titleWidth, height: titleSize + 50 };
+  const skyline = poster.y + poster.height - (SKYLINE_SHARE * poster.width * LANDSCAPE.height) / LANDSCAPE.width;
+  const frameTop = title.y - 14;
+  const frame = { x: border + 22, y: frameTop, width: poster.width - 44, height: skyline - frameTop };
+
+  const numbered = hasLedger && wording.days.length > 1;
+  const circuit = layOutCircuit(facts, wording, { frame, title, colors, numbered }, widthOf);
+  const citation = layOutCitation(wording, citationBox, inks, widthOf);
+  const ledger = hasLedger ? layOutLedger(wording.days, colors, ledgerBox, inks, widthOf) : null;
+  const footer = layOutFooter(wording, serial, footerBox, inks);
+  const inTitle = { x: title.x, align: "left" } as const;
+  const faint = mix(inks.deep, PAPER, 0.3);
+
+  return {
+    ...{ width, height, poster, circuit, ledger, footer, verifyUrl, lakeId: facts.lakeId, mode: facts.mode },
+    rules: `${citation.rules}M${margin} ${ruleY}H${width - margin}`,
+    captions: [
+      { ...inTitle, ...spacedCapitals(wording.heading), size: 15, y: title.y + 12, color: GOLD.light },
+      { ...inTitle, ...titlePhrase(wording), size: titleSize, y: title.y + 14 + titleSize * 0.92, color: PAPER },
+      ...circuit.captions,
+      ...citation.captions,
+      ...(ledger?.captions ?? []),
+      ...footer.captions,
+      { text: wording.credit, face: "roman", size: 9, x: width / 2, y: height - foot + 27, color: faint },
+    ],
+  };
+}

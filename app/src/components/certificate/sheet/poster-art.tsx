@@ -1,0 +1,50 @@
+import type { LakeId } from "@lake-trail/core/lakes";
+import { type ReactElement, useId } from "react";
+import { ClipPath, Defs, G, Rect } from "react-native-svg";
+import { LAKE_INKS, PAPER } from "@/constants/award-colors";
+import { colorAlong, mix } from "@/utils/colors";
+import { Landscape } from "../../art/landscape";
+import { LANDSCAPE } from "../../art/landscapes";
+import type { Box } from "../layout/model";
+
+/** Flat bands, as on a screen print. They narrow towards the horizon, which keeps the glow below the map. */
+const SKY_BANDS = 18;
+const SKY_NARROWING = 2.3;
+
+/** The lake at dusk. */
+export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactElement {
+  const clip = useId();
+  const { deep, dusk } = LAKE_INKS[lakeId];
+  const scale = box.width / LANDSCAPE.width;
+  const landscapeY = box.y + box.height - LANDSCAPE.height * scale;
+  const horizon = landscapeY + LANDSCAPE.horizon * scale;
+  const colors = {
+    sun: mix(colorAlong(dusk, 1), PAPER, 0.62),
+    far: colorAlong(dusk, 0.4),
+    near: colorAlong(dusk, 0.12),
+    water: colorAlong(dusk, 0.27),
+    glint: colorAlong(dusk, 0.52),
+    front: mix(deep, "#000000", 0.25),
+    light: PAPER,
+  };
+
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clip}>
+          <Rect {...box} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clip})`}>
+        {Array.from({ length: SKY_BANDS }, (_, band) => {
+          const height = (horizon - box.y) * (1 - band / SKY_BANDS) ** SKY_NARROWING;
+          const fill = colorAlong(dusk, Math.min(1, (band / (SKY_BANDS - 3)) ** 1.25));
+          return <Rect key={band} x={box.x} y={horizon - height} width={box.width} height={height + 1} fill={fill} />;
+        })}
+        <G transform={`translate(${box.x} ${landscapeY}) scale(${scale})`}>
+          <Landscape lakeId={lakeId} colors={colors} />
+        </G>
+      </G>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
+import { BUNDLED_LAKES, type LakeId, routeOf } from "@lake-trail/core/lakes";
+import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
+import type { Fix, Mode } from "@lake-trail/core/tracking";
+
+export interface Finisher {
+  /** Names the saved picture. */
+  label: string;
+  name: string;
+  lakeId: LakeId;
+  mode: Mode;
+  days: number;
+  locale: "en-GB" | "hu-HU";
+}
+
+const finisher = (
+  label: string,
+  name: string,
+  lakeId: LakeId,
+  mode: Mode,
+  days: number,
+  hungarian = false,
+): Finisher => ({
+  ...{ label, name, lakeId, mode, days },
+  locale: hungarian ? "hu-HU" : "en-GB",
+});
+
+const LONGEST = "Maximiliána Őzike Szentgyörgyváry-Kőszegi de la Cruz y Nguyễn Wolfeschlegelstein";
+
+export const FINISHERS = {
+  threeDays: finisher("three-days", "Kőszegi-Szűcs Őzike", "balaton", "bike", 3),
+  fortyDays: finisher("forty-days-longest-name", LONGEST, "balaton", "walk", 40, true),
+  shortest: finisher("one-day-shortest-name", "Ió", "velence", "run", 1, true),
+  unbroken: finisher("unbroken-name", "W".repeat(80), "velence", "walk", 40),
+  cyrillic: finisher("cyrillic", "Олександра Йосипівна Шевченко", "tisza", "run", 2),
+  greek: finisher("greek", "Αλέξανδρος Παπαδόπουλος", "tisza", "walk", 9, true),
+  chinese: finisher("chinese", "欧阳明月", "tisza", "bike", 1),
+  arabic: finisher(
+    "arabic",
+    "عبد الرحمن بن محمد بن عبد الله بن إبراهيم الحسيني القرشي الهاشمي الأندلسي",
+    "velence",
+    "bike",
+    2,
+  ),
+};
+
+const SPEED_KMH: Record<Mode, number> = { walk: 4.8, run: 10.4, bike: 19.5 };
+const FIRST_MORNING_MS = Date.UTC(2027, 4, 1, 5);
+/** Each day starts a little before the last one ended, as people do. */
+const OVERLAP_M = 60;
+
+/** The fixes of a whole circuit, a session a day, in stages of unequal length. */
+export function sessionsOf({ lakeId, mode, days }: Finisher): Fix[][] {
+  const lake = BUNDLED_LAKES[lakeId];
+  const { stepCount, stepM } = routeOf(lake);
+  const reachedM = (day: number) =>
+    (stepCount * stepM * (day + 0.22 * Math.sin(day * 2.4) * Math.min(1, days - day))) / days;
+  return Array.from({ length: days }, (_, day) =>
+    simulateFixes({
+      path: pathAlongRoute(lake, { fromM: reachedM(day), lengthM: reachedM(day + 1) - reachedM(day) + OVERLAP_M }),
+      speedKmh: SPEED_KMH[mode],
+      startMs: FIRST_MORNING_MS + day * MS_PER_DAY,
+      intervalSeconds: mode === "bike" ? 10 : 20,
+      seed: day + 1,
+    }),
+  );
+}

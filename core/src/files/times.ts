@@ -9,7 +9,7 @@ const ISO_BASIC = /^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)/;
 const ZONE_HOURS: Record<string, number> = { cet: 1, cest: 2 };
 
 const PLAIN_COUNT = /^\d+([.,]\d+)?$/;
-const GROUPED_COUNT = /^\d{1,3}([\s,.'])\d{3}(\1\d{3})+$/;
+const GROUPED_COUNT = /^\d{1,3}([\s,.'])\d{3}(\1\d{3}){1,3}$/;
 const SCIENTIFIC_COUNT = /^\d[.,](\d+)e\+?(\d+)$/i;
 /** As seconds these are the years 1973 and 5138; as milliseconds the second is 1973. */
 const MIN_EPOCH_SECONDS = 1e8;

@@ -3,7 +3,7 @@ import { FileError, quoted } from "./file-error";
 
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Thousands marks that cannot be taken for a decimal mark: 1,250.5 and 1.250,5, or a space. */
-const GROUPED = /^\d{1,3}((,\d{3})+\.\d+|(\.\d{3})+,\d+|(\s\d{3})+([.,]\d+)?)$/;
+const GROUPED = /^\d{1,3}((,\d{3}){1,4}\.\d+|(\.\d{3}){1,4},\d+|(\s\d{3}){1,4}([.,]\d+)?)$/;
 /** How exports and spreadsheets write "no value". */
 const ABSENT = /^(|-|–|—|na|n\/a|#n\/a|nan|null|none|\\n)$/i;
 

@@ -2,7 +2,7 @@ import { FileError } from "../files";
 import { type LatLon } from "../geo";
 import { BUNDLED_LAKES, distanceToRoute, type Lake, routeOf } from "../lakes";
 import { COMPLETION_PERCENT, missingStretches, progressOf } from "../progress";
-import { pathAlongRoute, RECEPTION, simulateFixes } from "../simulation";
+import { pathAlongRoute, simulateFixes } from "../simulation";
 import { measureFixes } from "../tracking";
 import { coordinates, kilometres } from "./lines";
 
@@ -12,7 +12,7 @@ const SAMPLED_POINTS = 200;
 const LENGTH_TOLERANCE_PERCENT = 10;
 /** A line there and back along one shore has the right length, but encloses next to nothing. */
 const MIN_ENCLOSED_SHARE = 0.5;
-const TRIAL_RIDE = { speedKmh: 15, intervalSeconds: 2, startMs: 0, reception: RECEPTION.perfect };
+const TRIAL_RIDE = { speedKmh: 15, intervalSeconds: 2, startMs: 0 };
 
 function typicalDistanceM(lake: Lake, points: readonly LatLon[]): number {
   const every = Math.ceil(points.length / SAMPLED_POINTS);
@@ -69,6 +69,6 @@ export function refuseUnfinishable(imported: Lake): void {
   const [longest] = missingStretches(imported, coverage);
   throw new FileError(
     `the line runs over itself near ${longest.fromTown} (${coordinates(longest.line[0])}), so a full lap would ` +
-      `cover ${percent} % and not the ${COMPLETION_PERCENT} % needed. Cut out stretches that go there and back.`,
+      `cover ${percent} % and not the ${COMPLETION_PERCENT} % needed. Cut out the repeated stretch.`,
   );
 }

@@ -96,6 +96,11 @@ describe("an imported route", () => {
     ["too short", [scaled(0.88)], "% less than Velence's stated 28.9 km"],
     ["too long", [scaled(1.11)], "% more than Velence's stated 28.9 km"],
     ["broken in the middle", [along(0, 9000), along(11_000, LAP_M - 11_000)], "from its next piece"],
+    [
+      "run three times over for a while",
+      [along(0, 12_000), along(12_000, 1350, true), along(10_650, LAP_M - 10_650)],
+      "runs over itself near",
+    ],
     ["there and back on one shore", [along(0, LAP_M / 2), along(LAP_M / 2, LAP_M / 2, true)], "does not go round"],
   ])("is refused when it is %s", (_, lines, cause) => expect(() => importOf(...lines)).toThrow(cause));
 });

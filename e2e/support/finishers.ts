@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
+import { type LatLon, offsetBy } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import type { Fix, Mode } from "@lake-trail/core/tracking";
@@ -49,6 +50,9 @@ const FIRST_MORNING_MS = Date.UTC(2027, 4, 1, 5);
 /** Each day starts a little before the last one ended, as people do. */
 const OVERLAP_M = 60;
 
+/** Real paths bend more than the drawn route does. */
+const winding = (point: LatLon, step: number) => offsetBy(point, 30 * Math.sin(step / 6), 30 * Math.cos(step / 7));
+
 /** The fixes of a whole circuit, a session a day, in stages of unequal length. */
 export function sessionsOf({ lakeId, mode, days }: Finisher): Fix[][] {
   const lake = BUNDLED_LAKES[lakeId];
@@ -57,7 +61,9 @@ export function sessionsOf({ lakeId, mode, days }: Finisher): Fix[][] {
     (stepCount * stepM * (day + 0.22 * Math.sin(day * 2.4) * Math.min(1, days - day))) / days;
   return Array.from({ length: days }, (_, day) =>
     simulateFixes({
-      path: pathAlongRoute(lake, { fromM: reachedM(day), lengthM: reachedM(day + 1) - reachedM(day) + OVERLAP_M }),
+      path: pathAlongRoute(lake, { fromM: reachedM(day), lengthM: reachedM(day + 1) - reachedM(day) + OVERLAP_M }).map(
+        winding,
+      ),
       speedKmh: SPEED_KMH[mode],
       startMs: FIRST_MORNING_MS + day * MS_PER_DAY,
       intervalSeconds: mode === "bike" ? 10 : 20,

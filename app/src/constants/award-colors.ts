@@ -14,7 +14,7 @@ export interface LakeInks {
 }
 
 export const LAKE_INKS: Record<LakeId, LakeInks> = {
-  balaton: { deep: "#0C2745", accent: "#14658C", dusk: ["#0C2745", "#164A72", "#3F7F9F", "#A9B5AE", "#F4C592"] },
+  balaton: { deep: "#0C2745", accent: "#14658C", dusk: ["#0C2745", "#164A72", "#44739E", "#C4989C", "#FBC98E"] },
   tisza: { deep: "#0C2E29", accent: "#2C6A45", dusk: ["#0C2E29", "#17503F", "#437F56", "#9DB272", "#EBD98F"] },
   velence: { deep: "#3A1A1E", accent: "#9A4A14", dusk: ["#3A1A1E", "#652A26", "#A84A27", "#DE8635", "#F5C060"] },
 };

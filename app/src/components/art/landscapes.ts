@@ -59,11 +59,11 @@ function reeds(x: number, spread: number, height: number, count: number): Layer[
 }
 
 function treeLine(from: number, to: number, height: number): string {
-  const count = Math.round((to - from) / (height * 0.55));
+  const count = Math.round((to - from) / (height * 0.36));
   return repeated(count, (index) => {
-    const swell = 0.35 + 0.65 * Math.sin((Math.PI * (index + 0.5)) / count);
+    const swell = 0.4 + 0.6 * Math.sqrt(Math.sin((Math.PI * (index + 0.5)) / count));
     const radius = height * swell * (0.36 + 0.26 * scatter(index + from));
-    return disc(from + ((to - from) * index) / count, 160 - radius * 0.62, radius);
+    return disc(from + ((to - from) * index) / count, 160 - radius * 0.45, radius);
   });
 }
 
@@ -75,6 +75,10 @@ const bird = (x: number, y: number, span: number): string =>
 
 const lilyPad = (x: number, y: number, radius: number): string =>
   `M${x} ${y}l${radius * 0.8} ${radius * 0.13}a${radius} ${radius * 0.22} 0 1 1 ${radius * 0.2} ${-radius * 0.12}z`;
+
+/** Its waterline is at the origin. */
+const YACHT =
+  "M4-124C24-92 38-56 44-17L2-14zM0-108l-2 93-46 3C-24-38-8-70 0-108zM-58-9l112-3-8 12h-86q-12-3-18-9zM2-130h1.4L1-10h-1.4z";
 
 export const LANDSCAPES: Record<LakeId, Layer[]> = {
   // The table mountain of Badacsony on the left, and the abbey on Tihany's hill on the right.
@@ -92,10 +96,10 @@ export const LANDSCAPES: Record<LakeId, Layer[]> = {
     { tone: "near", d: `M880 118V101l6-7h34l6 7v22z${poplar(950, 62)}${poplar(964, 54)}` },
     { tone: "sun", d: "M854 95v4M878 95v4M894 105v3M903 105v3M912 105v3", lineWidth: 2.4 },
     ...waterUnder(500),
-    { tone: "light", d: EMBLEMS.sail.solid, transform: placed(640, 86, 1.6) },
-    { tone: "light", d: EMBLEMS.sail.solid, transform: placed(296, 136, 0.56) },
-    { tone: "light", d: EMBLEMS.sail.solid, transform: placed(356, 143, 0.34) },
-    { tone: "glint", d: "M680 216h84M698 223h50M312 184h26", lineWidth: 2 },
+    { tone: "light", d: YACHT, transform: placed(690, 208, 1) },
+    { tone: "light", d: YACHT, transform: placed(322, 180, 0.36) },
+    { tone: "light", d: YACHT, transform: placed(372, 170, 0.22) },
+    { tone: "glint", d: "M648 214h96M664 221h58M680 228h26M308 185h30", lineWidth: 2 },
   ],
   // Flooded woods, water lilies and a heron.
   tisza: [
@@ -124,7 +128,7 @@ export const LANDSCAPES: Record<LakeId, Layer[]> = {
       tone: "far",
       d: "M0 161v-34c60-4 100-26 170-26s100 22 160 20 80-10 130-2 110 34 200 35c70 0 130-24 200-28s100 6 140 8v27z",
     },
-    { tone: "near", d: `M0 161v-14c90-2 150-16 230-14s170 22 290 28z${treeLine(780, 1030, 18)}` },
+    { tone: "near", d: "M0 161v-14c90-2 150-16 230-14s170 22 290 28zM740 161c80-4 150-16 260-14v14z" },
     ...waterUnder(660),
     {
       tone: "near",
@@ -133,7 +137,7 @@ export const LANDSCAPES: Record<LakeId, Layer[]> = {
     },
     {
       tone: "front",
-      d: `M392 188c30 5 66 5 100-3l-12 15h-78zM432 192c-1-12 1-20 8-22 6 1 9 9 10 22z${disc(441, 164, 4.6)}M432 162l9-6 9 6z`,
+      d: `M392 188c30 5 66 5 100-3l-12 15h-78zM432 192c-1-12 1-20 8-22 6 1 9 9 10 22z${disc(441, 164, 4.6)}M433 162.5l2-1.5 2-5h8l2 5 3 1.5z`,
     },
     { tone: "front", d: "M446 182q30-30 66-34", lineWidth: 1.3 },
     ...reeds(4, 210, 170, 24),

@@ -27,9 +27,9 @@ const EMBLEM_OF: Record<MedalId, EmblemName> = {
 /** The rim grows richer with each tier. */
 const RIMS = [
   disc(50, 50, 47),
-  scalloped(50, 50, 48, 8, 4),
-  scalloped(50, 50, 48.5, 12, 3.5),
-  scalloped(50, 50, 49, 20, 3),
+  scalloped(50, 50, 48, 12, 4),
+  scalloped(50, 50, 48.5, 16, 4),
+  scalloped(50, 50, 49, 24, 3.5),
   scalloped(50, 50, 50, 32, 3.5),
 ];
 const BEADS = repeated(48, (bead) => `M${pointOnCircle(50, 50, 41.6, bead / 48)}h.01`);

@@ -14,6 +14,9 @@ const MOST_TOWNS = 12;
 const TOWN_SIZE = 17;
 const CORNER_RADIUS = 16;
 const START_RADIUS = 11;
+const BADGE_RADIUS = 10;
+/** On a longer tour only every fifth day has its number, or the discs would hide the line. */
+const MOST_NUMBERED_DAYS = 16;
 /** Between the circuit and the frame, for the names of the outermost towns. */
 const LABEL_ROOM = { x: 76, y: 32 };
 const SCALE_BAR_KM = [20, 10, 5, 2, 1];
@@ -49,13 +52,13 @@ export const circuitPhrases = (lakeId: LakeId, wording: Wording): Phrase[] => [
 ];
 
 /** As near to the middle of the day's longest piece as there is room. */
-function placeBadge(lines: Offset[][], radius: number, room: MapRoom): Offset | undefined {
+function placeBadge(lines: Offset[][], room: MapRoom): Offset | undefined {
   const [points = []] = lines.map((line) => pointsAlong(line, 2)).sort((a, b) => b.length - a.length);
   const place = points
     .map((point, index) => ({ point, offMiddle: Math.abs(index - points.length / 2) }))
     .sort((a, b) => a.offMiddle - b.offMiddle)
-    .find(({ point }) => room.isFree(boxAround(point, 2 * radius)))?.point;
-  if (place) room.take(boxAround(place, 2 * radius));
+    .find(({ point }) => room.isFree(boxAround(point, 2 * BADGE_RADIUS + 6)))?.point;
+  if (place) room.take(boxAround(place, 2 * BADGE_RADIUS));
   return place;
 }
 
@@ -70,7 +73,7 @@ export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: P
   const dayLines = wording.days.map((day) => day.lines.map(drawn));
   const start = { ...nearestOf(route, place(facts.start)), radius: START_RADIUS };
 
-  const room = new MapRoom(route, frame, [title, boxAround(start, 2 * START_RADIUS)]);
+  const room = new MapRoom(route, frame, [title, boxAround(start, 2 * START_RADIUS + 8)]);
   const captions: Caption[] = [];
   const label = (mark: Offset, phrase: Phrase, color: string): boolean => {
     const at = room.takeBeside(mark, widthOf(phrase) * TOWN_SIZE, TOWN_SIZE);
@@ -81,19 +84,22 @@ export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: P
   // Towns stand on the line like stations. One that finds no room for its name is left out.
   const towns: Offset[] = [];
   label(start, startPhrase(wording), GOLD.light);
-  for (const town of mainTowns(facts.lakeId)) {
+  for (const town of mainTowns(facts.lakeId).filter(({ name }) => name !== facts.days[0].fromTown)) {
     const station = nearestOf(route, place(town));
-    if (towns.every((other) => distance(other, station) > 2 * TOWN_SIZE) && label(station, townPhrase(town), PAPER)) {
+    if (
+      [start, ...towns].every((other) => distance(other, station) > 2 * TOWN_SIZE) &&
+      label(station, townPhrase(town), PAPER)
+    ) {
       towns.push(station);
       room.take(boxAround(station, 7));
     }
   }
 
-  const radius = dayLines.length > 16 ? 7.5 : 10.5;
+  const everyDay = dayLines.length <= MOST_NUMBERED_DAYS;
   const badges = (numbered ? dayLines : []).flatMap((lines, day) => {
-    const at = placeBadge(lines, radius, room);
+    const at = everyDay || (day + 1) % 5 === 0 ? placeBadge(lines, room) : undefined;
     if (!at) return [];
-    const badge = { ...at, radius, color: colors[day] };
+    const badge = { ...at, radius: BADGE_RADIUS, color: colors[day] };
     captions.push(badgeNumber(badge, day, LAKE_INKS[facts.lakeId].deep));
     return [badge];
   });

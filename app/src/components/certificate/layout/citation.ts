@@ -3,9 +3,9 @@ import { type Box, type Caption, type Phrase, spacedCapitals, type WidthOf } fro
 import { fitName, namePhrase, settingsOf } from "./name-lines";
 import type { Wording } from "./wording";
 
-export const CITATION_HEIGHT = 296;
+export const CITATION_HEIGHT = 304;
 /** From the top of the block. */
-const AT = { certifies: 14, nameMiddle: 80, deed: 162, date: 196, figures: 222 };
+const AT = { certifies: 20, nameMiddle: 87, deed: 167, date: 208, figures: 226 };
 /** Leaves room for the accents of one line under the descenders of another. */
 const NAME_LEADING = 1.2;
 
@@ -50,7 +50,7 @@ export function layOutCitation(wording: Wording, box: Box, inks: LakeInks, width
     captions: [
       { text: wording.certifies, face: "italic", size: 19, x, y: box.y + AT.certifies, color: inks.accent },
       ...name,
-      { text: wording.deed, face: "italic", size: 26, x, y: box.y + AT.deed - 4, color: inks.deep },
+      { text: wording.deed, face: "italic", size: 26, x, y: box.y + AT.deed, color: inks.deep },
       { ...datePhrase(wording), size: dateSize, x, y: box.y + AT.date, color: inks.accent },
       ...figures,
     ],

@@ -3,8 +3,8 @@ import { boxAround, contains, distance, isInsideRing, overlap } from "./geometry
 import type { Box } from "./model";
 
 const DIRECTIONS = 24;
-/** From a mark to the edge of its label. The wider gap is for crowded places. */
-const GAPS = [13, 19];
+/** From a mark to the edge of its label. The wider gaps are for crowded places. */
+const GAPS = [13, 19, 26];
 const ROUTE_CLEARANCE = 8;
 /** Beyond this, more distance from the route makes a place no better. */
 const AMPLE_ROOM = 60;

@@ -19,9 +19,11 @@ import type { Wording } from "./wording";
  * keeps its top and foot clear of the controls that apps lay over it.
  */
 const PAGES = {
-  print: { width: 1000, border: 34, margin: 78, top: 44, foot: 62, titleSize: 68, hasLedger: true },
+  print: { width: 1000, border: 36, margin: 78, top: 42, foot: 72, titleSize: 68, hasLedger: true },
   story: { width: 800, border: 0, margin: 48, top: 104, foot: 104, titleSize: 72, hasLedger: false },
 };
+/** A double rule round the print, by its distance from the edge. */
+const KEYLINES = [22, 25.5];
 const BLOCK_GAP = 26;
 /** The share of the landscape's height that the map leaves to it; the rest is mostly sky. */
 const SKYLINE_SHARE = 0.74;
@@ -74,7 +76,7 @@ export function layOutSheet(
   const footerBox = blockAbove(height - foot, FOOTER_HEIGHT);
   const ruleY = footerBox.y - BLOCK_GAP * 0.7;
   const ledgerBox = blockAbove(ruleY - BLOCK_GAP * 0.6, hasLedger ? ledgerHeight(wording.days.length) : 0);
-  const citationBox = blockAbove(ledgerBox.y - (hasLedger ? 10 : 0), CITATION_HEIGHT);
+  const citationBox = blockAbove(ledgerBox.y - (hasLedger ? 12 : 0), CITATION_HEIGHT);
   const poster = { x: border, y: border, width: width - 2 * border, height: citationBox.y - BLOCK_GAP - border };
 
   const titleWidth = titleSize * widthOf(titlePhrase(wording));
@@ -89,11 +91,12 @@ export function layOutSheet(
   const ledger = hasLedger ? layOutLedger(wording.days, colors, ledgerBox, inks, widthOf) : null;
   const footer = layOutFooter(wording, serial, footerBox, inks);
   const inTitle = { x: title.x, align: "left" } as const;
+  const keyline = (inset: number): string => `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}z`;
   const faint = mix(inks.deep, PAPER, 0.3);
 
   return {
     ...{ width, height, poster, circuit, ledger, footer, verifyUrl, lakeId: facts.lakeId, mode: facts.mode },
-    rules: `${citation.rules}M${margin} ${ruleY}H${width - margin}`,
+    rules: `${citation.rules}M${margin} ${ruleY}H${width - margin}${border ? KEYLINES.map(keyline).join("") : ""}`,
     captions: [
       { ...inTitle, ...spacedCapitals(wording.heading), size: 15, y: title.y + 12, color: GOLD.light },
       { ...inTitle, ...titlePhrase(wording), size: titleSize, y: title.y + 14 + titleSize * 0.92, color: PAPER },
@@ -101,7 +104,7 @@ export function layOutSheet(
       ...citation.captions,
       ...(ledger?.captions ?? []),
       ...footer.captions,
-      { text: wording.credit, face: "roman", size: 9, x: width / 2, y: height - foot + 27, color: faint },
+      { text: wording.credit, face: "roman", size: 9, x: width / 2, y: height - foot + 29, color: faint },
     ],
   };
 }

@@ -5,6 +5,8 @@ import type { Formats } from "@/i18n/formats";
 
 /** What the densest table holds. A tour of more days shares each line among consecutive ones. */
 const MOST_LINES = 80;
+/** A day that ends at the town it began at, and covers less of the route than this, stayed near that town. */
+const NEAR_A_TOWN_SHARE = 0.15;
 
 export interface DayLine {
   date: string;
@@ -32,7 +34,7 @@ export interface Wording {
   credit: string;
 }
 
-function dayLines(days: CertificateDay[], formats: Formats): DayLine[] {
+function dayLines({ days, routeLengthKm }: CertificateFacts, t: TFunction, formats: Formats): DayLine[] {
   const withinAYear = new Set(days.map(({ date }) => date.slice(0, 4))).size === 1;
   const dateOf = ({ date }: CertificateDay): string =>
     withinAYear ? formats.dayAndMonth(Date.parse(date)) : formats.numericDate(Date.parse(date));
@@ -40,13 +42,14 @@ function dayLines(days: CertificateDay[], formats: Formats): DayLine[] {
   return Array.from({ length: Math.ceil(days.length / daysPerLine) }, (_, line) => {
     const shared = days.slice(line * daysPerLine, (line + 1) * daysPerLine);
     const [first, last] = [shared[0], shared[shared.length - 1]];
+    const km = shared.reduce((sum, day) => sum + day.coveredKm, 0);
+    const stayedNear = first.fromTown === last.toTown && km < routeLengthKm * NEAR_A_TOWN_SHARE;
     return {
       date: first === last ? dateOf(first) : `${dateOf(first)} – ${dateOf(last)}`,
-      journey: `${first.fromTown} – ${last.toTown}`,
-      km: formats.km(
-        shared.reduce((sum, day) => sum + day.coveredKm, 0),
-        1,
-      ),
+      journey: stayedNear
+        ? t("certificate.sheet.near", { town: first.fromTown })
+        : `${first.fromTown} – ${last.toTown}`,
+      km: formats.km(km, 1),
       lines: shared.flatMap((day) => day.lines),
     };
   });
@@ -64,14 +67,14 @@ export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Format
     deed: t(`certificate.sheet.deeds.${mode}`, { lake: t(`certificate.sheet.lakes.${lakeId}`) }),
     date: formats.date(facts.completedAtMs),
     mode: t(`certificate.sheet.modes.${mode}`),
-    start: t("certificate.sheet.start"),
+    start: t("certificate.sheet.start", { town: facts.days[0].fromTown }),
     figures: [
       { label: t("certificate.sheet.route"), value: formats.stated(routeLengthKm), unit: "km" },
       { label: t("certificate.sheet.distance"), value: formats.number(km, 2), unit: "km" },
       { label: t("certificate.sheet.time"), value: formats.duration(movingSeconds) },
       { label: t("certificate.sheet.speed"), value: formats.number((km * 3600) / movingSeconds, 1), unit: "km/h" },
     ],
-    days: dayLines(facts.days, formats),
+    days: dayLines(facts, t, formats),
     medals: MEDALS[lakeId].map((medal) => ({
       title: t(`medals.titles.${medal.id}`),
       threshold: formats.statedKm(medal.thresholdKm),

@@ -26,7 +26,7 @@ export const CertificateSheet = memo(function CertificateSheet({ layout, width }
       <Svg {...size} viewBox={`0 0 ${layout.width} ${layout.height}`}>
         <PosterArt lakeId={lakeId} box={poster} />
         <CircuitArt circuit={circuit} inks={inks} />
-        <Path d={rules} stroke={GOLD.dark} strokeWidth={0.7} />
+        <Path d={rules} fill="none" stroke={GOLD.dark} strokeWidth={0.7} />
         {ledger?.leaders ? (
           <Path d={ledger.leaders} stroke={GOLD.dark} strokeWidth={1.1} strokeDasharray="0.1 4" strokeLinecap="round" />
         ) : null}

@@ -16,7 +16,7 @@ const star = (x: number, y: number, radius: number): string =>
 export function CircuitArt({ circuit, inks }: { circuit: Circuit; inks: LakeInks }): ReactElement {
   const { outline, days, start, towns, badges, scaleBar } = circuit;
   const clip = useId();
-  const water = colorAlong(inks.dusk, 0.3);
+  const water = colorAlong(inks.dusk, 0.07);
   const edged = { stroke: inks.deep, strokeWidth: CASING };
 
   return (
@@ -31,7 +31,7 @@ export function CircuitArt({ circuit, inks }: { circuit: Circuit; inks: LakeInks
       <G clipPath={`url(#${clip})`}>
         {WATER_LINES.map((inset, index) => (
           <Fragment key={inset}>
-            <Path d={outline} stroke={mix(water, PAPER, 0.1 + index * 0.035)} strokeWidth={2 * inset + 1.8} />
+            <Path d={outline} stroke={mix(water, GOLD.light, 0.16 + index * 0.045)} strokeWidth={2 * inset + 1.8} />
             <Path d={outline} stroke={water} strokeWidth={2 * inset} />
           </Fragment>
         ))}

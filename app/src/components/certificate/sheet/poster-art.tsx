@@ -18,6 +18,7 @@ export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactE
   const scale = box.width / LANDSCAPE.width;
   const landscapeY = box.y + box.height - LANDSCAPE.height * scale;
   const horizon = landscapeY + LANDSCAPE.horizon * scale;
+  const topOf = (band: number): number => horizon - (horizon - box.y) * (1 - band / SKY_BANDS) ** SKY_NARROWING;
   const colors = {
     sun: mix(colorAlong(dusk, 1), PAPER, 0.62),
     far: colorAlong(dusk, 0.4),
@@ -37,9 +38,10 @@ export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactE
       </Defs>
       <G clipPath={`url(#${clip})`}>
         {Array.from({ length: SKY_BANDS }, (_, band) => {
-          const height = (horizon - box.y) * (1 - band / SKY_BANDS) ** SKY_NARROWING;
-          const fill = colorAlong(dusk, Math.min(1, (band / (SKY_BANDS - 3)) ** 1.25));
-          return <Rect key={band} x={box.x} y={horizon - height} width={box.width} height={height + 1} fill={fill} />;
+          const fill = colorAlong(dusk, Math.min(1, (band / (SKY_BANDS - 4.5)) ** 1.75));
+          // Each reaches a little under the next, or the paper would show in the seam.
+          const height = topOf(band + 1) - topOf(band) + 1;
+          return <Rect key={band} x={box.x} y={topOf(band)} width={box.width} height={height} fill={fill} />;
         })}
         <G transform={`translate(${box.x} ${landscapeY}) scale(${scale})`}>
           <Landscape lakeId={lakeId} colors={colors} />

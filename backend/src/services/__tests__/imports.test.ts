@@ -1,0 +1,95 @@
+import { offsetBy } from "@lake-trail/core/geo";
+import { readLines, withImportedRoute } from "@lake-trail/core/imports";
+import { BUNDLED_LAKES, routeOf } from "@lake-trail/core/lakes";
+import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { describe, expect, it } from "vitest";
+import { newTour, restore, ride, upload } from "../../../test/rides";
+import { testServer } from "../../../test/server";
+import { storePlaces, storeRoute } from "../imports";
+
+const SHARED_RIDE = join(import.meta.dirname, "../../../../../shared/lakes/rides/balaton-ride.csv");
+
+const server = testServer();
+
+const gpxOf = (line) =>
+  `<gpx><trk><trkseg>${line.map(({ lat, lon }) => `<trkpt lat="${lat}" lon="${lon}"/>`).join("")}</trkseg></trk></gpx>`;
+
+function rideAlong(path, tour, start: string) {
+  const fixes = simulateFixes({ path, speedKmh: 20, startMs: Date.parse(start), intervalSeconds: 5 });
+  const points = fixes.map((fix, seq) => ({ ...fix, seq, mocked: false }));
+  return { ...ride({ start, tour, lengthM: 0 }), points, pointCount: points.length, endedAtMs: fixes.at(-1)!.timeMs };
+}
+
+/** Rides 55 % of the bundled route, imports `line` turned to another start and direction, and rides the rest of that. */
+async function importInMidTour(lakeId, line, { startShare, backwards }) {
+  const bundled = BUNDLED_LAKES[lakeId];
+  const { db } = server.context;
+  await storeRoute(db, lakeId, bundled.waypoints, bundled.credits.route);
+  const user = await server.signIn();
+  const tour = newTour(lakeId);
+  const lapM = routeOf(bundled).stepCount * routeOf(bundled).stepM;
+  const first = ride({ start: "2027-06-10T06:00Z", tour, fromM: lapM * 0.8, lengthM: lapM * 0.55 });
+  await upload(user, first);
+  const before = await restore(user);
+
+  const at = Math.floor(line.length * startShare);
+  const turned = [...line.slice(at), ...line.slice(0, at + 1)];
+  const { lake } = withImportedRoute(bundled, readLines(gpxOf(backwards ? turned.toReversed() : turned)));
+  const { after } = await storeRoute(db, lakeId, lake.waypoints, "Survey");
+  expect(await user.call("getLake", { params: { id: lakeId }, query: {} })).toEqual(after);
+
+  // A few metres of what was ridden already make the server settle the tour on the new route.
+  await upload(user, ride({ start: "2027-06-11T06:00Z", tour, fromM: lapM * 0.9, lengthM: 100 }));
+  const carried = await restore(user);
+  expect(before.tours[0].coveredKm / bundled.routeLengthKm).toBeCloseTo(0.55, 2);
+  expect(Math.abs(carried.tours[0].coveredKm - before.tours[0].coveredKm)).toBeLessThan(bundled.routeLengthKm * 0.03);
+  expect(carried.medals).toEqual(before.medals);
+
+  const nearest = ({ lat, lon }) => {
+    const distances = line.map((point) => Math.hypot(point.lat - lat, point.lon - lon));
+    return distances.indexOf(Math.min(...distances));
+  };
+  const [from, to, behind] = [first.points.at(-1), first.points[0], first.points.at(-100)].map(nearest);
+  const onwards = (a, b) => (a <= b ? line.slice(a, b + 1) : [...line.slice(a), ...line.slice(0, b + 1)]);
+  const rest = onwards(from, to).includes(line[behind]) ? onwards(to, from) : onwards(from, to);
+  await upload(user, rideAlong(rest, tour, "2027-06-12T06:00Z"));
+  const finished = await restore(user);
+  expect(finished.tours[0].status).toBe("completed");
+  expect(finished.medals).toHaveLength(5);
+  expect(finished.certificates[0].facts.days.map(({ date }) => date)).toEqual(
+    expect.arrayContaining(["2027-06-10", "2027-06-12"]),
+  );
+}
+
+describe.each([
+  { startShare: 0, backwards: false },
+  { startShare: 0.37, backwards: true },
+])("a route imported in mid-tour (%o)", (turn) => {
+  it("keeps the progress and lets the tour be completed", async () => {
+    const winding = pathAlongRoute(BUNDLED_LAKES.velence).map((point, at) =>
+      offsetBy(point, 220 * Math.sin(at / 120), 90 * Math.cos(at / 70)),
+    );
+    await importInMidTour("velence", winding, turn);
+  });
+
+  it.skipIf(!existsSync(SHARED_RIDE))("does so too with a real ride round Balaton", async () => {
+    const rows = readFileSync(SHARED_RIDE, "utf8").trim().split("\n").slice(1);
+    const line = rows.map((row) => row.split(",").map(Number)).map(([lat, lon]) => ({ lat, lon }));
+    await importInMidTour("balaton", line, turn);
+  });
+});
+
+it("imports at the same time all take effect, and a repeat makes no version", async () => {
+  const { db } = server.context;
+  const { waypoints, places } = BUNDLED_LAKES.tisza;
+  await Promise.all([
+    storeRoute(db, "tisza", waypoints, "A"),
+    storePlaces(db, "tisza", places.slice(0, 2), "B"),
+    storeRoute(db, "tisza", waypoints, "C"),
+  ]);
+  await storePlaces(db, "tisza", places.slice(0, 2), "B");
+  const lake = await server.visitor().call("getLake", { params: { id: "tisza" }, query: {} });
+  expect(lake).toMatchObject({ routeVersion: 3, placesVersion: 2, places: places.slice(0, 2) });
+});

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { Platform } from "react-native";
 import { DatabaseInUseError } from "@/data/connection";
 import { openStorage } from "@/services/storage";
 
@@ -18,5 +19,7 @@ export function useStorage(): StorageState {
     networkMode: "always",
   });
   const failure = error instanceof DatabaseInUseError ? "inUse" : "failed";
-  return { status: data ? "ready" : error ? failure : "opening", retry: () => void refetch() };
+  // In a browser, expo-sqlite's worker does not recover from a failed open.
+  const retry = (): void => (Platform.OS === "web" && failure === "failed" ? location.reload() : void refetch());
+  return { status: data ? "ready" : error ? failure : "opening", retry };
 }

@@ -4,11 +4,17 @@ import { findObstacle } from "./permissions";
 let receiver: FixReceiver | undefined;
 let watchId: number | undefined;
 
+async function stop(): Promise<void> {
+  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+  watchId = undefined;
+}
+
 /** Uses the browser's own API: expo-location's web watch confuses its ids with the browser's and can cancel itself. */
 export const deviceSource: FixSource = {
   outlivesRuntime: false,
   drainMs: 0,
   findObstacle,
+  stop,
   isStarted: async () => watchId !== undefined,
 
   listen(receive) {
@@ -16,13 +22,11 @@ export const deviceSource: FixSource = {
   },
 
   async start() {
-    watchId ??= navigator.geolocation.watchPosition((position) => void receiver?.([toRawFix(position)]), null, {
-      enableHighAccuracy: true,
-    });
-  },
-
-  async stop() {
-    if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
-    watchId = undefined;
+    watchId ??= navigator.geolocation.watchPosition(
+      (position) => void receiver?.([toRawFix(position)]),
+      // A watch outlives a lost signal, and not a withdrawn permission.
+      (error) => void (error.code === error.PERMISSION_DENIED && stop()),
+      { enableHighAccuracy: true },
+    );
   },
 };

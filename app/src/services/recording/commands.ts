@@ -35,13 +35,11 @@ async function record(rig: Rig, store: (nowMs: number) => Promise<void>): Promis
     const others = await recordingSession();
     if (others) await pauseSession(others, lastSignMs(others), "interrupted");
     await store(nowMs);
-    await claimRecording(rig);
+    await giveCues(await claimRecording({ rig, startedHere: true }));
     if (others) await stopSourceIfUnused(others.rig);
   } finally {
     await stopSourceIfUnused(rig);
   }
-  const session = await recordingSession();
-  if (session) await giveCues(session);
 }
 
 export interface StartOptions {

@@ -12,7 +12,7 @@ import {
   recordingSession,
   resumedAtMs,
 } from "./open-sessions";
-import { isDraining, stopSourceIfUnused } from "./source-control";
+import { stopStrayTask } from "./source-control";
 import { fixesFor, storeFixes } from "./store-fixes";
 import { continueInNewSession, haltSession } from "./transitions";
 import { publish, showSaveFailed } from "./view";
@@ -21,8 +21,11 @@ import { publish, showSaveFailed } from "./view";
 const RETRY_DELAYS_MS = [100, 500];
 const LATER_RETRY_MS = 5000;
 
-/** A session is this far from full when the next begins, and takes no more than this in one write. */
-const HEADROOM_POINTS = 1000;
+/** Bounds a transaction after a long wait. */
+const FIXES_PER_WRITE = 1000;
+
+/** Leaves room under the server's limit for batches that arrive after a pause. */
+const FULL_SESSION_POINTS = MAX_POINTS_PER_SESSION - 1000;
 
 /** Received and not yet stored. Nothing leaves it until it is stored or belongs to no recording. */
 let waiting: RawFix[] = [];
@@ -45,14 +48,13 @@ async function takeIn(batch: RawFix[]): Promise<void> {
   const hole = endingHole(session, all);
   const fixes = hole ? all.filter((fix) => fix.timeMs <= hole.fromMs) : all;
 
-  for (let from = 0; session && from < fixes.length; from += HEADROOM_POINTS) {
-    await storeFixes(session, fixesFor(session, fixes.slice(from, from + HEADROOM_POINTS)));
-    if (session.row.state === "recording" && session.row.pointCount >= MAX_POINTS_PER_SESSION - HEADROOM_POINTS) {
-      await continueInNewSession(session);
-      session = await recordingSession();
-    }
+  for (let from = 0; from < fixes.length; from += FIXES_PER_WRITE) {
+    const part = fixes.slice(from, from + FIXES_PER_WRITE);
+    const full = session.row.state === "recording" && session.row.pointCount + part.length > FULL_SESSION_POINTS;
+    if (full) session = await continueInNewSession(session);
+    await storeFixes(session, fixesFor(session, part));
   }
-  if (session?.row.state !== "recording") return;
+  if (session.row.state !== "recording") return;
   if (hole?.kind === "interrupted") return haltSession(session, "interrupted");
   const sinceMs = await idleSinceMs(session, hole?.toMs ?? lastSignMs(session));
   if (sinceMs !== null) await haltSession(session, "idle", sinceMs);
@@ -85,7 +87,7 @@ async function storeAndShow(): Promise<void> {
   await storeWaitingFixes();
   const session = await recordingSession();
   if (session) await giveCues(session);
-  else if (!isDraining()) await stopSourceIfUnused();
+  await stopStrayTask();
   await publish();
 }
 

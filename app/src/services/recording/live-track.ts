@@ -4,7 +4,6 @@ import {
   type Fix,
   type Pause,
   type Tracker,
-  TRACKER_VERSION,
   type TrackerCheckpoint,
   type TrackerOptions,
 } from "@lake-trail/core/tracking";
@@ -38,12 +37,14 @@ export class LiveTrack {
   static async load(session: SessionOnLake, pauses: readonly Pause[]): Promise<LiveTrack> {
     const { key, lakeId, mode, routeVersion } = session;
     const lake = await read(async (db) => (await getLakeVersion(db, lakeId, routeVersion ?? 0)) ?? getLake(db, lakeId));
-    const stored = await read((db) => listCheckpoints(db, key));
-    const usable = lake.routeVersion === routeVersion && stored.every((c) => c.trackerVersion === TRACKER_VERSION);
-    if (!usable) await write((db) => deleteCheckpointsFrom(db, key, 0));
-    const track = new LiveTrack(key, { mode, route: routeOf(lake) }, usable ? stored : []);
-    await track.replayFrom(Infinity, pauses);
-    return track;
+    const resume = async (): Promise<LiveTrack> => {
+      const track = new LiveTrack(key, { mode, route: routeOf(lake) }, await read((db) => listCheckpoints(db, key)));
+      await track.replayFrom(Infinity, pauses);
+      return track;
+    };
+    const startOver = (): Promise<LiveTrack> => write((db) => deleteCheckpointsFrom(db, key, 0)).then(resume);
+    // An update of the app can bring a tracker that refuses the checkpoints, or drop the route that they refer to.
+    return lake.routeVersion === routeVersion ? resume().catch(startOver) : startOver();
   }
 
   /** Takes fixes that have just been stored, in time order. */

@@ -60,6 +60,8 @@ export async function openSessions(): Promise<OpenSession[]> {
   try {
     open = (await read(readStored)).map((stored) => {
       const known = open.find((session) => session.row.id === stored.row.id);
+      // A write can report failure and still have gone through.
+      if (known && known.row.pointCount !== stored.row.pointCount) known.track = null;
       return Object.assign(known ?? { rig: deviceRig, startedHere: false, track: null }, stored);
     });
   } catch (error) {

@@ -18,14 +18,15 @@ export async function startSource({ source }: Rig): Promise<void> {
 }
 
 /** A task that is left registered drains the battery, and iOS relaunches the app for it. */
-export async function stopSourceIfUnused(rig: Rig = deviceRig): Promise<void> {
+export async function stopSourceIfUnused(rig: Rig): Promise<void> {
   if ((await recordingSession())?.rig.source === rig.source) return;
   // If this fails, the next batch that finds no recording tries again.
   await rig.source.stop().catch(() => undefined);
 }
 
-export function isDraining(): boolean {
-  return clock.now() < drainedAtMs;
+/** Stops the phone's task if nothing is recording from it or waiting for its last batches. */
+export async function stopStrayTask(): Promise<void> {
+  if (clock.now() >= drainedAtMs) await stopSourceIfUnused(deviceRig);
 }
 
 export function untilDrained({ source }: Rig): Promise<void> {

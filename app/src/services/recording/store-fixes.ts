@@ -1,4 +1,4 @@
-import { MAX_FIX_AHEAD_MS, MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
+import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
 import { segmentAt } from "@lake-trail/core/tracking";
 import type { RecordingNotice } from "@/atoms/recording";
 import { deleteCheckpointsFrom } from "@/data/checkpoints";
@@ -39,10 +39,7 @@ export async function storeFixes(session: OpenSession, batch: readonly RawFix[])
 
   const stored = await write(async (db) => {
     const held = batch[0].timeMs <= lastFixMs && (await fixTimesBetween(db, row.key, batch[0].timeMs, lastFixMs));
-    const fresh = (held ? batch.filter((fix) => !held.has(fix.timeMs)) : batch).slice(
-      0,
-      MAX_POINTS_PER_SESSION - row.pointCount,
-    );
+    const fresh = held ? batch.filter((fix) => !held.has(fix.timeMs)) : batch;
     if (fresh.length === 0) return null;
     const times = fresh.map((fix) => fix.timeMs);
     // In the same transaction, so that no kill leaves a checkpoint that lacks a stored fix.

@@ -21,7 +21,6 @@ import {
   trackOf,
   updateTrack,
 } from "./open-sessions";
-import type { Rig } from "./rig";
 import { stopSourceIfUnused } from "./source-control";
 
 // The changes of state. Each is one transaction, and is called in turn.
@@ -47,10 +46,14 @@ export async function beginSession(db: Db, { lake, ...session }: NewSession): Pr
   await insertSession(db, { ...session, id: uuid.v4(), state: "recording", routeVersion: lake.routeVersion });
 }
 
-/** Marks the session that has just been started or resumed as this runtime's. */
-export async function claimRecording(rig: Rig): Promise<void> {
+/** Gives the session that has just begun recording what only this runtime knows. */
+export async function claimRecording({
+  rig,
+  startedHere,
+}: Pick<OpenSession, "rig" | "startedHere">): Promise<OpenSession> {
   const session = await recordingSession();
-  if (session) Object.assign(session, { rig, startedHere: true });
+  if (!session) throw new Error("The session was deleted as it began.");
+  return Object.assign(session, { rig, startedHere });
 }
 
 /** `atMs` may lie before fixes that are already stored: they stay, and no longer count. */
@@ -111,7 +114,7 @@ export async function finishSession(session: OpenSession, cutAtMs = Infinity): P
 }
 
 /** Finishes a session that is nearly full, and goes on recording in a new one. */
-export async function continueInNewSession(session: OpenSession): Promise<void> {
+export async function continueInNewSession(session: OpenSession): Promise<OpenSession> {
   const { userId, lakeId } = session.row;
   const atMs = lastSignMs(session);
   const result = (await trackOf(session)).tracker.measure();
@@ -120,8 +123,7 @@ export async function continueInNewSession(session: OpenSession): Promise<void> 
     const lake = await getLake(db, lakeId);
     await beginSession(db, { userId, tourId, lake, startedAtMs: atMs + 1, notice: { kind: "continued", atMs } });
   });
-  const next = await recordingSession();
-  if (next) Object.assign(next, { rig: session.rig, startedHere: session.startedHere });
   syncTriggers.emit("finish");
   void refreshStoredData();
+  return claimRecording(session);
 }

@@ -1,9 +1,8 @@
 import { AppState } from "react-native";
-import { sleep } from "@/utils/sleep";
 import { findHoles, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
 import { looksInterrupted, storeWaitingFixes } from "./intake";
 import { inTurn, lastSignMs, markStale, type OpenSession, recordingSession } from "./open-sessions";
-import { isDraining, stopSourceIfUnused } from "./source-control";
+import { stopStrayTask } from "./source-control";
 import { haltSession } from "./transitions";
 import { publish } from "./view";
 
@@ -23,44 +22,44 @@ async function haltIfCutOff(session: OpenSession): Promise<boolean> {
   return obstacle !== null || lost;
 }
 
-/** Returns true if it must be called again, with `waited`, once queued batches have had their chance. */
+/** Returns true if a hole cannot be judged until queued batches have had their chance, and they have not yet. */
 async function inspect(waited: boolean): Promise<boolean> {
   if (!waited && (await looksInterrupted())) return true;
   await storeWaitingFixes();
+  await stopStrayTask();
   const session = await recordingSession();
-  if (!session && !isDraining()) await stopSourceIfUnused();
   if (!session || (await haltIfCutOff(session))) return false;
 
-  const nowMs = (checkedAtMs = session.rig.clock.now());
-  const interrupted = findHoles(session, [nowMs])[0]?.kind === "interrupted";
-  const sinceMs = await idleSinceMs(session, nowMs);
-  if (interrupted || sinceMs !== null) {
-    if (!waited) return true;
-    await (interrupted || sinceMs === null
-      ? haltSession(session, "interrupted")
-      : haltSession(session, "idle", sinceMs));
-  } else if (AppState.currentState === "active" && (!session.startedHere || isSilent(session))) {
-    // "Started" only means registered: a restart may have lost the options, or the request itself.
-    await session.rig.source.start().catch(() => undefined);
-  }
+  checkedAtMs = session.rig.clock.now();
+  const interrupted = findHoles(session, [checkedAtMs])[0]?.kind === "interrupted";
+  const sinceMs = await idleSinceMs(session, checkedAtMs);
+  if (!waited) return interrupted || sinceMs !== null;
+  if (interrupted) await haltSession(session, "interrupted");
+  else if (sinceMs !== null) await haltSession(session, "idle", sinceMs);
   return false;
+}
+
+async function inspectAndShow(waited = false): Promise<void> {
+  // A write that fails here must not keep the recording off the screen. The next check tries it again.
+  const undecided = await inspect(waited).catch(() => false);
+  await publish();
+  if (undecided) setTimeout(() => inTurn(() => inspectAndShow(true)).catch(() => undefined), QUEUED_BATCHES_WAIT_MS);
 }
 
 function isSilent(session: OpenSession): boolean {
   return session.rig.clock.now() - lastSignMs(session) > SILENCE_MS;
 }
 
-async function inspectAndShow(waited: boolean): Promise<void> {
-  // A write that fails here must not keep the recording off the screen. The next check tries it again.
-  const undecided = await inspect(waited).catch(() => false);
-  await publish();
-  if (undecided)
-    void sleep(QUEUED_BATCHES_WAIT_MS).then(() => inTurn(() => inspectAndShow(true)).catch(() => undefined));
-}
-
-/** Finds out whether the recording is really running, and pauses it with a notice if it is not. */
+/** At launch and on each return to the app: pauses the recording, with a notice, if it is not really running. */
 export function checkRecording(): Promise<void> {
-  return inTurn(() => inspectAndShow(false));
+  return inTurn(async () => {
+    await inspectAndShow();
+    const session = await recordingSession();
+    // "Started" only means registered: a restart may have lost the options, or the request itself.
+    if (session && AppState.currentState === "active" && (!session.startedHere || isSilent(session))) {
+      await session.rig.source.start().catch(() => undefined);
+    }
+  });
 }
 
 /** Moves the clock on between fixes. Call each second while a recording is on screen. */
@@ -68,7 +67,7 @@ export function tickRecording(): Promise<void> {
   return inTurn(async () => {
     const session = await recordingSession();
     const due = session && isSilent(session) && Math.abs(session.rig.clock.now() - checkedAtMs) > SILENCE_MS;
-    await (due ? inspectAndShow(false) : publish());
+    await (due ? inspectAndShow() : publish());
   });
 }
 
@@ -76,7 +75,7 @@ export function tickRecording(): Promise<void> {
 export function reloadRecording(): Promise<void> {
   markStale();
   return inTurn(async () => {
-    if (!isDraining()) await stopSourceIfUnused();
+    await stopStrayTask();
     await publish();
   });
 }

@@ -200,6 +200,20 @@ describe("a failed write", () => {
     expect(storedMeasurement()).toEqual(cleanReplay());
   });
 
+  test("that went through after all is neither doubled nor left out of the totals", async () => {
+    phone.sqlite.before = (sql) => {
+      if (sql !== "COMMIT") return;
+      phone.sqlite.before = null;
+      phone.sqlite.file.exec(sql);
+      throw new Error("disk I/O error");
+    };
+    await travel(alongRoute({ fromM: 500, lengthM: 200 }));
+    await app.finish();
+
+    expect(rows("select point_count from sessions")[0].point_count).toBe(held());
+    expect(storedMeasurement()).toEqual(cleanReplay());
+  });
+
   test("of a checkpoint leaves the later ones whole", async () => {
     let failures = 1;
     phone.sqlite.before = (sql) => {

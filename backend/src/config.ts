@@ -6,6 +6,14 @@ const MIN_SECRET_LENGTH = 32;
 
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+]);
+
 const settingsSchema = z.object({
   NODE_ENV: z.string().optional(),
   HOST: z.string().default("127.0.0.1"),
@@ -18,10 +26,17 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().optional(),
   SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
-    .transform((url) => url.replace(/\/+$/, ""))
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// address", abort: true })
+    .refine((url) => new URL(url).pathname === "/", "must have no path")
+    .transform((url) => new URL(url).origin)
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(",").every((entry) => proxySchema.safeParse(entry.trim()).success),
+      "must list IP addresses or ranges, or be loopback, linklocal or uniquelocal",
+    )
+    .optional(),
   OPERATOR_CONTACT: z.string().optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info").optional(),
 });

@@ -1,3 +1,4 @@
+import { formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from ".";
 
 export interface Formats {
@@ -51,10 +52,7 @@ export const formatsFor = once((language: Language): Formats => {
     stated: (value) => formats.number(value, String(value).split(".")[1]?.length ?? 0),
     statedKm: (kilometres) => `${formats.stated(kilometres)}${NO_BREAK_SPACE}km`,
     speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,
-    duration: (seconds) =>
-      [seconds / 3600, (seconds / 60) % 60, seconds % 60]
-        .map((part) => String(Math.floor(part)).padStart(2, "0"))
-        .join(":"),
+    duration: formatDuration,
     date: (timeMs) => dates(DATE).format(timeMs),
     dayAndMonth: (timeMs) => dates(DAY_AND_MONTH).format(timeMs),
     numericDate: (timeMs) => dates(NUMERIC_DATE).format(timeMs),

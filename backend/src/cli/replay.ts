@@ -1,4 +1,5 @@
 import { medalsReached } from "@lake-trail/core/awards";
+import { formatDuration } from "@lake-trail/core/calendar";
 import { readTrack } from "@lake-trail/core/files";
 import { BUNDLED_LAKES, type Lake, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { missingStretches, progressOf } from "@lake-trail/core/progress";
@@ -43,11 +44,6 @@ function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage }: Replay
   });
 }
 
-function clockOf(seconds: number): string {
-  const parts = [seconds / 3600, (seconds / 60) % 60, seconds % 60];
-  return parts.map((part) => String(Math.floor(part)).padStart(2, "0")).join(":");
-}
-
 function tourRows(lake: Lake, { coverage }: Replayed): ReportRow[] {
   const progress = progressOf(lake, coverage);
   const missing = progress.completed ? [] : missingStretches(lake, coverage).slice(0, LISTED_MISSING_STRETCHES);
@@ -67,7 +63,7 @@ function reportRows(replayed: Replayed, lake?: Lake): ReportRow[] {
   return [
     ["Fixes", String(fixCount)],
     ["Distance", `${(distanceM / 1000).toFixed(2)} km`],
-    ["Moving time", clockOf(movingSeconds)],
+    ["Moving time", formatDuration(movingSeconds)],
     ["Average speed", `${(movingSeconds > 0 ? (distanceM / movingSeconds) * 3.6 : 0).toFixed(1)} km/h`],
     ["Last speed", `${speedKmh.toFixed(1)} km/h`],
     ...(lake ? tourRows(lake, replayed) : []),

@@ -11,6 +11,7 @@ import { OK, routeOn } from "./endpoint";
 import { sendError } from "./errors";
 import { lakeRoutes } from "./lakes";
 import { leaderboardRoutes } from "./leaderboard";
+import { pageRoutes } from "./pages";
 import { socialRoutes } from "./social";
 import { syncRoutes } from "./sync";
 import { serveWebApp } from "./web-app";
@@ -55,5 +56,6 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
   const route = routeOn(app, context);
   route("health", () => checkDatabase(context).then(() => OK));
   for (const addRoutes of RESOURCES) addRoutes(route, context);
+  await app.register(async (scope) => pageRoutes(scope, context, config.operatorContact));
   return app;
 }

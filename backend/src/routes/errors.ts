@@ -24,13 +24,6 @@ function faultsOf({ validation = [], validationContext }: FastifyError): string 
     .join(" ");
 }
 
-/** Any error as the API words it. One that is the server's own fault is logged. */
-export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
-  const refusal = error instanceof Refusal ? error : translate(error, request);
-  if (refusal.status >= 500) logFailure(request.log, error, request.routeOptions.url);
-  return refusal;
-}
-
 function translate(error: FastifyError, request: FastifyRequest): Refusal {
   const status = error.statusCode ?? 500;
   if (error.validation) return new Refusal("invalid_request", faultsOf(error));
@@ -40,9 +33,16 @@ function translate(error: FastifyError, request: FastifyRequest): Refusal {
   return new Refusal("internal", "The server failed. Try again later.");
 }
 
-export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error, request);
+/** Sets the reply's status and headers for any error, and logs one that is the server's own fault. */
+export function refuse(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): Refusal {
+  const refusal = error instanceof Refusal ? error : translate(error, request);
+  if (refusal.status >= 500) logFailure(request.log, error, request.routeOptions.url);
   if (refusal.retryAfterSeconds) reply.header("retry-after", refusal.retryAfterSeconds);
   if (refusal.status === 401) reply.header("www-authenticate", "Bearer");
-  reply.code(refusal.status).send(refusal.body);
+  reply.code(refusal.status);
+  return refusal;
+}
+
+export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+  reply.send(refuse(error, request, reply).body);
 }

@@ -3,8 +3,9 @@ export const PALETTE = {
   ground: "#EAF0F2",
   card: "#FFFFFF",
   primary: "#0B5560",
-  text: "#16262B",
-  muted: "#4F6269",
-  line: "#D3DEE2",
-  danger: "#A8231B",
+  text: "#132227",
+  muted: "#465A62",
+  line: "#CFDADE",
+  tint: "#CFE7EA",
+  danger: "#AE2330",
 } as const;

@@ -45,8 +45,7 @@ export const sessionUploadSchema = z
     cutAtMs: timeMsSchema.nullable().default(null),
     /** `points` skips none that the phone holds from this seq on. */
     fromSeq: seqSchema,
-    // Counted first, so that a huge list is refused before its items are checked.
-    points: z.array(z.any()).max(MAX_POINTS_PER_REQUEST).pipe(z.array(trackPointSchema)),
+    points: z.array(trackPointSchema).max(MAX_POINTS_PER_REQUEST),
   })
   .refine(({ fromSeq, points }) => points.every(({ seq }, at) => seq > (at ? points[at - 1].seq : fromSeq - 1)), {
     path: ["points"],

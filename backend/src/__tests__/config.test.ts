@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+import { readConfig } from "../config";
+
+const read = (env, port?: string) => readConfig(env, { port, dataDir: "data" });
+
+test("with no settings it is a demo on loopback that trusts no proxy", () => {
+  expect(read({ SMTP_URL: " " })).toMatchObject({
+    production: false,
+    host: "127.0.0.1",
+    trustProxy: false,
+    smtpUrl: undefined,
+  });
+  expect(read({ PORT: "9000" }, "0").port).toBe(0);
+});
+
+test("production mode names all that is missing", () => {
+  expect(() => read({ NODE_ENV: "production" })).toThrow("DATABASE_URL, SMTP_URL, SERVER_SECRET, PUBLIC_URL.");
+  expect(() => read({ NODE_ENV: "production", SMTP_URL: "smtp://mail", DATABASE_URL: "postgres:///lakes" })).toThrow(
+    ": SERVER_SECRET, PUBLIC_URL.",
+  );
+});
+
+test.each([
+  ["PORT", "eighty"],
+  ["PORT", "70000"],
+  ["DATABASE_URL", "mysql://db"],
+  ["SMTP_URL", "mail.example.com"],
+  ["SERVER_SECRET", "short"],
+  ["PUBLIC_URL", "lakes.example"],
+  ["PUBLIC_URL", "https://example.com/lakes"],
+  ["TRUST_PROXY", "true"],
+])("%s=%s is refused by name, and its value is not repeated", (name, value) => {
+  expect(() => read({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*${value})`));
+});

@@ -1,0 +1,36 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { join } from "node:path";
+import type { TestDatabase } from "./database";
+
+const MAIN = join(import.meta.dirname, "../src/cli/main.ts");
+
+export interface ServerProcess {
+  /** Rejected, with what the process printed, if it ends before it listens. */
+  url: Promise<string>;
+  output(): string;
+  /** Resolves to the exit code. */
+  kill(signal: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the real `serve` command on a free port, with no settings but those given. */
+export function spawnServer(
+  { dataDir, databaseUrl }: Omit<TestDatabase, "remove">,
+  env: NodeJS.ProcessEnv = {},
+): ServerProcess {
+  const child = spawn(process.execPath, ["--import", "tsx", MAIN, "serve", "--port", "0", "--data", dataDir], {
+    cwd: import.meta.dirname,
+    env: { DATABASE_URL: databaseUrl, ...env },
+  });
+  const closed = once(child, "close").then(([code]) => code);
+  let output = "";
+  const url = new Promise<string>((resolve, reject) => {
+    const read = (text: string) => {
+      const address = (output += text).match(/Tracker is listening on (\S+)\n/);
+      if (address) resolve(address[1]);
+    };
+    for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", read);
+    closed.then(() => reject(new Error(output)));
+  });
+  return { url, output: () => output, kill: (signal) => (child.kill(signal), closed) };
+}

@@ -31,7 +31,7 @@ export function challengesMet({ completedLakeIds, distanceM }: Achievements): Ch
   );
 }
 
-export const COUPON_VALID_DAYS = 90;
+const COUPON_VALID_DAYS = 90;
 
 export const COUPON_STATUSES = ["issued", "redeemed", "expired"] as const;
 export type CouponStatus = (typeof COUPON_STATUSES)[number];

@@ -20,7 +20,7 @@ export function plainWord(text: string): string {
 }
 
 /** Takes a decimal point or a decimal comma. */
-export function readNumber(text: string, what: string): number {
+function readNumber(text: string, what: string): number {
   const bare = GROUPED.test(text) ? text.replace(/\s|[.,](?=.*[.,])/g, "") : text.replace("−", "-");
   const value = DECIMAL.test(bare) ? Number(bare.replace(",", ".")) : NaN;
   if (Number.isFinite(value)) return value;

@@ -1,5 +1,5 @@
 import { FileError } from "../files";
-import { type LatLon } from "../geo";
+import type { LatLon } from "../geo";
 import { BUNDLED_LAKES, distanceToRoute, type Lake, routeOf } from "../lakes";
 import { COMPLETION_PERCENT, missingStretches, progressOf } from "../progress";
 import { pathAlongRoute, simulateFixes } from "../simulation";

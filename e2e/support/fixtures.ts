@@ -1,10 +1,11 @@
 import { test as base, expect } from "@playwright/test";
+import { signIn, type SignInOptions } from "./accounts";
 import { Phone, type PhoneOptions } from "./phone";
 import { type Server, startServer } from "./server";
 
 interface Fixtures {
-  /** Makes a phone and opens the app on it, at Home. */
-  newPhone: (options?: PhoneOptions) => Promise<Phone>;
+  /** Makes a phone and opens the app on it: at Home, signed in as a new user unless `email` names an existing one. */
+  newPhone: (options?: PhoneOptions & SignInOptions & { signedOut?: boolean }) => Promise<Phone>;
   phone: Phone;
 }
 
@@ -19,10 +20,11 @@ export const test = base.extend<Fixtures, { server: Server }>({
   ],
   newPhone: async ({ browser, server }, provide) => {
     const phones: Phone[] = [];
-    await provide(async (options) => {
+    await provide(async ({ signedOut, email, displayName, certificateName, ...options } = {}) => {
       const phone = await Phone.create(browser, server, options);
       phones.push(phone);
       await phone.open();
+      if (!signedOut) await signIn(phone, { email, displayName, certificateName });
       return phone;
     });
     for (const phone of phones) await phone.page.context().close();

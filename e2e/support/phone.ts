@@ -3,6 +3,7 @@ import type { LatLon } from "@lake-trail/core/geo";
 import type { Fix } from "@lake-trail/core/tracking";
 import type { Browser, BrowserContextOptions, CDPSession, Page } from "@playwright/test";
 import { join } from "node:path";
+import type { Account } from "./accounts";
 import { deviceScript } from "./device-script";
 import { auditScreen } from "./screen-audit";
 import { type Server, SERVER_START_MS } from "./server";
@@ -20,6 +21,8 @@ let phonesMade = 0;
 export class Phone {
   /** Uncaught errors in the page; any of them fails the test. */
   readonly errors: Error[] = [];
+  /** Whoever signed in last, with a client for calling the API as them. */
+  account!: Account;
 
   private constructor(
     readonly page: Page,

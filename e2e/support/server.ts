@@ -37,7 +37,7 @@ export async function startServer() {
     [...loaders, "backend/src/cli/main.ts", "serve", "--port", "0", "--data", folder],
     {
       cwd: ROOT,
-      stdio: ["ignore", "pipe", "inherit"],
+      stdio: ["ignore", "pipe", "inherit", "ipc"],
       env: {
         PATH: process.env.PATH,
         SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
@@ -48,7 +48,7 @@ export async function startServer() {
   );
   const exited = once(child, "exit");
   const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on("data", (chunk) => {
+    child.stdout!.on("data", (chunk) => {
       const address = /http:\/\/[\w.]+:\d+/.exec(String(chunk));
       if (address) resolve(address[0]);
     });
@@ -63,6 +63,11 @@ export async function startServer() {
       const [code] = /\d{4} ?\d{4}/.exec(inboxes.get(email)!)!;
       inboxes.delete(email);
       return code;
+    },
+    /** Moves the server's clock forward. */
+    async skip(milliseconds: number) {
+      child.send(milliseconds);
+      await once(child, "message");
     },
     async stop() {
       child.kill();

@@ -5,7 +5,7 @@ import { ApiError } from "./api-error";
 
 type Wording = keyof typeof en.account.failures;
 
-function describeWait(seconds: number): string {
+export function describeWait(seconds: number): string {
   if (seconds <= 90) return i18n.t("account.wait.seconds", { amount: Math.ceil(seconds) });
   if (seconds <= 90 * 60) return i18n.t("account.wait.minutes", { amount: Math.ceil(seconds / 60) });
   return i18n.t("account.wait.hours", { amount: Math.ceil(seconds / 3600) });

@@ -5,6 +5,8 @@ import { settings } from "./schema";
 /** What belongs to the phone, whoever is signed in. */
 interface Settings {
   currentUserId: string;
+  /** The address of a user who was signed out without asking for it, until the next sign-in; otherwise empty. */
+  lapsedEmail: string;
   disclosureSeen: boolean;
   optionalPermissionsAsked: boolean;
 }

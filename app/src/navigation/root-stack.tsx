@@ -1,9 +1,10 @@
 import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
+import { useAccountStage } from "@/hooks/account/useAccount";
 import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
 import { CertificateScreen } from "@/screens/certificate-screen";
@@ -11,10 +12,14 @@ import { CertificatesScreen } from "@/screens/certificates-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
 import { MissingScreen } from "@/screens/missing-screen";
+import { ProfileSetupScreen } from "@/screens/profile-setup-screen";
 import { RecordingScreen } from "@/screens/recording-screen";
 import { SessionsScreen } from "@/screens/sessions-screen";
+import { SettingsScreen } from "@/screens/settings-screen";
+import { SignInScreen } from "@/screens/sign-in-screen";
 import { SummaryScreen } from "@/screens/summary-screen";
 import { TourStartScreen } from "@/screens/tour-start-screen";
+import { startSync } from "@/services/sync/scheduler";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -24,11 +29,31 @@ function header({ options, back, navigation }: NativeStackHeaderProps): ReactEle
   return <TopBar title={options.title ?? ""} onBack={back && navigation.goBack} action={action} />;
 }
 
-export function RootStack(): ReactElement {
+export function RootStack(): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const screenOptions = { header, contentStyle: { paddingBottom: bottom } };
+  const stage = useAccountStage();
+  useEffect(() => startSync(), []);
+
+  if (stage === "loading") return null;
+  if (stage !== "ready") {
+    return (
+      <Stack.Navigator screenOptions={screenOptions}>
+        {stage === "signedOut" ? (
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.appName") }} />
+        ) : (
+          <Stack.Screen
+            name="ProfileSetup"
+            component={ProfileSetupScreen}
+            options={{ title: t("account.setup.title") }}
+          />
+        )}
+      </Stack.Navigator>
+    );
+  }
   return (
-    <Stack.Navigator screenOptions={{ header, contentStyle: { paddingBottom: bottom } }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, contentStyle: {} }} />
 
       <Stack.Group navigationKey="tours">
@@ -65,7 +90,9 @@ export function RootStack(): ReactElement {
 
       <Stack.Group navigationKey="social">{null}</Stack.Group>
 
-      <Stack.Group navigationKey="account">{null}</Stack.Group>
+      <Stack.Group navigationKey="account">
+        <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.settings") }} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,10 +1,9 @@
 import { type EndpointName, ENDPOINTS, type InputOf, type ResponseOf, urlOf } from "@lake-trail/core/contracts";
 import { request } from "@/api/request";
+import { writeAs } from "@/data/accounts";
 import { type CachedAnswer, putCachedAnswer } from "@/data/cached-answers";
-import { write } from "@/data/database";
 import { clock } from "./clock";
 import { queryClient } from "./query-client";
-import { currentUserId } from "./stored-data";
 
 /** The first part of the key of every query that asks the server. The endpoint's name is the second. */
 export const SERVER_KEY = "server";
@@ -19,10 +18,8 @@ export async function fetchAndKeep<Name extends EndpointName>(
   userId: string,
 ): Promise<CachedAnswer<ResponseOf<Name>>> {
   const answer = { value: await request(name, input, userId), fetchedAtMs: clock.now() };
-  // A full disk is no reason to withhold the answer. An account deleted meanwhile must leave nothing behind.
-  write(async (db) => {
-    if (userId === currentUserId()) await putCachedAnswer(db, userId, answerKey(name, input), answer);
-  }).catch(() => undefined);
+  // A full disk is no reason to withhold the answer.
+  writeAs(userId, (db) => putCachedAnswer(db, userId, answerKey(name, input), answer)).catch(() => undefined);
   return answer;
 }
 

@@ -1,6 +1,6 @@
 import { getDefaultStore } from "jotai";
 import { currentUserIdAtom } from "@/atoms/user";
-import { write } from "@/data/database";
+import { type Db, write } from "@/data/database";
 import { putSetting } from "@/data/settings";
 import { createSignal } from "@/utils/signal";
 import { queryClient } from "./query-client";
@@ -23,9 +23,12 @@ export function currentUserId(): string {
   return getDefaultStore().get(currentUserIdAtom);
 }
 
-/** The user before keeps their data, and a recording of theirs goes on unseen. */
-export async function setCurrentUser(userId: string): Promise<void> {
-  await write((db) => putSetting(db, "currentUserId", userId));
+/** `work` shares the transaction. The user before keeps their data, and a recording of theirs goes on unseen. */
+export async function setCurrentUser(userId: string, work?: (db: Db) => Promise<void>): Promise<void> {
+  await write(async (db) => {
+    await work?.(db);
+    await putSetting(db, "currentUserId", userId);
+  });
   getDefaultStore().set(currentUserIdAtom, userId);
   await refreshStoredData();
 }

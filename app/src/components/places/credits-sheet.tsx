@@ -6,13 +6,13 @@ import { ActionButton } from "../common/action-button";
 import { Sheet } from "../common/sheet";
 import { Muted } from "../common/typography";
 
-export function CreditsSheet({ lake, onDismiss }: { lake: Lake; onDismiss: () => void }): ReactElement {
+export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet visible title={t("map.credits.title")} onDismiss={onDismiss}>
       {(["route", "towns", "places"] as const).map((part) => (
         <Text key={part} variant="bodyLarge">
-          {t(`map.credits.${part}`, { source: lake.credits[part] })}
+          {t(`map.credits.${part}`, { source: [...new Set(lakes.map((lake) => lake.credits[part]))].join("; ") })}
         </Text>
       ))}
       <Muted>{t("map.credits.note")}</Muted>

@@ -31,7 +31,7 @@ export function MapActions({ lake }: { lake: Lake }): ReactElement {
         <MapButton icon="crosshairs-question" label={t("map.showMe")} onPress={() => setSheet("location")} />
       )}
       <MapButton icon="information-outline" label={t("map.credits.title")} onPress={() => setSheet("credits")} />
-      {sheet === "credits" && <CreditsSheet lake={lake} onDismiss={close} />}
+      {sheet === "credits" && <CreditsSheet lakes={[lake]} onDismiss={close} />}
       <ConfirmSheet
         visible={sheet === "location"}
         title={t("map.showMe")}

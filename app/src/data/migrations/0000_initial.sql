@@ -147,5 +147,7 @@ CREATE TABLE `profiles` (
 	`email` text,
 	`display_name` text,
 	`certificate_name` text,
-	`upload_pending` integer DEFAULT false NOT NULL
+	`upload_pending` integer DEFAULT false NOT NULL,
+	`sync_cursor` integer DEFAULT 0 NOT NULL,
+	`deletion_asked_at_ms` integer
 );

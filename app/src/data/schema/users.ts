@@ -7,6 +7,10 @@ export const profiles = sqliteTable("profiles", {
   certificateName: text(),
   /** Edited here, and the server has yet to hear of it. */
   uploadPending: integer({ mode: "boolean" }).notNull().default(false),
+  /** Where the next pull begins. */
+  syncCursor: integer().notNull().default(0),
+  /** The server was asked to delete the account, and its answer never came. */
+  deletionAskedAtMs: integer(),
 });
 
 export type StoredProfile = typeof profiles.$inferSelect;

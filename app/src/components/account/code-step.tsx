@@ -1,0 +1,80 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { codeAnswerSchema } from "@lake-trail/core/contracts";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { describeFailure, describeWait } from "@/api/describe-failure";
+import { showMessage } from "@/atoms/message";
+import type { CodeRequest } from "@/hooks/account/useCodeRequest";
+import { useOnline } from "@/hooks/common/useOnline";
+import { signIn } from "@/services/account";
+import { ActionButton } from "../common/action-button";
+import { FormField } from "../common/form-field";
+import { Notice } from "../common/notice";
+
+interface Props {
+  email: string;
+  codeRequest: CodeRequest;
+  onBack: () => void;
+}
+
+const schema = codeAnswerSchema.pick({ code: true });
+
+export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: { code: "" } });
+  const verify = useMutation({ mutationFn: (code: string) => signIn(email, code) });
+  const submit = handleSubmit(({ code }) => {
+    if (online && !verify.isPending) verify.mutate(code);
+  });
+  const onResent = (): void => {
+    reset();
+    showMessage(t("account.signIn.resent"));
+  };
+  const resend = (): void => {
+    verify.reset();
+    send.mutate(email, { onSuccess: onResent });
+  };
+  const failure = verify.error ?? send.error;
+
+  return (
+    <>
+      <Text variant="bodyLarge">{t("account.signIn.sentTo", { email })}</Text>
+      <FormField
+        control={control}
+        name="code"
+        label={t("account.signIn.code")}
+        hint={t("account.signIn.codeHint")}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+        style={styles.code}
+      />
+      {failure && online && <Notice tone="error" message={describeFailure(failure)} />}
+      <ActionButton
+        label={t("account.signIn.submit")}
+        disabled={!online}
+        busy={verify.isPending}
+        onPress={() => submit()}
+      />
+      <ActionButton
+        kind="secondary"
+        label={t(`account.signIn.${waitSeconds > 0 ? "resendIn" : "resend"}`, { wait: describeWait(waitSeconds) })}
+        disabled={!online || waitSeconds > 0}
+        busy={send.isPending}
+        onPress={resend}
+      />
+      <ActionButton kind="text" label={t("account.signIn.otherEmail")} onPress={onBack} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: 22, letterSpacing: 3, fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,43 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/api/describe-failure";
+import { showMessage } from "@/atoms/message";
+import { useOnline } from "@/hooks/common/useOnline";
+import { deleteAccount } from "@/services/account";
+import { ActionButton } from "../common/action-button";
+import { ConfirmSheet } from "../common/confirm-sheet";
+import { Notice } from "../common/notice";
+
+export function DeleteAccountButton(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [asking, setAsking] = useState(false);
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showMessage(t("account.delete.done")),
+    onSettled: () => setAsking(false),
+  });
+  return (
+    <>
+      {deletion.isError && online && <Notice tone="error" message={describeFailure(deletion.error)} />}
+      <ActionButton
+        kind="danger"
+        icon="delete-outline"
+        label={t(`account.delete.${online ? "action" : "offline"}`)}
+        disabled={!online}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        destructive
+        visible={asking}
+        title={t("account.delete.title")}
+        message={t("account.delete.message")}
+        confirmLabel={t("account.delete.confirm")}
+        busy={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onDismiss={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
+import { and, count, eq, gte, inArray, ne } from "drizzle-orm";
+import type { Db } from "./database";
+import { listPauses } from "./pauses";
+import { discards, fixes, type Session, sessions, tours } from "./schema";
+
+export interface Outbox {
+  discardIds: string[];
+  abandonedTourIds: string[];
+  /** Oldest first, the refused ones too. */
+  sessions: (Pick<Session, "id" | "refusal"> & { circuit: string })[];
+}
+
+const isUnsynced = (userId: string): ReturnType<typeof and> =>
+  and(eq(sessions.userId, userId), inArray(sessions.syncState, ["local", "refused"]));
+
+/** What the server has yet to hear of, as of one moment. */
+export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
+  const discarded = await db.select().from(discards).where(eq(discards.userId, userId));
+  const abandoned = await db
+    .select({ id: tours.id })
+    .from(tours)
+    .where(and(eq(tours.userId, userId), eq(tours.status, "abandoned"), eq(tours.abandonPending, true)));
+  const unsynced = await db
+    .select({ id: sessions.id, refusal: sessions.refusal, lakeId: tours.lakeId, mode: tours.mode })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(isUnsynced(userId))
+    .orderBy(sessions.startedAtMs, sessions.key);
+  return {
+    discardIds: discarded.map((row) => row.sessionId),
+    abandonedTourIds: abandoned.map((row) => row.id),
+    sessions: unsynced.map(({ id, refusal, lakeId, mode }) => ({ id, refusal, circuit: `${lakeId} ${mode}` })),
+  };
+}
+
+export async function countUnsynced(db: Db, userId: string): Promise<{ waiting: number; refused: number }> {
+  const rows = await db
+    .select({ state: sessions.syncState, amount: count() })
+    .from(sessions)
+    .where(isUnsynced(userId))
+    .groupBy(sessions.syncState);
+  const amountOf = (state: Session["syncState"]): number => rows.find((row) => row.state === state)?.amount ?? 0;
+  return { waiting: amountOf("local"), refused: amountOf("refused") };
+}
+
+/** Whether the user, or one tour of theirs, has a Finish that the server has not counted. */
+export async function hasUnsyncedFinish(db: Db, userId: string, tourId?: string): Promise<boolean> {
+  const inTour = tourId ? eq(sessions.tourId, tourId) : undefined;
+  const found = await db
+    .select({ key: sessions.key })
+    .from(sessions)
+    .where(and(isUnsynced(userId), eq(sessions.state, "finished"), inTour))
+    .limit(1);
+  return found.length > 0;
+}
+
+type PointRow = [number, number, number, number, number | null, number | null, 0 | 1];
+
+async function listPoints(db: Db, sessionKey: number, fromSeq: number): Promise<TrackPoint[]> {
+  const { seq, timeMs, lat, lon, accuracyM, speedMps, mocked } = fixes;
+  // As bare values, which spares Drizzle's mapping of 35,000 cells.
+  const rows = (await db
+    .select({ seq, timeMs, lat, lon, accuracyM, speedMps, mocked })
+    .from(fixes)
+    .where(and(eq(fixes.sessionKey, sessionKey), gte(seq, fromSeq)))
+    .orderBy(seq)
+    .limit(MAX_POINTS_PER_REQUEST)
+    .values()) as PointRow[];
+  return rows.map(([seq, timeMs, lat, lon, accuracyM, speedMps, mocked]) => {
+    return { seq, timeMs, lat, lon, accuracyM, speedMps, mocked: mocked === 1 };
+  });
+}
+
+export interface NextUpload {
+  body: SessionUpload;
+  /** The session as it was when the body was read. */
+  session: Session;
+}
+
+/** Null once the session is synced or gone. */
+export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpload | null> {
+  const [found] = await db
+    .select()
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(and(eq(sessions.id, sessionId), ne(sessions.syncState, "synced")));
+  if (!found) return null;
+  const { sessions: session, tours: tour } = found;
+  const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, nextUploadSeq: fromSeq } = session;
+  const { lakeId, mode } = tour;
+  const body = {
+    ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, fromSeq },
+    tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned: tour.status === "abandoned" },
+    pauses: await listPauses(db, key),
+    points: await listPoints(db, key, fromSeq),
+  };
+  return { body, session };
+}
+
+/** Changes nothing if the session has changed since it was read: the server has yet to hear of that. */
+export async function markUploaded(db: Db, { key, revision }: Session, refusal: Session["refusal"]): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ syncState: refusal ? "refused" : "synced", refusal })
+    .where(and(eq(sessions.key, key), eq(sessions.revision, revision)));
+}
+
+export async function deleteDiscard(db: Db, sessionId: string): Promise<void> {
+  await db.delete(discards).where(eq(discards.sessionId, sessionId));
+}

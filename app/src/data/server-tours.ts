@@ -1,0 +1,49 @@
+import type { SyncedTour } from "@lake-trail/core/contracts";
+import { and, eq, inArray, notExists, sql } from "drizzle-orm";
+import type { Db } from "./database";
+import { hasUnsyncedFinish } from "./outbox";
+import { certificates, medalAwards, sessions, type Tour, tours } from "./schema";
+import { deletePendingCertificate } from "./server-awards";
+import { updateTour } from "./tours";
+
+type Outcome = Pick<Tour, "status" | "completedAtMs" | "abandonPending">;
+
+/** The server's word holds, except over what it has yet to hear of. `held` are the phone's copies of the tour. */
+async function outcomeOf(db: Db, userId: string, tour: SyncedTour, held: Tour[]): Promise<Outcome> {
+  const servers = { status: tour.status, completedAtMs: tour.completedAtMs, abandonPending: false };
+  if (tour.status === "completed") return servers;
+  if (held.some((copy) => copy.abandonPending)) return { ...servers, status: "abandoned", abandonPending: true };
+  const completed = held.find((copy) => copy.status === "completed");
+  return completed && (await hasUnsyncedFinish(db, userId, tour.id))
+    ? { ...servers, status: "completed", completedAtMs: completed.completedAtMs }
+    : servers;
+}
+
+async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {
+  await db.update(sessions).set({ tourId }).where(eq(sessions.tourId, id));
+  await db.update(medalAwards).set({ tourId }).where(eq(medalAwards.tourId, id));
+  await db.run(sql`UPDATE OR IGNORE ${certificates} SET tour_id = ${tourId} WHERE tour_id = ${id}`);
+  await deletePendingCertificate(db, id);
+  await db.delete(tours).where(eq(tours.id, id));
+}
+
+/** Also moves into it whatever the phone holds under the ids that were merged into it. */
+export async function putServerTour(db: Db, userId: string, tour: SyncedTour): Promise<void> {
+  const { id, lakeId, mode, status, startedAtMs, mergedIds } = tour;
+  const held = await db
+    .select()
+    .from(tours)
+    .where(inArray(tours.id, [id, ...mergedIds]));
+  await db.insert(tours).values({ id, userId, lakeId, mode, status, startedAtMs }).onConflictDoNothing();
+  for (const copy of held) if (copy.id !== id) await mergeTour(db, copy.id, id);
+
+  const outcome = await outcomeOf(db, userId, tour, held);
+  await updateTour(db, id, { startedAtMs, ...outcome });
+  if (outcome.status !== "completed") await deletePendingCertificate(db, id);
+}
+
+/** The server keeps a tour whose only session was discarded. It sends the tour again with any later session. */
+export async function deleteEmptyTours(db: Db, userId: string): Promise<void> {
+  const itsSessions = db.select({ key: sessions.key }).from(sessions).where(eq(sessions.tourId, tours.id));
+  await db.delete(tours).where(and(eq(tours.userId, userId), eq(tours.status, "active"), notExists(itsSessions)));
+}

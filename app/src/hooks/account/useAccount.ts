@@ -1,0 +1,33 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { LOCAL_USER_ID } from "@/atoms/user";
+import { read } from "@/data/database";
+import { countUnsynced } from "@/data/outbox";
+import { listOpenSessions } from "@/data/sessions";
+import { getSetting } from "@/data/settings";
+import { useProfile } from "../profile/useProfile";
+import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../storage/useStoredQuery";
+
+export type AccountStage = "loading" | "signedOut" | "needsProfile" | "ready";
+
+export function useAccountStage(): AccountStage {
+  const userId = useCurrentUserId();
+  const { data: profile, isPending } = useProfile();
+  if (userId === LOCAL_USER_ID) return "signedOut";
+  if (isPending) return "loading";
+  return profile?.displayName ? "ready" : "needsProfile";
+}
+
+/** What the last user left behind, for the sign-in screen to mention. */
+export function useLeftBehind(): UseQueryResult<{ lapsedEmail: string; recording: boolean }> {
+  return useStoredQuery(["leftBehind"], async (db) => ({
+    lapsedEmail: (await getSetting(db, "lapsedEmail")) ?? "",
+    recording: (await listOpenSessions(db)).some((session) => session.state === "recording"),
+  }));
+}
+
+/** Read afresh whenever it is shown: a recording adds points without telling the stored queries. */
+export function useUnsynced(): { waiting: number; refused: number } | undefined {
+  const userId = useCurrentUserId();
+  const queryFn = (): ReturnType<typeof countUnsynced> => read((db) => countUnsynced(db, userId));
+  return useQuery({ ...useStoredOptions(["unsynced"]), queryFn, refetchOnMount: "always" }).data;
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { DeleteAccountButton } from "@/components/account/delete-account-button";
+import { SignOutButton } from "@/components/account/sign-out-button";
+import { SyncPanel } from "@/components/account/sync-panel";
+import { LinkRow } from "@/components/common/link-row";
+import { Page } from "@/components/common/page";
+import { Muted, SectionTitle } from "@/components/common/typography";
+import { CreditsSheet } from "@/components/places/credits-sheet";
+import type { ScreenProps } from "@/constants/routes";
+import { useLakes } from "@/hooks/lakes/useLakes";
+import { useProfile } from "@/hooks/profile/useProfile";
+import { openPrivacyNotice } from "@/services/privacy-notice";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
+  const { t } = useTranslation();
+  const { data: profile } = useProfile();
+  const lakes = Object.values(useLakes());
+  const [creditsShown, setCreditsShown] = useState(false);
+  return (
+    <Page>
+      <LinkRow
+        icon="account-edit-outline"
+        title={t("profile.title")}
+        detail={profile?.displayName ?? undefined}
+        onPress={() => navigation.navigate("EditProfile")}
+      />
+      <LinkRow icon="ruler" title={t("account.settings.units")} detail={t("account.settings.metric")} />
+      <LinkRow icon="shield-lock-outline" title={t("account.settings.privacy")} onPress={openPrivacyNotice} />
+      <LinkRow icon="map-outline" title={t("account.settings.credits")} onPress={() => setCreditsShown(true)} />
+      {creditsShown && <CreditsSheet lakes={lakes} onDismiss={() => setCreditsShown(false)} />}
+
+      <SectionTitle>{t("account.sync.title")}</SectionTitle>
+      <SyncPanel />
+
+      <SectionTitle>{t("account.settings.account")}</SectionTitle>
+      <Muted>{profile?.email}</Muted>
+      <SignOutButton kind="secondary" />
+      <DeleteAccountButton />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SignInForm } from "@/components/account/sign-in-form";
+import { LakeScene } from "@/components/art/lake-scene";
+import { ActionButton } from "@/components/common/action-button";
+import { Loaded } from "@/components/common/loaded";
+import { Notice } from "@/components/common/notice";
+import { Page } from "@/components/common/page";
+import { Panel } from "@/components/common/panel";
+import { Muted } from "@/components/common/typography";
+import { CORNER } from "@/constants/layout";
+import { useLeftBehind } from "@/hooks/account/useAccount";
+import { useOnline } from "@/hooks/common/useOnline";
+import { openPrivacyNotice } from "@/services/privacy-notice";
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  return (
+    <Page>
+      <View style={styles.scene}>
+        <LakeScene lakeId="balaton" height={132} />
+      </View>
+      <Text role="heading" aria-level={2} variant="titleLarge">
+        {t("account.signIn.title")}
+      </Text>
+      <Muted>{t("account.signIn.tagline")}</Muted>
+      {!online && <Notice tone="warning" icon="cloud-off-outline" message={t("account.signIn.offline")} />}
+      <Loaded query={useLeftBehind()}>
+        {({ lapsedEmail, recording }) => (
+          <>
+            {lapsedEmail ? <Notice message={t("account.signIn.lapsed")} /> : null}
+            {recording && <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />}
+            <Panel>
+              <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} />
+            </Panel>
+          </>
+        )}
+      </Loaded>
+      <ActionButton kind="text" label={t("account.settings.privacy")} onPress={openPrivacyNotice} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { borderRadius: CORNER, overflow: "hidden" },
+});

@@ -1,0 +1,33 @@
+import { request } from "@/api/request";
+import { storeServerProfile, writeAs } from "@/data/accounts";
+import { read } from "@/data/database";
+import { getProfile, putProfile } from "@/data/profiles";
+import { clock } from "../clock";
+import { refreshStoredData } from "../stored-data";
+
+/** A request to delete the account that has had no effect after this long never will. */
+const DELETION_GIVEN_UP_MS = 60_000;
+
+export async function pushProfile(userId: string): Promise<void> {
+  const edited = await read((db) => getProfile(db, userId));
+  if (!edited?.uploadPending || edited.displayName === null) return;
+  const { displayName, certificateName } = edited;
+  await request("updateMe", { body: { displayName, certificateName } }, userId);
+  await writeAs(userId, async (db) => {
+    const now = await getProfile(db, userId);
+    const unchanged = now?.displayName === displayName && now.certificateName === certificateName;
+    if (unchanged) await putProfile(db, { userId, uploadPending: false });
+  });
+}
+
+/** Brings an edit that was made on another phone. */
+export async function pullProfile(userId: string): Promise<void> {
+  const askedAtMs = clock.now();
+  const user = await request("getMe", {}, userId);
+  const changed = await writeAs(userId, async (db) => {
+    const deletionAskedAtMs = (await getProfile(db, userId))?.deletionAskedAtMs ?? Infinity;
+    if (deletionAskedAtMs < askedAtMs - DELETION_GIVEN_UP_MS) await putProfile(db, { userId, deletionAskedAtMs: null });
+    return storeServerProfile(db, user);
+  });
+  if (changed) void refreshStoredData();
+}

@@ -1,0 +1,75 @@
+import { onlineManager } from "@tanstack/react-query";
+import { getDefaultStore } from "jotai";
+import { AppState } from "react-native";
+import { ApiError } from "@/api/api-error";
+import { syncStatusAtom } from "@/atoms/sync";
+import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
+import { watchSignIn } from "../account";
+import { currentUserId, syncTriggers } from "../stored-data";
+import { syncRound } from "./round";
+
+const FIRST_RETRY_MS = 5_000;
+const LONGEST_RETRY_MS = 5 * 60_000;
+
+let running: Promise<void> | null = null;
+/** What the next round should do. Null while none is wanted. */
+let wanted: { retryRefused: boolean } | null = null;
+let failures = 0;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** The location task runs in the background, and nothing that it does may start a request. */
+function syncIfOnScreen(): void {
+  if (AppState.currentState === "active") void syncNow();
+}
+
+function retryLater(failure: unknown): void {
+  const { kind, retryAfterSeconds = 0 } = failure instanceof ApiError ? failure : ({} as Partial<ApiError>);
+  if (kind === "offline") return;
+  // The random part keeps all the phones that met one outage from coming back together.
+  const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (1 - Math.random() / 4);
+  retryTimer = setTimeout(syncIfOnScreen, Math.max(backoffMs, retryAfterSeconds * 1000));
+}
+
+async function runRounds(): Promise<void> {
+  const store = getDefaultStore();
+  store.set(syncStatusAtom, (status) => ({ ...status, running: true }));
+  let failure: unknown = null;
+  while (wanted) {
+    const { retryRefused } = wanted;
+    wanted = null;
+    const userId = currentUserId();
+    const round = userId === LOCAL_USER_ID ? Promise.resolve() : syncRound(userId, retryRefused);
+    failure = await round.then(
+      () => null,
+      (error: unknown) => (userId === currentUserId() ? error : null),
+    );
+  }
+  running = null;
+  if (failure) retryLater(failure);
+  else failures = 0;
+  store.set(syncStatusAtom, { running: false, failure });
+}
+
+/** Runs a round, after the one under way if there is one. It never rejects: `syncStatusAtom` says how it went. */
+export function syncNow({ retryRefused = false } = {}): Promise<void> {
+  clearTimeout(retryTimer);
+  wanted = { retryRefused: retryRefused || Boolean(wanted?.retryRefused) };
+  return (running ??= runRounds());
+}
+
+/** Call once the database is open. Returns the function that stops it. */
+export function startSync(): () => void {
+  const appState = AppState.addEventListener("change", syncIfOnScreen);
+  const stops = [
+    () => appState.remove(),
+    () => clearTimeout(retryTimer),
+    watchSignIn(),
+    syncTriggers.subscribe(syncIfOnScreen),
+    onlineManager.subscribe((online) => online && void syncNow()),
+    getDefaultStore().sub(currentUserIdAtom, () => void syncNow({ retryRefused: true })),
+  ];
+  // An update of the app or the server may have removed the cause of a refusal.
+  wanted = { retryRefused: true };
+  syncIfOnScreen();
+  return () => stops.forEach((stop) => stop());
+}

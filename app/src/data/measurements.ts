@@ -1,6 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import type { Measurement } from "@lake-trail/core/tracking";
-import { and, eq, sum } from "drizzle-orm";
+import { and, eq, ne, sum } from "drizzle-orm";
 import type { Db } from "./database";
 import { measurements, paths, sessions } from "./schema";
 import { updateSession } from "./sessions";
@@ -22,14 +22,23 @@ export async function putMeasurement(db: Db, sessionKey: number, measurement: Me
   await updateSession(db, sessionKey, { distanceM: measurement.distanceM, movingSeconds: measurement.movingSeconds });
 }
 
-/** Of the finished sessions of a tour or a user. */
-export async function listMeasurements(db: Db, owner: Owner): Promise<Measurement[]> {
+async function selectMeasurements(db: Db, condition: ReturnType<typeof and>): Promise<Measurement[]> {
   const rows = await db
     .select({ measurement: measurements.measurement })
     .from(sessions)
     .innerJoin(measurements, eq(measurements.sessionKey, sessions.key))
-    .where(finishedOf(owner));
+    .where(condition);
   return rows.map((row) => row.measurement);
+}
+
+/** Of the finished sessions of a tour or a user. */
+export function listMeasurements(db: Db, owner: Owner): Promise<Measurement[]> {
+  return selectMeasurements(db, finishedOf(owner));
+}
+
+/** Of a tour's open sessions. Only the restored ones have a measurement. */
+export function listOpenMeasurements(db: Db, tourId: string): Promise<Measurement[]> {
+  return selectMeasurements(db, and(eq(sessions.tourId, tourId), ne(sessions.state, "finished")));
 }
 
 /** Counts overlapping sessions twice. */

@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { BlankState } from "@/components/common/blank-state";
 import { Loaded } from "@/components/common/loaded";
-import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { Panel } from "@/components/common/panel";
 import { TapGuard } from "@/components/common/tap-guard";
@@ -14,6 +13,7 @@ import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { SessionCard } from "@/components/sessions/session-card";
+import { TrackDownload } from "@/components/sessions/track-download";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
@@ -46,7 +46,7 @@ function Summary({ session, tour, earned }: SessionSummary): ReactElement {
   return (
     <>
       <SessionCard lake={lake} session={session} path={path} />
-      {path === null && <Notice icon="cloud-download-outline" message={t("sessions.pathElsewhere")} />}
+      {path === null && <TrackDownload session={session} />}
       <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
       <Panel>
         <TourProgress lake={lake} progress={tour} brief={abandoned} />

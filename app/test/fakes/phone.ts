@@ -26,6 +26,13 @@ function createPhone() {
 
     vibrations: [] as string[],
 
+    online: true,
+    networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+
+    /** On an iPhone it outlives an uninstall. */
+    keychain: new Map<string, { value: string; accessible: number }>(),
+    lock: "unlocked" as "unlocked" | "locked" | "lockedSinceBoot",
+
     sqlite: {
       file: null as any,
       opens: 0,
@@ -49,6 +56,7 @@ export function killApp() {
   phone.runtime++;
   phone.definedTasks.clear();
   phone.appStateListeners.clear();
+  phone.networkListeners.clear();
   phone.sqlite.opens = 0;
   try {
     phone.sqlite.file?.exec("ROLLBACK");
@@ -60,6 +68,11 @@ export function killApp() {
 export function setAppState(state: "active" | "inactive" | "background") {
   phone.appState = state;
   for (const listener of [...phone.appStateListeners]) listener(state);
+}
+
+export function setOnline(online: boolean) {
+  phone.online = online;
+  for (const listener of [...phone.networkListeners]) listener({ isConnected: online });
 }
 
 /** Makes a native module's calls asynchronous, and silent for ever once the runtime that loaded it has died. */

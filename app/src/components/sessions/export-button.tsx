@@ -2,12 +2,15 @@ import { budapestDate } from "@lake-trail/core/calendar";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ApiError } from "@/api/api-error";
+import { describeFailure } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
 import type { SessionOnLake } from "@/data/sessions";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { sessionGpx } from "@/services/session-track";
 import { shareTextFile } from "@/services/share-file";
+import { downloadTrack } from "@/services/sync/track";
 import { ActionButton } from "../common/action-button";
 
 const GPX = { mimeType: "application/gpx+xml", uti: "com.topografix.gpx" };
@@ -19,12 +22,13 @@ export function ExportButton({ session }: { session: SessionOnLake }): ReactElem
   const nameOf = useTourName();
   const share = useMutation({
     async mutationFn() {
+      await downloadTrack(id);
       const gpx = await sessionGpx(id, `${nameOf(session)} · ${formats.date(startedAtMs)}`);
-      if (gpx === null) return showMessage(t("sessions.pathElsewhere"));
+      if (gpx === null) throw new Error("The session has no track.");
       const started = `${budapestDate(startedAtMs)}-${formats.time(startedAtMs).replace(/\D/g, "")}`;
       await shareTextFile({ ...GPX, name: `${lakeId}-${mode}-${started}.gpx` }, gpx);
     },
-    onError: () => showMessage(t("sessions.exportFailed")),
+    onError: (error) => showMessage(error instanceof ApiError ? describeFailure(error) : t("sessions.exportFailed")),
   });
   return (
     <ActionButton

@@ -1,10 +1,11 @@
-import { challengesMet, settleTour } from "@lake-trail/core/awards";
+import { challengesMet, type SettledTour, settleTour } from "@lake-trail/core/awards";
 import { totalsCountedOnce } from "@lake-trail/core/calendar";
 import type { Lake } from "@lake-trail/core/lakes";
+import type { Measurement } from "@lake-trail/core/tracking";
 import { addCertificate, addCoupons, addMedalAwards, listCoupons } from "@/data/awards";
 import type { Db } from "@/data/database";
 import { getLake, getLakeVersion } from "@/data/lakes";
-import { listMeasurements, summedDistanceM } from "@/data/measurements";
+import { listMeasurements, listOpenMeasurements, summedDistanceM } from "@/data/measurements";
 import { getProfile } from "@/data/profiles";
 import { getTour, listCompletedCircuits, updateTour } from "@/data/tours";
 import { clock } from "../clock";
@@ -21,8 +22,9 @@ export async function settleStoredTour(db: Db, tourId: string, sessionId: string
   const { userId, lakeId, mode } = tour;
 
   const earlierLakes = new Set<Lake>();
-  const measurements = await listMeasurements(db, { tourId });
-  for (const measurement of measurements) {
+  const finished = await listMeasurements(db, { tourId });
+  const leftOpen = await listOpenMeasurements(db, tourId);
+  for (const measurement of [...finished, ...leftOpen]) {
     const measuredOn = await getLakeVersion(db, lakeId, measurement.routeVersion ?? 0);
     // Coverage on a route that has yet to be fetched counts once `saveLake` has stored it.
     if (measuredOn) earlierLakes.add(measuredOn);
@@ -31,9 +33,14 @@ export async function settleStoredTour(db: Db, tourId: string, sessionId: string
   const profile = await getProfile(db, userId);
   const name = profile?.certificateName ?? profile?.displayName ?? "";
   const lake = await getLake(db, lakeId);
-  const settled = settleTour({ lake, mode, name, measurements, earlierLakes: [...earlierLakes] });
+  const settle = (measurements: Measurement[]): SettledTour =>
+    settleTour({ lake, mode, name, measurements, earlierLakes: [...earlierLakes] });
+  const progress = settle([...finished, ...leftOpen]);
+  // A session left open on another phone shows as progress. It earns awards with a Finish here, which closes it.
+  const settled = sessionId || leftOpen.length === 0 ? progress : settle(finished);
 
-  const { coveredKm, percent, neededKm, distanceM, movingSeconds, covered, certificate } = settled;
+  const { coveredKm, percent, neededKm, distanceM, movingSeconds, covered } = progress;
+  const { certificate } = settled;
   const completes = tour.status === "active" && certificate !== null;
   await updateTour(db, tourId, {
     ...{ coveredKm, percent, neededKm, distanceM, movingSeconds, covered },

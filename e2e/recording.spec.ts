@@ -1,13 +1,196 @@
+import { readTrack } from "@lake-trail/core/files";
+import { metresBetween, offsetBy } from "@lake-trail/core/geo";
+import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { expect, test } from "./support/fixtures";
-import { backToHome, button, figure, finishSession, openTourStart, startTour, travel } from "./support/tours";
+import type { Phone } from "./support/phone";
+import { backToHome, button, expectFigure, finishSession, openTourStart, startTour, travel } from "./support/tours";
 
-test("check 3: a walk of 1 km at 5 km/h reads so, live and in the summary", async ({ phone }) => {
+const WALK = join(import.meta.dirname, "../../shared/traces/walk_wheel_normal1.csv");
+const { waypoints, towns } = BUNDLED_LAKES.velence;
+
+const says = (phone: Phone, text: string | RegExp) => expect(phone.page.getByText(text).last()).toBeVisible();
+
+/** Two taps on one spot, as far apart as a finger makes them. */
+async function doubleTap(phone: Phone, name: string, across = 0.5) {
+  await button(phone, name).hover();
+  const { x, y, width, height } = (await button(phone, name).boundingBox())!;
+  await phone.page.mouse.click(x + width * across, y + height / 2);
+  await phone.page.waitForTimeout(150);
+  await phone.page.mouse.click(x + width * across, y + height / 2);
+}
+
+test("check 2: with location denied, Tour start explains, links to Settings and does not record", async ({ newPhone }) => {
+  const phone = await newPhone({ permissions: undefined });
+  await openTourStart(phone);
+  await button(phone, "Start new").click();
+  await says(phone, /when the app is closed or not in use/);
+  await phone.photograph("disclosure");
+  const opened = phone.page.waitForEvent("popup");
+  await button(phone, "Privacy notice").click();
+  await expect(await opened).toHaveURL(/\/privacy/);
+  await (await opened).close();
+
+  await phone.page.context().grantPermissions([]);
+  await button(phone, "Agree and continue").click();
+  await says(phone, /it cannot record without your location/);
+  await expect(button(phone, "Start new")).toBeDisabled();
+  expect(await phone.page.evaluate("device.watchers")).toBe(0);
+  await phone.photograph("tour-start-denied");
+  await button(phone, "Settings").click();
+  await says(phone, /Open this site’s settings/);
+
+  await phone.page.context().grantPermissions(["geolocation"]);
+  await button(phone, "Try again").click();
+  await says(phone, "Waiting for GPS");
+});
+
+test("check 3: a walk of 1 km at 5 km/h reads so, live, in the summary and on Home", async ({ phone }) => {
+  await phone.photograph("home");
   await startTour(phone);
-  await travel(phone, { lengthM: 1000, intervalSeconds: 1 });
-  await expect.poll(() => figure(phone, "Distance")).toBeGreaterThanOrEqual(0.97);
-  expect(await figure(phone, "Distance")).toBeLessThanOrEqual(1.03);
+  await travel(phone, { lengthM: 1000, intervalSeconds: 2 });
+  await expectFigure(phone, "Speed", 5, 1);
+  await expectFigure(phone, "Distance", 1, 0.03);
+  await expectFigure(phone, "Moving time", 720, 15);
+  await phone.photograph("recording");
+
+  await finishSession(phone);
+  await expectFigure(phone, "Distance", 1, 0.03);
+  await expectFigure(phone, "Moving time", 720, 15);
+  await expectFigure(phone, "Average speed", 5, 0.2);
+  await phone.photograph("summary");
+  await backToHome(phone);
+  await expect(button(phone, /^Active tour/)).toContainText("3%");
+  await expect(button(phone, /^Lake Velence, 28.9.km, Walk 3%, Bike 0%, Run 0%$/)).toBeVisible();
+});
+
+test("check 4: with the page hidden, 500 m more are counted", async ({ phone }) => {
+  const setVisibility = (state: string) =>
+    phone.page.evaluate(`Object.defineProperties(document, {
+      visibilityState: { value: "${state}", configurable: true },
+      hidden: { value: ${state === "hidden"}, configurable: true },
+    }).dispatchEvent(new Event("visibilitychange"))`);
+  await startTour(phone);
+  await travel(phone, { lengthM: 200 });
+  await expectFigure(phone, "Distance", 0.2, 0.02);
+  await setVisibility("hidden");
+  await travel(phone, { fromM: 200, lengthM: 500 });
+  await setVisibility("visible");
+  await expectFigure(phone, "Distance", 0.7, 0.03);
+  await says(phone, "Recording on the route");
+});
+
+test("check 6: a point 3 km away adds nothing", async ({ phone }) => {
+  await startTour(phone);
+  const last = (await travel(phone, { lengthM: 200 })).at(-1)!;
+  await phone.play([{ ...offsetBy(last, 3000, 0), accuracyM: 5, timeMs: (await phone.now()) + 1000 }]);
+  await travel(phone, { fromM: 200, lengthM: 200 });
+  await expectFigure(phone, "Distance", 0.4, 0.03);
+  await finishSession(phone);
+  await expectFigure(phone, "Distance", 0.4, 0.03);
+});
+
+test("a real walk of 1 km, played through the browser's geolocation, reads 1.00 km and 12:42", async ({ newPhone }) => {
+  test.skip(!existsSync(WALK), "The shared recordings are not here.");
+  const phone = await newPhone();
+  const fixes = readTrack(readFileSync(WALK, "utf8"));
+  await startTour(phone);
+  const shiftMs = (await phone.now()) + 1000 - fixes[0].timeMs;
+  await phone.play(fixes.map((fix) => ({ ...fix, timeMs: fix.timeMs + shiftMs })));
+  await button(phone, "Pause").click();
+  await says(phone, "Paused");
+  await expectFigure(phone, "Distance", 1, 0.03);
+  await expectFigure(phone, "Moving time", 12 * 60 + 42, 15);
+});
+
+test("after a reload in mid-ride the session is paused with a notice, and fits a small phone", async ({ newPhone }) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  await startTour(phone, { mode: "bike" });
+  await travel(phone, { lengthM: 1000, speedKmh: 20 });
+  await expectFigure(phone, "Distance", 1, 0.03);
+  await phone.page.reload();
+  await says(phone, "Recording was interrupted");
+  await expectFigure(phone, "Distance", 1, 0.03);
+
+  await phone.page.context().setOffline(true);
+  await says(phone, "Offline – saving locally");
+  const readouts = await phone.page.getByRole("group", { name: /^(Distance|Speed|Moving time)/ }).all();
+  expect(readouts).toHaveLength(3);
+  for (const part of [...readouts, button(phone, "Resume"), button(phone, "Finish session")]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await phone.photograph("recording-interrupted");
+  await button(phone, "Battery settings help").click();
+  await says(phone, /records only while this page is open/);
+  await button(phone, "Close").click();
+
+  await button(phone, "Resume").click();
+  await expect(phone.page.getByText("Recording was interrupted")).toBeHidden();
+  await travel(phone, { fromM: 1500, lengthM: 500, speedKmh: 20 });
+  await finishSession(phone);
+  await expectFigure(phone, "Distance", 1.5, 0.04);
+});
+
+test("the status line says why it is not counting, on Recording and on every tab", async ({ phone }) => {
+  await startTour(phone);
+  await says(phone, "Waiting for GPS");
+  await travel(phone, { lengthM: 100 });
+  await says(phone, "Recording on the route");
+  await travel(phone, { fromM: 100, lengthM: 0, stops: [{ atM: 0, seconds: 120 }] });
+  await says(phone, "Stopped");
+  await travel(phone, { fromM: 100, lengthM: 60, reception: { driftM: 0, jitterM: 0, accuracyM: 80 } });
+  await says(phone, "Weak GPS signal. Not counting");
+  const last = (await travel(phone, { fromM: 160, lengthM: 600, speedKmh: 22, intervalSeconds: 2 })).at(-1)!;
+  await says(phone, "Too fast for walking. Are you cycling?");
+  await phone.photograph("recording-too-fast");
+  const farShore = waypoints.reduce((a, b) => (metresBetween(a, last) > metresBetween(b, last) ? a : b));
+  const awayFromLake = offsetBy(last, Math.sign(last.lat - farShore.lat) * 500, Math.sign(last.lon - farShore.lon) * 500);
+  await travel(phone, { path: [last, awayFromLake] });
+  await says(phone, /^\d+0.m off the route$/);
+
+  await button(phone, "Pause").click();
+  await says(phone, "Paused");
+  await button(phone, "Back").click();
+  for (const tab of ["Map", "Medals", "Leaderboard", "You", "Home"]) {
+    await phone.page.getByRole("tab", { name: tab }).click();
+    await expect(button(phone, /^Paused/)).toBeVisible();
+  }
+  await phone.photograph("home-recording");
+  await openTourStart(phone, { lake: "tisza" });
+  await says(phone, "A session is already open");
+  await button(phone, "Go to the recording").click();
+  await button(phone, "Back").click();
+  await button(phone, /^Paused/).click();
+  await expect(button(phone, "Resume")).toBeVisible();
+});
+
+test("Tour start warns far from the lake, and double taps do no harm", async ({ phone }) => {
+  await phone.standAt(towns[0]);
+  await openTourStart(phone, { lake: "tisza" });
+  await says(phone, /^You are 1\d\d.km from the route$/);
+  await phone.photograph("tour-start-far");
+  await phone.standAt(waypoints[0]);
+  await button(phone, "Back").click();
+  await openTourStart(phone);
+  await doubleTap(phone, "Start new");
+  await expect(phone.page.getByText(/km from the route/)).toBeHidden();
+  await button(phone, "Agree and continue").click();
+  await travel(phone, { lengthM: 100 });
   await finishSession(phone);
   await backToHome(phone);
+
   await openTourStart(phone);
-  await expect(button(phone, "Resume")).toBeVisible();
+  await doubleTap(phone, "Resume", 0.25);
+  await travel(phone, { fromM: 100, lengthM: 100 });
+  await says(phone, "Recording on the route");
+  await doubleTap(phone, "Pause");
+  await doubleTap(phone, "Finish session");
+  await expect(button(phone, "Save and finish")).toBeVisible();
+  await expect(phone.page.getByText("Paused").first()).toBeVisible();
+  await doubleTap(phone, "Save and finish");
+  await backToHome(phone);
+  await phone.page.getByRole("tab", { name: "You" }).click();
+  await button(phone, "Sessions").click();
+  await expect(button(phone, /^Lake Velence · Walk/)).toHaveCount(2);
 });

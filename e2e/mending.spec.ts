@@ -1,0 +1,95 @@
+import { readTrack } from "@lake-trail/core/files";
+import { measureFixes } from "@lake-trail/core/tracking";
+import { readFile } from "node:fs/promises";
+import { expect, test } from "./support/fixtures";
+import { backToHome, button, expectFigure, figure, finishSession, openTourStart, startTour, travel } from "./support/tours";
+
+test("End earlier suggests cutting off the drive home, and the past session exports what was kept", async ({ phone }) => {
+  const { page } = phone;
+  await startTour(phone, { mode: "bike" });
+  await travel(phone, { lengthM: 3200, speedKmh: 20 });
+  await expect(page.getByText(/^New medal: /)).toBeVisible();
+  await phone.photograph("recording-medal");
+  await travel(phone, { fromM: 3200, lengthM: 9000, speedKmh: 90 });
+  await button(phone, "Finish session").click();
+  await expect(page.getByText(/you were in a vehicle after/)).toBeVisible();
+  await phone.photograph("finish");
+  await button(phone, "End earlier").click();
+  await expect(page.getByRole("slider")).toBeVisible();
+  await expectFigure(phone, "Distance", 3.2, 0.15);
+
+  const slider = (await page.getByRole("slider").boundingBox())!;
+  await page.mouse.move(slider.x + slider.width * 0.6, slider.y + slider.height / 2);
+  await page.mouse.down();
+  await page.mouse.move(slider.x + slider.width * 0.33, slider.y + slider.height / 2, { steps: 4 });
+  await expectFigure(phone, "Distance", 1.7, 0.3);
+  await page.mouse.up();
+  await expect(page.getByText(/gives up a medal/)).toBeVisible();
+  const draggedKm = await figure(phone, "Distance");
+  await button(phone, "One minute later").click();
+  await expectFigure(phone, "Distance", draggedKm + 1 / 3, 0.03);
+  await phone.photograph("end-earlier");
+
+  await button(phone, "Finish here").click();
+  await expectFigure(phone, "Average speed", 20, 1);
+  await expectFigure(phone, "Distance", draggedKm + 1 / 3, 0.05);
+  await expect(page.getByText("New medals")).toBeHidden();
+  await backToHome(phone);
+  await page.getByRole("tab", { name: "You" }).click();
+  await button(phone, "Sessions").click();
+  await phone.photograph("sessions");
+  await button(phone, /^Lake Velence · Bike/).click();
+  await expect(page.getByTestId("line-path")).toBeVisible();
+
+  const [download] = await Promise.all([page.waitForEvent("download"), button(phone, "Export GPX").click()]);
+  expect(download.suggestedFilename()).toMatch(/^velence-bike-2027-06-16-08\d\d\.gpx$/);
+  const { distanceM } = measureFixes(readTrack(await readFile(await download.path(), "utf8")), { mode: "bike" });
+  await expectFigure(phone, "Distance", distanceM / 1000, 0.005);
+});
+
+test("Discard asks first, and leaves neither session nor tour", async ({ phone }) => {
+  await startTour(phone);
+  await travel(phone, { lengthM: 100 });
+  await button(phone, "Finish session").click();
+  await button(phone, "Discard").click();
+  await phone.photograph("discard");
+  await button(phone, "Keep it").click();
+  await expect(button(phone, "Save and finish")).toBeVisible();
+  await button(phone, "Discard").click();
+  await button(phone, "Discard session").click();
+  await expect(button(phone, /^Lake Velence, .* Walk 0%/)).toBeVisible();
+  await expect(phone.page.getByText("Active tour")).toBeHidden();
+  await phone.page.getByRole("tab", { name: "You" }).click();
+  await button(phone, "Sessions").click();
+  await expect(phone.page.getByText("No sessions yet")).toBeVisible();
+});
+
+test("a tour lists what it lacks, longest first, and can be abandoned", async ({ phone }) => {
+  const { page } = phone;
+  const stretches = button(phone, /, \d+\.\d.km$/);
+  await startTour(phone, { mode: "bike" });
+  await travel(phone, { lengthM: 1000, speedKmh: 30 });
+  await button(phone, "Pause").click();
+  await button(phone, "Resume").click();
+  await travel(phone, { fromM: 4000, lengthM: 1000, speedKmh: 30 });
+  await button(phone, "What is still missing").click();
+  await expect(stretches).toHaveText([/, 2\d\.\d.km/, /\S+ – \S+, [23]\.\d.km/]);
+  await expect(page.getByTestId("line-missing")).toHaveCount(2);
+  await phone.photograph("missing");
+  await button(phone, "Back").click();
+  await finishSession(phone);
+  await backToHome(phone);
+
+  await openTourStart(phone, { mode: "bike" });
+  await expect(page.getByText(/^26\.\d\d.km more to complete$/).last()).toBeVisible();
+  await phone.photograph("tour-start");
+  await button(phone, "What is still missing").click();
+  await expect(stretches).toHaveCount(2);
+  await button(phone, "Back").click();
+  await button(phone, "Abandon tour").click();
+  await button(phone, "Abandon").click();
+  await expect(button(phone, "Start new")).toBeVisible();
+  await button(phone, "Back").click();
+  await expect(button(phone, /^Lake Velence, .* Bike 0%/)).toBeVisible();
+  await expect(page.getByText("Active tour")).toBeHidden();
+});

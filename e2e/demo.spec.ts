@@ -29,7 +29,7 @@ test("a simulated lap needs no location, pauses, and goes on from what the tour 
   await finishSession(phone);
   await expectFigure(phone, "Distance", 28.9 - firstKm, 0.9);
   await expect(page.getByText("New medals")).toBeVisible();
-  await expect(button(phone, /^Ice-cream coupon/)).toHaveCount(1);
+  await expect(button(phone, /^New ice-cream coupon/)).toHaveCount(1);
   await expect(button(phone, "View certificate")).toBeVisible();
   await phone.photograph("summary-complete");
   await backToHome(phone);
@@ -43,7 +43,10 @@ test("a GPX file plays to the figures of its replay, and a bad one is refused wi
   };
   const fixes = [...leg(0), ...leg(1)];
   const choose = async (text: string) => {
-    const [chooser] = await Promise.all([phone.page.waitForEvent("filechooser"), button(phone, "Play a GPX file").click()]);
+    const [chooser] = await Promise.all([
+      phone.page.waitForEvent("filechooser"),
+      button(phone, "Play a GPX file").click(),
+    ]);
     await chooser.setFiles({ name: "walk.gpx", mimeType: "application/gpx+xml", buffer: Buffer.from(text) });
   };
   await openTourStart(phone);

@@ -2,9 +2,20 @@ import { readTrack } from "@lake-trail/core/files";
 import { measureFixes } from "@lake-trail/core/tracking";
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures";
-import { backToHome, button, expectFigure, figure, finishSession, openTourStart, startTour, travel } from "./support/tours";
+import {
+  backToHome,
+  button,
+  expectFigure,
+  figure,
+  finishSession,
+  openTourStart,
+  startTour,
+  travel,
+} from "./support/tours";
 
-test("End earlier suggests cutting off the drive home, and the past session exports what was kept", async ({ phone }) => {
+test("End earlier suggests cutting off the drive home, and the past session exports what was kept", async ({
+  phone,
+}) => {
   const { page } = phone;
   await startTour(phone, { mode: "bike" });
   await travel(phone, { lengthM: 3200, speedKmh: 20 });
@@ -74,7 +85,7 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await travel(phone, { fromM: 4000, lengthM: 1000, speedKmh: 30 });
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveText([/, 2\d\.\d.km/, /\S+ – \S+, [23]\.\d.km/]);
-  await expect(page.getByTestId("line-missing")).toHaveCount(2);
+  await expect(page.getByTestId("line-missing")).toHaveCount(3);
   await phone.photograph("missing");
   await button(phone, "Back").click();
   await finishSession(phone);

@@ -69,6 +69,8 @@ export async function figure({ page }: Phone, label: string) {
 export async function expectFigure(phone: Phone, label: string, expected: number, tolerance: number) {
   await expect(async () => {
     const shown = await figure(phone, label);
-    expect(Math.abs(shown - expected), `${label} reads ${shown}, not ${expected}`).toBeLessThanOrEqual(tolerance + 1e-9);
+    expect(Math.abs(shown - expected), `${label} reads ${shown}, not ${expected}`).toBeLessThanOrEqual(
+      tolerance + 1e-9,
+    );
   }).toPass({ timeout: 20_000, intervals: [100] });
 }

@@ -70,7 +70,7 @@ export const LIGHT_THEME: TrailTheme = {
     covered: "#0B5560",
     missing: "#AE2368",
     path: "#E0620F",
-    cut: "#9AA7AC",
+    cut: "#F2BE98",
   },
 };
 
@@ -124,7 +124,7 @@ export const DARK_THEME: TrailTheme = {
     covered: "#86D3DC",
     missing: "#FF8FC0",
     path: "#FF9A4D",
-    cut: "#59686E",
+    cut: "#7A5233",
   },
 };
 

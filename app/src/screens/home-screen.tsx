@@ -8,12 +8,14 @@ import { SectionTitle } from "@/components/common/typography";
 import { ActiveTourCard } from "@/components/home/active-tour-card";
 import { LakeCard } from "@/components/home/lake-card";
 import { useLakes } from "@/hooks/lakes/useLakes";
+import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTours } from "@/hooks/tours/useTours";
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const lakes = useLakes();
+  const open = useOpenRecording();
   return (
     <Page>
       <Loaded query={useTours()}>
@@ -24,7 +26,11 @@ export function HomeScreen(): ReactElement {
                 key={tour.id}
                 lake={lakes[tour.lakeId]}
                 tour={tour}
-                onPress={() => navigate("TourStart", { lakeId: tour.lakeId, mode: tour.mode })}
+                onPress={() =>
+                  tour.id === open?.tourId
+                    ? navigate("Recording")
+                    : navigate("TourStart", { lakeId: tour.lakeId, mode: tour.mode })
+                }
               />
             ))}
             <SectionTitle>{t("home.chooseLake")}</SectionTitle>

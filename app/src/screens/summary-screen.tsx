@@ -45,15 +45,15 @@ function Summary({ session, tour, earned }: SessionSummary): ReactElement {
   const abandoned = tour.status === "abandoned";
   return (
     <>
+      <NewAwards lakeId={lake.id} earned={earned} />
       <SessionCard lake={lake} session={session} path={path} />
       {path === null && <TrackDownload session={session} />}
-      <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
       <Panel>
+        <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
         <TourProgress lake={lake} progress={tour} brief={abandoned} />
         {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
       </Panel>
       {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}
-      <NewAwards lakeId={lake.id} earned={earned} />
       <ExportButton session={session} />
     </>
   );

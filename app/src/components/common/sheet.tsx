@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { TapGuard } from "./tap-guard";
 
 export interface SheetProps {
   visible: boolean;
@@ -19,7 +20,7 @@ export function Sheet({ visible, title, onDismiss, children }: SheetProps): Reac
   if (!visible) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      <TapGuard phase={title} style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
         <View style={[styles.card, { backgroundColor: colors.elevation.level3, paddingBottom: bottom }]}>
           <ScrollView contentContainerStyle={styles.content}>
@@ -29,7 +30,7 @@ export function Sheet({ visible, title, onDismiss, children }: SheetProps): Reac
             {children}
           </ScrollView>
         </View>
-      </View>
+      </TapGuard>
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { LakeScene } from "../art/lake-scene";
 import { Glyph } from "../common/glyph";
 import { Panel } from "../common/panel";
+import { Muted } from "../common/typography";
 import { ProgressTrack } from "../tours/progress-track";
 
 interface Props {
@@ -29,7 +30,7 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
 
   return (
     <Panel onPress={onPress} label={spoken} style={styles.card}>
-      <LakeScene lakeId={lake.id} height={104} />
+      <LakeScene lakeId={lake.id} height={88} />
       <View style={styles.body}>
         <View style={styles.heading}>
           <Text variant="titleLarge">{name}</Text>
@@ -41,8 +42,11 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
           {MODES.map((mode) => (
             <View key={mode} style={styles.mode}>
               <View style={styles.modeFigure}>
-                <Glyph name={MODE_ICONS[mode]} size={20} />
-                <Text variant="labelLarge">{done(mode)}</Text>
+                <Glyph name={MODE_ICONS[mode]} size={24} />
+                <View>
+                  <Muted variant="bodySmall">{t(`common.modes.${mode}`)}</Muted>
+                  <Text variant="labelLarge">{done(mode)}</Text>
+                </View>
               </View>
               <ProgressTrack percent={percentOf(mode)} color={ink} />
             </View>
@@ -63,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACE.sm,
   },
-  modes: { flexDirection: "row", gap: SPACE.md },
-  mode: { flex: 1, justifyContent: "flex-end", gap: SPACE.xs },
-  modeFigure: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.xs },
+  modes: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.md },
+  mode: { flexGrow: 1, gap: SPACE.xs },
+  modeFigure: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

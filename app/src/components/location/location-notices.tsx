@@ -7,14 +7,14 @@ import { openLocationSwitch, openSystemSettings } from "@/services/system-settin
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 
-interface Props {
+export interface LocationProblemProps {
   problem: NonNullable<LocationGate["problem"]>;
   /** What the problem has already done. */
   consequence?: string;
   onRetry?: () => void;
 }
 
-export function LocationProblem({ problem, consequence, onRetry }: Props): ReactElement {
+export function LocationProblem({ problem, consequence, onRetry }: LocationProblemProps): ReactElement {
   const { t } = useTranslation();
   const message = [t(`location.${problem}.message`), consequence].join(" ").trim();
   return (

@@ -10,7 +10,6 @@ import { openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
 import { Glyph } from "../common/glyph";
 import { Sheet } from "../common/sheet";
-import { TapGuard } from "../common/tap-guard";
 
 const DISCLOSED = [
   { point: "what", icon: "map-marker-path" },
@@ -33,7 +32,7 @@ export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElemen
             </Text>
           </View>
         ))}
-        <TapGuard style={styles.buttons}>
+        <View style={styles.buttons}>
           <ActionButton
             kind="text"
             icon="open-in-new"
@@ -42,7 +41,7 @@ export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElemen
           />
           <ActionButton label={t("location.disclosure.accept")} onPress={gate.agree} />
           <ActionButton kind="text" label={t("location.disclosure.decline")} onPress={gate.decline} />
-        </TapGuard>
+        </View>
       </Sheet>
       <Sheet visible={gate.question === "notAlways"} title={t("location.notAlways.title")} onDismiss={gate.decline}>
         <Text variant="bodyLarge">{t("location.notAlways.message")}</Text>

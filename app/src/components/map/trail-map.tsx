@@ -14,6 +14,8 @@ import type { MapLine, MapPin } from "./model";
 import { routeLines } from "./route-lines";
 
 const Surface = GoogleSurface ?? DrawnSurface;
+/** On a shorter map the buttons would hide what it shows. */
+const MIN_HEIGHT_FOR_CONTROLS = 132;
 const SETTLE_MS = 120;
 
 interface Props {
@@ -71,7 +73,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
     <>
       <Surface {...{ lake, size, camera, pins, position, still, onPress }} lines={drawable} onMove={control.move} />
       <MapLegend lake={lake} />
-      {!still && (
+      {!still && size.height >= MIN_HEIGHT_FOR_CONTROLS && (
         <MapControls
           control={control}
           canFollow={Boolean(position)}

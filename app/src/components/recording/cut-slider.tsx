@@ -39,7 +39,7 @@ export function CutSlider({ fromMs, toMs, valueMs, onChange }: Props): ReactElem
         value={secondsTo(valueMs)}
         onValueChange={(seconds) => move(fromMs + seconds * 1000)}
         minimumTrackTintColor={map.path}
-        maximumTrackTintColor={map.cut}
+        maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.tertiary}
         style={styles.slider}
       />

@@ -13,7 +13,6 @@ import { ActionButton } from "../common/action-button";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
-import { TapGuard } from "../common/tap-guard";
 
 interface Props {
   sessionId: string;
@@ -28,23 +27,21 @@ export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
   // One sheet for both steps: iOS cannot present a modal while it is dismissing another.
   return (
     <Sheet visible title={t(`recording.${step}.title`)} onDismiss={onDismiss}>
-      <TapGuard phase={step} style={styles.content}>
-        {step === "finishing" ? (
-          <WaysToFinish sessionId={sessionId} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
-        ) : (
-          <>
-            <Text variant="bodyLarge">{t("recording.discarding.message")}</Text>
-            <ActionButton
-              kind="danger"
-              icon="delete-outline"
-              label={t("recording.discarding.confirm")}
-              busy={discard.isPending}
-              onPress={() => discard.mutate()}
-            />
-            <ActionButton label={t("recording.discarding.keep")} onPress={() => setStep("finishing")} />
-          </>
-        )}
-      </TapGuard>
+      {step === "finishing" ? (
+        <WaysToFinish sessionId={sessionId} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
+      ) : (
+        <>
+          <Text variant="bodyLarge">{t("recording.discarding.message")}</Text>
+          <ActionButton
+            kind="danger"
+            icon="delete-outline"
+            label={t("recording.discarding.confirm")}
+            busy={discard.isPending}
+            onPress={() => discard.mutate()}
+          />
+          <ActionButton label={t("recording.discarding.keep")} onPress={() => setStep("finishing")} />
+        </>
+      )}
     </Sheet>
   );
 }
@@ -108,7 +105,6 @@ function WaysToFinish({ sessionId, onDismiss, onDiscard }: Props & { onDiscard: 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
   row: { flexDirection: "row", gap: SPACE.sm },
   half: { flex: 1 },
 });

@@ -33,7 +33,6 @@ export function RecordingButtons({
         <ActionButton
           large
           kind="secondary"
-          icon="flag-checkered"
           style={styles.button}
           label={t("recording.finish")}
           onPress={() => setFinishing(true)}

@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { OpenRecording, RecordingNotice } from "@/atoms/recording";
 import { useFormats } from "@/hooks/common/useFormats";
+import { useLocationAccess } from "@/hooks/location/useLocationAccess";
 import type { LocationGate } from "@/hooks/location/useLocationGate";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { dismissNotice } from "@/services/recording/commands";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
-import { LocationProblem } from "../location/location-notices";
+import { LocationProblem, type LocationProblemProps } from "../location/location-notices";
 import { BatteryHelp } from "./battery-help";
 
 interface Props {
@@ -36,7 +37,7 @@ function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
   const times = { time: formats.time(notice.atMs), until: "untilMs" in notice ? formats.time(notice.untilMs) : "" };
 
   if (kind === "denied" || kind === "approximate" || kind === "servicesOff") {
-    return <LocationProblem problem={kind} consequence={t("recording.notice.locationLost", times)} />;
+    return <LocationLost problem={kind} consequence={t("recording.notice.locationLost", times)} />;
   }
   const mayBeBatterySaver = kind === "interrupted" || kind === "signalGap";
   const stillRecording = kind === "signalGap" || kind === "continued";
@@ -53,6 +54,17 @@ function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
         </View>
       )}
     </Notice>
+  );
+}
+
+function LocationLost({ problem, consequence }: Required<Omit<LocationProblemProps, "onRetry">>): ReactElement {
+  const { t } = useTranslation();
+  const access = useLocationAccess();
+  const mended = access.isFetchedAfterMount && access.data?.obstacle === null;
+  return mended ? (
+    <Notice title={t("recording.notice.locationBack")} message={consequence} />
+  ) : (
+    <LocationProblem problem={problem} consequence={consequence} />
   );
 }
 

@@ -5,55 +5,56 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
 import type { Earned } from "@/data/awards";
-import { useFormats } from "@/hooks/common/useFormats";
 import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
 import { LinkRow } from "../common/link-row";
 import { Panel } from "../common/panel";
-import { Muted, SectionTitle } from "../common/typography";
 import { MedalArt } from "../medals/medal-art";
+
+const LARGEST_ART = 84;
+/** What a card holds on the narrowest phone: a whole lap earns all five medals at once. */
+const ROW_WIDTH = 260;
 
 /** What finishing a session earned. */
 export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const { colors } = useTrailTheme();
   const { navigate } = useNavigation();
   const titleOf = useMedalTitle();
-  const medals = MEDALS[lakeId].filter((medal) => earned.medalIds.includes(medal.id)).reverse();
+  const medals = MEDALS[lakeId].filter((medal) => earned.medalIds.includes(medal.id));
   return (
     <>
-      {earned.challengeIds.length > 0 && <SectionTitle>{t("sessions.newCoupons")}</SectionTitle>}
+      {medals.length > 0 && (
+        <Panel style={styles.centred}>
+          <Text role="heading" aria-level={2} variant="titleMedium" style={{ color: colors.tertiary }}>
+            {t("sessions.newMedals")}
+          </Text>
+          <View style={styles.medals}>
+            {medals.map((medal) => (
+              <MedalArt key={medal.id} medal={medal} size={Math.min(LARGEST_ART, ROW_WIDTH / medals.length)} />
+            ))}
+          </View>
+          <Text variant="labelLarge" style={styles.titles}>
+            {medals.map(titleOf).join(" · ")}
+          </Text>
+        </Panel>
+      )}
       {earned.challengeIds.map((challengeId) => (
         <LinkRow
           key={challengeId}
           icon="ice-cream"
-          title={t("coupons.coupon")}
+          title={t("sessions.newCoupon")}
           detail={t(`coupons.challenges.${challengeId}`)}
           onPress={() => navigate("Coupon", { challengeId })}
         />
       ))}
-      {medals.length > 0 && (
-        <>
-          <SectionTitle>{t("sessions.newMedals")}</SectionTitle>
-          <Panel>
-            {medals.map((medal) => (
-              <View key={medal.id} style={styles.medal}>
-                <MedalArt medal={medal} size={64} />
-                <View style={styles.words}>
-                  <Text variant="titleMedium">{titleOf(medal)}</Text>
-                  <Muted>{formats.statedKm(medal.thresholdKm)}</Muted>
-                </View>
-              </View>
-            ))}
-          </Panel>
-        </>
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  medal: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  words: { flex: 1 },
+  centred: { alignItems: "center" },
+  medals: { flexDirection: "row" },
+  titles: { textAlign: "center" },
 });

@@ -14,7 +14,7 @@ import { PAGE_CONTENT } from "../common/page";
 import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
 import { TrailMap } from "../map/trail-map";
-import { linesOfKind, useCoveredLines } from "./tour-lines";
+import { missingLines, useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
 /** Below this, one decimal would read 0.0 km. */
@@ -25,16 +25,11 @@ export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): Re
   const { t } = useTranslation();
   const formats = useFormats();
   const [frame, setFrame] = useState(() => boundsOf(lake.waypoints));
-  const stretches = useMemo(() => missingStretches(lake, tour.covered), [lake, tour.covered]);
-  const untouched = tour.covered.length === 0;
-  const listed = untouched ? [] : stretches;
-  const lines = [
-    ...useCoveredLines(lake, tour.covered),
-    ...linesOfKind(
-      "missing",
-      listed.map((stretch) => stretch.line),
-    ),
-  ];
+  const { covered } = tour;
+  const untouched = covered.length === 0;
+  const listed = useMemo(() => (untouched ? [] : missingStretches(lake, covered)), [lake, covered, untouched]);
+  const missing = useMemo(() => (untouched ? [] : missingLines(lake, covered)), [lake, covered, untouched]);
+  const lines = [...useCoveredLines(lake, covered), ...missing];
 
   const titleOf = ({ fromTown: from, toTown: to, km }: MissingStretch): string =>
     t(`home.missing.${from === to ? "near" : "between"}`, { from, to, length: formats.km(km, km < SHORT_KM ? 2 : 1) });

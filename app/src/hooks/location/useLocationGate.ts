@@ -19,7 +19,7 @@ export interface LocationGate {
 
 /** Leads to `record` through our disclosure, the system's prompts and, if "always" is refused there, a warning. */
 export function useLocationGate(record: () => Promise<void>): LocationGate {
-  const { data: access } = useLocationAccess();
+  const { data: access, isPending: reading } = useLocationAccess();
   const request = useRequestLocationAccess();
   const [question, setQuestion] = useState<LocationGate["question"]>(null);
 
@@ -41,7 +41,7 @@ export function useLocationGate(record: () => Promise<void>): LocationGate {
     access,
     problem: access && access.obstacle !== "undecided" ? access.obstacle : null,
     question,
-    busy: pass.isPending || !access,
+    busy: pass.isPending || reading,
     enter: () => pass.mutate(null),
     agree: () => pass.mutate(question),
     decline: () => setQuestion(null),

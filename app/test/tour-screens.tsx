@@ -1,0 +1,49 @@
+// Mounts the tour screens in the running app. Load it with `require`, straight after a launch.
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { ThemeProvider } from "react-native-paper";
+import { LIGHT_THEME } from "@/constants/theme";
+import "@/i18n";
+import { RecordingScreen } from "@/screens/recording-screen";
+import { SessionsScreen } from "@/screens/sessions-screen";
+import { TourStartScreen } from "@/screens/tour-start-screen";
+import { queryClient } from "@/services/query-client";
+import { testingLibrary, wait } from "./app";
+
+// A build without a Maps key mounts no native map.
+jest.mock("react-native-maps", () => ({}));
+require("react-native-gesture-handler/jestSetup");
+
+const Stack = createNativeStackNavigator<any>();
+const library = testingLibrary();
+
+/** Does something to the app, and lets the screens follow. */
+export async function during(work: () => unknown) {
+  await library.act(async () => {
+    await work();
+    await wait(1);
+  });
+  // Long enough for buttons that have just appeared to take presses.
+  await library.act(() => wait(500));
+}
+
+export async function showScreen(name: "TourStart" | "Recording" | "Sessions") {
+  const screen = library.render(
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider theme={LIGHT_THEME}>
+        <NavigationContainer>
+          <Stack.Navigator initialRouteName={name}>
+            <Stack.Screen name="TourStart" component={TourStartScreen} initialParams={{ lakeId: "velence" }} />
+            <Stack.Screen name="Recording" component={RecordingScreen} />
+            <Stack.Screen name="Sessions" component={SessionsScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ThemeProvider>
+    </QueryClientProvider>,
+  );
+  await during(() => {});
+  await during(() => {});
+  const fire = (element, event, ...data) => during(() => library.fireEvent(element, event, ...data));
+  return { ...screen, fire, press: (label: string) => fire(screen.getByRole("button", { name: label }), "press") };
+}

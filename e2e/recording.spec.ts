@@ -154,13 +154,13 @@ test("after a reload in mid-ride the session is paused with a notice, and fits a
 test("the status line says why it is not counting, on Recording and on every tab", async ({ phone }) => {
   await startTour(phone);
   await says(phone, "Waiting for GPS");
-  await travel(phone, { lengthM: 100 });
+  await travel(phone, { fromM: 6000, lengthM: 100 });
   await says(phone, "Recording on the route");
-  await travel(phone, { fromM: 100, lengthM: 0, stops: [{ atM: 0, seconds: 120 }] });
+  await travel(phone, { fromM: 6100, lengthM: 0, stops: [{ atM: 0, seconds: 120 }] });
   await says(phone, "Stopped");
-  await travel(phone, { fromM: 100, lengthM: 60, reception: { driftM: 0, jitterM: 0, accuracyM: 80 } });
+  await travel(phone, { fromM: 6100, lengthM: 60, reception: { driftM: 0, jitterM: 0, accuracyM: 80 } });
   await says(phone, "Weak GPS signal. Not counting");
-  const last = (await travel(phone, { fromM: 160, lengthM: 600, speedKmh: 22, intervalSeconds: 2 })).at(-1)!;
+  const last = (await travel(phone, { fromM: 6160, lengthM: 600, speedKmh: 22, intervalSeconds: 2 })).at(-1)!;
   await says(phone, "Too fast for walking. Are you cycling?");
   await phone.photograph("recording-too-fast");
   await travel(phone, { path: [last, offsetBy(last, 500, -200)] });

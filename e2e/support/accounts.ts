@@ -69,8 +69,9 @@ export async function signIn(phone: Phone, options: SignInOptions = {}) {
   await submit(/^E-mail/, email);
   await submit(/^(Code|Kód)$/, await server.codeSentTo(email));
 
-  const stored = await page.waitForFunction("localStorage.accessToken");
-  const client = clientOf(server.url, { accessToken: (await stored.jsonValue()) as string });
+  const storedToken = () => page.evaluate<string>("localStorage.accessToken");
+  await expect.poll(storedToken).toBeTruthy();
+  const client = clientOf(server.url, { accessToken: await storedToken() });
   const user = await client.call("getMe");
   phone.account = { ...client, id: user.id, email };
   if (user.displayName === null) {

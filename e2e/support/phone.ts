@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { Fix } from "@lake-trail/core/tracking";
-import type { Browser, BrowserContextOptions, CDPSession, Page } from "@playwright/test";
+import { type Browser, type BrowserContextOptions, type CDPSession, expect, type Page } from "@playwright/test";
 import { join } from "node:path";
 import type { Account } from "./accounts";
 import { deviceScript } from "./device-script";
@@ -67,7 +67,7 @@ export class Phone {
 
   /** Plays fixes through Chromium's geolocation, moving the clock to each. Date them from `await phone.now()` on. */
   async play(fixes: Iterable<Pick<Fix, "timeMs" | "lat" | "lon" | "accuracyM">>) {
-    await this.page.waitForFunction("device.watchers > 0");
+    await expect.poll(() => this.page.evaluate("device.watchers")).toBeGreaterThan(0);
     for (const { timeMs, lat, lon, accuracyM } of fixes) {
       const position = { latitude: lat, longitude: lon, accuracy: accuracyM ?? 5, altitude: timeMs };
       await this.chromium.send("Emulation.setGeolocationOverride", position);

@@ -67,6 +67,8 @@ test("check 3: a walk of 1 km at 5 km/h reads so, live, in the summary and on Ho
   const speeds = [];
   while (fixes.length > 0) {
     await phone.play(fixes.splice(0, 37));
+    // The test sends fixes faster than they are stored, and until they are the app is waiting for GPS.
+    await says(phone, "Recording on the route");
     speeds.push(await figure(phone, "Speed"));
   }
   expect(speeds.reduce((sum, speed) => sum + speed) / speeds.length).toBeCloseTo(5, 0);

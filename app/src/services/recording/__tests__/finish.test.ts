@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 test("a tour over two sessions earns each award once, and each session knows its own", async () => {
-  phone.sqlite.file.exec("insert into profiles values ('local', null, 'Anna', 'Kőszegi Anna', 0)");
+  phone.sqlite.file.exec("insert into profiles (user_id, certificate_name) values ('local', 'Kőszegi Anna')");
   await ride({ lengthM: 8000 });
   expect(awards()).toEqual([0, 0, 0]);
   const first = await app.finish();

@@ -108,6 +108,13 @@ CREATE TABLE "session_days" (
 	CONSTRAINT "session_days_session_id_date_pk" PRIMARY KEY("session_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "standing_counts" (
+	"board" text NOT NULL,
+	"band" integer NOT NULL,
+	"users" integer NOT NULL,
+	CONSTRAINT "standing_counts_board_band_pk" PRIMARY KEY("board","band")
+);
+--> statement-breakpoint
 CREATE TABLE "standings" (
 	"user_id" uuid NOT NULL,
 	"board" text NOT NULL,
@@ -219,7 +226,7 @@ CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> st
 CREATE INDEX "users_name_key_index" ON "users" USING btree ("name_key");--> statement-breakpoint
 CREATE INDEX "certificates_user_id_index" ON "certificates" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "medals_tour_id_index" ON "medals" USING btree ("tour_id");--> statement-breakpoint
-CREATE INDEX "session_days_user_id_lake_id_index" ON "session_days" USING btree ("user_id","lake_id");--> statement-breakpoint
+CREATE INDEX "session_days_user_id_index" ON "session_days" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "standings_rank" ON "standings" USING btree ("board","score" DESC NULLS FIRST,"reached_at_ms","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint

@@ -1,7 +1,8 @@
 import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
 import { eq } from "drizzle-orm";
 import { users } from "../db/schema";
-import type { Context } from "./context";
+import { setStandings } from "../db/standings";
+import { type Context, inTransaction } from "./context";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
 
@@ -36,7 +37,12 @@ export async function updateProfile({ db }: Context, userId: string, profile: Pr
 }
 
 /** Every table that holds something of a user refers to this row, and goes with it. */
-export async function deleteAccount(context: Context, email: string): Promise<void> {
-  await context.db.delete(users).where(eq(users.email, email));
-  await forgetCodes(context, email);
+export function deleteAccount(context: Context, email: string): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const [user] = await tx.db.select().from(users).where(eq(users.email, email)).for("update");
+    // The boards' counts do not, and must drop by one.
+    if (user) await setStandings(tx.db, user.id, []);
+    await tx.db.delete(users).where(eq(users.email, email));
+    await forgetCodes(tx, email);
+  });
 }

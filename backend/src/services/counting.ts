@@ -1,13 +1,13 @@
 import { byCountingOrder, distancePerDay, periodKey, PERIODS } from "@lake-trail/core/calendar";
 import { and, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
-import { sessionDays, sessions, standings, tours } from "../db/schema";
+import { type Board, sessionDays, sessions, tours } from "../db/schema";
+import { setStandings } from "../db/standings";
 import type { Change } from "./change";
 
 /** A score counts hundredths of a kilometre. */
 export const METRES_PER_SCORE = 10;
 
 type Span = Pick<typeof sessions.$inferSelect, "timelineFromMs" | "timelineToMs">;
-type Board = (typeof standings.$inferSelect)["board"];
 
 /** The user's sessions that have movement between the earliest and the latest end of these spans. */
 function within({ user }: Change, spans: Span[]): SQL | undefined {
@@ -20,7 +20,7 @@ function within({ user }: Change, spans: Span[]): SQL | undefined {
   );
 }
 
-/** Adds the user's days up to a total for each board, and writes those that changed. */
+/** Adds the user's days up to a total for each board. */
 async function updateStandings({ db, user }: Change): Promise<void> {
   const totals = new Map<Board, { distanceM: number; reachedAtMs: number }>();
   for (const day of await db.select().from(sessionDays).where(eq(sessionDays.userId, user.id))) {
@@ -34,26 +34,14 @@ async function updateStandings({ db, user }: Change): Promise<void> {
       }
     }
   }
-  const due = new Map(
-    [...totals]
-      .map(([board, { distanceM, reachedAtMs }]) => ({
-        board,
-        reachedAtMs,
-        score: Math.round(distanceM / METRES_PER_SCORE),
-      }))
-      .filter(({ score }) => score > 0)
-      .map((standing) => [standing.board, { ...standing, userId: user.id }]),
+  const due = [...totals].map(([board, { distanceM, reachedAtMs }]) => {
+    return { userId: user.id, board, reachedAtMs, score: Math.round(distanceM / METRES_PER_SCORE) };
+  });
+  await setStandings(
+    db,
+    user.id,
+    due.filter(({ score }) => score > 0),
   );
-
-  const outdated: Board[] = [];
-  for (const { board, score, reachedAtMs } of await db.select().from(standings).where(eq(standings.userId, user.id))) {
-    const standing = due.get(board);
-    if (standing?.score === score && standing.reachedAtMs === reachedAtMs) due.delete(board);
-    else outdated.push(board);
-  }
-  if (outdated.length)
-    await db.delete(standings).where(and(eq(standings.userId, user.id), inArray(standings.board, outdated)));
-  if (due.size) await db.insert(standings).values([...due.values()]);
 }
 
 /**

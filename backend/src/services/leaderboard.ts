@@ -5,23 +5,13 @@ import {
   type LeaderboardFilter,
   type LeaderboardRow,
 } from "@lake-trail/core/contracts";
-import { and, desc, eq, gt, sql } from "drizzle-orm";
-import type { Db } from "../db/database";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { standings, users } from "../db/schema";
+import { rankOf, type Standing } from "../db/standings";
 import type { Context } from "./context";
 import { METRES_PER_SCORE } from "./counting";
 
-type Standing = typeof standings.$inferSelect;
-
 const { userId, board, score, reachedAtMs } = standings;
-
-/** Two ranges of the rank index, which are counted without reading the table. */
-async function rankOf(db: Db, own: Standing): Promise<number> {
-  const isOnBoard = eq(board, own.board);
-  const wasSooner = sql`(${reachedAtMs}, ${userId}) < (${own.reachedAtMs}, ${own.userId})`;
-  const further = await db.$count(standings, and(isOnBoard, gt(score, own.score)));
-  return 1 + further + (await db.$count(standings, and(isOnBoard, eq(score, own.score), wasSooner)));
-}
 
 export async function getLeaderboard(
   context: Context,

@@ -37,6 +37,9 @@ export function codeMail(
   const { ground, card, primary, text, muted } = PALETTE;
   const body = html`<!doctype html>
     <html lang="${language}">
+      <head>
+        <title>${subject}</title>
+      </head>
       <body style="margin:0;padding:24px 16px;background:${ground};color:${text};font:16px/1.5 system-ui,sans-serif">
         <div style="max-width:420px;margin:auto;padding:24px;border-radius:8px;background:${card}">
           <p style="margin:0;color:${primary};font-weight:600">Lake Trail Tracker</p>

@@ -32,10 +32,10 @@ input, button { width: 100%; min-height: 48px; padding: 8px 14px; border-radius:
 input { border: 1px solid ${muted} }
 button { margin-top: 16px; border: 0; background: ${primary}; color: ${card}; font-weight: 600; cursor: pointer }
 button:active { opacity: 0.8 }
-table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
-th, td { padding: 10px 0; border-top: 1px solid ${line}; text-align: right; vertical-align: top }
-th { padding-right: 16px; color: ${muted}; font-weight: 400; text-align: left; overflow-wrap: normal }
-td { font-weight: 600; white-space: nowrap }
+dl { margin: 0; font-variant-numeric: tabular-nums }
+dl div { display: flex; flex-wrap: wrap; gap: 0 10px; padding: 10px 0; border-top: 1px solid ${line} }
+dt { flex: 1 1 0; color: ${muted}; overflow-wrap: normal }
+dd { margin: 0 0 0 auto; font-weight: 600 }
 svg { display: block; width: 100%; max-height: 180px; margin: 20px 0; overflow: visible }
 polygon { fill: ${tint}; stroke: ${primary}; stroke-width: 3px; stroke-linejoin: round; vector-effect: non-scaling-stroke }
 .centred { text-align: center }

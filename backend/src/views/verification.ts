@@ -56,16 +56,16 @@ function circuit(outline: LatLon[]): Html {
   return html`<svg viewBox="0 0 ${xOf(east)} ${yOf(south)}" aria-hidden="true"><polygon points="${points}" /></svg>`;
 }
 
-function table(rows: (string | Html)[][]): Html {
-  return html`<table>
+function list(rows: (string | Html)[][]): Html {
+  return html`<dl>
     ${rows.map(
       ([label, value]) =>
-        html`<tr>
-          <th scope="row">${label}</th>
-          <td>${value}</td>
-        </tr>`,
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
     )}
-  </table>`;
+  </dl>`;
 }
 
 export function verificationPage(
@@ -98,9 +98,9 @@ export function verificationPage(
         <h1 dir="auto">${facts.name}</h1>
         <p>${texts.deeds[facts.mode]} ${texts.lakes[facts.lakeId]}</p>
       </div>
-      ${circuit(facts.outline)} ${table(figures)}
+      ${circuit(facts.outline)} ${list(figures)}
       <h2>${texts.days}</h2>
-      ${table(days)}`,
+      ${list(days)}`,
   );
 }
 

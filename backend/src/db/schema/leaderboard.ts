@@ -5,6 +5,9 @@ import { doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from
 import { ownerId } from "./accounts";
 import { sessions } from "./tours";
 
+/** Lake, mode and period in one short key, as "tisza bike 2027-06". */
+export type Board = `${LakeId} ${LeaderboardFilter["mode"]} ${string}`;
+
 /** What a session adds to the leaderboard on one Budapest day, once overlaps with others are taken off. */
 export const sessionDays = pgTable(
   "session_days",
@@ -19,7 +22,7 @@ export const sessionDays = pgTable(
     distanceM: doublePrecision().notNull(),
     reachedAtMs: doublePrecision().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId, table.lakeId)],
+  (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId)],
 );
 
 /** Each user's total on each board, kept up at upload so that reading a board adds nothing up. */
@@ -27,8 +30,7 @@ export const standings = pgTable(
   "standings",
   {
     userId: ownerId(),
-    /** Lake, mode and period in one short key, as "tisza bike 2027-06". */
-    board: text().$type<`${LakeId} ${LeaderboardFilter["mode"]} ${string}`>().notNull(),
+    board: text().$type<Board>().notNull(),
     /** Hundredths of a kilometre: the precision at which users tie. */
     score: integer().notNull(),
     reachedAtMs: doublePrecision().notNull(),
@@ -37,4 +39,16 @@ export const standings = pgTable(
     primaryKey({ columns: [table.userId, table.board] }),
     index("standings_rank").on(table.board, table.score.desc().nullsFirst(), table.reachedAtMs, table.userId),
   ],
+);
+
+/** How many of a board's standings lie in each narrow band of scores, so that a rank need not count them one by one. */
+export const standingCounts = pgTable(
+  "standing_counts",
+  {
+    board: text().$type<Board>().notNull(),
+    /** The band's lowest score. */
+    band: integer().notNull(),
+    users: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.board, table.band] })],
 );

@@ -1,8 +1,11 @@
+import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { measured, newTour, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
-import { standings, users } from "../../db/schema";
+import { users } from "../../db/schema";
+import { rankOf, setStandings } from "../../db/standings";
+import { deleteAccount } from "../../services/accounts";
 
 const server = testServer();
 const kmOf = (session) => Math.round(measured(session).distanceM / 10) / 100;
@@ -58,23 +61,46 @@ describe("ranks", () => {
     const { rows } = await board(late);
     expect(rows).toMatchObject([{ userId: early.id }, { userId: late.id, totalKm: rows[0].totalKm }]);
 
-    const others = Array.from({ length: 120 }, (_, index) => ({
-      id: randomUUID(),
-      email: `${index}@example.com`,
-      displayName: "Other",
-      createdAtMs: 0,
-    }));
-    await server.context.db.insert(users).values(others);
-    await server.context.db.insert(standings).values(
-      others.map(({ id }, index) => ({
-        userId: id,
-        board: "balaton all all" as const,
-        score: 500 + index,
-        reachedAtMs: 0,
-      })),
-    );
+    const { db } = server.context;
+    const others = await db
+      .insert(users)
+      .values(
+        Array.from({ length: 102 }, (_, index) => ({
+          email: `${index}@example.com`,
+          displayName: "Other",
+          createdAtMs: 0,
+        })),
+      )
+      .returning();
+    for (const { id } of others)
+      await setStandings(db, id, [{ userId: id, board: "balaton all all", score: 500, reachedAtMs: 0 }]);
+    await deleteAccount(server.context, others[0].email);
     expect((await board(early)).rows).toHaveLength(100);
-    expect([(await board(early)).me!.rank, (await board(late)).me!.rank]).toEqual([121, 122]);
+    expect([(await board(early)).me!.rank, (await board(late)).me!.rank]).toEqual([102, 103]);
+  });
+
+  test("after any changes, each rank is the place in a plain sort of the board", async () => {
+    const { db } = server.context;
+    const people = await db
+      .insert(users)
+      .values(Array.from({ length: 8 }, () => ({ email: randomUUID(), createdAtMs: 0 })))
+      .returning();
+    const standing = fc.record({
+      score: fc.constantFrom(1, 998, 999, 1000, 1009, 1010, 9999, 10_000, 10_099, 10_100),
+      reachedAtMs: fc.constantFrom(1, 1.5),
+    });
+    const round = fc.array(fc.option(standing), { minLength: people.length, maxLength: people.length });
+    const property = fc.asyncProperty(round, async (draws) => {
+      const own = people.map(({ id }, index) =>
+        draws[index] ? [{ ...draws[index], userId: id, board: "tisza run 1999" as const }] : [],
+      );
+      for (const [index, { id }] of people.entries()) await setStandings(db, id, own[index]);
+      const sorted = own
+        .flat()
+        .sort((a, b) => b.score - a.score || a.reachedAtMs - b.reachedAtMs || (a.userId < b.userId ? -1 : 1));
+      expect(await Promise.all(sorted.map((one) => rankOf(db, one)))).toEqual(sorted.map((_, index) => index + 1));
+    });
+    await fc.assert(property, { seed: 19, numRuns: 15 });
   });
 });
 

@@ -1,5 +1,5 @@
 import { BUNDLED_LAKES, type Lake, type LakeId } from "@lake-trail/core/lakes";
-import { and, eq, max } from "drizzle-orm";
+import { and, eq, max, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { lakeVersions } from "./schema";
 
@@ -29,6 +29,16 @@ export async function getLake(db: Db, lakeId: LakeId): Promise<Lake> {
     .where(eq(lakeVersions.lakeId, lakeId));
   const bundled = BUNDLED_LAKES[lakeId];
   return (await getLakeVersion(db, lakeId, Math.max(newest ?? 0, bundled.routeVersion))) ?? bundled;
+}
+
+/** Whether that route is stored, with these places or newer ones. */
+export async function isLakeStored(db: Db, { id, routeVersion, placesVersion }: Lake): Promise<boolean> {
+  const hasPlaces = sql`json_extract(${lakeVersions.lake}, '$.placesVersion') >= ${placesVersion}`;
+  const found = await db
+    .select({ id: lakeVersions.lakeId })
+    .from(lakeVersions)
+    .where(and(eq(lakeVersions.lakeId, id), eq(lakeVersions.routeVersion, routeVersion), hasPlaces));
+  return found.length > 0;
 }
 
 export async function putLake(db: Db, lake: Lake): Promise<void> {

@@ -1,8 +1,8 @@
-import { type Lake, LAKE_IDS } from "@lake-trail/core/lakes";
+import { BUNDLED_LAKES, type Lake, LAKE_IDS } from "@lake-trail/core/lakes";
 import { getDefaultStore } from "jotai";
 import { lakesAtom } from "@/atoms/lakes";
 import { read, write } from "@/data/database";
-import { forgetLoadedLakes, getLake, putLake } from "@/data/lakes";
+import { forgetLoadedLakes, getLake, isLakeStored, putLake } from "@/data/lakes";
 import { listTourIdsOn } from "@/data/tours";
 import { refreshStoredData } from "./stored-data";
 import { settleStoredTour } from "./tours/settle";
@@ -14,9 +14,8 @@ export async function loadLakes(): Promise<void> {
   store.set(lakesAtom, lakes);
 }
 
-/** Stores a version of a lake from the server, new or old, and carries every tour's coverage over to the newest. */
-export async function saveLake(lake: Lake): Promise<void> {
-  await write(async (db) => {
+function storeLake(lake: Lake): Promise<void> {
+  return write(async (db) => {
     try {
       await putLake(db, lake);
       for (const tourId of await listTourIdsOn(db, lake.id)) await settleStoredTour(db, tourId);
@@ -24,6 +23,18 @@ export async function saveLake(lake: Lake): Promise<void> {
       forgetLoadedLakes();
     }
   });
+}
+
+/** An update of the app may bundle a new route, and what was measured on this one will then need it. */
+export async function keepBundledLakes(): Promise<void> {
+  for (const lake of Object.values(BUNDLED_LAKES)) {
+    if (!(await read((db) => isLakeStored(db, lake)))) await storeLake(lake);
+  }
+}
+
+/** Stores a version of a lake from the server, new or old, and carries every tour's coverage over to the newest. */
+export async function saveLake(lake: Lake): Promise<void> {
+  await storeLake(lake);
   await loadLakes();
   await refreshStoredData();
 }

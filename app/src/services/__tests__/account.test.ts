@@ -1,0 +1,169 @@
+import { callsOf, duringNext, failOnce, network } from "@test/api/network";
+import { serverForTests } from "@test/api/servers";
+import { apiUser, skip, visitor } from "@test/api/users";
+import { newPhone, rows, travel, alongRoute } from "@test/app";
+import { phone, setOnline } from "@test/fakes/phone";
+import { expectInStep, launchOnline, onPhone, onServer, switchPhone, syncStates } from "@test/online-app";
+
+const server = serverForTests();
+let app;
+
+const heldRefreshToken = () => ({ refreshToken: phone.keychain.get("refreshToken")!.value });
+const cycleOn = (fromM: number) => travel(alongRoute({ fromM, lengthM: 500, speedKmh: 20, intervalSeconds: 10 }));
+const tablesWithRows = () =>
+  rows(
+    "select name from sqlite_master where type = 'table' and name not in ('settings', 'sqlite_sequence', 'lake_versions')",
+  )
+    .map(({ name }) => name)
+    .filter((name) => rows(`select 1 from ${name} limit 1`).length);
+
+beforeEach(async () => {
+  newPhone("ios");
+  app = await launchOnline(server);
+});
+
+test("the first sign-in adopts what was recorded before it, an open recording included", async () => {
+  await app.rename("Early Anna");
+  await app.ride({ lengthM: 29_000 });
+  await app.finish();
+  await app.ride({ lengthM: 500 });
+  expect(network.calls).toEqual([]);
+
+  const email = await app.signInAs("early@example.com");
+  expect(app.shown("openRecording")).toMatchObject({ state: "recording" });
+  await cycleOn(500);
+  await app.finish();
+  await app.quiet();
+  const { sessions, certificates } = await expectInStep(server, email);
+  expect(sessions).toHaveLength(2);
+  expect(certificates).toMatchObject([{ facts: { name: "Early Anna" } }]);
+  expect(Object.values(onPhone("local")).flat()).toEqual([]);
+});
+
+test("a second user neither sees nor uploads the first one's sessions, which sync when she returns", async () => {
+  const anna = await app.signInAs();
+  setOnline(false);
+  await app.ride({ lengthM: 3000 });
+  await app.finish();
+  await app.signOut();
+  expect(phone.keychain.size).toBe(0);
+  setOnline(true);
+
+  const bela = await app.signInAs();
+  expect(callsOf("uploadSession")).toEqual([]);
+  expect(Object.values(onPhone(app.currentUserId())).flat()).toEqual([]);
+  await app.ride({ fromM: 9000, lengthM: 500 });
+  await app.finish();
+  await app.quiet();
+  expect(await expectInStep(server, bela)).toMatchObject({ sessions: [{}], medals: [] });
+  expect(syncStates()).toEqual(["local", "synced"]);
+
+  await app.signOut();
+  await app.signInAs(anna);
+  expect(await expectInStep(server, anna)).toMatchObject({ sessions: [{}], medals: [{ id: "velence-1" }] });
+});
+
+test.each([
+  ["signing out", () => app.signOut()],
+  ["a refused refresh", () => visitor.call("signOut", { body: heldRefreshToken() }).then(() => app.sync())],
+  ["a keychain that a backup did not bring", () => (phone.keychain.clear(), app.sync())],
+])("%s stops no recording and loses none of it", async (_, lapse) => {
+  const email = await app.signInAs();
+  const tokens = heldRefreshToken();
+  await app.ride({ lengthM: 500 });
+  await lapse();
+  await app.quiet();
+  expect([app.currentUserId(), app.shown("openRecording"), phone.gpsRunning]).toEqual(["local", null, true]);
+  expect(phone.keychain.size).toBe(0);
+  expect(callsOf("signOut").map((call) => JSON.parse(call.body!))).not.toContainEqual(
+    expect.not.objectContaining(tokens),
+  );
+
+  await cycleOn(500);
+  await app.signInAs(email);
+  await app.finish();
+  await app.quiet();
+  const { sessions } = await expectInStep(server, email);
+  expect(sessions[0].measurement.distanceM / 1000).toBeCloseTo(1, 1);
+});
+
+test("a token beside an empty database is revoked, and signing in brings everything back", async () => {
+  const email = await app.signInAs();
+  await app.ride({ lengthM: 3000 });
+  await app.finish();
+  await app.quiet();
+  const tokens = heldRefreshToken();
+
+  switchPhone({ keychain: phone.keychain });
+  app = await launchOnline(server);
+  expect([app.currentUserId(), phone.keychain.size]).toEqual(["local", 0]);
+  await expect(visitor.call("refreshTokens", { body: tokens })).rejects.toMatchObject({ code: "refresh_refused" });
+  await app.signInAs(email);
+  expect(await expectInStep(server, email)).toMatchObject({ sessions: [{}], medals: [{}] });
+});
+
+test("a locked keychain signs nobody out, and a locked screen does not even stop a sync", async () => {
+  await app.signInAs();
+  const userId = app.currentUserId();
+  phone.lock = "lockedSinceBoot";
+  app = await launchOnline(server);
+  await app.ride({ lengthM: 500 });
+  await app.finish();
+  await app.quiet();
+  expect([app.currentUserId(), syncStates()]).toEqual([userId, ["local"]]);
+
+  phone.lock = "locked";
+  skip(20 * 60_000);
+  await app.sync();
+  expect(syncStates()).toEqual(["synced"]);
+});
+
+describe("deleting the account", () => {
+  let email;
+  beforeEach(async () => {
+    email = await app.signInAs();
+    await app.ride({ lengthM: 3000 });
+    await app.finish();
+    await app.quiet();
+    await app.ride({ fromM: 3000, lengthM: 500 });
+  });
+
+  test("wipes the user, even with a reply on its way, and stops the task", async () => {
+    await require("../server-data").fetchAndKeep("listCoupons", {}, app.currentUserId());
+    duringNext("uploadSession", () => app.deleteAccount());
+    await app.sync();
+
+    expect([app.currentUserId(), tablesWithRows(), phone.keychain.size]).toEqual(["local", [], 0]);
+    expect([phone.registeredTasks.size, phone.gpsRunning]).toEqual([0, false]);
+    expect(Buffer.from(phone.sqlite.file.export()).includes(email)).toBe(false);
+    expect((await onServer(server, email)).records.sessions).toEqual([]);
+  });
+
+  test("is completed at the next launch if its reply was lost", async () => {
+    failOnce("deleteMe", "lostReply");
+    await expect(app.deleteAccount()).rejects.toMatchObject({ kind: "unreachable" });
+    app = await launchOnline(server);
+    expect([app.currentUserId(), tablesWithRows(), phone.gpsRunning]).toEqual(["local", [], false]);
+  });
+
+  test("that never reached the server costs nothing, also when the sign-in lapses later", async () => {
+    failOnce("deleteMe", "down");
+    await expect(app.deleteAccount()).rejects.toMatchObject({ kind: "unreachable" });
+    skip(90_000);
+    await app.sync();
+    await visitor.call("signOut", { body: heldRefreshToken() });
+    await app.sync();
+    expect([app.currentUserId(), syncStates().length]).toEqual(["local", 2]);
+  });
+
+  test("elsewhere wipes this phone once the address signs in anew", async () => {
+    await (await apiUser(server, undefined, email)).call("deleteMe");
+    await app.sync();
+    await app.signInAs(email);
+    expect([tablesWithRows(), rows("select * from profiles").length, phone.gpsRunning]).toEqual([
+      ["profiles"],
+      1,
+      false,
+    ]);
+  });
+});

@@ -1,0 +1,131 @@
+// The app as its navigator starts it, with sync running, on the fake phone.
+import { restore } from "../../backend/test/rides";
+import { network, type Server } from "./api/network";
+import { apiUser, mailedCode, newEmail } from "./api/users";
+import { alongRoute, idle, launchApp, rows, travel } from "./app";
+import { killApp, phone, resetPhone } from "./fakes/phone";
+
+export const BIKE = { lakeId: "velence", mode: "bike" } as const;
+
+export async function launchOnline(server: Server) {
+  const base = await launchApp();
+  require("@/services/network").followDeviceState();
+  await idle();
+  const scheduler = require("@/services/sync/scheduler");
+  const account = require("@/services/account");
+  const { saveProfile } = require("@/services/profile");
+  const { syncStatusAtom } = require("@/atoms/sync");
+  const runtime = phone.runtime;
+  scheduler.startSync();
+
+  const app = {
+    ...base,
+    ...account,
+    ...require("@/api/request"),
+    ...require("@/services/tours/active-tour"),
+    isAlive: () => phone.runtime === runtime,
+    failure: () => base.store.get(syncStatusAtom).failure,
+
+    /** Waits until no round is running, or the app has been killed. It starts none. */
+    async quiet() {
+      do await idle();
+      while (app.isAlive() && base.store.get(syncStatusAtom).running);
+    },
+    async sync(options?: { retryRefused: boolean }) {
+      void scheduler.syncNow(options);
+      await app.quiet();
+    },
+    rename: (displayName: string, certificateName: string | null = null) =>
+      saveProfile({ displayName, certificateName }),
+
+    /** With no address, as a new user named Anna. Gives the address. */
+    async signInAs(email?: string) {
+      const address = email ?? newEmail();
+      await account.signIn(address, await mailedCode(server, address));
+      if (!email) await app.rename("Anna");
+      await app.quiet();
+      return address;
+    },
+
+    /** Cycles along Velence in the open session, or in a new one, and leaves it recording. */
+    async ride(stretch: { fromM?: number; lengthM: number; intervalSeconds?: number }) {
+      await base.startRecording(BIKE);
+      const fixes = alongRoute({ speedKmh: 20, intervalSeconds: 10, ...stretch });
+      await travel(fixes, 500);
+      return fixes;
+    },
+  };
+  await app.quiet();
+  return app;
+}
+
+/** Puts the phone in hand away, with its app closed, and takes a new one or one that was put away before. */
+export function switchPhone(to?: object): object {
+  killApp();
+  const putAway = { ...phone };
+  phone.sqlite = { ...phone.sqlite, file: null };
+  resetPhone();
+  Object.assign(phone, to, { runtime: phone.runtime });
+  return putAway;
+}
+
+const byId = (a: any, b: any) => a.id.localeCompare(b.id);
+
+/** What the phone holds of a user, in the form of `onServer`. */
+export function onPhone(userId: string) {
+  const owned = (table: string, join = "") => rows(`select * from ${table} ${join} where user_id = '${userId}'`);
+  return {
+    sessions: owned("sessions", "left join measurements on session_key = key")
+      .map(({ id, tour_id, state, point_count, measurement }) => {
+        return { id, tourId: tour_id, state, pointCount: point_count, measurement: JSON.parse(measurement) };
+      })
+      .sort(byId),
+    tours: owned("tours")
+      .map(({ id, status, covered_km, moving_seconds }) => ({ id, status, km: covered_km, seconds: moving_seconds }))
+      .sort(byId),
+    medals: owned("medal_awards")
+      .map((medal) => ({ id: medal.medal_id, atMs: medal.awarded_at_ms }))
+      .sort(byId),
+    certificates: owned("certificates")
+      .map(({ tour_id, serial, facts }) => ({ id: tour_id, serial, facts: JSON.parse(facts) }))
+      .sort(byId),
+    coupons: owned("coupons")
+      .map((coupon) => JSON.parse(coupon.confirmed))
+      .sort(byId),
+  };
+}
+
+/** What the server holds of a user, asked as another device of theirs. A phone does not keep an active tour with no session. */
+export async function onServer(server: Server, email: string) {
+  const switches = { ...network };
+  Object.assign(network, { fault: () => undefined, calls: [] });
+  const user = await apiUser(server, undefined, email);
+  const { sessions, tours, medals, certificates, coupons } = await restore(user);
+  Object.assign(network, switches);
+  const records = {
+    sessions: sessions
+      .map(({ id, tourId, state, pointCount, measurement }) => ({ id, tourId, state, pointCount, measurement }))
+      .sort(byId),
+    tours: tours
+      .filter(({ id, status }) => status !== "active" || sessions.some(({ tourId }) => tourId === id))
+      .map(({ id, status, coveredKm, movingSeconds }) => ({ id, status, km: coveredKm, seconds: movingSeconds }))
+      .sort(byId),
+    medals: medals.map((medal) => ({ id: medal.medalId, atMs: medal.awardedAtMs })).sort(byId),
+    certificates: certificates.map(({ tourId, serial, facts }) => ({ id: tourId, serial, facts })).sort(byId),
+    coupons: coupons.sort(byId),
+  };
+  return { user, records };
+}
+
+/** Phone and server hold the same, and nothing waits to be sent. Gives what they hold. */
+export async function expectInStep(server: Server, email: string) {
+  const { user, records } = await onServer(server, email);
+  expect(onPhone(user.id)).toEqual(records);
+  const waiting = `select id from sessions where sync_state != 'synced' and user_id = '${user.id}'
+    union select session_id from discards union select id from tours where abandon_pending
+    union select user_id from profiles where upload_pending`;
+  expect(rows(waiting)).toEqual([]);
+  return { user, ...records };
+}
+
+export const syncStates = () => rows("select sync_state from sessions order by key").map((row) => row.sync_state);

@@ -1,3 +1,4 @@
+import type { Plan } from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import type { NavigatorScreenParams } from "@react-navigation/native";
@@ -33,7 +34,11 @@ export type StackRoutes = {
   Coupon: { challengeId: string };
 
   Friends: undefined;
-  Calendar: undefined;
+  /** Dates are days in Budapest, as 2027-06-30. */
+  Calendar: { date: string } | undefined;
+  Plan: { planId: string };
+  /** A plan to edit, or the day of a new one. */
+  PlanTour: { plan: Plan } | { date: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

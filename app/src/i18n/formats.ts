@@ -17,6 +17,10 @@ export interface Formats {
   numericDate(timeMs: number): string;
   time(timeMs: number): string;
   dateTime(timeMs: number): string;
+  /** With its year. */
+  month(timeMs: number): string;
+  /** Abbreviated. */
+  weekday(timeMs: number): string;
 }
 
 const LOCALES: Record<Language, string> = { en: "en-GB", hu: "hu-HU" };
@@ -24,6 +28,8 @@ const DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: 
 const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { month: "short", day: "numeric" };
 const NUMERIC_DATE: Intl.DateTimeFormatOptions = { year: "2-digit", month: "2-digit", day: "2-digit" };
 const TIME: Intl.DateTimeFormatOptions = { hour: "2-digit", minute: "2-digit" };
+const MONTH: Intl.DateTimeFormatOptions = { year: "numeric", month: "long" };
+const WEEKDAY: Intl.DateTimeFormatOptions = { weekday: "short" };
 const NO_BREAK_SPACE = "\u00a0";
 
 /** Intl formatters are slow to build and the readouts format every second, so each is built once. */
@@ -58,6 +64,8 @@ export const formatsFor = once((language: Language): Formats => {
     numericDate: (timeMs) => dates(NUMERIC_DATE).format(timeMs),
     time: (timeMs) => dates(TIME).format(timeMs),
     dateTime: (timeMs) => `${formats.date(timeMs)}${language === "en" ? "," : ""} ${formats.time(timeMs)}`,
+    month: (timeMs) => dates(MONTH).format(timeMs),
+    weekday: (timeMs) => dates(WEEKDAY).format(timeMs),
   };
   return formats;
 });

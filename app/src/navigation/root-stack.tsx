@@ -5,21 +5,25 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
 import { useAccountStage } from "@/hooks/account/useAccount";
-import { CouponScreen } from "@/screens/coupon-screen";
-import { CouponsScreen } from "@/screens/coupons-screen";
+import { CalendarScreen } from "@/screens/calendar-screen";
 import { CertificateScreen } from "@/screens/certificate-screen";
 import { CertificatesScreen } from "@/screens/certificates-screen";
+import { CouponScreen } from "@/screens/coupon-screen";
+import { CouponsScreen } from "@/screens/coupons-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
+import { FriendsScreen } from "@/screens/friends-screen";
 import { MissingScreen } from "@/screens/missing-screen";
+import { PlanScreen } from "@/screens/plan-screen";
+import { PlanTourScreen } from "@/screens/plan-tour-screen";
 import { ProfileSetupScreen } from "@/screens/profile-setup-screen";
 import { RecordingScreen } from "@/screens/recording-screen";
 import { SessionsScreen } from "@/screens/sessions-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
+import { startSync } from "@/services/sync/scheduler";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { SummaryScreen } from "@/screens/summary-screen";
 import { TourStartScreen } from "@/screens/tour-start-screen";
-import { startSync } from "@/services/sync/scheduler";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -88,7 +92,16 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="Coupon" component={CouponScreen} options={{ title: t("coupons.coupon") }} />
       </Stack.Group>
 
-      <Stack.Group navigationKey="social">{null}</Stack.Group>
+      <Stack.Group navigationKey="social">
+        <Stack.Screen name="Friends" component={FriendsScreen} options={{ title: t("common.you.friends") }} />
+        <Stack.Screen name="Calendar" component={CalendarScreen} options={{ title: t("common.you.calendar") }} />
+        <Stack.Screen name="Plan" component={PlanScreen} options={{ title: t("plans.titles.plan") }} />
+        <Stack.Screen
+          name="PlanTour"
+          component={PlanTourScreen}
+          options={({ route }) => ({ title: t("plan" in route.params ? "plans.titles.edit" : "plans.titles.new") })}
+        />
+      </Stack.Group>
 
       <Stack.Group navigationKey="account">
         <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.settings") }} />

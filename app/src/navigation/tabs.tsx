@@ -14,6 +14,7 @@ import { TopBar } from "@/components/shell/top-bar";
 import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
+import { SOCIAL_POLL_MS, useSocialBadges } from "@/hooks/social/useSocialLists";
 import { HomeScreen } from "@/screens/home-screen";
 import { LeaderboardScreen } from "@/screens/leaderboard-screen";
 import { MapScreen } from "@/screens/map-screen";
@@ -37,6 +38,12 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const { bottom } = useSafeAreaInsets();
+  const badges = useSocialBadges(SOCIAL_POLL_MS);
+  const amount = badges.friends + badges.calendar;
+  const waiting = {
+    tabBarBadge: amount,
+    tabBarAccessibilityLabel: t("friends.tabWaiting", { tab: t("common.tabs.You"), amount }),
+  };
   const gear = (
     <GlyphButton icon="cog-outline" label={t("common.settings")} onPress={() => navigation.navigate("Settings")} />
   );
@@ -62,7 +69,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Medals" component={MedalsScreen} />
       <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
-      <Tab.Screen name="You" component={YouScreen} />
+      <Tab.Screen name="You" component={YouScreen} options={amount > 0 ? waiting : {}} />
     </Tab.Navigator>
   );
 }

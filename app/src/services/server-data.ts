@@ -12,15 +12,33 @@ export function answerKey<Name extends EndpointName>(name: Name, input: InputOf<
   return urlOf(ENDPOINTS[name], input as object);
 }
 
+function keep<Value>(userId: string, key: string, value: Value): CachedAnswer<Value> {
+  const answer = { value, fetchedAtMs: clock.now() };
+  // A full disk is no reason to withhold the answer.
+  writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch(() => undefined);
+  return answer;
+}
+
 export async function fetchAndKeep<Name extends EndpointName>(
   name: Name,
   input: InputOf<Name>,
   userId: string,
 ): Promise<CachedAnswer<ResponseOf<Name>>> {
-  const answer = { value: await request(name, input, userId), fetchedAtMs: clock.now() };
-  // A full disk is no reason to withhold the answer.
-  writeAs(userId, (db) => putCachedAnswer(db, userId, answerKey(name, input), answer)).catch(() => undefined);
-  return answer;
+  return keep(userId, answerKey(name, input), await request(name, input, userId));
+}
+
+/** For a change whose reply is the new answer of a query. */
+export async function replaceAnswer<Name extends EndpointName>(
+  name: Name,
+  input: InputOf<Name>,
+  value: ResponseOf<Name>,
+  userId: string,
+): Promise<void> {
+  const key = answerKey(name, input);
+  const queryKey = [SERVER_KEY, name, userId, key];
+  // A fetch that began before the change would bring the old answer back.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, keep(userId, key, value));
 }
 
 /** Call after changing what these endpoints return. Resolves when those on screen have been asked again. */

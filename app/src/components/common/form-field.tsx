@@ -16,10 +16,9 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   hint?: string;
 }
 
-/** A labelled text input. A schema's error message is a key under `common.invalid`. */
+/** A labelled text input. */
 export function FormField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
   const { control, name, label, hint, style, ...input } = props;
-  const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const {
     field: { ref, value, onChange, onBlur },
@@ -40,14 +39,18 @@ export function FormField<Values extends FieldValues, Parsed>(props: Props<Value
         style={[styles.input, { borderColor, color: colors.onSurface, backgroundColor: colors.surface }, style]}
         {...input}
       />
-      {error ? (
-        <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>
-          {t(`common.invalid.${error.message}` as ParseKeys)}
-        </Text>
-      ) : (
-        hint && <Muted>{hint}</Muted>
-      )}
+      {error ? <FieldMessage error={error} /> : hint && <Muted>{hint}</Muted>}
     </View>
+  );
+}
+
+/** A schema's error, whose message is a key under `common.invalid`. */
+export function FieldMessage({ error }: { error: { message?: string } }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text role="alert" variant="bodyMedium" style={{ color: useTrailTheme().colors.error }}>
+      {t(`common.invalid.${error.message}` as ParseKeys)}
+    </Text>
   );
 }
 

@@ -6,15 +6,24 @@ import type { ServerQuery } from "@/hooks/server/useServerQuery";
 import { ActionButton } from "./action-button";
 import { Notice } from "./notice";
 
+interface Props {
+  query: Omit<ServerQuery<unknown>, "data">;
+  title?: string;
+}
+
 /** Says how old the data on screen is, while it cannot be renewed. */
-export function StaleNotice({ query }: { query: Omit<ServerQuery<unknown>, "data"> }): ReactElement | null {
+export function StaleNotice({ query, title }: Props): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const formats = useFormats();
   if (!query.stale || query.fetchedAtMs === undefined) return null;
   const time = formats.dateTime(query.fetchedAtMs);
   return (
-    <Notice icon="cloud-off-outline" message={t(`account.stale.${online ? "unreachable" : "offline"}`, { time })}>
+    <Notice
+      icon="cloud-off-outline"
+      title={title}
+      message={t(`account.stale.${online ? "unreachable" : "offline"}`, { time })}
+    >
       {online && <ActionButton kind="text" label={t("common.retry")} busy={query.isFetching} onPress={query.refetch} />}
     </Notice>
   );

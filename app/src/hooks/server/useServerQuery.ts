@@ -23,6 +23,7 @@ export interface ServerQuery<Data> {
 export function useServerQuery<Name extends EndpointName>(
   name: Name,
   input: InputOf<Name>,
+  pollMs?: number,
 ): ServerQuery<ResponseOf<Name>> {
   const userId = useCurrentUserId();
   const online = useOnline();
@@ -31,6 +32,7 @@ export function useServerQuery<Name extends EndpointName>(
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: [SERVER_KEY, name, userId, key],
     queryFn: () => fetchAndKeep(name, input, userId),
+    refetchInterval: pollMs,
   });
 
   const screen = useContext(NavigationContext);

@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type FriendList, MAX_SEARCH_MATCHES, type Person, peopleSearchSchema } from "@lake-trail/core/contracts";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { describeFailure } from "@/api/describe-failure";
+import { SPACE } from "@/constants/layout";
+import { useOnline } from "@/hooks/common/useOnline";
+import { usePeopleSearch } from "@/hooks/social/usePeopleSearch";
+import { ActionButton } from "../common/action-button";
+import { FormField } from "../common/form-field";
+import { Notice } from "../common/notice";
+import { Panel } from "../common/panel";
+import { SectionTitle } from "../common/typography";
+import { FriendCard, RELATIONS } from "./friend-card";
+
+export function PeopleSearch({ list }: { list: FriendList }): ReactElement {
+  const { t } = useTranslation();
+  const search = usePeopleSearch();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(peopleSearchSchema),
+    defaultValues: { query: "" },
+  });
+  const submit = handleSubmit((body) => search.mutate(body));
+  return (
+    <>
+      <Panel>
+        <FormField
+          control={control}
+          name="query"
+          label={t("friends.search.label")}
+          hint={t("friends.search.hint", { tag: list.ownTag })}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onChange={search.reset}
+          onSubmitEditing={submit}
+        />
+        <ActionButton
+          icon="magnify"
+          label={t("friends.search.button")}
+          disabled={!useOnline()}
+          busy={search.isPending}
+          onPress={submit}
+        />
+      </Panel>
+      {search.error && <Notice tone="error" message={describeFailure(search.error)} />}
+      {search.data && <Matches people={search.data} list={list} />}
+    </>
+  );
+}
+
+function Matches({ people, list }: { people: Person[]; list: FriendList }): ReactElement {
+  const { t } = useTranslation();
+  if (people.length === 0) return <Notice message={t("friends.search.none")} />;
+  return (
+    <View role="region" aria-label={t("friends.search.results")} style={styles.matches}>
+      <SectionTitle>{t("friends.search.results")}</SectionTitle>
+      {people.map((person) => (
+        <FriendCard
+          key={person.id}
+          person={person}
+          relation={RELATIONS.find((relation) => list[relation].some(({ id }) => id === person.id))}
+        />
+      ))}
+      {people.length === MAX_SEARCH_MATCHES && <Notice message={t("friends.search.many")} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { gap: SPACE.md },
+});

@@ -1,0 +1,57 @@
+import type { Plan } from "@lake-trail/core/contracts";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { useFormats } from "@/hooks/common/useFormats";
+import { useChangeNotice } from "@/hooks/social/useChangeNotice";
+import { Notice } from "../common/notice";
+import { Panel } from "../common/panel";
+import { Tag } from "../common/tag";
+import { Muted, SectionTitle } from "../common/typography";
+import { PersonRow } from "../friends/person-row";
+import { MeetingMap } from "./meeting-map";
+import { StatusTag } from "./status-tag";
+
+export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
+  const { lakeId, mode, startsAtMs, meetingPoint, note, owner, invitees, invitation } = plan;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const changed = useChangeNotice(plan);
+  return (
+    <>
+      {changed && <Notice tone="warning" message={t("plans.changedBy", { name: owner.displayName })} />}
+      <Panel>
+        <Text role="heading" aria-level={2} variant="titleLarge">
+          {t(`common.lakes.${lakeId}`)} · {t(`common.modes.${mode}`)}
+        </Text>
+        <Text variant="bodyLarge">
+          {formats.dateTime(startsAtMs)} <Muted>{t("plans.budapestTime")}</Muted>
+        </Text>
+        {note ? (
+          <Text selectable variant="bodyLarge">
+            {note}
+          </Text>
+        ) : null}
+        {invitation && <StatusTag status={invitation.status} />}
+      </Panel>
+
+      <SectionTitle>{t("plans.meeting.label")}</SectionTitle>
+      <Panel>
+        <MeetingMap lakeId={lakeId} point={meetingPoint} focus={meetingPoint} />
+      </Panel>
+
+      <SectionTitle>{t("plans.people")}</SectionTitle>
+      <Panel>
+        <PersonRow person={owner}>
+          <Tag label={t("plans.organiser")} />
+        </PersonRow>
+        {invitees.map((invitee) => (
+          <PersonRow key={invitee.id} person={invitee}>
+            <StatusTag status={invitee.status} />
+          </PersonRow>
+        ))}
+        {invitees.length === 0 && <Muted>{t("plans.nobody")}</Muted>}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+import { BlankState } from "@/components/common/blank-state";
+import { Loaded } from "@/components/common/loaded";
+import { PAGE_CONTENT } from "@/components/common/page";
+import { StaleNotice } from "@/components/common/stale-notice";
+import { SectionTitle } from "@/components/common/typography";
+import { FriendCard, RELATIONS } from "@/components/friends/friend-card";
+import { PeopleSearch } from "@/components/friends/people-search";
+import { SPACE } from "@/constants/layout";
+import { useFriends } from "@/hooks/social/useSocialLists";
+
+export function FriendsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useFriends();
+  const sections = RELATIONS.map((key) => ({ key, data: query.data?.[key] ?? [] })).filter(({ data }) => data.length);
+  const blank = (
+    <BlankState icon="account-multiple-outline" title={t("friends.none.title")} message={t("friends.none.message")} />
+  );
+  return (
+    <SectionList
+      tabIndex={0}
+      contentContainerStyle={PAGE_CONTENT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      stickySectionHeadersEnabled={false}
+      sections={sections}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <>
+          <StaleNotice query={query} title={t("friends.needConnection")} />
+          <Loaded remote query={query}>
+            {(list) => <PeopleSearch list={list} />}
+          </Loaded>
+        </>
+      }
+      ListEmptyComponent={query.data && blank}
+      renderSectionHeader={({ section: { key, data } }) => (
+        <SectionTitle>{t(`friends.sections.${key}`, { amount: data.length })}</SectionTitle>
+      )}
+      renderItem={({ item, section }) => <FriendCard person={item} relation={section.key} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+});

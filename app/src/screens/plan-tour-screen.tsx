@@ -1,0 +1,39 @@
+import { budapestDate } from "@lake-trail/core/calendar";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/api/describe-failure";
+import { ActionButton } from "@/components/common/action-button";
+import { FieldMessage } from "@/components/common/form-field";
+import { Notice } from "@/components/common/notice";
+import { Page } from "@/components/common/page";
+import { UnsavedGuard } from "@/components/common/unsaved-guard";
+import { PlanFields } from "@/components/plans/plan-fields";
+import type { ScreenProps } from "@/constants/routes";
+import { useOnline } from "@/hooks/common/useOnline";
+import { usePlanForm } from "@/hooks/social/usePlanForm";
+
+export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { control, invitable, submit, fault, failure, isSaving, isUnsaved, savedStartMs } = usePlanForm(route.params);
+
+  // In an effect, so that the guard has let go by then.
+  useEffect(() => {
+    if (savedStartMs !== undefined) navigation.popTo("Calendar", { date: budapestDate(savedStartMs) });
+  }, [savedStartMs, navigation]);
+
+  const footer = (
+    <>
+      {!online && <Notice icon="cloud-off-outline" message={t("friends.needConnection")} />}
+      {online && failure && <Notice tone="error" message={describeFailure(failure)} />}
+      {fault && <FieldMessage error={fault} />}
+      <ActionButton label={t("common.save")} disabled={!online} busy={isSaving} onPress={submit} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <PlanFields control={control} invitable={invitable} />
+      <UnsavedGuard unsaved={isUnsaved} />
+    </Page>
+  );
+}

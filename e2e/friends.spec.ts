@@ -1,19 +1,27 @@
 import { expect, test } from "./support/fixtures";
-import { button, leaveAndReturn, openRow, person, search } from "./support/social";
+import type { Phone } from "./support/phone";
+import { leaveAndReturn, openRow, person } from "./support/social";
+import { button } from "./support/tours";
+
+async function search(phone: Phone, query: string) {
+  await phone.page.getByLabel("Exact display name or e-mail address").fill(query);
+  await button(phone, "Search").click();
+  return phone.page.getByRole("region", { name: "Search results" });
+}
 
 test("Friends: search, send, withdraw, decline, accept and remove, and the last list offline", async ({ newPhone }) => {
   const [ONE, OTHER] = ["Őri Győző", "Szentgyörgyi-Nagyváradi Annamária Eszter"];
-  const [one, other] = await Promise.all([newPhone({ name: ONE }), newPhone({ name: OTHER })]);
+  const [one, other] = await Promise.all([newPhone({ displayName: ONE }), newPhone({ displayName: OTHER })]);
   const { page } = one;
   await openRow(page, "Friends");
   await expect(page.getByText("No friends yet")).toBeVisible();
   await one.photograph("friends-empty");
 
-  await search(page, " ");
+  await search(one, " ");
   await expect(page.getByRole("alert")).toHaveText("Enter a whole display name or e-mail address.");
-  await search(page, "Annamária");
+  await search(one, "Annamária");
   await expect(page.getByText("Nobody was found")).toBeVisible();
-  const results = await search(page, ` ${other.email.toUpperCase()}`);
+  const results = await search(one, ` ${other.account.email.toUpperCase()}`);
   await expect(results).toContainText(OTHER);
   await expect(results).not.toContainText("@");
   const act = (name: string) => results.getByRole("button", { name }).click();
@@ -30,14 +38,14 @@ test("Friends: search, send, withdraw, decline, accept and remove, and the last 
   await other.page.getByRole("button", { name: "Friends 1" }).click();
   await expect(person(other.page, ONE)).toBeVisible();
   await other.photograph("friends-request");
-  await button(other.page, "Decline").click();
+  await button(other, "Decline").click();
   await expect(other.page.getByText("No friends yet")).toBeVisible();
 
-  await search(other.page, "őRI GYŐZŐ");
-  await button(other.page, "Send request").click();
+  await search(other, "őRI GYŐZŐ");
+  await button(other, "Send request").click();
   await expect(other.page.getByText("Requests sent (1)")).toBeVisible();
   await openRow(page, "Friends");
-  await button(page, "Accept").click();
+  await button(one, "Accept").click();
   await expect(page.getByText("Your friends (1)")).toBeVisible();
 
   await page.route("**/friends", (route) => route.abort());
@@ -47,14 +55,14 @@ test("Friends: search, send, withdraw, decline, accept and remove, and the last 
   await page.context().setOffline(true);
   await expect(page.getByRole("status")).toContainText(/Changes need a connection.*Offline – last updated/);
   await expect(person(page, OTHER).getByRole("button", { name: "Remove" })).toBeDisabled();
-  await expect(button(page, "Search")).toBeDisabled();
+  await expect(button(one, "Search")).toBeDisabled();
   await one.photograph("friends-offline");
 
   await page.unroute("**/friends");
   await page.context().setOffline(false);
-  await button(page, "Remove").click();
+  await button(one, "Remove").click();
   await one.photograph("friends-remove");
-  await button(page, "Remove friend").click();
+  await button(one, "Remove friend").click();
   await expect(page.getByText("No friends yet")).toBeVisible();
   await openRow(other.page, "Friends");
   await expect(other.page.getByText("No friends yet")).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
-import { befriend, button, leaveAndReturn, openRow, person } from "./support/social";
+import { leaveAndReturn, openRow, person } from "./support/social";
+import { button } from "./support/tours";
 
 const region = (page: Page, name: string) => page.getByRole("region", { name, exact: true });
 
@@ -10,7 +11,7 @@ async function enterStart(page: Page, date: string, time: string) {
 }
 
 async function chooseTown(page: Page, town: string) {
-  await button(page, "Choose a town").press("Enter");
+  await page.getByRole("button", { name: "Choose a town" }).press("Enter");
   await page.getByRole("dialog").getByRole("radio", { name: town }).press("Enter");
 }
 
@@ -19,13 +20,14 @@ test("check 11: a friend's Tisza bike tour is pending on the calendar, and Accep
 }) => {
   // Half past midnight in Budapest is the day before for one phone, and breakfast time for the other.
   const [a, b] = await Promise.all([
-    newPhone({ name: "Anna Terv", timezoneId: "Asia/Tokyo" }),
-    newPhone({ name: "Bence Terv", timezoneId: "America/Los_Angeles" }),
+    newPhone({ displayName: "Anna", timezoneId: "Asia/Tokyo" }),
+    newPhone({ displayName: "Bence", timezoneId: "America/Los_Angeles" }),
   ]);
-  await befriend([a.page, "Bence Terv"], [b.page, "Anna Terv"]);
+  await a.account.call("requestFriend", { body: { userId: b.account.id } });
+  await b.account.call("answerFriend", { params: { userId: a.account.id }, body: { status: "accepted" } });
 
   await openRow(a.page, "Calendar");
-  await button(a.page, "Plan tour").click();
+  await button(a, "Plan tour").click();
   await a.page.getByRole("radio", { name: "Tisza" }).click();
   await a.page.getByRole("radio", { name: "Bike" }).click();
   await enterStart(a.page, "2027-08-01", "00:30");
@@ -33,39 +35,39 @@ test("check 11: a friend's Tisza bike tour is pending on the calendar, and Accep
   await expect(a.page.getByRole("img", { name: "Meeting point" })).toBeVisible();
   const meetingPoint = (await a.page.getByText(/^47\.\d{5},\s20\.\d{5}$/).textContent())!;
   await a.page.getByLabel("Note").fill("Bring <b>lights</b> & {{name}}");
-  await a.page.getByRole("checkbox", { name: "Bence Terv" }).click();
+  await a.page.getByRole("checkbox", { name: "Bence" }).click();
   await a.photograph("plan-tour-invite");
-  await button(a.page, "Save").click();
+  await button(a, "Save").click();
   await expect(region(a.page, "1 August 2027")).toContainText(/Lake Tisza · Bike.*00:30.*Your plan/);
 
   await openRow(b.page, "Calendar");
   await expect(region(b.page, "Waiting for you")).toContainText("1 August 2027, 00:30");
   await b.photograph("calendar-invitation");
-  await button(b.page, "Next month").click();
-  await button(b.page, "Next month").click();
-  const box = async (day: RegExp) => (await button(b.page, day).boundingBox())!;
+  await button(b, "Next month").click();
+  await button(b, "Next month").click();
+  const box = async (day: RegExp) => (await button(b, day).boundingBox())!;
   const [sunday, monday] = [await box(/^1 August 2027, tours: 1/), await box(/^2 August/)];
   expect([monday.x < sunday.x, monday.y > sunday.y]).toEqual([true, true]);
   const tour = region(b.page, "1 August 2027").getByRole("button");
-  await expect(tour).toContainText(/Lake Tisza · Bike.*Invited by Anna Terv.*Pending/s);
+  await expect(tour).toContainText(/Lake Tisza · Bike.*Invited by Anna.*Pending/s);
   await tour.click();
   await expect(b.page.getByText("Bring <b>lights</b> & {{name}}")).toBeVisible();
   await expect(b.page.getByText(meetingPoint, { exact: true })).toBeVisible();
   await b.photograph("plan-invitation");
-  await button(b.page, "Accept").click();
-  await expect(person(b.page, "Bence Terv")).toContainText("Accepted");
-  await button(b.page, "Back").click();
+  await button(b, "Accept").click();
+  await expect(person(b.page, "Bence")).toContainText("Accepted");
+  await button(b, "Back").click();
   await expect(tour).toContainText("Accepted");
   await expect(region(b.page, "Waiting for you")).toBeHidden();
-  await button(b.page, "Back").click();
+  await button(b, "Back").click();
 
   await test.step("an edit is announced until it has been seen", async () => {
     await region(a.page, "1 August 2027").getByRole("button").click();
-    await expect(person(a.page, "Bence Terv")).toContainText("Accepted");
+    await expect(person(a.page, "Bence")).toContainText("Accepted");
     await a.photograph("plan-own");
-    await button(a.page, "Edit").click();
+    await button(a, "Edit").click();
     await enterStart(a.page, "2027-11-06", "08:15");
-    await button(a.page, "Save").click();
+    await button(a, "Save").click();
     await expect(region(a.page, "6 November 2027")).toContainText("08:15");
 
     await leaveAndReturn(b.page);
@@ -75,22 +77,22 @@ test("check 11: a friend's Tisza bike tour is pending on the calendar, and Accep
     await region(b.page, "Waiting for you")
       .getByRole("button", { name: /08:15.*Accepted.*Changed/s })
       .click();
-    await expect(b.page.getByRole("alert")).toContainText("Anna Terv has changed this plan");
-    await button(b.page, "Back").click();
+    await expect(b.page.getByRole("alert")).toContainText("Anna has changed this plan");
+    await button(b, "Back").click();
     await expect(region(b.page, "Waiting for you")).toBeHidden();
   });
 
   await test.step("a declined tour stays, and a deleted one goes", async () => {
-    await button(b.page, "Next tour: 6 November 2027").click();
+    await button(b, "Next tour: 6 November 2027").click();
     await region(b.page, "6 November 2027").getByRole("button").click();
-    await button(b.page, "Decline").click();
-    await expect(person(b.page, "Bence Terv")).toContainText("Declined");
+    await button(b, "Decline").click();
+    await expect(person(b.page, "Bence")).toContainText("Declined");
 
     await region(a.page, "6 November 2027").getByRole("button").click();
-    await button(a.page, "Delete").click();
-    await button(a.page, "Delete tour").click();
+    await button(a, "Delete").click();
+    await button(a, "Delete tour").click();
     await expect(region(a.page, "6 November 2027")).toContainText("No tour is planned");
-    await button(b.page, "Accept").click();
+    await button(b, "Accept").click();
     await expect(b.page.getByText("No longer in your calendar")).toBeVisible();
   });
 });
@@ -101,14 +103,14 @@ test("Plan tour names its faults, keeps its input through failed saves and plans
   const { page } = phone;
   const alert = (text: string) => page.getByRole("alert").filter({ hasText: text }).last();
   await openRow(page, "Calendar");
-  await button(page, "19 June 2027").click();
-  await button(page, "Plan tour").click();
+  await button(phone, "19 June 2027").click();
+  await button(phone, "Plan tour").click();
   await expect(page.getByLabel("Date", { exact: true })).toHaveValue("2027-06-19");
   await phone.photograph("plan-tour");
 
   await enterStart(page, "2027-06-15", "09:00");
   await page.getByLabel("Note").fill("x".repeat(201));
-  await button(page, "Save").click();
+  await button(phone, "Save").click();
   for (const text of ["in the future", "Choose a meeting point", "at most 200"])
     await expect(alert(text)).toBeVisible();
   await phone.photograph("plan-tour-faults");
@@ -122,23 +124,23 @@ test("Plan tour names its faults, keeps its input through failed saves and plans
   await page.getByRole("radio", { name: "Velence" }).click();
   await expect(alert("Choose a meeting point")).toBeVisible();
   await chooseTown(page, "Agárd");
-  await button(page, "Back").click();
-  await button(page, "Keep editing").click();
+  await button(phone, "Back").click();
+  await button(phone, "Keep editing").click();
 
   await page.context().setOffline(true);
   await expect(page.getByRole("status")).toContainText("Changes need a connection");
-  await expect(button(page, "Save")).toBeDisabled();
+  await expect(button(phone, "Save")).toBeDisabled();
   await page.context().setOffline(false);
   await page.route("**/planned-tours", async (route) => {
     if (route.request().method() !== "POST") return route.fallback();
     await route.fetch();
     await route.abort();
   });
-  await button(page, "Save").click();
+  await button(phone, "Save").click();
   await expect(alert("The server cannot be reached")).toBeVisible();
   await expect(page.getByLabel("Note")).toHaveValue("By the pier");
   await page.unrouteAll();
-  await button(page, "Save").click();
+  await button(phone, "Save").click();
   const tours = region(page, "20 June 2027").getByRole("button");
   await expect(tours).toHaveText([/Lake Velence · Walk/]);
 
@@ -146,12 +148,12 @@ test("Plan tour names its faults, keeps its input through failed saves and plans
   await page.reload();
   await openRow(page, "Calendar");
   await page.context().setOffline(true);
-  await button(page, "20 June 2027, tours: 1").click();
+  await button(phone, "20 June 2027, tours: 1").click();
   await expect(page.getByRole("status")).toContainText(/Changes need a connection.*Offline – last updated/);
   await phone.photograph("calendar-offline");
   await tours.click();
   await expect(page.getByText("Near Agárd")).toBeVisible();
   await expect(page.getByRole("status")).toContainText("Changes need a connection");
-  await expect(button(page, "Edit")).toBeDisabled();
-  await expect(button(page, "Delete")).toBeDisabled();
+  await expect(button(phone, "Edit")).toBeDisabled();
+  await expect(button(phone, "Delete")).toBeDisabled();
 });

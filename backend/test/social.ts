@@ -1,17 +1,10 @@
-import { MS_PER_DAY } from "@lake-trail/core/calendar";
-import { type InputOf, nameKey } from "@lake-trail/core/contracts";
+import { nameKey } from "@lake-trail/core/contracts";
 import { randomUUID } from "node:crypto";
 import { friendships, users } from "../src/db/schema";
+import { befriend } from "./plans";
 import type { testServer, TestUser } from "./server";
 
 type Server = ReturnType<typeof testServer>;
-
-export const idsOf = (people: { id: string }[]) => people.map(({ id }) => id);
-
-export async function befriend(one: TestUser, other: TestUser) {
-  await one.call("requestFriend", { body: { userId: other.id } });
-  await other.call("answerFriend", { params: { userId: one.id }, body: { status: "accepted" } });
-}
 
 export async function twoFriends(server: Server) {
   const [anna, bence] = [await server.signIn("Anna"), await server.signIn("Bence")];
@@ -35,17 +28,4 @@ export async function crowd(server: Server, size: number, options: { name?: stri
     await db.insert(friendships).values(ids.map((addresseeId) => ({ ...friendship, addresseeId })));
   }
   return ids;
-}
-
-/** A Tisza ride in a week. */
-export function planBody(server: Server, changes: Partial<InputOf<"createPlan">["body"]> = {}) {
-  return {
-    id: randomUUID(),
-    lakeId: "tisza" as const,
-    mode: "bike" as const,
-    startsAtMs: server.nowMs + 7 * MS_PER_DAY,
-    meetingPoint: { lat: 47.617, lon: 20.767 },
-    note: "",
-    ...changes,
-  };
 }

@@ -12,11 +12,9 @@ export function answerKey<Name extends EndpointName>(name: Name, input: InputOf<
   return urlOf(ENDPOINTS[name], input as object);
 }
 
-function keep<Value>(userId: string, key: string, value: Value): CachedAnswer<Value> {
-  const answer = { value, fetchedAtMs: clock.now() };
-  // A full disk is no reason to withhold the answer.
-  writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch(() => undefined);
-  return answer;
+/** A full disk is no reason to withhold the answer, so this never fails. */
+function keep(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
+  return writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch(() => undefined);
 }
 
 export async function fetchAndKeep<Name extends EndpointName>(
@@ -24,10 +22,12 @@ export async function fetchAndKeep<Name extends EndpointName>(
   input: InputOf<Name>,
   userId: string,
 ): Promise<CachedAnswer<ResponseOf<Name>>> {
-  return keep(userId, answerKey(name, input), await request(name, input, userId));
+  const answer = { value: await request(name, input, userId), fetchedAtMs: clock.now() };
+  void keep(userId, answerKey(name, input), answer);
+  return answer;
 }
 
-/** For a change whose reply is the new answer of a query. */
+/** For a change whose reply is the new answer of a query. It is stored first, so a restart cannot seem to undo it. */
 export async function replaceAnswer<Name extends EndpointName>(
   name: Name,
   input: InputOf<Name>,
@@ -38,7 +38,9 @@ export async function replaceAnswer<Name extends EndpointName>(
   const queryKey = [SERVER_KEY, name, userId, key];
   // A fetch that began before the change would bring the old answer back.
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, keep(userId, key, value));
+  const answer = { value, fetchedAtMs: clock.now() };
+  await keep(userId, key, answer);
+  queryClient.setQueryData(queryKey, answer);
 }
 
 /** Call after changing what these endpoints return. Resolves when those on screen have been asked again. */

@@ -68,7 +68,7 @@ export function checkDraft(draft: PlanDraft, { nowMs, otherFuturePlans, invitabl
 }
 
 /** Inviting someone else, or saving the same again, is no news to those invited. */
-export function revisionAfter(before: StoredPlan | undefined, after: PlanDetails): number {
+export function revisionAfter(before: (PlanDetails & { revision: number }) | undefined, after: PlanDetails): number {
   if (!before) return 0;
   const facts = ({ lakeId, mode, startsAtMs, meetingPoint, note }: PlanDetails): string =>
     JSON.stringify([lakeId, mode, startsAtMs, meetingPoint.lat, meetingPoint.lon, note]);

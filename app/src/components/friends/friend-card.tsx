@@ -8,6 +8,7 @@ import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
 import { Panel } from "../common/panel";
+import { TapGuard } from "../common/tap-guard";
 import { PersonRow } from "./person-row";
 
 /** The lists of a `FriendList`, in the order of the screen. */
@@ -25,11 +26,13 @@ export function FriendCard({ person, relation }: { person: Person; relation?: Re
     ? { incoming: AnswerRequest, friends: RemoveFriend, outgoing: Withdraw }[relation]
     : AddFriend;
   return (
-    <Panel style={styles.card}>
-      <PersonRow person={person}>
-        <Actions person={person} disabled={!useOnline()} />
-      </PersonRow>
-    </Panel>
+    <TapGuard phase={relation}>
+      <Panel style={styles.card}>
+        <PersonRow person={person}>
+          <Actions person={person} disabled={!useOnline()} />
+        </PersonRow>
+      </Panel>
+    </TapGuard>
   );
 }
 

@@ -11,6 +11,7 @@ import { useCurrentUserId } from "@/hooks/storage/useStoredQuery";
 import { clock } from "@/services/clock";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
+import { TapGuard } from "../common/tap-guard";
 import { Muted } from "../common/typography";
 
 /** An invitee may change their mind until the start. */
@@ -33,10 +34,10 @@ export function InviteeActions({ plan }: { plan: Plan }): ReactElement {
       />
     );
   return (
-    <View style={styles.row}>
+    <TapGuard phase={plan.invitation?.status} style={styles.row}>
       {button("declined", "secondary")}
       {button("accepted", "primary")}
-    </View>
+    </TapGuard>
   );
 }
 

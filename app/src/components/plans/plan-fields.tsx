@@ -47,6 +47,9 @@ export function PlanFields({ control, invitable }: { control: PlanControl; invit
           onChange={meeting.field.onChange}
         />
       </Field>
+      <Field label={t("plans.form.invite")} error={invitees.fieldState.error}>
+        <InviteePicker people={invitable} value={invitees.field.value ?? []} onChange={invitees.field.onChange} />
+      </Field>
       <FormField
         multiline
         control={control}
@@ -55,9 +58,6 @@ export function PlanFields({ control, invitable }: { control: PlanControl; invit
         hint={t("plans.form.noteHint", { amount: NOTE_MAX_LENGTH })}
         style={styles.note}
       />
-      <Field label={t("plans.form.invite")} error={invitees.fieldState.error}>
-        <InviteePicker people={invitable} value={invitees.field.value ?? []} onChange={invitees.field.onChange} />
-      </Field>
     </>
   );
 }

@@ -70,7 +70,7 @@ export function usePlanForm(source: PlanSource): PlanForm {
     control: form.control,
     invitable: sortedByName([...invitable.values()]),
     submit,
-    fault: errors.startsAtMs ?? errors.meetingPoint ?? errors.note ?? errors.inviteeIds,
+    fault: errors.startsAtMs ?? errors.meetingPoint ?? errors.inviteeIds ?? errors.note,
     isSaving: save.isPending,
     isUnsaved: isDirty && !save.isSuccess,
     failure: save.error,

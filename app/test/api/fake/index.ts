@@ -3,8 +3,10 @@ import { type Endpoint, ENDPOINTS, MAX_BODY_BYTES, Refusal } from "@lake-trail/c
 import type { Call, Server } from "../network";
 import { accountHandlers, callerOf } from "./accounts";
 import { couponHandlers } from "./coupons";
+import { friendHandlers } from "./friends";
 import { lakeHandlers } from "./lakes";
 import { leaderboardHandlers } from "./leaderboard";
+import { planHandlers } from "./plans";
 import { recordHandlers } from "./records";
 import { sessionHandlers } from "./sessions";
 import { emptyState, type Handlers, newestLake, type State } from "./state";
@@ -18,6 +20,8 @@ const RESOURCES: ((state: State) => Handlers)[] = [
   recordHandlers,
   leaderboardHandlers,
   couponHandlers,
+  friendHandlers,
+  planHandlers,
 ];
 
 function parsed(schema: Endpoint["body"], value: unknown) {

@@ -1,7 +1,9 @@
 import type {
   Coupon,
   EndpointName,
+  PlanDetails,
   RequestOf,
+  RequestStatus,
   ResponseOf,
   SyncedCertificate,
   SyncedMedal,
@@ -11,6 +13,7 @@ import type {
   User,
 } from "@lake-trail/core/contracts";
 import { BUNDLED_LAKES, type Lake, type LakeId } from "@lake-trail/core/lakes";
+import type { Friendship } from "@lake-trail/core/social";
 
 /** `revision` is when the row last changed, which is what a pull goes by. */
 export type Owned<Row> = Row & { userId: string; revision: number };
@@ -32,6 +35,9 @@ export function emptyState() {
     medals: [] as Owned<SyncedMedal>[],
     certificates: [] as Owned<SyncedCertificate>[],
     coupons: [] as Owned<Coupon & { idempotencyKey?: string }>[],
+    friendships: [] as Friendship[],
+    plans: [] as (PlanDetails & { id: string; userId: string; revision: number })[],
+    invites: [] as { planId: string; userId: string; status: RequestStatus; seenRevision: number }[],
   };
 }
 
@@ -46,5 +52,7 @@ export const OK = { ok: true } as const;
 
 export const ownedBy = <Row extends { userId: string }>(rows: Row[], userId: string) =>
   rows.filter((row) => row.userId === userId);
+
+export const userWith = (state: State, userId: string) => state.users.find(({ id }) => id === userId);
 
 export const newestLake = (state: State, lakeId: LakeId) => state.lakes.findLast((lake) => lake.id === lakeId)!;

@@ -1,8 +1,9 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { befriend, idsOf, planBody } from "../../../test/plans";
 import { testServer, type TestUser } from "../../../test/server";
-import { befriend, crowd, idsOf, planBody, twoFriends } from "../../../test/social";
+import { crowd, twoFriends } from "../../../test/social";
 
 const server = testServer();
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** Every refusal's code, with its HTTP status. */
-export const ERROR_STATUS = {
+const ERROR_STATUS = {
   invalid_request: 400,
   code_wrong: 400,
   code_expired: 400,

@@ -9,7 +9,7 @@ export const TOUR_STATUSES = ["active", "completed", "abandoned"] as const;
 /** Leaves room for `nextSeq` in a 32-bit column. */
 const seqSchema = z.int().min(0).max(2_000_000_000);
 
-export const trackPointSchema = latLonSchema.extend({
+const trackPointSchema = latLonSchema.extend({
   seq: seqSchema,
   timeMs: timeMsSchema,
   accuracyM: z.number().nullable(),
@@ -19,7 +19,7 @@ export const trackPointSchema = latLonSchema.extend({
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
 /** `toMs` is null while the pause lasts. */
-export const pauseSchema = z.object({ fromMs: timeMsSchema, toMs: timeMsSchema.nullable() });
+const pauseSchema = z.object({ fromMs: timeMsSchema, toMs: timeMsSchema.nullable() });
 
 const sessionFields = {
   id: idSchema,
@@ -61,7 +61,7 @@ export const sessionUploadSchema = z
   });
 export type SessionUpload = z.infer<typeof sessionUploadSchema>;
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   trackerVersion: z.int(),
   routeVersion: z.int().nullable(),
   distanceM: z.number(),

@@ -27,8 +27,9 @@ export async function putServerSession(db: Db, userId: string, session: SyncedSe
     return;
   }
   if (held) {
-    // Its track may have grown or been cut, so it is downloaded afresh when needed.
-    for (const table of [fixes, paths, pauses]) await db.delete(table).where(eq(table.sessionKey, held.key));
+    // A track that has grown or been cut is downloaded afresh when needed.
+    const outdated = held.pointCount === session.pointCount ? [paths, pauses] : [paths, pauses, fixes];
+    for (const table of outdated) await db.delete(table).where(eq(table.sessionKey, held.key));
   } else if (await db.select().from(discards).where(eq(discards.sessionId, session.id)).get()) return;
   await putMeasurement(db, await putRestoredSession(db, userId, session), session.measurement);
 }

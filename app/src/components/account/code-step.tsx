@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { describeFailure, describeWait } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
+import { CodeHint } from "@/demo";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useOnline";
 import { signIn } from "@/services/account";
@@ -44,6 +45,7 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: 
   return (
     <>
       <Text variant="bodyLarge">{t("account.signIn.sentTo", { email })}</Text>
+      <CodeHint />
       <FormField
         control={control}
         name="code"

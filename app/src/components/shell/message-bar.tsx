@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Snackbar } from "react-native-paper";
 import { messageAtom } from "@/atoms/message";
+import { Glyph } from "../common/glyph";
 
 /** Long enough to read two lines. */
 const SHOWN_FOR_MS = 6000;
@@ -18,6 +19,7 @@ export function MessageBar(): ReactElement | null {
       visible
       duration={SHOWN_FOR_MS}
       onDismiss={dismiss}
+      icon={({ size, color }) => <Glyph name="close" size={size} color={color} />}
       onIconPress={dismiss}
       iconAccessibilityLabel={t("common.close")}
     >

@@ -1,7 +1,10 @@
+import { isRefusal } from "@/api/api-error";
 import { request } from "@/api/request";
+import { showMessage } from "@/atoms/message";
 import { storeServerProfile, writeAs } from "@/data/accounts";
 import { read } from "@/data/database";
 import { getProfile, putProfile } from "@/data/profiles";
+import { i18n } from "@/i18n";
 import { clock } from "../clock";
 import { refreshStoredData } from "../stored-data";
 
@@ -12,7 +15,11 @@ export async function pushProfile(userId: string): Promise<void> {
   const edited = await read((db) => getProfile(db, userId));
   if (!edited?.uploadPending || edited.displayName === null) return;
   const { displayName, certificateName } = edited;
-  await request("updateMe", { body: { displayName, certificateName } }, userId);
+  await request("updateMe", { body: { displayName, certificateName } }, userId).catch((error) => {
+    // Sending it again would change nothing, and every session would wait behind it.
+    if (!isRefusal(error, "invalid_request")) throw error;
+    showMessage(i18n.t("account.sync.profileRefused"));
+  });
   await writeAs(userId, async (db) => {
     const now = await getProfile(db, userId);
     const unchanged = now?.displayName === displayName && now.certificateName === certificateName;

@@ -48,6 +48,14 @@ test("an edit made while the profile is on its way is not lost, and another phon
   expect(rows("select display_name from profiles")).toEqual([{ display_name: "Fourth" }]);
 });
 
+test("a name that the server refuses is reported, and holds up no session", async () => {
+  network.fault = (call) => call.name === "updateMe" && refusal("invalid_request");
+  await app.rename("Second");
+  await record({ lengthM: 500 });
+  expect([syncStates(), rows("select display_name from profiles")]).toEqual([["synced"], [{ display_name: "Anna" }]]);
+  expect(app.store.get(require("@/atoms/message").messageAtom).text).toMatch(/did not accept your new name/);
+});
+
 test("fixes that arrive during an upload leave the session unsynced, and a discard during one holds", async () => {
   await app.ride({ lengthM: 500 });
   duringNext("uploadSession", () => travel(alongRoute({ fromM: 500, lengthM: 20 })));

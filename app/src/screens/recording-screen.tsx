@@ -11,7 +11,7 @@ import { RecordingButtons } from "@/components/recording/recording-buttons";
 import { RecordingNotices } from "@/components/recording/recording-notices";
 import { Strip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
-import { SPACE } from "@/constants/layout";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { PlaybackNotice } from "@/demo";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -47,7 +47,7 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
           <PlaybackNotice recording={recording} />
         </ScrollView>
       </View>
-      <View style={{ backgroundColor: colors.surface }}>
+      <View style={[styles.dashboard, { backgroundColor: colors.surface }]}>
         <Readouts recording={recording} />
         <LiveProgress lake={lake} onShowMissing={() => navigation.navigate("Missing", { lakeId, mode })} />
         <RecordingButtons recording={recording} resume={resume} />
@@ -58,6 +58,7 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { flex: 1, flexDirection: "column-reverse" },
+  dashboard: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   notices: { flexGrow: 0, flexShrink: 1 },
   noticeList: { gap: SPACE.xs },
 });

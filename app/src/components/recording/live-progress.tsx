@@ -2,7 +2,7 @@ import type { Lake } from "@lake-trail/core/lakes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLiveProgress } from "@/hooks/recording/useRecording";
 import { GlyphButton } from "../common/glyph-button";
@@ -29,9 +29,6 @@ export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissin
 
 const styles = StyleSheet.create({
   row: {
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACE.md,

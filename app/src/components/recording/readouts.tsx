@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLiveReading } from "@/hooks/recording/useRecording";
 import { Muted } from "../common/typography";
@@ -69,9 +69,6 @@ export function Readouts({ recording }: { recording: OpenRecording }): ReactElem
 
 const styles = StyleSheet.create({
   figures: {
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: "center",
     padding: SPACE.sm,
     paddingBottom: 0,
     gap: SPACE.xs,

@@ -10,7 +10,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { useLiveReading, useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { Glyph } from "../common/glyph";
-import { statusOf } from "./status";
+import { statusOf, toneColors } from "./status";
 import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 /** Sits above the tabs while a recording is open, and opens one that has paused itself, so that its notice is seen. */
@@ -29,14 +29,13 @@ export function RecordingBar(): ReactElement | null {
 function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { colors } = useTrailTheme();
+  const theme = useTrailTheme();
   const nameOf = useTourName();
   const reading = useLiveReading();
   if (!reading) return null;
 
   const status = statusOf(recording, reading, t, formats);
-  const troubled = recording.saveFailed || status.tone === "waiting";
-  const [backgroundColor, color] = troubled ? [colors.tertiary, colors.onTertiary] : [colors.primary, colors.onPrimary];
+  const { backgroundColor, color } = toneColors(theme, recording.saveFailed ? "trouble" : status.tone);
   const words = { style: { color }, maxFontSizeMultiplier: DASHBOARD_TEXT_SCALE };
   return (
     <TouchableRipple role="button" onPress={onPress} style={{ backgroundColor }}>

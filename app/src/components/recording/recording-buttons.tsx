@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { SPACE } from "@/constants/layout";
 import type { LocationGate } from "@/hooks/location/useLocationGate";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { pauseRecording } from "@/services/recording/commands";
@@ -46,9 +46,6 @@ export function RecordingButtons({
 
 const styles = StyleSheet.create({
   row: {
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: "center",
     flexDirection: "row",
     padding: SPACE.md,
     paddingTop: SPACE.xs,

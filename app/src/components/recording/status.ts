@@ -2,23 +2,32 @@ import type { LiveReading } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { OpenRecording } from "@/atoms/recording";
 import type { IconName } from "@/constants/icons";
+import type { TrailTheme } from "@/constants/theme";
 import type { Formats } from "@/i18n/formats";
-import type { TagTone } from "../common/tag";
 
 export interface Status {
   text: string;
   icon: IconName;
-  tone: TagTone;
+  tone: "good" | "trouble" | "neutral";
+}
+
+/** Solid, so that they tell apart in sunlight and from the map. */
+export function toneColors({ colors }: TrailTheme, tone: Status["tone"]): { backgroundColor: string; color: string } {
+  return {
+    good: { backgroundColor: colors.primary, color: colors.onPrimary },
+    trouble: { backgroundColor: colors.tertiary, color: colors.onTertiary },
+    neutral: { backgroundColor: colors.secondary, color: colors.onSecondary },
+  }[tone];
 }
 
 const LOOKS = {
   counting: { icon: "record-circle-outline", tone: "good" },
-  paused: { icon: "pause-circle-outline", tone: "waiting" },
+  paused: { icon: "pause-circle-outline", tone: "trouble" },
   stopped: { icon: "timer-pause-outline", tone: "neutral" },
-  waiting: { icon: "crosshairs-question", tone: "waiting" },
-  weakSignal: { icon: "signal-cellular-1", tone: "waiting" },
-  tooFast: { icon: "speedometer", tone: "waiting" },
-  offRoute: { icon: "sign-direction", tone: "waiting" },
+  waiting: { icon: "crosshairs-question", tone: "trouble" },
+  weakSignal: { icon: "signal-cellular-1", tone: "trouble" },
+  tooFast: { icon: "speedometer", tone: "trouble" },
+  offRoute: { icon: "sign-direction", tone: "trouble" },
 } as const;
 
 /** In steps of 10 m, since a GPS knows no better. */

@@ -4,13 +4,12 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "../common/glyph";
-import { tagColors } from "../common/tag";
-import type { Status } from "./status";
+import { type Status, toneColors } from "./status";
 import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 /** One line across the screen, whose colour can be read at a glance. */
 export const Strip = memo(function Strip({ text, icon, tone }: Status): ReactElement {
-  const { backgroundColor, color } = tagColors(useTrailTheme(), tone);
+  const { backgroundColor, color } = toneColors(useTrailTheme(), tone);
   return (
     <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
       <Glyph name={icon} size={18} color={color} />

@@ -23,16 +23,17 @@ test("it takes the latest gap that is long enough", () => {
   expect(latestFreeStartMs(taken, 20_000, 100_000)).toBe(29_000);
 });
 
-test("every fix is recorded, through pauses and segments, with location denied", async () => {
+test("every fix is recorded, through a pause, a new segment and a night, with location denied", async () => {
   newPhone();
   phone.permissions.foreground = "denied";
   const app = await launchApp();
   const fixes = [
     ...alongRoute({ lengthM: 500 }),
-    ...alongRoute({ fromM: 700, lengthM: 300, segment: 1, startMs: START_MS + 3_600_000 }),
+    ...alongRoute({ fromM: 700, lengthM: 300, segment: 1, startMs: START_MS + 500_000 }),
+    ...alongRoute({ fromM: 1000, lengthM: 200, segment: 1, startMs: START_MS + 86_400_000 }),
   ];
   await require("../playback").startPlayback({ lakeId: "velence", mode: "walk", fixes, speedUp: 100 });
-  for (let step = 0; step < 40; step++) {
+  for (let step = 0; step < 50; step++) {
     jest.advanceTimersByTime(200);
     if (step === 5) await finished(app.pauseRecording().then(app.resumeRecording));
     await wait(0);

@@ -20,7 +20,10 @@ export function RecordingBar(): ReactElement | null {
   const focused = useIsFocused();
   const haltedAtMs = recording?.state === "paused" ? recording.notice?.atMs : undefined;
   useEffect(() => {
-    if (haltedAtMs !== undefined && navigation.isFocused()) navigation.navigate("Recording");
+    if (haltedAtMs === undefined) return;
+    // At launch the stack mounts with this bar, and would overwrite a move made before it has stored its first state.
+    const timer = setTimeout(() => navigation.isFocused() && navigation.navigate("Recording"));
+    return () => clearTimeout(timer);
   }, [haltedAtMs, navigation]);
 
   return recording && focused ? <Bar recording={recording} onPress={() => navigation.navigate("Recording")} /> : null;

@@ -22,7 +22,11 @@ export const deviceScript = (startMs: number) => `(() => {
   const watches = new Set();
   Geolocation.prototype.watchPosition = function (onFix, ...rest) {
     const id = watchPosition.call(this, (position) => {
-      if (position.timestamp > device.deliveredMs) device.setTime((device.deliveredMs = position.timestamp));
+      // A new watch is first given the last position again, which after a reload must not wind the clock back.
+      if (position.timestamp > Number(localStorage.newestFixMs ?? 0)) {
+        device.setTime((localStorage.newestFixMs = position.timestamp));
+      }
+      device.deliveredMs = Math.max(device.deliveredMs, position.timestamp);
       onFix(position);
       device.onDelivery();
     }, ...rest);

@@ -182,6 +182,10 @@ test("the status line says why it is not counting, on Recording and on every tab
   await button(phone, "Back").click();
   await button(phone, /^Paused/).click();
   await expect(button(phone, "Resume")).toBeVisible();
+  await button(phone, "Back").click();
+  await openTourStart(phone);
+  await button(phone, "Resume").click();
+  await expect(button(phone, "Pause")).toBeVisible();
 });
 
 test("Tour start warns far from the lake, and double taps do no harm", async ({ phone }) => {

@@ -19,10 +19,11 @@ import type { ScreenProps } from "@/constants/routes";
 import { DemoPanel } from "@/demo";
 import { useLakes } from "@/hooks/lakes/useLakes";
 import { useLocationGate } from "@/hooks/location/useLocationGate";
+import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { useTours } from "@/hooks/tours/useTours";
-import { startRecording } from "@/services/recording/commands";
+import { resumeRecording, startRecording } from "@/services/recording/commands";
 
 export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">): ReactElement {
   const { lakeId } = route.params;
@@ -40,10 +41,16 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
 
   const showRecording = (): void => navigation.replace("Recording");
   const gate = useLocationGate(() => startRecording({ lakeId, mode }).then(showRecording));
+  const resumeOpen = useCommand(() => resumeRecording().finally(showRecording));
   const { access, problem } = gate;
 
   const action = open ? (
-    <ActionButton large label={t("home.start.goToRecording")} onPress={showRecording} />
+    <ActionButton
+      large
+      label={t(openHere ? "home.start.resume" : "home.start.goToRecording")}
+      busy={resumeOpen.isPending}
+      onPress={openHere ? () => resumeOpen.mutate() : showRecording}
+    />
   ) : (
     <ActionButton
       large

@@ -37,6 +37,17 @@ test("a name edited during a round reaches the server before the Finish that pri
   expect((await expectInStep(server, email)).certificates).toMatchObject([{ facts: { name: "Kőszegi Anna" } }]);
 });
 
+test("a pending certificate stays as it is while only the tour's earlier sessions have got through", async () => {
+  setOnline(false);
+  await record({ lengthM: 500 });
+  const last = await record({ lengthM: 29_000 });
+  const pending = rows("select * from certificates");
+  network.fault = (call) => call.body?.includes(last) && "down";
+  await reconnect();
+  expect([syncStates(), pending.length]).toEqual([["synced", "local"], 1]);
+  expect(rows("select * from certificates")).toEqual(pending);
+});
+
 test("an edit made while the profile is on its way is not lost, and another phone's edit arrives", async () => {
   duringNext("updateMe", () => app.rename("Third"));
   await app.rename("Second");

@@ -7,7 +7,7 @@ import {
 } from "@lake-trail/core/contracts";
 import { BUNDLED_LAKES, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
-import { measureFixes, type Mode, segmentAt } from "@lake-trail/core/tracking";
+import { type Fix, measureFixes, type Mode, segmentAt } from "@lake-trail/core/tracking";
 import { randomUUID } from "node:crypto";
 import type { Client } from "./client";
 
@@ -38,11 +38,14 @@ export function ride({
 }: RideOptions): SessionUpload {
   const startMs = new Date(start).getTime();
   const path = pathAlongRoute(BUNDLED_LAKES[tour.lakeId], { fromM, lengthM });
-  const fixes = simulateFixes({ path, speedKmh: SPEED_KMH[tour.mode], startMs, intervalSeconds, seed });
+  return sessionOf(tour, simulateFixes({ path, speedKmh: SPEED_KMH[tour.mode], startMs, intervalSeconds, seed }));
+}
+
+export function sessionOf(tour: SessionUpload["tour"], fixes: Fix[]): SessionUpload {
   const points = fixes.map(({ lat, lon, timeMs, accuracyM, speedMps }, seq): TrackPoint => {
     return { seq, timeMs, lat, lon, accuracyM, speedMps, mocked: false };
   });
-  const times = { startedAtMs: startMs, endedAtMs: fixes.at(-1)!.timeMs, pauses: [], cutAtMs: null };
+  const times = { startedAtMs: fixes[0].timeMs, endedAtMs: fixes.at(-1)!.timeMs, pauses: [], cutAtMs: null };
   return { id: randomUUID(), tour, state: "finished", ...times, pointCount: points.length, fromSeq: 0, points };
 }
 

@@ -3,6 +3,9 @@ import { type LatLon, offsetBy } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import type { Fix, Mode } from "@lake-trail/core/tracking";
+import { newTour, restore, sessionOf, upload } from "../../backend/test/rides";
+import { createAccount } from "./accounts";
+import type { Server } from "./server";
 
 export interface Finisher {
   /** Names the saved picture. */
@@ -54,7 +57,7 @@ const OVERLAP_M = 60;
 const winding = (point: LatLon, step: number) => offsetBy(point, 30 * Math.sin(step / 6), 30 * Math.cos(step / 7));
 
 /** The fixes of a whole circuit, a session a day, in stages of unequal length. */
-export function sessionsOf({ lakeId, mode, days }: Finisher): Fix[][] {
+function fixesOf({ lakeId, mode, days }: Finisher): Fix[][] {
   const lake = BUNDLED_LAKES[lakeId];
   const { stepCount, stepM } = routeOf(lake);
   const reachedM = (day: number) =>
@@ -70,4 +73,13 @@ export function sessionsOf({ lakeId, mode, days }: Finisher): Fix[][] {
       seed: day + 1,
     }),
   );
+}
+
+/** Signs the finisher up and uploads their tour, from which the server issues the certificate. */
+export async function finishOnServer(server: Server, finisher: Finisher) {
+  const account = await createAccount(server, { certificateName: finisher.name });
+  const tour = newTour(finisher.lakeId, finisher.mode);
+  for (const fixes of fixesOf(finisher)) await upload(account, sessionOf(tour, fixes));
+  const [certificate] = (await restore(account)).certificates;
+  return { email: account.email, certificate };
 }

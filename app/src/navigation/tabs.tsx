@@ -15,6 +15,7 @@ import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
 import { SOCIAL_POLL_MS, useSocialBadges } from "@/hooks/social/useSocialLists";
+import { usePreloadedCertificateFonts } from "@/hooks/certificate/useCertificateFonts";
 import { HomeScreen } from "@/screens/home-screen";
 import { LeaderboardScreen } from "@/screens/leaderboard-screen";
 import { MapScreen } from "@/screens/map-screen";
@@ -44,6 +45,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
     tabBarBadge: amount,
     tabBarAccessibilityLabel: t("friends.tabWaiting", { tab: t("common.tabs.You"), amount }),
   };
+  usePreloadedCertificateFonts();
   const gear = (
     <GlyphButton icon="cog-outline" label={t("common.settings")} onPress={() => navigation.navigate("Settings")} />
   );

@@ -44,10 +44,10 @@ interface Plan {
 
 const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
 const townPhrase = ({ name }: Town): Phrase => ({ text: name, face: "italic" });
-const startPhrase = ({ start }: Wording): Phrase => ({ text: start, face: "bold" });
+const startPhrases = ({ start }: Wording): Phrase[] => start.map((text) => ({ text, face: "bold" }));
 
 export const circuitPhrases = (lakeId: LakeId, wording: Wording): Phrase[] => [
-  startPhrase(wording),
+  ...startPhrases(wording),
   ...mainTowns(lakeId).map(townPhrase),
 ];
 
@@ -83,7 +83,7 @@ export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: P
 
   // Towns stand on the line like stations. One that finds no room for its name is left out.
   const towns: Offset[] = [];
-  label(start, startPhrase(wording), GOLD.light);
+  startPhrases(wording).some((phrase) => label(start, phrase, GOLD.light));
   for (const town of mainTowns(facts.lakeId).filter(({ name }) => name !== facts.days[0].fromTown)) {
     const station = nearestOf(route, place(town));
     if (

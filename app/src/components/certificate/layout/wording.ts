@@ -23,7 +23,8 @@ export interface Wording {
   deed: string;
   date: string;
   mode: string;
-  start: string;
+  /** The longer is used where the map has room for it. */
+  start: string[];
   figures: { label: string; value: string; unit?: string }[];
   days: DayLine[];
   medals: { title: string; threshold: string }[];
@@ -59,6 +60,7 @@ function dayLines({ days, routeLengthKm }: CertificateFacts, t: TFunction, forma
 export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Formats): Wording {
   const { lakeId, mode, distanceM, movingSeconds, routeLengthKm } = facts;
   const km = distanceM / 1000;
+  const start = t("certificate.sheet.start");
   return {
     name: facts.name,
     heading: t("certificate.sheet.heading"),
@@ -67,7 +69,7 @@ export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Format
     deed: t(`certificate.sheet.deeds.${mode}`, { lake: t(`certificate.sheet.lakes.${lakeId}`) }),
     date: formats.date(facts.completedAtMs),
     mode: t(`certificate.sheet.modes.${mode}`),
-    start: t("certificate.sheet.start", { town: facts.days[0].fromTown }),
+    start: [`${start}: ${facts.days[0].fromTown}`, start],
     figures: [
       { label: t("certificate.sheet.route"), value: formats.stated(routeLengthKm), unit: "km" },
       { label: t("certificate.sheet.distance"), value: formats.number(km, 2), unit: "km" },

@@ -37,7 +37,8 @@ function pictureAt(uri: string) {
 export const viewShot = {
   async captureRef(ref: unknown, { width, height }: any) {
     const view = pictures.mounted();
-    if (!ref || view?.props.collapsable !== false || pictures.failing === "capture") throw new Error("No view to capture");
+    if (!ref || view?.props.collapsable !== false || pictures.failing === "capture")
+      throw new Error("No view to capture");
     const own = Object.assign({}, ...view.props.style);
     const ratio = PixelRatio.get();
     const ios = Platform.OS === "ios";
@@ -86,7 +87,8 @@ export const mediaLibrary = {
 
 export const sharing = {
   async shareAsync(uri: string) {
-    if (pictures.closeSheet || pictures.failing === "share") throw new Error("Another share request is being processed");
+    if (pictures.closeSheet || pictures.failing === "share")
+      throw new Error("Another share request is being processed");
     pictures.shared.push(pictureAt(uri));
     await new Promise<void>((resolve) => (pictures.closeSheet = resolve));
     pictures.closeSheet = null;

@@ -104,7 +104,7 @@ test.each([
   await openOn(device);
   await press("Save image");
   expect(pictures.prompts).toEqual(prompts);
-  await press("Story 9:16", "radio");
+  await press("9:16", "radio");
   await press("Save image");
   expect(pictures.gallery).toMatchObject([
     { width: 2100, height: 2970, rescaled: false },

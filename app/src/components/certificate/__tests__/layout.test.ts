@@ -33,7 +33,10 @@ describe("a name", () => {
   const linesOf = (name: string) => fitName(name, 800, widthOf).lines;
 
   test("keeps every character, in order and within the width", () => {
-    const piece = fc.oneof(fc.string({ unit: "grapheme", maxLength: 20 }), fc.constantFrom(" ", "-", "\u200d", "\u0301"));
+    const piece = fc.oneof(
+      fc.string({ unit: "grapheme", maxLength: 20 }),
+      fc.constantFrom(" ", "-", "\u200d", "\u0301"),
+    );
     const names = fc.array(piece, { minLength: 1 }).map((pieces) => `A${[...pieces.join("")].slice(0, 79).join("")}`);
     const keepsAll = (name: string) => {
       const { lines, size } = fitName(name.trim(), 800, widthOf);

@@ -5,9 +5,9 @@ import type { Wording } from "./wording";
 
 export const CITATION_HEIGHT = 304;
 /** From the top of the block. */
-const AT = { certifies: 20, nameMiddle: 87, deed: 167, date: 208, figures: 226 };
-/** Leaves room for the accents of one line under the descenders of another. */
-const NAME_LEADING = 1.2;
+const AT = { certifies: 20, nameMiddle: 86, deed: 169, date: 208, figures: 226 };
+/** Leaves room for stacked accents, and for Arabic's deep tails above them. */
+const NAME_LEADING = 1.34;
 
 export interface Citation {
   /** Path data. */

@@ -1,7 +1,7 @@
 import type { Phrase, WidthOf } from "./model";
 
 /** The largest type for a name on one, two and three lines: what the name's band has the height for. */
-const LARGEST_SIZES = [78, 42, 29];
+const LARGEST_SIZES = [76, 39, 26];
 /** A break inside a word is taken only when it makes the type this much larger. */
 const MID_WORD_HANDICAP = 1.6;
 /** Likewise for each further line. */

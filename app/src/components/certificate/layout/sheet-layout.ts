@@ -19,8 +19,8 @@ import type { Wording } from "./wording";
  * keeps its top and foot clear of the controls that apps lay over it.
  */
 const PAGES = {
-  print: { width: 1000, border: 36, margin: 78, top: 42, foot: 72, titleSize: 68, hasLedger: true },
-  story: { width: 800, border: 0, margin: 48, top: 104, foot: 104, titleSize: 72, hasLedger: false },
+  print: { width: 1000, border: 36, margin: 78, mapMargin: 58, top: 42, foot: 72, titleSize: 68, hasLedger: true },
+  story: { width: 800, border: 0, margin: 48, mapMargin: 36, top: 104, foot: 104, titleSize: 72, hasLedger: false },
 };
 /** A double rule round the print, by its distance from the edge. */
 const KEYLINES = [22, 25.5];
@@ -62,7 +62,7 @@ export function layOutSheet(
   format: SheetFormat,
   widthOf: WidthOf,
 ): SheetLayout {
-  const { width, border, margin, top, foot, titleSize, hasLedger } = PAGES[format];
+  const { width, border, margin, mapMargin, top, foot, titleSize, hasLedger } = PAGES[format];
   const height = (width * SHEET_PIXELS[format].height) / SHEET_PIXELS[format].width;
   const inks = LAKE_INKS[facts.lakeId];
   const colors = dayColors(wording.days.length);
@@ -83,7 +83,7 @@ export function layOutSheet(
   const title = { x: margin, y: border + top, width: titleWidth, height: titleSize + 50 };
   const skyline = poster.y + poster.height - (SKYLINE_SHARE * poster.width * LANDSCAPE.height) / LANDSCAPE.width;
   const frameTop = title.y - 14;
-  const frame = { x: border + 22, y: frameTop, width: poster.width - 44, height: skyline - frameTop };
+  const frame = { x: mapMargin, y: frameTop, width: width - 2 * mapMargin, height: skyline - frameTop };
 
   const numbered = hasLedger && wording.days.length > 1;
   const circuit = layOutCircuit(facts, wording, { frame, title, colors, numbered }, widthOf);

@@ -26,7 +26,7 @@ const HOURGLASS: EmblemShape = {
   line: "M32 20h36M32 80h36M37 20c0 20 11 22 11 30S37 60 37 80M63 20c0 20-11 22-11 30s11 10 11 30",
   solid: "M43 33h14c-2 5-5 8-7 10-2-2-5-5-7-10zM41 77c1-5 5-8 9-11 4 3 8 6 9 11z",
 };
-/** Interlaced circles, as on a banknote. */
+/** Chords that weave a ring, as on a banknote. */
 const GUILLOCHE = repeated(60, (index) => {
   const from = pointOnCircle(50, 50, 49, index / 60);
   const to = pointOnCircle(50, 50, 49, index / 60 + 0.215);

@@ -10,6 +10,10 @@ import type { Box } from "../layout/model";
 /** Flat bands, as on a screen print. They narrow towards the horizon, which keeps the glow below the map. */
 const SKY_BANDS = 18;
 const SKY_NARROWING = 2.3;
+/** Each band reaches under the next, or the paper would show in the seam when the picture is small. */
+const SKY_OVERLAP = 8;
+/** The lowest bands are thin or behind hills, so the glow is full before them. */
+const GLOW = { fullAtBand: 13.5, easing: 1.75 };
 
 /** The lake at dusk. */
 export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactElement {
@@ -38,9 +42,8 @@ export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactE
       </Defs>
       <G clipPath={`url(#${clip})`}>
         {Array.from({ length: SKY_BANDS }, (_, band) => {
-          const fill = colorAlong(dusk, Math.min(1, (band / (SKY_BANDS - 4.5)) ** 1.75));
-          // Each reaches a little under the next, or the paper would show in the seam.
-          const height = topOf(band + 1) - topOf(band) + 1;
+          const fill = colorAlong(dusk, Math.min(1, (band / GLOW.fullAtBand) ** GLOW.easing));
+          const height = topOf(band + 1) - topOf(band) + SKY_OVERLAP;
           return <Rect key={band} x={box.x} y={topOf(band)} width={box.width} height={height} fill={fill} />;
         })}
         <G transform={`translate(${box.x} ${landscapeY}) scale(${scale})`}>

@@ -149,6 +149,7 @@ test("a certificate zooms, and saves the same image zoomed, offline and in dark 
   await page.context().setOffline(true);
   await page.emulateMedia({ colorScheme: "dark" });
   expect((await saveImage(phone)).png.data.equals(light.png.data)).toBe(true);
+  await page.emulateMedia({ colorScheme: "light" });
   await button(phone, "Back").click();
   await phone.photograph("certificates");
 });

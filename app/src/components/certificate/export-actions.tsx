@@ -6,7 +6,11 @@ import type { CertificateExport, ExportAction } from "@/hooks/certificate/useCer
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 
-export function ExportActions({ start, running, problem }: CertificateExport): ReactElement {
+const SAVED = { icon: "check-circle-outline" } as const;
+const FAILED = { tone: "error" } as const;
+const LOOKS = { gallery: SAVED, download: SAVED, refused: { tone: "warning" }, saveFailed: FAILED, shareFailed: FAILED } as const;
+
+export function ExportActions({ start, running, outcome }: CertificateExport): ReactElement {
   const { t } = useTranslation();
   // Both wait for either: Android rejects a share while another is open.
   const buttonFor = (action: ExportAction): Parameters<typeof ActionButton>[0] => ({
@@ -19,7 +23,8 @@ export function ExportActions({ start, running, problem }: CertificateExport): R
 
   return (
     <>
-      {problem && <Notice tone={problem === "refused" ? "warning" : "error"} message={t(`certificate.${problem}`)} />}
+      {/* Not the snackbar, which would cover the buttons. */}
+      {outcome && <Notice {...LOOKS[outcome]} message={t(`certificate.outcomes.${outcome}`)} />}
       <View style={styles.row}>
         <ActionButton {...buttonFor("save")} icon="tray-arrow-down" />
         <ActionButton {...buttonFor("share")} icon="share-variant-outline" kind="secondary" />

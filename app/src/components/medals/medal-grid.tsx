@@ -59,7 +59,7 @@ function MedalCell({ medal, earnedAtMs }: { medal: Medal; earnedAtMs?: number })
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "baseline" },
   grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACE.lg, marginTop: SPACE.xs },
-  cell: { width: "33.3%", alignItems: "center", paddingHorizontal: 2 },
+  cell: { flexBasis: "33%", flexGrow: 1, maxWidth: "100%", alignItems: "center", paddingHorizontal: 2 },
   title: { marginTop: SPACE.xs },
   words: { textAlign: "center", maxWidth: "100%" },
 });

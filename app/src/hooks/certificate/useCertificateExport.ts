@@ -4,7 +4,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
-import { showMessage } from "@/atoms/message";
 import { SHEET_PIXELS, type SheetFormat } from "@/constants/certificate";
 import { capturePng } from "@/services/certificate/capture";
 import { addToGallery, mayAddToGallery } from "@/services/certificate/gallery";
@@ -12,11 +11,13 @@ import { shareFile } from "@/services/share-file";
 
 export type ExportAction = "save" | "share";
 
+type Outcome = "gallery" | "download" | "refused" | `${ExportAction}Failed`;
+
 export interface CertificateExport {
   start: (action: ExportAction) => void;
   running: ExportAction | null;
-  /** Of the last attempt. */
-  problem: "refused" | `${ExportAction}Failed` | null;
+  /** Of the last attempt. A share that did not fail has none, since the user may have cancelled it. */
+  outcome: Outcome | null;
   /** While this is set, mount the picture at its full size and pass it the laid-out view. */
   onCopyReady: ((view: View) => void) | null;
 }
@@ -34,10 +35,9 @@ export function useCertificateExport(facts: CertificateFacts, format: SheetForma
       .finally(() => setOnCopyReady(null));
 
   const attempt = useMutation({
-    mutationFn: async (action: ExportAction): Promise<"refused" | null> => {
-      if (action === "share") await shareFile(label, await capture());
-      else if (!(await mayAddToGallery())) return "refused";
-      else showMessage(t(`certificate.saved.${await addToGallery(label, await capture())}`));
+    mutationFn: async (action: ExportAction): Promise<Outcome | null> => {
+      if (action === "save") return (await mayAddToGallery()) ? addToGallery(label, await capture()) : "refused";
+      await shareFile(label, await capture());
       return null;
     },
   });
@@ -45,7 +45,7 @@ export function useCertificateExport(facts: CertificateFacts, format: SheetForma
   return {
     start: attempt.mutate,
     running: attempt.isPending ? attempt.variables : null,
-    problem: attempt.isError ? `${attempt.variables}Failed` : (attempt.data ?? null),
+    outcome: attempt.isError ? `${attempt.variables}Failed` : (attempt.data ?? null),
     onCopyReady,
   };
 }

@@ -52,7 +52,6 @@ async function openOn({ os = "ios", version = 34, ratio = 3 } = {}) {
   jest.spyOn(PixelRatio, "get").mockReturnValue(ratio);
   pictures = require("@test/fakes/pictures").resetPictures();
   pictures.mounted = () => screen.queryByTestId("capture-copy", HIDDEN);
-  app.store.set(require("@/atoms/message").messageAtom, null);
 
   require("@/i18n");
   const { createElement } = require("react");
@@ -78,7 +77,7 @@ async function press(name: string, role = "button") {
   await layOut();
 }
 
-const message = () => app.store.get(require("@/atoms/message").messageAtom)?.text;
+const saved = () => screen.queryByText("Saved to your gallery");
 
 test("check 8: Save image writes the completed tour's certificate to the gallery, and one coupon is issued", async () => {
   await openOn();
@@ -86,7 +85,7 @@ test("check 8: Save image writes the completed tour's certificate to the gallery
 
   expect(pictures.gallery).toMatchObject([{ name: "velence-bike-certificate-2026-06-06.png" }]);
   expect(pictures.gallery[0].texts).toEqual(expect.arrayContaining([NAME, "6 June 2026", "CYCLING", "PENDING"]));
-  expect(message()).toBe("Saved to your gallery");
+  expect(saved()).toBeTruthy();
   expect(rows("SELECT challenge_id FROM coupons")).toEqual([{ challenge_id: "complete-velence" }]);
 
   await press("Save image");
@@ -131,7 +130,7 @@ test("refused access offers Share, which takes no second press and claims nothin
   await library.act(async () => pictures.closeSheet());
   await settle();
   expect(pictures).toMatchObject({ shared: [{ width: 2100 }], gallery: [], prompts: ["add only"] });
-  expect(message()).toBeUndefined();
+  expect(saved()).toBeNull();
   expect(screen.queryByText(/could not be/)).toBeNull();
 });
 
@@ -144,7 +143,7 @@ test.each([
   pictures.failing = failing;
   await press(action);
   expect(screen.getByText(said)).toBeTruthy();
-  expect(message()).toBeUndefined();
+  expect(saved()).toBeNull();
 
   pictures.failing = null;
   await press("Save image");

@@ -8,7 +8,13 @@ import { Notice } from "../common/notice";
 
 const SAVED = { icon: "check-circle-outline" } as const;
 const FAILED = { tone: "error" } as const;
-const LOOKS = { gallery: SAVED, download: SAVED, refused: { tone: "warning" }, saveFailed: FAILED, shareFailed: FAILED } as const;
+const LOOKS = {
+  gallery: SAVED,
+  download: SAVED,
+  refused: { tone: "warning" },
+  saveFailed: FAILED,
+  shareFailed: FAILED,
+} as const;
 
 export function ExportActions({ start, running, outcome }: CertificateExport): ReactElement {
   const { t } = useTranslation();

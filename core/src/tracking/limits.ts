@@ -8,5 +8,8 @@ export const SPEED_CAP_KMH: Record<Mode, number> = { walk: 10, run: 25, bike: 60
 /** Beyond a burst of the mode's own: faster than this, one is being carried. For a bike it is the cap and 25 %. */
 export const VEHICLE_KMH: Record<Mode, number> = { walk: 17, run: 30, bike: 75 };
 
+/** A longer loss of signal is not bridged. */
+export const MAX_HOLE_S = 300;
+
 export const KMH_PER_MPS = 3.6;
 export const MINUTE_MS = 60_000;

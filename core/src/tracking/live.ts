@@ -1,10 +1,10 @@
-import { metresBetween } from "../geo";
 import { distanceToRoute } from "../lakes";
-import { KMH_PER_MPS, SPEED_CAP_KMH } from "./limits";
+import { KMH_PER_MPS } from "./limits";
 import type { LiveReading, Mode, TrackerOptions, TrackerStatus } from "./model";
 import type { PipelineState } from "./pipeline";
 import { CLEARLY_MOVING_MPS } from "./stages/halt";
-import { secondsBetween } from "./stages/sample";
+import { leadOverCapM } from "./stages/pace";
+import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
 
 /** The signal counts as lost after a few of its usual intervals, which differ between phones, within these limits. */
 const PATIENCE = { intervals: 2.5, minMs: 15_000, maxMs: 150_000 };
@@ -12,8 +12,12 @@ const PATIENCE = { intervals: 2.5, minMs: 15_000, maxMs: 150_000 };
 const INTERVAL_MEMORY = 0.9;
 /** The readout catches up at a few times the current speed instead of leaping. */
 const CATCH_UP = { speeds: 2.5, minMps: 1.5 };
-/** A vehicle that has been slow for this long may have been left, so "too fast" would be a false claim. */
-const SLOW_AGAIN_S = 30;
+/** How much of the speed may be noise, and for how long such a change is eased in. */
+const STEADY = { mpsPerJitterM: 0.5, memoryMs: 8000 };
+/** Out of a halt, the readout waits until the position is this many errors away. */
+const CLEAR_ERRORS = 2;
+/** Slow for this long, yet not standing as at a red light: "too fast" would now be a false claim. */
+const GOT_OFF = { seconds: 30, mps: 0.9 };
 
 export interface LiveState {
   /** The newest fix of any kind, and the newest trusted one. */
@@ -21,10 +25,11 @@ export interface LiveState {
   trustedMs: number | null;
   intervalMs: number;
   distanceM: number;
+  mps: number;
 }
 
 export function newLive(): LiveState {
-  return { heardMs: null, trustedMs: null, intervalMs: 0, distanceM: 0 };
+  return { heardMs: null, trustedMs: null, intervalMs: 0, distanceM: 0, mps: 0 };
 }
 
 /** Moves the readout on after each fix, so that it does not depend on when it is read. */
@@ -36,19 +41,28 @@ export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, t
   if (stages.gate.trusted.link === "step") {
     live.intervalMs = Math.max(Math.min(elapsedMs, PATIENCE.maxMs), live.intervalMs * INTERVAL_MEMORY);
   }
+  live.mps = steadied(live.mps, stages, elapsedMs);
   const reachM = (Math.max(CATCH_UP.minMps, CATCH_UP.speeds * stages.speedometer.mps) * elapsedMs) / 1000;
   live.distanceM += Math.max(0, Math.min(reachM, expectedDistanceM(stages, mode) - live.distanceM));
 }
 
+/** The speed of the last ten seconds, held still against changes that the measured jitter explains. */
+function steadied(shownMps: number, { smooth, speedometer }: PipelineState, elapsedMs: number): number {
+  const noiseMps = Math.min((smooth.jitterM ?? 0) * STEADY.mpsPerJitterM, speedometer.mps);
+  const kept = Math.max(0, 1 - elapsedMs / STEADY.memoryMs);
+  return speedometer.mps + kept * Math.max(-noiseMps, Math.min(noiseMps, shownMps - speedometer.mps));
+}
+
 /** The settled distance, and as much of the undecided as will very likely follow. */
 function expectedDistanceM({ gate, ledger, pace, speedometer, stops }: PipelineState, mode: Mode): number {
-  const sureM = ledger.distanceM + metresBetween(ledger.last!, stops.arrival!);
-  const { mps } = speedometer;
+  const arrival = stops.arrival!;
   const newest = gate.trusted!;
-  // A tenth of the error a second is the whole error over the speedometer's window.
-  const strides =
-    mps > Math.max(CLEARLY_MOVING_MPS, newest.errorM / 10) && mps * KMH_PER_MPS < SPEED_CAP_KMH[mode] * 1.2;
-  return strides && !pace.speeding && !stops.stopped ? sureM + metresBetween(stops.arrival!, newest) : sureM;
+  const sureM = ledger.distanceM + apartM(ledger.last!, arrival);
+  if (pace.speeding || stops.stopped || speedometer.mps < CLEARLY_MOVING_MPS) return sureM;
+  if (leadOverCapM(pace.held[0], newest, mode) > newest.errorM / 2) return sureM;
+  const aheadM = apartM(arrival, newest);
+  const mayBeDrift = (stops.halt || !stops.heading) && (newest.readsStill || aheadM < CLEAR_ERRORS * arrival.errorM);
+  return mayBeDrift ? sureM : sureM + aheadM;
 }
 
 export function readLive(
@@ -57,7 +71,7 @@ export function readLive(
   { route }: TrackerOptions,
   nowMs: number,
 ): Omit<LiveReading, "covered"> {
-  const { gate, ledger, pace, speedometer, stops } = stages;
+  const { gate, ledger, pace, stops } = stages;
   const patienceMs = Math.min(PATIENCE.maxMs, Math.max(PATIENCE.minMs, PATIENCE.intervals * live.intervalMs));
   const isRecent = (timeMs: number | null): boolean => timeMs !== null && nowMs - timeMs <= patienceMs;
   const status = isRecent(live.trustedMs) ? statusOf(stages) : isRecent(live.heardMs) ? "weakSignal" : "waiting";
@@ -72,7 +86,7 @@ export function readLive(
   return {
     status,
     distanceM: live.distanceM,
-    speedKmh: showsSpeed ? speedometer.mps * KMH_PER_MPS : 0,
+    speedKmh: showsSpeed ? live.mps * KMH_PER_MPS : 0,
     movingSeconds: Math.round(movingMs / 1000),
     position,
     offRouteM: status === "offRoute" ? Math.round(distanceToRoute(route!, position!)) : null,
@@ -80,10 +94,14 @@ export function readLive(
   };
 }
 
-function statusOf({ coverage, pace, speedometer, stops }: PipelineState): TrackerStatus {
+function statusOf({ coverage, pace, stops }: PipelineState): TrackerStatus {
   if (pace.speeding) {
-    if (secondsBetween(pace.held[0], pace.held[pace.held.length - 1]) < SLOW_AGAIN_S) return "tooFast";
-    if (speedometer.mps < CLEARLY_MOVING_MPS) return "stopped";
+    const [slowed, newest] = [pace.held[0], pace.held[pace.held.length - 1]];
+    if (
+      secondsBetween(slowed, newest) < GOT_OFF.seconds ||
+      mpsBetween(slowed, pace.speeding.gainingSince) < GOT_OFF.mps
+    )
+      return "tooFast";
   } else if (stops.stopped) return "stopped";
   return coverage.offRoute ? "offRoute" : "counting";
 }

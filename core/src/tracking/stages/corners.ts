@@ -1,14 +1,24 @@
-import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from "../../geo";
-import { type Sample, secondsBetween, type Stage } from "./sample";
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
-/** A bend is real once it strays this far from the straight line: a share of the slow error, and all of the jitter. */
-const ERROR_SHARE = 0.15;
-const JITTERS = 3;
+/**
+ * A bend is real once it strays from the straight line by a share of the error, the jitter, and the drift, which grows
+ * with the root of time as any random walk does.
+ */
+const ERROR_SHARE = 0.1;
+/** The length that noise adds falls with the square of the speed. Above a runner's, slighter bends are worth keeping. */
+const RUNNER_MPS = 4;
 /** No point is accepted this close to the one before, in shares of its error. */
 const MIN_STEP_ERRORS = 0.6;
 /** A straight still gets a point this often, which keeps times true and the window small. */
-const MAX_LEG_S = 30;
+const MAX_LEG_S = 36;
+/** A stroller needs longer to get a leg that is long beside the error. */
+const SLOW_LEG = { seconds: 60, errors: 4 };
 const MAX_LEG_M = 100;
+
+const SETTLED_SHARE = 0.8;
+/** A corner is still there a fix later, so looking at every other one halves the work. */
+const LOOK_EVERY = 2;
 
 export interface CornersState {
   accepted: Sample | null;
@@ -38,8 +48,9 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
   }
 
   function settle(): void {
-    const { held } = state;
-    if (held.length) accept(held[held.length - 1], held.length);
+    if (!state.held.length) return;
+    acceptCorners();
+    accept(state.held[state.held.length - 1], state.held.length);
   }
 
   return {
@@ -49,9 +60,15 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
         return accept(sample, 0);
       }
       state.held.push(sample);
+      if (state.held.length % LOOK_EVERY === 0) acceptCorners();
+      const metres = apartM(state.accepted!, sample);
+      const dueS = metres < SLOW_LEG.errors * sample.errorM ? SLOW_LEG.seconds : MAX_LEG_S;
+      if (metres < MAX_LEG_M && secondsBetween(state.accepted!, sample) < dueS) return;
+      const { accepted } = state;
       acceptCorners();
-      if (secondsBetween(state.accepted!, sample) >= MAX_LEG_S || metresBetween(state.accepted!, sample) >= MAX_LEG_M)
-        settle();
+      // The newest samples stay held: a corner among them has not shown yet.
+      const count = Math.ceil(state.held.length * SETTLED_SHARE);
+      if (state.accepted === accepted) accept(state.held[count - 1], count);
     },
     finish() {
       settle();
@@ -67,6 +84,9 @@ function cornerIndex(start: Sample, held: Sample[]): number {
   const endX = (end.lon - start.lon) * eastScale;
   const endY = (end.lat - start.lat) * METRES_PER_DEGREE;
   const lengthSquared = endX * endX + endY * endY || 1;
+  const seconds = secondsBetween(start, end);
+  const jitters = 1 + Math.sqrt(seconds);
+  const scale = Math.min(1, (RUNNER_MPS * seconds) ** 2 / lengthSquared);
   let corner = -1;
   let worst = 1;
   for (let index = 0; index < held.length - 1; index++) {
@@ -77,7 +97,7 @@ function cornerIndex(start: Sample, held: Sample[]): number {
     const share = along < 0 ? 0 : along > 1 ? 1 : along;
     const offX = x - endX * share;
     const offY = y - endY * share;
-    const noiseM = errorM * ERROR_SHARE + jitterM * JITTERS;
+    const noiseM = (errorM * ERROR_SHARE + jitterM * jitters) * scale;
     const strays = (offX * offX + offY * offY) / (noiseM * noiseM);
     if (strays <= worst || Math.hypot(x, y) < errorM * MIN_STEP_ERRORS) continue;
     corner = index;

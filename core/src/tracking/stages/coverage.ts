@@ -1,10 +1,9 @@
-import { metresBetween } from "../../geo";
 import { type Route, type RouteSpan, type Snap, snapToRoute, subtractSpans, twinOf, withSpan } from "../../lakes";
 import type { CoveredStretch } from "../model";
-import type { Sample, Stage } from "./sample";
+import { apartM, type Sample, type Stage } from "./sample";
 import { closed, grown, type OpenStretch } from "./stretches";
 
-const SNAP_EVERY_M = 15;
+const SNAP_EVERY_M = 20;
 /** How much longer than the straight line the route between two fixes may be, before the corridor's allowance. */
 const WINDING = 1.5;
 /** Only this far outside the corridor is the user told so, or walking along its edge would buzz without end. */
@@ -64,7 +63,7 @@ export function coverageStage(state: CoverageState, route: Route, covered: Cover
     const steps = ahead > stepCount / 2 ? ahead - stepCount : ahead;
     // Inside a corner the nearest vertex leaps from one leg to the next, by more the further off one is.
     const allowanceM = 2 * (Math.max(a.corridorM, b.corridorM) + a.offsetM + b.offsetM);
-    if (steps === 0 || Math.abs(steps) * stepM > WINDING * metresBetween(from, to) + allowanceM) return;
+    if (steps === 0 || Math.abs(steps) * stepM > WINDING * apartM(from, to) + allowanceM) return;
     cover(a.index, a.index + steps, from.timeMs, to.timeMs);
   }
 
@@ -82,7 +81,7 @@ export function coverageStage(state: CoverageState, route: Route, covered: Cover
   return {
     push(sample) {
       if (sample.link !== "step" && state.waiting) snap(state.waiting);
-      if (sample.link !== "step" || metresBetween(state.snapped!, sample) >= SNAP_EVERY_M) snap(sample);
+      if (sample.link !== "step" || apartM(state.snapped!, sample) >= SNAP_EVERY_M) snap(sample);
       else state.waiting = sample;
     },
     finish() {

@@ -1,10 +1,10 @@
-import { metresBetween, pointBetween } from "../../geo";
-import { KMH_PER_MPS, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
+import { pointBetween } from "../../geo";
+import { KMH_PER_MPS, MAX_HOLE_S, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
 import type { Fix, Mode } from "../model";
-import { outruns, type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, outruns, type Sample, secondsBetween, type Stage } from "./sample";
 
 const MAX_ACCURACY_M = 30;
-const MAX_HOLE_S = 300;
+
 /** Fixes closer in time add nothing, and dropping them bounds every later window. */
 const MIN_INTERVAL_S = 0.5;
 /** For a few seconds after a good fix, a straight line is better than one this many times worse. */
@@ -14,12 +14,19 @@ const WORSE_FOR_S = 5;
 const JUMP_STAYS_S = 30;
 const JUMP_STAYS_FIXES = 3;
 
+/** A vehicle may brake, speed up or turn between fixes, as long as the new one is this near its expected way. */
+const DETOUR = 2;
+/** A receiver that has just woken closes in on the position. A better fix that rules out the start moves it. */
+const WARM_UP = { seconds: 10, aboveM: 10, betterShare: 0.75 };
+
 export interface GateState {
   segment: number;
   /** The last two usable fixes, trusted or not. */
   before: Sample | null;
   latest: Sample | null;
   trusted: Sample | null;
+  /** The first of the line that `trusted` is on. */
+  lineStart: Sample | null;
   /** How many fixes vouch for `trusted`. */
   trustedCount: number;
   /** The fixes since a jump, which agree with each other. */
@@ -27,7 +34,7 @@ export interface GateState {
 }
 
 export function newGate(): GateState {
-  return { segment: 0, before: null, latest: null, trusted: null, trustedCount: 0, suspects: [] };
+  return { segment: 0, before: null, latest: null, trusted: null, lineStart: null, trustedCount: 0, suspects: [] };
 }
 
 export function isUsable({ lat, lon, accuracyM }: Fix): boolean {
@@ -42,6 +49,7 @@ export function gateStage(state: GateState, mode: Mode, next: Stage): Stage<Fix>
 
   function trust(sample: Sample): void {
     state.trusted = sample;
+    if (sample.link === "gap") state.lineStart = sample;
     state.trustedCount = sample.link === "gap" ? 1 : state.trustedCount + 1;
     next.push(sample);
   }
@@ -54,7 +62,7 @@ export function gateStage(state: GateState, mode: Mode, next: Stage): Stage<Fix>
   function keepsGoing(before: Sample | null, latest: Sample, sample: Sample): boolean {
     if (!before) return false;
     const expected = pointBetween(before, latest, secondsBetween(before, sample) / secondsBetween(before, latest));
-    return metresBetween(expected, sample) <= metresBetween(latest, expected) / 2;
+    return apartM(latest, sample) + apartM(sample, expected) <= DETOUR * apartM(latest, expected);
   }
 
   function suspect(sample: Sample, follows: boolean): void {
@@ -66,11 +74,23 @@ export function gateStage(state: GateState, mode: Mode, next: Stage): Stage<Fix>
     if (travels || count > state.trustedCount || secondsBetween(first, sample) >= JUMP_STAYS_S) trustSuspects();
   }
 
+  function warmsUp(first: Sample, sample: Sample): boolean {
+    if (first.errorM <= WARM_UP.aboveM || sample.errorM > first.errorM * WARM_UP.betterShare) return false;
+    const metres = apartM(first, sample);
+    return (
+      secondsBetween(first, sample) <= WARM_UP.seconds &&
+      metres > sample.errorM &&
+      metres <= first.errorM + sample.errorM
+    );
+  }
+
   function judge(sample: Sample, latest: Sample, trusted: Sample): void {
     const follows = !outruns(latest, sample, reachMps) || keepsGoing(state.before, latest, sample);
+    if (warmsUp(state.lineStart!, sample) && !state.suspects.length)
+      return trust({ ...sample, timeMs: state.lineStart!.timeMs, link: "gap" });
     if (!state.suspects.length) return follows ? trust(sample) : suspect(sample, false);
     // Waiting makes any jump look reachable, so only a fix that comes back ends it.
-    const cameBack = metresBetween(trusted, sample) < metresBetween(latest, sample);
+    const cameBack = apartM(trusted, sample) < apartM(latest, sample);
     const bridges = secondsBetween(trusted, sample) <= MAX_HOLE_S && !outruns(trusted, sample, reachMps);
     if (!cameBack || !bridges) return suspect(sample, follows);
     state.suspects = [];

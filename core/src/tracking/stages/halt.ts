@@ -1,6 +1,6 @@
-import { type LatLon, metresBetween, pointBetween } from "../../geo";
+import { type LatLon, pointBetween } from "../../geo";
 import { KMH_PER_MPS } from "../limits";
-import { mpsBetween, type Sample, secondsBetween } from "./sample";
+import { apartM, mpsBetween, type Sample, secondsBetween } from "./sample";
 
 const MOVING_MPS = 1 / KMH_PER_MPS;
 /** Above this, nobody is taken for standing: an unhurried walk is twice as fast. */
@@ -55,7 +55,7 @@ export function leaves(halt: Halt, arrival: Sample, sample: Sample): boolean {
 }
 
 function isOutside(halt: Halt, arrival: Sample, sample: Sample): boolean {
-  const awayM = metresBetween(halt.centre, sample);
+  const awayM = apartM(halt.centre, sample);
   const errorM = Math.max(sample.errorM, arrival.errorM);
   if (awayM < (sample.readsStill ? Math.max(READS_STILL_MIN_M, strideRadiusM(errorM)) : strideRadiusM(errorM)))
     return false;
@@ -68,7 +68,7 @@ export function leavingMps({ samples }: Halt, arrival: Sample): number {
   const exit = samples[samples.length - 1];
   const clearM = strideRadiusM(exit.errorM) * 0.75;
   let index = samples.length - 2;
-  while (index >= 0 && metresBetween(samples[index], exit) < clearM) index--;
+  while (index >= 0 && apartM(samples[index], exit) < clearM) index--;
   return mpsBetween(samples[index] ?? arrival, exit);
 }
 
@@ -76,7 +76,7 @@ export function leavingMps({ samples }: Halt, arrival: Sample): number {
 export function departureIndex(halt: Halt, arrival: Sample): number {
   const exit = halt.samples[halt.samples.length - 1];
   const standingMps = standingBelowMps(leavingMps(halt, arrival), exit.errorM);
-  const gainM = (from: Sample): number => metresBetween(from, exit) - standingMps * secondsBetween(from, exit);
+  const gainM = (from: Sample): number => apartM(from, exit) - standingMps * secondsBetween(from, exit);
   const gains = [arrival, ...halt.samples].map(gainM);
   return gains.indexOf(Math.max(...gains)) - 1;
 }

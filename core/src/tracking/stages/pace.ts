@@ -1,7 +1,6 @@
-import { metresBetween } from "../../geo";
 import { KMH_PER_MPS, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
 import type { Mode } from "../model";
-import { mpsBetween, outruns, type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, mpsBetween, outruns, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** A shorter burst is a dash across a road or a GPS catching up, not speed that is held. */
 const HELD_S = 8;
@@ -15,7 +14,9 @@ const MARK_EVERY_S = 5;
 interface Speeding {
   inVehicle: boolean;
   /** Since when the user has been ahead of a second pacer, at a vehicle's speed. */
-  raceStart: Sample;
+  vehicleSince: Sample;
+  /** Since when the user has been gaining on the first one again, as after a red light. */
+  gainingSince: Sample;
   /** A sample every few seconds: the whole way while it may be a bike's descent, else only the latest. */
   marks: Sample[];
   mayBeDescent: boolean;
@@ -31,6 +32,11 @@ export function newPace(): PaceState {
   return { held: [], speeding: null };
 }
 
+/** How far ahead of a pacer who goes at the mode's cap. */
+export function leadOverCapM(from: Sample, to: Sample, mode: Mode): number {
+  return apartM(from, to) - (SPEED_CAP_KMH[mode] / KMH_PER_MPS) * secondsBetween(from, to);
+}
+
 /**
  * Takes out what was travelled above the mode's cap. It races the user against a pacer that goes at the cap, and
  * changes its mind only when the lead is more than GPS error can explain; the verdict then holds from the race's start.
@@ -38,7 +44,6 @@ export function newPace(): PaceState {
 export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
   const capMps = SPEED_CAP_KMH[mode] / KMH_PER_MPS;
   const vehicleMps = VEHICLE_KMH[mode] / KMH_PER_MPS;
-  const leadM = (from: Sample, to: Sample): number => metresBetween(from, to) - capMps * secondsBetween(from, to);
 
   function release(): void {
     const { held } = state;
@@ -54,11 +59,17 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
     }
     const start = state.held[0];
     const seconds = secondsBetween(start, sample);
-    const lead = leadM(start, sample);
+    const lead = leadOverCapM(start, sample, mode);
     state.held.push(sample);
     if (lead <= 0) return release();
     if (seconds >= HELD_S && lead > start.errorM + sample.errorM) {
-      state.speeding = { inVehicle: false, raceStart: start, marks: [start], mayBeDescent: mode === "bike" };
+      state.speeding = {
+        inVehicle: false,
+        vehicleSince: start,
+        gainingSince: sample,
+        marks: [start],
+        mayBeDescent: mode === "bike",
+      };
       speedOn(state.speeding);
     } else if (seconds > MAX_UNDECIDED_S) release();
   }
@@ -70,10 +81,11 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
       if (sample.link === "gap") speeding.mayBeDescent = false;
       if (secondsBetween(mark, sample) < MARK_EVERY_S) continue;
       speeding.marks.push(sample);
-      speeding.inVehicle ||= outruns(speeding.raceStart, sample, vehicleMps);
-      if (mpsBetween(speeding.raceStart, sample) <= vehicleMps) speeding.raceStart = sample;
+      speeding.inVehicle ||= outruns(speeding.vehicleSince, sample, vehicleMps);
+      if (mpsBetween(speeding.vehicleSince, sample) <= vehicleMps) speeding.vehicleSince = sample;
     }
     state.held = state.held.slice(-1);
+    speeding.gainingSince = state.held[0];
     const seconds = secondsBetween(speeding.marks[0], state.held[0]);
     if (speeding.inVehicle || seconds > MAX_DESCENT_S) speeding.mayBeDescent = false;
     if (!speeding.mayBeDescent) speeding.marks = speeding.marks.slice(-1);
@@ -82,9 +94,10 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
   function whileSpeeding(speeding: Speeding, sample: Sample): void {
     const start = state.held[0];
     const seconds = secondsBetween(start, sample);
-    const lead = leadM(start, sample);
+    const lead = leadOverCapM(start, sample, mode);
     state.held.push(sample);
-    if (lead >= 0) return speedOn(speeding);
+    if (leadOverCapM(speeding.gainingSince, sample, mode) <= 0) speeding.gainingSince = sample;
+    if (lead >= 0 || outruns(speeding.gainingSince, sample, capMps)) return speedOn(speeding);
     if (seconds >= HALT_S || (!speeding.inVehicle && -lead > start.errorM + sample.errorM)) slowDown(speeding);
   }
 

@@ -1,4 +1,4 @@
-import { type LatLon, metresBetween } from "../../geo";
+import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
 
 /**
  * How a sample follows the one before it:
@@ -32,15 +32,22 @@ export interface Stage<Input = Sample> {
   finish(): void;
 }
 
+/** Flat-earth metres, for the many decisions made at each fix. What is summed uses the haversine. */
+export function apartM(a: LatLon, b: LatLon): number {
+  const north = b.lat - a.lat;
+  const east = (b.lon - a.lon) * Math.cos(a.lat * RADIANS_PER_DEGREE);
+  return METRES_PER_DEGREE * Math.sqrt(north * north + east * east);
+}
+
 export function secondsBetween(from: { timeMs: number }, to: { timeMs: number }): number {
   return (to.timeMs - from.timeMs) / 1000;
 }
 
 export function mpsBetween(from: LatLon & { timeMs: number }, to: LatLon & { timeMs: number }): number {
-  return from.timeMs === to.timeMs ? 0 : metresBetween(from, to) / secondsBetween(from, to);
+  return from.timeMs === to.timeMs ? 0 : apartM(from, to) / secondsBetween(from, to);
 }
 
 /** Whether getting from one to the other takes more than `mps`, even if both errors point the worst way. */
 export function outruns(from: Sample, to: Sample, mps: number): boolean {
-  return metresBetween(from, to) > mps * secondsBetween(from, to) + from.errorM + to.errorM;
+  return apartM(from, to) > mps * secondsBetween(from, to) + from.errorM + to.errorM;
 }

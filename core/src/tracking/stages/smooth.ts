@@ -1,6 +1,6 @@
-import { metresBetween, pointBetween } from "../../geo";
+import { pointBetween } from "../../geo";
 import type { Mode } from "../model";
-import { type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** Three fixes within this time lie on a straight line but for noise, so they show how much of it there is. */
 const DENSE_SPAN_S = 4.5;
@@ -46,16 +46,15 @@ export function smoothStage(state: SmoothState, mode: Mode, next: Stage): Stage 
     const toMiddleS = secondsBetween(before, middle);
     const spanS = secondsBetween(before, after);
     const expected = pointBetween(before, after, toMiddleS / spanS);
-    const missM = metresBetween(expected, middle);
+    const missM = apartM(expected, middle);
     const known = state.jitterM ?? middle.errorM * JITTER_SHARE;
     // A sharp corner misses too, so no single miss may raise the estimate much.
     if (spanS <= DENSE_SPAN_S) state.jitterM = known + (Math.min(missM, 3 * known + 0.1) - known) / JITTER_MEMORY_FIXES;
 
     const bendM = (MAX_ACCELERATION_MPS2 * toMiddleS * (spanS - toMiddleS)) / 2;
-    if (missM > Math.max(middle.errorM, known / JITTER_SHARE) + bendM && metresBetween(before, after) < 2 * missM)
-      return;
+    if (missM > Math.max(middle.errorM, known / JITTER_SHARE) + bendM && apartM(before, after) < 2 * missM) return;
     if (spanS > DENSE_SPAN_S) return passAsItIs(middle);
-    if (spanS > AVERAGED_SPAN_S || metresBetween(before, after) > middle.errorM * AVERAGED_WITHIN[mode]) {
+    if (spanS > AVERAGED_SPAN_S || apartM(before, after) > middle.errorM * AVERAGED_WITHIN[mode]) {
       return pass(middle, middle.lat, middle.lon, known, 1);
     }
     const mean = pointBetween(middle, expected, 2 / 3);
@@ -69,6 +68,7 @@ export function smoothStage(state: SmoothState, mode: Mode, next: Stage): Stage 
       const near = sample.link === "step" && secondsBetween(last!, sample) <= NEIGHBOUR_S;
       if (middle && near) passBetween(before!, middle, sample);
       else if (middle) passAsItIs(middle);
+      if (sample.link === "gap") state.jitterM = null;
       if (near) state.middle = sample;
       else passAsItIs(sample);
     },

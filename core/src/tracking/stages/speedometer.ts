@@ -1,5 +1,4 @@
-import { metresBetween } from "../../geo";
-import { type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** Ten seconds, less the wobble of the phone's clock. */
 const WINDOW_S = 9.9;
@@ -26,8 +25,8 @@ export function speedometerStage(state: SpeedometerState): Stage {
       while (window.length > 2 && secondsBetween(window[1], sample) >= WINDOW_S) window.shift();
       const seconds = secondsBetween(window[0], sample);
       const middle = window[window.length >> 1];
-      const straightM = metresBetween(window[0], sample);
-      const bentM = metresBetween(window[0], middle) + metresBetween(middle, sample);
+      const straightM = apartM(window[0], sample);
+      const bentM = apartM(window[0], middle) + apartM(middle, sample);
       // A bend counts only once it is more than noise could make.
       const metres = bentM - straightM > middle.errorM / 2 ? bentM : straightM;
       state.mps = seconds < MIN_WINDOW_S ? 0 : metres / seconds;

@@ -1,4 +1,4 @@
-import { metresBetween } from "../../geo";
+import { MAX_HOLE_S } from "../limits";
 import {
   CLEARLY_MOVING_MPS,
   departureIndex,
@@ -8,7 +8,7 @@ import {
   standingBelowMps,
   strideRadiusM,
 } from "./halt";
-import { mpsBetween, type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, mpsBetween, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** A stop up to this long is moving time; a longer one is left out whole. */
 const SHORT_STOP_S = 60;
@@ -34,18 +34,21 @@ export interface StopsState {
   halt: Halt | null;
   /** The halt has turned out to be a long stop. */
   stopped: boolean;
+  /** The last halt's edge was crossed too slowly to count as moving, so its stop goes on. */
+  creeping: boolean;
 }
 
 export function newStops(): StopsState {
-  return { arrival: null, heading: null, halt: null, stopped: false };
+  return { arrival: null, heading: null, halt: null, stopped: false, creeping: false };
 }
 
 /** Finds when each stop began and ended, and replaces its drift with one link. */
 export function stopsStage(state: StopsState, next: Stage): Stage {
-  function arrive(sample: Sample): void {
+  function arrive(sample: Sample, creeping = false): void {
     state.arrival = sample;
     state.halt = null;
-    state.stopped = false;
+    state.stopped = state.creeping = creeping;
+    if (creeping) state.heading = null;
   }
 
   function headFrom(from: Sample, mark: Sample, travelMps: number): void {
@@ -55,7 +58,7 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
   function progresses({ from, standingMps }: Heading, arrival: Sample, sample: Sample): boolean {
     const seconds = secondsBetween(arrival, sample);
     if (state.halt && seconds > SHORT_STOP_S) return false;
-    return metresBetween(from, sample) - metresBetween(from, arrival) >= standingMps * seconds;
+    return apartM(from, sample) - apartM(from, arrival) >= standingMps * seconds;
   }
 
   function advance({ mark }: Heading, arrival: Sample, sample: Sample): void {
@@ -64,40 +67,43 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
       depart(state.halt, arrival);
     } else next.push(sample);
     arrive(sample);
-    if (metresBetween(mark, sample) >= strideRadiusM(sample.errorM)) headFrom(mark, sample, mpsBetween(mark, sample));
+    if (apartM(mark, sample) >= strideRadiusM(sample.errorM)) headFrom(mark, sample, mpsBetween(mark, sample));
   }
 
-  function depart(halt: Halt, arrival: Sample): void {
+  /** Passes the halt on, and says whether it was a long stop right up to its end. */
+  function depart(halt: Halt, arrival: Sample): boolean {
     const index = departureIndex(halt, arrival);
     const departure = halt.samples[index] ?? arrival;
     const seconds = secondsBetween(arrival, departure);
-    const metres = metresBetween(arrival, departure);
-    const isLong = seconds > SHORT_STOP_S && metres < seconds * standingBelowMps(0, departure.errorM);
+    const metres = apartM(arrival, departure);
+    const isLong =
+      (seconds > SHORT_STOP_S || state.creeping) && metres < seconds * standingBelowMps(0, departure.errorM);
     if (isLong) next.push({ ...departure, link: metres > strideRadiusM(departure.errorM) ? "creep" : "rest" });
     const first = isLong ? index + 1 : seconds < TURN_S ? 0 : index;
     for (const sample of halt.samples.slice(first)) next.push(sample);
+    return isLong && secondsBetween(departure, halt.samples[halt.samples.length - 1]) < TURN_S / 2;
   }
 
   function linger(arrival: Sample, sample: Sample): void {
     const halt = (state.halt ??= { centre: arrival, samples: [], outside: false });
     if (leaves(halt, arrival, sample)) {
-      depart(halt, arrival);
-      arrive(sample);
-      return headFrom(arrival, sample, leavingMps(halt, arrival));
+      headFrom(arrival, sample, leavingMps(halt, arrival));
+      return arrive(sample, depart(halt, arrival));
     }
     const overS = secondsBetween(arrival, sample) - SHORT_STOP_S;
-    if (state.stopped || overS <= 0 || halt.outside) return;
+    if (state.stopped || overS <= 0 || mpsBetween(arrival, sample) >= standingBelowMps(0, sample.errorM)) return;
     const recent = halt.samples[Math.max(0, halt.samples.length - 1 - MOVING_OFF_FIXES)];
     state.stopped = overS > MOVING_OFF_GRACE_S || mpsBetween(recent, sample) < CLEARLY_MOVING_MPS;
   }
 
-  /** The line ends in a halt, with nothing to show how it would have gone on. */
-  function settle(): void {
+  /** The line ends in a halt. `after` starts the next one, if there is any. */
+  function settle(after?: Sample): void {
     const { arrival, halt, heading } = state;
     if (!arrival || !halt) return;
     const last = halt.samples[halt.samples.length - 1];
-    const isShort = secondsBetween(arrival, last) <= SHORT_STOP_S;
-    const cleared = metresBetween(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM));
+    const isShort =
+      secondsBetween(arrival, last) <= SHORT_STOP_S && !(after && secondsBetween(last, after) > MAX_HOLE_S);
+    const cleared = apartM(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM));
     if (cleared && !last.readsStill && leavingMps(halt, arrival) > CLEARLY_MOVING_MPS) depart(halt, arrival);
     else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "step" });
   }
@@ -106,7 +112,7 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
     push(sample) {
       const { arrival, heading } = state;
       if (sample.link !== "step") {
-        settle();
+        settle(sample);
         arrive(sample);
         state.heading = null;
         next.push(sample);

@@ -2,7 +2,7 @@ import { distanceToRoute } from "../lakes";
 import { KMH_PER_MPS } from "./limits";
 import type { LiveReading, Mode, TrackerOptions, TrackerStatus } from "./model";
 import type { PipelineState } from "./pipeline";
-import { CLEARLY_MOVING_MPS } from "./stages/halt";
+import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/halt";
 import { leadOverCapM } from "./stages/pace";
 import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
 
@@ -10,12 +10,11 @@ import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
 const PATIENCE = { intervals: 2.5, minMs: 15_000, maxMs: 150_000 };
 /** How much of a long interval is still remembered one fix later. */
 const INTERVAL_MEMORY = 0.9;
-/** The readout catches up at a few times the current speed instead of leaping. */
-const CATCH_UP = { speeds: 2.5, minMps: 1.5 };
+/** The readout catches up at a few times the current speed, or faster from far behind, instead of leaping. */
+const CATCH_UP = { speeds: 2.5, minMps: 1.5, withinS: 8 };
 /** How much of the speed may be noise, and for how long such a change is eased in. */
 const STEADY = { mpsPerJitterM: 0.5, memoryMs: 8000 };
-/** Out of a halt, the readout waits until the position is this many errors away. */
-const CLEAR_ERRORS = 2;
+
 /** Slow for this long, yet not standing as at a red light: "too fast" would now be a false claim. */
 const GOT_OFF = { seconds: 30, mps: 0.9 };
 
@@ -42,8 +41,9 @@ export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, t
     live.intervalMs = Math.max(Math.min(elapsedMs, PATIENCE.maxMs), live.intervalMs * INTERVAL_MEMORY);
   }
   live.mps = steadied(live.mps, stages, elapsedMs);
-  const reachM = (Math.max(CATCH_UP.minMps, CATCH_UP.speeds * stages.speedometer.mps) * elapsedMs) / 1000;
-  live.distanceM += Math.max(0, Math.min(reachM, expectedDistanceM(stages, mode) - live.distanceM));
+  const behindM = Math.max(0, expectedDistanceM(stages, mode) - live.distanceM);
+  const catchUpMps = Math.max(CATCH_UP.minMps, CATCH_UP.speeds * stages.speedometer.mps, behindM / CATCH_UP.withinS);
+  live.distanceM += Math.min(behindM, (catchUpMps * elapsedMs) / 1000);
 }
 
 /** The speed of the last ten seconds, held still against changes that the measured jitter explains. */
@@ -61,7 +61,7 @@ function expectedDistanceM({ gate, ledger, pace, speedometer, stops }: PipelineS
   if (pace.speeding || stops.stopped || speedometer.mps < CLEARLY_MOVING_MPS) return sureM;
   if (leadOverCapM(pace.held[0], newest, mode) > newest.errorM / 2) return sureM;
   const aheadM = apartM(arrival, newest);
-  const mayBeDrift = (stops.halt || !stops.heading) && (newest.readsStill || aheadM < CLEAR_ERRORS * arrival.errorM);
+  const mayBeDrift = (stops.halt || !stops.heading) && aheadM < strideRadiusM(arrival.errorM, newest.readsStill);
   return mayBeDrift ? sureM : sureM + aheadM;
 }
 

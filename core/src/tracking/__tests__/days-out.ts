@@ -27,6 +27,7 @@ const kilometre = { m: [1000, 30], s: [720, 15], covered: [1000, 30] };
 const interrupted = (seed: number, middle: (day: Day) => Day, sky = RECEPTION.openSky) =>
   middle(new Day(seed, sky).go(500, 5)).go(500, 5);
 const lights = (kmh: number) => (day: Day) => day.go(15, 8).go(500, kmh).go(20, 6).stand(40);
+const zero = () => ({ speedMps: 0 });
 const zigzag = (legs: number, m: number) => Array.from({ length: legs }, (_, leg) => (leg % 2 ? [m, 0] : [0, m]));
 const switchbacks = Array.from({ length: 20 }, (_, leg) => [leg % 2 ? 60 : -60, 8]);
 const lap = Array.from({ length: 40 }, (_, leg) => [
@@ -119,6 +120,12 @@ export const DAYS_OUT: DayOut[] = [
     s: [720, 40],
   }),
   out("lunch without a signal", "walk", (s) => interrupted(s, (d) => d.stand(3600, weak)), kilometre),
+  out(
+    "a phone that always reports no speed",
+    "walk",
+    (s) => new Day(s).repeat(4, (d) => d.go(250, 5, zero).stand(90, zero)),
+    { m: [1000, 45], s: [720, 20] },
+  ),
   out("a wait before setting off", "walk", (s) => new Day(s).stand(600).go(1000, 5), kilometre),
 
   out(

@@ -1,4 +1,4 @@
-import { pointBetween } from "../../geo";
+import { type LatLon, pointBetween } from "../../geo";
 import { KMH_PER_MPS, MAX_HOLE_S, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
 import type { Fix, Mode } from "../model";
 import { apartM, outruns, type Sample, secondsBetween, type Stage } from "./sample";
@@ -19,8 +19,13 @@ const DETOUR = 2;
 /** A receiver that has just woken closes in on the position. A better fix that rules out the start moves it. */
 const WARM_UP = { seconds: 10, aboveM: 10, betterShare: 0.75 };
 
+/** A phone whose speed stays zero over this distance has no speed to report. */
+const ZERO_SPEED_WITHIN_M = 100;
+
 export interface GateState {
   segment: number;
+  /** Where the reported speed became zero. */
+  zeroSince: LatLon | null;
   /** The last two usable fixes, trusted or not. */
   before: Sample | null;
   latest: Sample | null;
@@ -34,7 +39,16 @@ export interface GateState {
 }
 
 export function newGate(): GateState {
-  return { segment: 0, before: null, latest: null, trusted: null, lineStart: null, trustedCount: 0, suspects: [] };
+  return {
+    segment: 0,
+    zeroSince: null,
+    before: null,
+    latest: null,
+    trusted: null,
+    lineStart: null,
+    trustedCount: 0,
+    suspects: [],
+  };
 }
 
 export function isUsable({ lat, lon, accuracyM }: Fix): boolean {
@@ -107,7 +121,9 @@ export function gateStage(state: GateState, mode: Mode, next: Stage): Stage<Fix>
 
       const link = seconds > MAX_HOLE_S ? "gap" : "step";
       const { timeMs, lat, lon } = fix;
-      const sample: Sample = { timeMs, lat, lon, errorM, jitterM: 0, readsStill: fix.speedMps === 0, link };
+      state.zeroSince = fix.speedMps === 0 ? (state.zeroSince ?? { lat, lon }) : null;
+      const readsStill = state.zeroSince !== null && apartM(state.zeroSince, fix) < ZERO_SPEED_WITHIN_M;
+      const sample: Sample = { timeMs, lat, lon, errorM, jitterM: 0, readsStill, link };
       if (link === "step") judge(sample, latest!, trusted!);
       else {
         trustSuspects();

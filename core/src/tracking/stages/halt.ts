@@ -36,8 +36,8 @@ export function standingBelowMps(travelMps: number, errorM: number): number {
   return Math.max(MOVING_MPS * (1 - blur / 2), Math.min(travelMps / 2, CLEARLY_MOVING_MPS));
 }
 
-export function strideRadiusM(errorM: number): number {
-  return Math.max(STRIDE_OFF.minM, errorM * STRIDE_OFF.errors);
+export function strideRadiusM(errorM: number, readsStill = false): number {
+  return Math.max(readsStill ? READS_STILL_MIN_M : STRIDE_OFF.minM, errorM * STRIDE_OFF.errors);
 }
 
 /** Adds a sample, and says whether the user has left. */
@@ -57,8 +57,7 @@ export function leaves(halt: Halt, arrival: Sample, sample: Sample): boolean {
 function isOutside(halt: Halt, arrival: Sample, sample: Sample): boolean {
   const awayM = apartM(halt.centre, sample);
   const errorM = Math.max(sample.errorM, arrival.errorM);
-  if (awayM < (sample.readsStill ? Math.max(READS_STILL_MIN_M, strideRadiusM(errorM)) : strideRadiusM(errorM)))
-    return false;
+  if (awayM < strideRadiusM(errorM, sample.readsStill)) return false;
   if (awayM > Math.min(MAX_RADIUS_M, Math.max(DRIFT_OFF.minM, errorM * DRIFT_OFF.errors))) return true;
   return leavingMps(halt, arrival) > CLEARLY_MOVING_MPS;
 }

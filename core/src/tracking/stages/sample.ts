@@ -20,7 +20,7 @@ export interface Sample extends LatLon {
   errorM: number;
   /** The part of the error that changes from one fix to the next. */
   jitterM: number;
-  /** The phone reported a speed of zero. Some always do, so it is only a hint. */
+  /** The phone reported a speed of zero. Some do so on the move, so it is only a hint. */
   readsStill: boolean;
   link: Link;
 }

@@ -103,8 +103,8 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
     const last = halt.samples[halt.samples.length - 1];
     const isShort =
       secondsBetween(arrival, last) <= SHORT_STOP_S && !(after && secondsBetween(last, after) > MAX_HOLE_S);
-    const cleared = apartM(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM));
-    if (cleared && !last.readsStill && leavingMps(halt, arrival) > CLEARLY_MOVING_MPS) depart(halt, arrival);
+    const cleared = apartM(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM), last.readsStill);
+    if (cleared && leavingMps(halt, arrival) > CLEARLY_MOVING_MPS) depart(halt, arrival);
     else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "step" });
   }
 

@@ -133,6 +133,16 @@ describe("fixes", () => {
     expect(phone.gpsRunning).toBe(true);
   });
 
+  test("live speed is within 0.5 km/h on average of a steady walk under open sky", async () => {
+    const errors = [];
+    for (const fix of alongRoute({ lengthM: 600, seed: 7 })) {
+      await travel([fix]);
+      errors.push(Math.abs(app.shown("liveReading").speedKmh - 5));
+    }
+    const settled = errors.slice(10);
+    expect(settled.reduce((sum, error) => sum + error) / settled.length).toBeLessThan(0.5);
+  });
+
   test("a nearly full session is finished, and recording goes on in a new one", async () => {
     await travel(alongRoute({ lengthM: 300 }));
     phone.sqlite.file.exec("update sessions set point_count = 98900");

@@ -34,7 +34,7 @@ test("Friends: search, send, withdraw, decline, accept and remove, and the last 
   await expect(page.getByText("Requests sent (1)")).toBeVisible();
 
   await leaveAndReturn(other.page);
-  await other.page.getByRole("tab", { name: "You, waiting for you: 1" }).click();
+  await other.page.getByRole("tab", { name: "Waiting: 1, You" }).click();
   await other.page.getByRole("button", { name: "Friends 1" }).click();
   await expect(person(other.page, ONE)).toBeVisible();
   await other.photograph("friends-request");

@@ -71,7 +71,7 @@ test("check 11: a friend's Tisza bike tour is pending on the calendar, and Accep
     await expect(region(a.page, "6 November 2027")).toContainText("08:15");
 
     await leaveAndReturn(b.page);
-    await expect(b.page.getByRole("tab", { name: "You, waiting for you: 1" })).toBeVisible();
+    await expect(b.page.getByRole("tab", { name: "Waiting: 1, You" })).toBeVisible();
     await b.photograph("you-badges");
     await b.page.getByRole("button", { name: "Calendar 1" }).click();
     await region(b.page, "Waiting for you")

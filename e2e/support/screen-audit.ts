@@ -14,9 +14,9 @@ const LOOKS: Record<string, Look> = {
   tight: { colorScheme: "light", viewport: { width: 320, height: 640 }, language: "hu-HU", largeText: true },
 };
 
-/** Maps, tab labels, icons and pictures keep their size on a phone. */
+/** The header, maps, tab labels, icons and pictures keep their size on a phone. */
 const FIXED_SIZE =
-  '[role="tablist"], [role="img"], [aria-label^="Map:"], [aria-label^="Térkép:"], [aria-hidden="true"]';
+  'h1, [role="tablist"], [role="img"], [aria-label^="Map:"], [aria-label^="Térkép:"], [aria-hidden="true"]';
 
 const visibleTexts = `[...document.querySelectorAll("[dir], input, textarea")].filter((text) => text.checkVisibility())`;
 
@@ -35,7 +35,8 @@ const cutOffTexts = `${visibleTexts}
   .filter((text) => text.tagName !== "INPUT" && !text.closest('[role="img"], [aria-hidden="true"]'))
   .filter((text) => {
     const { left, right } = text.getBoundingClientRect();
-    return left < -1 || right > innerWidth + 1 || (text.clientWidth && text.scrollWidth > text.clientWidth + 1);
+    const scrolls = getComputedStyle(text.closest('[role$="group"]')?.parentElement.parentElement ?? text).overflowX === "auto";
+    return (!scrolls && (left < -1 || right > innerWidth + 1)) || (text.clientWidth && text.scrollWidth > text.clientWidth + 1);
   })
   .map((text) => text.textContent)`;
 
@@ -75,7 +76,6 @@ export async function auditScreen(page: Page, path: string) {
   for (const [name, look] of Object.entries(LOOKS)) {
     await wear(page, look);
     await page.screenshot({ path: `${path}-${name}.png` });
-    if (!process.env.AUDIT) continue;
     expect.soft(await page.evaluate(cutOffTexts), `text cut off in ${path}-${name}.png`).toEqual([]);
     expect.soft(await seriousViolations(page), `accessibility of ${path}-${name}.png`).toEqual([]);
   }

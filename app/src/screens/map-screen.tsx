@@ -42,6 +42,7 @@ export function MapScreen(): ReactElement {
       <View style={[PAGE_CONTENT, styles.filters]}>
         <LakePicker value={lakeId} onChange={chooseLake} />
         <Choices
+          oneLine
           label={t("map.places")}
           options={PLACE_CATEGORIES.map((value) => ({
             value,

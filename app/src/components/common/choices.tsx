@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
@@ -13,18 +13,29 @@ interface Props<Value> {
   /** A list makes the chips checkboxes; a single value makes them radio buttons. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;
+  /** For filters, which must leave room for what they filter: the row scrolls sideways where it would wrap. */
+  oneLine?: boolean;
 }
 
 /** A row of chips that wraps when the words need it. */
-export function Choices<Value extends string>({ label, options, chosen, onPress }: Props<Value>): ReactElement {
+export function Choices<Value extends string>({
+  label,
+  options,
+  chosen,
+  onPress,
+  oneLine,
+}: Props<Value>): ReactElement {
   const { colors } = useTrailTheme();
   const single = typeof chosen === "string";
-  return (
-    <View role={single ? "radiogroup" : "group"} aria-label={label} style={styles.row}>
+  const [fill, ink] = single
+    ? [colors.primary, colors.onPrimary]
+    : [colors.primaryContainer, colors.onPrimaryContainer];
+  const chips = (
+    <View role={single ? "radiogroup" : "group"} aria-label={label} style={[styles.row, !oneLine && styles.wrapping]}>
       {options.map((option) => {
         const checked = single ? chosen === option.value : chosen.includes(option.value);
-        const color = checked ? colors.onPrimary : colors.onSurface;
-        const backgroundColor = checked ? colors.primary : colors.surface;
+        const color = checked ? ink : colors.onSurface;
+        const backgroundColor = checked ? fill : colors.surface;
         return (
           <TouchableRipple
             key={option.value}
@@ -45,16 +56,31 @@ export function Choices<Value extends string>({ label, options, chosen, onPress 
       })}
     </View>
   );
+  return oneLine ? (
+    <ScrollView
+      horizontal
+      style={styles.scroller}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.line}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  row: { flexGrow: 1, flexDirection: "row", gap: SPACE.xs },
+  wrapping: { flexGrow: 0, flexWrap: "wrap" },
+  scroller: { flexGrow: 0 },
+  line: { flexGrow: 1 },
   chip: {
     flexGrow: 1,
     maxWidth: "100%",
     minHeight: TOUCH_TARGET,
     justifyContent: "center",
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     borderRadius: CORNER,
     borderWidth: 1,
   },

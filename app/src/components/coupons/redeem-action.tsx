@@ -2,6 +2,7 @@ import type { Coupon } from "@lake-trail/core/contracts";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ApiError } from "@/api/api-error";
 import { describeFailure } from "@/api/describe-failure";
 import type { StoredCoupon } from "@/data/schema";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -16,17 +17,22 @@ export function RedeemAction({ stored, coupon }: { stored: StoredCoupon; coupon:
   const [confirming, setConfirming] = useState(false);
   const redeem = useMutation({ mutationFn: () => redeemCoupon(stored, coupon), onSettled: () => setConfirming(false) });
   const usable = statusOf(stored) === "issued";
+  const wasOffline = redeem.error instanceof ApiError && redeem.error.kind === "offline";
+  const ask = (): void => {
+    redeem.reset();
+    setConfirming(true);
+  };
 
   return (
     <>
       {usable && !online ? (
         <Notice tone="warning" icon="cloud-off-outline" message={t("coupons.connect")} />
-      ) : redeem.error ? (
+      ) : redeem.error && !wasOffline ? (
         <Notice tone="error" message={describeFailure(redeem.error)} />
       ) : (
         usable && <Notice message={t("coupons.redeemHint")} />
       )}
-      <ActionButton large label={t("coupons.redeem")} disabled={!usable} onPress={() => setConfirming(true)} />
+      <ActionButton large label={t("coupons.redeem")} disabled={!usable} onPress={ask} />
       <ConfirmSheet
         visible={confirming}
         title={t("coupons.confirm.title")}

@@ -18,12 +18,14 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
     <View style={styles.rows}>
       <LakePicker value={filter.lake} onChange={(lake) => onChange({ ...filter, lake })} />
       <Choices
+        oneLine
         label={t("leaderboard.period")}
         options={PERIODS.map((value) => ({ value, label: t(`leaderboard.periods.${value}`) }))}
         chosen={filter.period}
         onPress={(period) => onChange({ ...filter, period })}
       />
       <Choices
+        oneLine
         label={t("common.mode")}
         options={LEADERBOARD_MODES.map((value) => ({
           value,

@@ -59,7 +59,7 @@ export function DrawnSurface(props: SurfaceProps): ReactElement {
           ))}
         </G>
       </Svg>
-      <TownLabels towns={lake.towns} size={size} marks={pins} toView={toView} />
+      <TownLabels lake={lake} size={size} marks={pins} toView={toView} />
       {pins.map((pin) => (
         <Pressable
           key={pin.id}

@@ -12,16 +12,16 @@ export const MARK_SIDE = TOUCH_TARGET;
 export function PinMark({ face }: Pick<MapPin, "face">): ReactElement {
   const { colors } = useTrailTheme();
   const cluster = typeof face === "number";
-  const backgroundColor = cluster ? colors.primary : colors.tertiary;
+  const [backgroundColor, borderColor] = cluster ? [colors.primary, colors.surface] : [colors.surface, colors.primary];
   return (
     <View style={styles.box}>
-      <View style={[styles.disc, cluster && styles.cluster, { backgroundColor, borderColor: colors.surface }]}>
+      <View style={[styles.disc, cluster && styles.cluster, { backgroundColor, borderColor }]}>
         {cluster ? (
           <Text variant="labelMedium" allowFontScaling={false} style={{ color: colors.onPrimary }}>
             {face}
           </Text>
         ) : (
-          <Glyph name={face} size={16} color={colors.onTertiary} />
+          <Glyph name={face} size={16} color={colors.primary} />
         )}
       </View>
     </View>

@@ -30,7 +30,7 @@ export function TopBar({ title, onBack, action }: Props): ReactElement {
           <AppMark size={32} />
         </View>
       )}
-      <Text role="heading" aria-level={1} variant="titleMedium" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text role="heading" aria-level={1} variant="titleMedium" allowFontScaling={false} style={styles.title}>
         {title}
       </Text>
       {action}

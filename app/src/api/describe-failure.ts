@@ -1,7 +1,7 @@
 import type { ErrorCode } from "@lake-trail/core/contracts";
 import { i18n } from "@/i18n";
 import type { en } from "@/i18n/en";
-import { ApiError } from "./api-error";
+import { CallFailure } from "./call-failure";
 
 type Wording = keyof typeof en.account.failures;
 
@@ -19,6 +19,6 @@ export function describeRefusal(code: ErrorCode, retryAfterSeconds = 60): string
 
 /** A sentence in the user's language for anything that a request threw. */
 export function describeFailure(error: unknown): string {
-  if (!(error instanceof ApiError)) return i18n.t("common.failed.message");
+  if (!(error instanceof CallFailure)) return i18n.t("common.failed.message");
   return error.code ? describeRefusal(error.code, error.retryAfterSeconds) : i18n.t(`account.failures.${error.kind}`);
 }

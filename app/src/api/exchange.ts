@@ -9,7 +9,7 @@ import {
 } from "@lake-trail/core/contracts";
 import { onlineManager } from "@tanstack/react-query";
 import { API_URL } from "./address";
-import { ApiError } from "./api-error";
+import { CallFailure } from "./call-failure";
 
 const TIMEOUT_MS = 15_000;
 /** A full page of points is about 700 KB, which this allows at the 50 kbit/s of a poor rural signal. */
@@ -22,7 +22,7 @@ export async function exchange<Name extends EndpointName>(
   input: InputOf<Name>,
   accessToken?: string,
 ): Promise<ResponseOf<Name>> {
-  if (!onlineManager.isOnline()) throw new ApiError("offline", { message: "The phone is offline." });
+  if (!onlineManager.isOnline()) throw new CallFailure("offline", { message: "The phone is offline." });
   const endpoint: Endpoint = ENDPOINTS[name];
   const { body, ...address } = input as { params?: object; query?: object; body?: unknown };
   const controller = new AbortController();
@@ -39,10 +39,10 @@ export async function exchange<Name extends EndpointName>(
     });
     const answer: unknown = await reply.json();
     if (reply.ok) return endpoint.response.parse(answer) as ResponseOf<Name>;
-    throw new ApiError(reply.status < 500 ? "refused" : "unreachable", errorSchema.parse(answer));
+    throw new CallFailure(reply.status < 500 ? "refused" : "unreachable", errorSchema.parse(answer));
   } catch (error) {
     // That includes the answer of a hotel's login page or a proxy: only our server's own words are a refusal.
-    throw error instanceof ApiError ? error : new ApiError("unreachable", { message: String(error) });
+    throw error instanceof CallFailure ? error : new CallFailure("unreachable", { message: String(error) });
   } finally {
     clearTimeout(timer);
   }

@@ -1,12 +1,12 @@
 import { type EndpointName, ENDPOINTS, type InputOf, type ResponseOf } from "@lake-trail/core/contracts";
 import { getDefaultStore } from "jotai";
 import { currentUserIdAtom } from "@/atoms/user";
-import { isRefusal } from "./api-error";
+import { isRefusal } from "./call-failure";
 import { exchange } from "./exchange";
 import { accessTokenFor } from "./tokens";
 
 /**
- * Calls the API, and throws an `ApiError` if that fails. Work that spans several calls passes the `userId` that it
+ * Calls the API, and throws an `CallFailure` if that fails. Work that spans several calls passes the `userId` that it
  * began with: if someone else has signed in since, the call fails.
  */
 export async function request<Name extends EndpointName>(

@@ -2,7 +2,7 @@ import type { Tokens } from "@lake-trail/core/contracts";
 import { jwtDecode } from "jwt-decode";
 import { createQueue } from "@/utils/queue";
 import { createSignal } from "@/utils/signal";
-import { ApiError, isRefusal } from "./api-error";
+import { CallFailure, isRefusal } from "./call-failure";
 import { exchange } from "./exchange";
 import { keychain } from "./keychain";
 
@@ -47,7 +47,8 @@ async function refresh(userId: string): Promise<string> {
     inTurn(async () => (await held("refreshToken", userId)) === refreshToken && work());
   try {
     // As on a phone set up from a backup, which brings the database and not the keychain.
-    if (!refreshToken) throw new ApiError("refused", { code: "refresh_refused", message: "This phone has no token." });
+    if (!refreshToken)
+      throw new CallFailure("refused", { code: "refresh_refused", message: "This phone has no token." });
     const tokens = await exchange("refreshTokens", { body: { refreshToken } });
     await unlessReplaced(() => store(tokens));
     return tokens.accessToken;

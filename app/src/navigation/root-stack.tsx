@@ -12,7 +12,7 @@ import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
-import { FriendsScreen } from "@/screens/friends-screen";
+import { FriendListScreen } from "@/screens/friend-list-screen";
 import { MissingScreen } from "@/screens/missing-screen";
 import { PlanScreen } from "@/screens/plan-screen";
 import { PlanTourScreen } from "@/screens/plan-tour-screen";
@@ -93,7 +93,7 @@ export function RootStack(): ReactElement | null {
       </Stack.Group>
 
       <Stack.Group navigationKey="social">
-        <Stack.Screen name="Friends" component={FriendsScreen} options={{ title: t("common.you.friends") }} />
+        <Stack.Screen name="Friends" component={FriendListScreen} options={{ title: t("common.you.friends") }} />
         <Stack.Screen name="Calendar" component={CalendarScreen} options={{ title: t("common.you.calendar") }} />
         <Stack.Screen name="Plan" component={PlanScreen} options={{ title: t("plans.titles.plan") }} />
         <Stack.Screen

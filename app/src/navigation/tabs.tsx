@@ -16,9 +16,9 @@ import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
 import { SOCIAL_POLL_MS, useSocialBadges } from "@/hooks/social/useSocialLists";
 import { usePreloadedCertificateFonts } from "@/hooks/certificate/useCertificateFonts";
-import { HomeScreen } from "@/screens/home-screen";
+import { LakeChoiceScreen } from "@/screens/lake-choice-screen";
 import { LeaderboardScreen } from "@/screens/leaderboard-screen";
-import { MapScreen } from "@/screens/map-screen";
+import { ExploreScreen } from "@/screens/explore-screen";
 import { MedalsScreen } from "@/screens/medals-screen";
 import { YouScreen } from "@/screens/you-screen";
 
@@ -67,8 +67,8 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
 
   return (
     <Tab.Navigator tabBar={tabBar} screenOptions={({ route }) => optionsOf(route.name)}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Home" component={LakeChoiceScreen} />
+      <Tab.Screen name="Map" component={ExploreScreen} />
       <Tab.Screen name="Medals" component={MedalsScreen} />
       <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Tab.Screen name="You" component={YouScreen} options={amount > 0 ? waiting : {}} />

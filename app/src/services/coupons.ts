@@ -1,7 +1,7 @@
 import { couponStatusAt, type CouponStatus } from "@lake-trail/core/awards";
 import type { Coupon } from "@lake-trail/core/contracts";
 import uuid from "react-native-uuid";
-import { isRefusal } from "@/api/api-error";
+import { isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { updateCoupon } from "@/data/coupons";
 import { write } from "@/data/database";

@@ -2,7 +2,7 @@ import type { Context } from "../services/context";
 import {
   answerFriend,
   listFriends,
-  removeFriend,
+  dropFriend,
   requestFriend,
   searchPeople,
   withdrawRequest,
@@ -24,7 +24,7 @@ export function socialRoutes(route: Route, context: Context): void {
   route("requestFriend", ({ userId, body }) => requestFriend(context, userId, body.userId));
   route("answerFriend", ({ userId, params, body }) => answerFriend(context, userId, params.userId, body.status));
   route("withdrawRequest", ({ userId, params }) => withdrawRequest(context, userId, params.userId));
-  route("removeFriend", ({ userId, params }) => removeFriend(context, userId, params.userId));
+  route("dropFriend", ({ userId, params }) => dropFriend(context, userId, params.userId));
 
   route("listPlans", ({ userId }) => listPlans(context, userId));
   route("createPlan", ({ userId, body }) => createPlan(context, userId, body.id, body));

@@ -98,7 +98,7 @@ export function withdrawRequest(outer: Context, userId: string, otherId: string)
   });
 }
 
-export function removeFriend(outer: Context, userId: string, otherId: string): Promise<FriendList> {
+export function dropFriend(outer: Context, userId: string, otherId: string): Promise<FriendList> {
   return changePair(outer, [userId, otherId], async ({ db }, friendship) => {
     if (friendship?.status !== "accepted") throw new Refusal("not_found", "This user is not a friend.");
     await db.delete(friendships).where(between(userId, otherId));

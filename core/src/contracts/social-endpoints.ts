@@ -46,7 +46,7 @@ export const SOCIAL_ENDPOINTS = {
     summary: "Withdraw the request sent to this user",
     params: userRefSchema,
   },
-  removeFriend: {
+  dropFriend: {
     ...ON_FRIENDS,
     method: "DELETE",
     path: "/friends/:userId",

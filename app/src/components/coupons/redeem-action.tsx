@@ -2,7 +2,7 @@ import type { Coupon } from "@lake-trail/core/contracts";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ApiError } from "@/api/api-error";
+import { CallFailure } from "@/api/call-failure";
 import { describeFailure } from "@/api/describe-failure";
 import type { StoredCoupon } from "@/data/schema";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -17,7 +17,7 @@ export function RedeemAction({ stored, coupon }: { stored: StoredCoupon; coupon:
   const [confirming, setConfirming] = useState(false);
   const redeem = useMutation({ mutationFn: () => redeemCoupon(stored, coupon), onSettled: () => setConfirming(false) });
   const usable = statusOf(stored) === "issued";
-  const wasOffline = redeem.error instanceof ApiError && redeem.error.kind === "offline";
+  const wasOffline = redeem.error instanceof CallFailure && redeem.error.kind === "offline";
   const ask = (): void => {
     redeem.reset();
     setConfirming(true);

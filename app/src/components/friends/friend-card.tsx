@@ -76,7 +76,7 @@ function AnswerRequest({ person, disabled }: ActionProps): ReactElement {
 
 function RemoveFriend({ person, disabled }: ActionProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useSocialChange("removeFriend");
+  const { mutate, isPending } = useSocialChange("dropFriend");
   const [asking, setAsking] = useState(false);
   const remove = (): void => {
     setAsking(false);

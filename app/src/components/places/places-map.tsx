@@ -6,7 +6,7 @@ import { PLACE_ICONS } from "@/constants/icons";
 import { type MapView, usePlaceGroups } from "@/hooks/map/usePlaceGroups";
 import { cameraShowing } from "@/utils/camera";
 import type { MapLine, MapPin } from "../map/model";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { PlacesSheet } from "./places-sheet";
 
 interface Props {
@@ -43,7 +43,7 @@ export function PlacesMap({ lake, categories, lines, position }: Props): ReactEl
 
   return (
     <>
-      <TrailMap lake={lake} lines={lines} pins={pins} position={position} frame={frame} onSettle={setView} />
+      <LakeMap lake={lake} lines={lines} pins={pins} position={position} frame={frame} onSettle={setView} />
       {shown && <PlacesSheet places={shown} onDismiss={() => setShown(null)} />}
     </>
   );

@@ -9,7 +9,7 @@ import { CORNER } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLakes } from "@/hooks/lakes/useLakes";
 import { Muted } from "../common/typography";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 
 /** Within this of a town's centre a point is "near" it, and a map this far each way shows the town and the route. */
 const NEARBY_M = 2500;
@@ -44,7 +44,7 @@ export function MeetingMap({ lakeId, point, focus, onPress }: Props): ReactEleme
 
   return (
     <>
-      <TrailMap
+      <LakeMap
         lake={lake}
         frame={frame}
         still={!onPress}

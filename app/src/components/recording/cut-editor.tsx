@@ -16,7 +16,7 @@ import { GlyphButton } from "../common/glyph-button";
 import { PAGE_CONTENT } from "../common/page";
 import { TapGuard } from "../common/tap-guard";
 import { Muted } from "../common/typography";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
 import { CutSlider } from "./cut-slider";
 
@@ -41,7 +41,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
 
   return (
     <>
-      <TrailMap
+      <LakeMap
         lake={lake}
         frame={frame}
         lines={[...linesOfKind("cut", options.lines), ...linesOfKind("path", kept.lines)]}

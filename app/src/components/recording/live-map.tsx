@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useLiveCovered, useLivePosition, usePathPieces, usePathTail } from "@/hooks/recording/useRecording";
 import type { MapLine } from "../map/model";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { linesOfKind, useCoveredLines } from "../tours/tour-lines";
 
 /** Of all its lines, a fix gives new points to the tail alone. */
@@ -13,7 +13,7 @@ export function LiveMap({ lake }: { lake: Lake }): ReactElement {
     ...linesOfKind("path", usePathPieces() ?? []),
     { id: "tail", kind: "path", points: usePathTail() ?? [] },
   ];
-  return <TrailMap follow lake={lake} lines={lines} position={useLivePosition()} style={styles.map} />;
+  return <LakeMap follow lake={lake} lines={lines} position={useLivePosition()} style={styles.map} />;
 }
 
 const styles = StyleSheet.create({

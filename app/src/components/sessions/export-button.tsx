@@ -2,7 +2,7 @@ import { budapestDate } from "@lake-trail/core/calendar";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ApiError } from "@/api/api-error";
+import { CallFailure } from "@/api/call-failure";
 import { describeFailure } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
 import type { SessionOnLake } from "@/data/sessions";
@@ -28,7 +28,7 @@ export function ExportButton({ session }: { session: SessionOnLake }): ReactElem
       const started = `${budapestDate(startedAtMs)}-${formats.time(startedAtMs).replace(/\D/g, "")}`;
       await shareTextFile({ ...GPX, name: `${lakeId}-${mode}-${started}.gpx` }, gpx);
     },
-    onError: (error) => showMessage(error instanceof ApiError ? describeFailure(error) : t("sessions.exportFailed")),
+    onError: (error) => showMessage(error instanceof CallFailure ? describeFailure(error) : t("sessions.exportFailed")),
   });
   return (
     <ActionButton

@@ -13,7 +13,7 @@ import { useTourName } from "@/hooks/tours/useTourName";
 import { Figures } from "../common/figures";
 import { Panel } from "../common/panel";
 import { Muted } from "../common/typography";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
 import { SyncState } from "./sync-state";
 
@@ -33,7 +33,7 @@ export function SessionCard({ lake, session, path }: Props): ReactElement {
   const averageKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
   return (
     <Panel style={styles.card}>
-      <TrailMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
+      <LakeMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
       <View style={styles.body}>
         <View>
           <Text variant="titleMedium">{nameOf(session)}</Text>

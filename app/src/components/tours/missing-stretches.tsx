@@ -13,7 +13,7 @@ import { LinkRow } from "../common/link-row";
 import { PAGE_CONTENT } from "../common/page";
 import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { missingLines, useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
@@ -37,7 +37,7 @@ export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): Re
 
   return (
     <>
-      <TrailMap lake={lake} lines={lines} frame={frame} position={usePosition()} style={styles.half} />
+      <LakeMap lake={lake} lines={lines} frame={frame} position={usePosition()} style={styles.half} />
       <FlatList
         tabIndex={0}
         style={styles.half}

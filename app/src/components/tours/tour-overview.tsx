@@ -9,7 +9,7 @@ import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useFormats";
 import { Panel } from "../common/panel";
 import { Muted } from "../common/typography";
-import { TrailMap } from "../map/trail-map";
+import { LakeMap } from "../map/lake-map";
 import { useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
@@ -19,7 +19,7 @@ export function TourOverview({ lake, tour }: { lake: Lake; tour: Tour | undefine
   const formats = useFormats();
   return (
     <Panel style={styles.card}>
-      <TrailMap still lake={lake} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
+      <LakeMap still lake={lake} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
       <View style={styles.body}>
         {tour ? (
           <>

@@ -1,7 +1,7 @@
 import { MAILS_PER_ADDRESS_BURST } from "@lake-trail/core/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { isRefusal } from "@/api/api-error";
+import { isRefusal } from "@/api/call-failure";
 import { requestCode } from "@/services/account";
 import { clock } from "@/services/clock";
 import { useLanguage } from "../common/useFormats";

@@ -22,7 +22,7 @@ export function useSocialChange<Name extends ChangeName>(
       await ("plans" in list
         ? replaceAnswer("listPlans", {}, list, userId)
         : replaceAnswer("listFriends", {}, list, userId));
-      if (name === "removeFriend") void refreshServerData("listPlans");
+      if (name === "dropFriend") void refreshServerData("listPlans");
     },
     onError(error) {
       if (!quiet) showMessage(describeFailure(error));

@@ -1,4 +1,4 @@
-import { isRefusal } from "@/api/api-error";
+import { isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/message";
 import { storeServerProfile, writeAs } from "@/data/accounts";

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { ErrorCode, SyncRecords } from "@lake-trail/core/contracts";
-import { isRefusal } from "@/api/api-error";
+import { isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";

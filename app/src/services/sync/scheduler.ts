@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
 import { AppState } from "react-native";
-import { ApiError } from "@/api/api-error";
+import { CallFailure } from "@/api/call-failure";
 import { syncStatusAtom } from "@/atoms/sync";
 import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
 import { watchSignIn } from "../account";
@@ -23,7 +23,7 @@ function syncIfOnScreen(): void {
 }
 
 function retryLater(failure: unknown): void {
-  const { kind, retryAfterSeconds = 0 } = failure instanceof ApiError ? failure : ({} as Partial<ApiError>);
+  const { kind, retryAfterSeconds = 0 } = failure instanceof CallFailure ? failure : ({} as Partial<CallFailure>);
   if (kind === "offline") return;
   // The random part keeps all the phones that met one outage from coming back together.
   const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (1 - Math.random() / 4);

@@ -1,5 +1,5 @@
 import type { ErrorCode } from "@lake-trail/core/contracts";
-import { ApiError, isRefusal } from "@/api/api-error";
+import { CallFailure, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
@@ -22,7 +22,7 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
 
   if (status === "receiving") {
     if (nextSeq === body.fromSeq)
-      throw new ApiError("refused", { code: "points_missing", message: "No point was taken." });
+      throw new CallFailure("refused", { code: "points_missing", message: "No point was taken." });
     await writeAs(userId, advance);
     return true;
   }
@@ -44,7 +44,7 @@ export async function uploadSession(userId: string, sessionId: string): Promise<
     try {
       more = await sendChunk(userId, next);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.kind !== "refused" || isRefusal(error, ...GENERAL_REFUSALS))
+      if (!(error instanceof CallFailure) || error.kind !== "refused" || isRefusal(error, ...GENERAL_REFUSALS))
         throw error;
       const { code = "invalid_request", message } = error;
       await writeAs(userId, (db) => markUploaded(db, next.session, { code, message }));

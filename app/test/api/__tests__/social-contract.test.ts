@@ -73,7 +73,7 @@ describe.each(SERVER_KINDS)("the %s server", (kind) => {
     await bence.call("setInvite", { params, body: undefined });
     await anna.call("setInvite", { params, body: { status: "accepted" } });
 
-    await anna.call("removeFriend", { params: { userId: bence.id } });
+    await anna.call("dropFriend", { params: { userId: bence.id } });
     const invitations = async (user) => (await user.call("listPlans")).plans.filter((plan) => plan.invitation);
     expect([await invitations(anna), await invitations(bence)]).toMatchObject([[{ id: kept.id }], []]);
 

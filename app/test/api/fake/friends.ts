@@ -77,7 +77,7 @@ export function friendHandlers(state: State): Handlers {
       return friendsOf(state, user.id);
     },
 
-    removeFriend({ user, params }) {
+    dropFriend({ user, params }) {
       const friendship = between(user.id, params.userId);
       if (friendship?.status !== "accepted") throw notFound();
       drop(friendship);

@@ -111,7 +111,7 @@ describe("requests", () => {
       answer(stranger, anna.id, "accepted"),
       bence.send("withdrawRequest", { params: { userId: anna.id } }),
       stranger.send("withdrawRequest", { params: { userId: bence.id } }),
-      anna.send("removeFriend", { params: { userId: bence.id } }),
+      anna.send("dropFriend", { params: { userId: bence.id } }),
     ]);
     expect(withStatus(replies, 404)).toHaveLength(replies.length);
     expect((await ask(nameless, anna.id)).body.code).toBe("profile_required");
@@ -154,7 +154,7 @@ describe("friends", () => {
   it("ends a friendship for both, but not by a withdrawal that came too late", async () => {
     const [anna, bence] = await twoFriends(server);
     expect((await anna.send("withdrawRequest", { params: { userId: bence.id } })).status).toBe(404);
-    await bence.call("removeFriend", { params: { userId: anna.id } });
+    await bence.call("dropFriend", { params: { userId: anna.id } });
     expect([await listOf(anna), await listOf(bence)]).toEqual([NOBODY, NOBODY]);
   });
 });

@@ -161,7 +161,7 @@ describe("changes", () => {
     await answer(bence, accepted.id, "accepted");
     await answer(bence, declined.id, "declined");
 
-    await anna.call("removeFriend", { params: { userId: bence.id } });
+    await anna.call("dropFriend", { params: { userId: bence.id } });
     expect(idsOf(await plansOf(bence)).sort()).toEqual(idsOf([accepted, fromCsilla, toBoth]).sort());
     expect(idsOf(await plansOf(anna))).not.toContain(toBoth.id);
     expect(idsOf(await plansOf(csilla))).toContain(toBoth.id);
@@ -172,7 +172,7 @@ describe("changes", () => {
   it("leaves no invitation that was sent as the friendship ended", async () => {
     const [anna, bence] = await twoFriends(server);
     const create = () => anna.send("createPlan", { body: planBody(server, { inviteeIds: [bence.id] }) });
-    const remove = () => bence.send("removeFriend", { params: { userId: anna.id } });
+    const remove = () => bence.send("dropFriend", { params: { userId: anna.id } });
     const replies = await Promise.all([create, create, create, remove, create, create].map((send) => send()));
     expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
     expect(await plansOf(bence)).toEqual([]);

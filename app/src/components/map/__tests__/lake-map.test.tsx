@@ -27,9 +27,9 @@ function showMap(hasKey, props = {}) {
   const { GestureHandlerRootView } = require("react-native-gesture-handler");
   const { ThemeProvider } = require("react-native-paper");
   const { LIGHT_THEME } = require("@/constants/theme");
-  const { TrailMap } = require("../trail-map");
+  const { LakeMap } = require("../lake-map");
 
-  const map = createElement(TrailMap, { lake: velence, ...props });
+  const map = createElement(LakeMap, { lake: velence, ...props });
   const view = render(
     createElement(GestureHandlerRootView, {}, createElement(ThemeProvider, { theme: LIGHT_THEME }, map)),
   );

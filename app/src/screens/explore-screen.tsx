@@ -17,7 +17,7 @@ import { usePosition } from "@/hooks/location/usePosition";
 import { useChosenLake } from "@/hooks/lakes/useChosenLake";
 import { useCoveredSpans } from "@/hooks/tours/useTours";
 
-export function MapScreen(): ReactElement {
+export function ExploreScreen(): ReactElement {
   const { t } = useTranslation();
   const [lakeId, chooseLake] = useChosenLake();
   const [categories, setCategories] = useState<PlaceCategory[]>([...PLACE_CATEGORIES]);

@@ -6,7 +6,7 @@ import type { ErrorBody, ErrorCode } from "@lake-trail/core/contracts";
  */
 export type FailureKind = "offline" | "unreachable" | "refused";
 
-export class ApiError extends Error {
+export class CallFailure extends Error {
   readonly code?: ErrorCode;
   readonly retryAfterSeconds?: number;
 
@@ -20,6 +20,6 @@ export class ApiError extends Error {
   }
 }
 
-export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is ApiError & { code: ErrorCode } {
-  return error instanceof ApiError && codes.some((code) => code === error.code);
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is CallFailure & { code: ErrorCode } {
+  return error instanceof CallFailure && codes.some((code) => code === error.code);
 }

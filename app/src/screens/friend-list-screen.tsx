@@ -11,7 +11,7 @@ import { PeopleSearch } from "@/components/friends/people-search";
 import { SPACE } from "@/constants/layout";
 import { useFriends } from "@/hooks/social/useSocialLists";
 
-export function FriendsScreen(): ReactElement {
+export function FriendListScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useFriends();
   const sections = RELATIONS.map((key) => ({ key, data: query.data?.[key] ?? [] })).filter(({ data }) => data.length);

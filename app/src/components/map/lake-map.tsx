@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** The app's one map: Google's where the build has a key, otherwise drawn on a blank base. */
-export function TrailMap({ style, ...props }: Props): ReactElement {
+export function LakeMap({ style, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const [size, setSize] = useState<Size | null>(null);
   return (

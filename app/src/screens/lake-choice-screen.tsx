@@ -11,7 +11,7 @@ import { useLakes } from "@/hooks/lakes/useLakes";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTours } from "@/hooks/tours/useTours";
 
-export function HomeScreen(): ReactElement {
+export function LakeChoiceScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const lakes = useLakes();

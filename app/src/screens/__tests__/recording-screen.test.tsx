@@ -11,8 +11,8 @@ beforeEach(async () => {
 });
 
 test("a new fix redraws the path's tail and the readouts, and neither the other lines nor the buttons", async () => {
-  const walk = alongRoute({ lengthM: 3000 });
-  await travel(walk.slice(0, 1500));
+  const walk = alongRoute({ lengthM: 12_000 });
+  await travel(walk.slice(0, 8000));
   const screen = await showScreen("Recording");
   const layout = { width: 390, height: 400 };
   await screen.fire(screen.getByLabelText("Map: Lake Velence"), "layout", { nativeEvent: { layout } });
@@ -31,7 +31,7 @@ test("a new fix redraws the path's tail and the readouts, and neither the other 
   const redraws = { route: 0, covered: 0, pieces: 0, tail: 0, buttons: 0, time: 0 };
   let before = parts();
   expect(before.pieces).not.toEqual([]);
-  for (const fix of walk.slice(1500, 1540)) {
+  for (const fix of walk.slice(8000, 8040)) {
     await during(() => travel([fix]));
     const after = parts();
     for (const name in after) redraws[name] += Number(before[name].some((props, at) => props !== after[name][at]));
@@ -49,7 +49,7 @@ test("a failed write is shown for as long as it keeps failing", async () => {
   phone.sqlite.before = (sql) => {
     if (sql.startsWith("insert")) throw new Error("database or disk is full");
   };
-  await during(() => travel(alongRoute({ lengthM: 50 })));
+  await during(() => travel(alongRoute({ lengthM: 300 })));
   expect(screen.getByText("Your latest positions are not saved yet")).toBeTruthy();
   await screen.press("Pause");
   expect(app.store.get(require("@/atoms/message").messageAtom).text).toMatch(/^That could not be saved/);
@@ -57,7 +57,7 @@ test("a failed write is shown for as long as it keeps failing", async () => {
   phone.sqlite.before = null;
   await during(() => wait(6000));
   expect(screen.queryByText("Your latest positions are not saved yet")).toBeNull();
-  expect(screen.getByLabelText(/^Distance \(km\): 0\.0[45]$/)).toBeTruthy();
+  expect(screen.getByLabelText(/^Distance \(km\): 0\.(29|30|31)$/)).toBeTruthy();
 });
 
 test("a hole in the signal is told of, and so is pausing after three hours at rest", async () => {

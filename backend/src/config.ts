@@ -41,7 +41,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info").optional(),
 });
 
-const NEEDED_IN_PRODUCTION = ["DATABASE_URL", "SMTP_URL", "SERVER_SECRET", "PUBLIC_URL"] as const;
+const NEEDED_IN_PRODUCTION = ["DATABASE_URL", "SMTP_URL", "SERVER_SECRET", "PUBLIC_URL", "OPERATOR_CONTACT"] as const;
 
 export interface Config {
   production: boolean;

@@ -29,6 +29,9 @@ export function testServer() {
     get url() {
       return running.url;
     },
+    get database() {
+      return database;
+    },
     get context() {
       return running.context;
     },

@@ -14,9 +14,11 @@ test("with no settings it is a demo on loopback that trusts no proxy", () => {
 });
 
 test("production mode names all that is missing", () => {
-  expect(() => read({ NODE_ENV: "production" })).toThrow("DATABASE_URL, SMTP_URL, SERVER_SECRET, PUBLIC_URL.");
+  expect(() => read({ NODE_ENV: "production" })).toThrow(
+    "DATABASE_URL, SMTP_URL, SERVER_SECRET, PUBLIC_URL, OPERATOR_CONTACT.",
+  );
   expect(() => read({ NODE_ENV: "production", SMTP_URL: "smtp://mail", DATABASE_URL: "postgres:///lakes" })).toThrow(
-    ": SERVER_SECRET, PUBLIC_URL.",
+    ": SERVER_SECRET, PUBLIC_URL, OPERATOR_CONTACT.",
   );
 });
 

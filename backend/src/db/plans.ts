@@ -56,6 +56,7 @@ export async function writePlan(
   db: Db,
   plan: { id: string; ownerId: string; revision: number },
   { lakeId, mode, startsAtMs, meetingPoint, note, inviteeIds }: PlanDraft,
+  invitedBefore: string[],
 ): Promise<boolean> {
   const row = { ...plan, lakeId, mode, startsAtMs, meetLat: meetingPoint.lat, meetLon: meetingPoint.lon, note };
   const written = await db
@@ -69,8 +70,8 @@ export async function writePlan(
     .delete(tourInvites)
     .where(and(eq(tourInvites.plannedTourId, plan.id), notInArray(tourInvites.userId, inviteeIds)));
   const invite = { plannedTourId: plan.id, status: "pending", seenRevision: plan.revision } as const;
-  const invites = inviteeIds.map((userId) => ({ ...invite, userId }));
-  if (invites.length > 0) await db.insert(tourInvites).values(invites).onConflictDoNothing();
+  const invites = inviteeIds.filter((id) => !invitedBefore.includes(id)).map((userId) => ({ ...invite, userId }));
+  if (invites.length > 0) await db.insert(tourInvites).values(invites);
   return true;
 }
 

@@ -1,44 +1,10 @@
-import { and, eq, gt, gte, inArray, lt, sql, sum } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, lt, min, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
 import { standingCounts, standings } from "./schema";
 
 export type Standing = typeof standings.$inferSelect;
 
-/** Scores that agree in their first three digits share a band: 100 m wide at 30 km, and 1 km at 200 km. */
-const BAND_DIGITS = 3;
-
-function bandOf(score: number): { from: number; to: number } {
-  const width = 10 ** Math.max(0, String(score).length - BAND_DIGITS);
-  const from = score - (score % width);
-  return { from, to: from + width };
-}
-
-/** A user has one standing on a board, so a band gains one or loses one, unless the user stays within it. */
-async function updateCounts(db: Db, removed: Standing[], added: Standing[]): Promise<void> {
-  const changes = new Map<string, typeof standingCounts.$inferInsert>();
-  for (const [list, users] of [
-    [removed, -1],
-    [added, 1],
-  ] as const) {
-    for (const { board, score } of list) {
-      const band = bandOf(score).from;
-      const key = `${board} ${band}`;
-      if (!changes.delete(key)) changes.set(key, { board, band, users });
-    }
-  }
-  if (!changes.size) return;
-
-  // Users share these rows. Taken in one order, their locks cannot deadlock.
-  const inOrder = [...changes].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, change]) => change);
-  const { board, band, users } = standingCounts;
-  const counts = await db
-    .insert(standingCounts)
-    .values(inOrder)
-    .onConflictDoUpdate({ target: [board, band], set: { users: sql`${users} + excluded.users` } })
-    .returning();
-  const emptied = counts.filter((count) => count.users === 0).map((count) => sql`(${count.board}, ${count.band})`);
-  if (emptied.length) await db.delete(standingCounts).where(sql`(${board}, ${band}) in ${emptied}`);
-}
+const MAX_SCORE = 2 ** 31 - 1;
 
 /** Makes these a user's only standings, writing just what differs. The caller holds the lock on the user's row. */
 export async function setStandings(db: Db, userId: string, due: Standing[]): Promise<void> {
@@ -52,20 +18,21 @@ export async function setStandings(db: Db, userId: string, due: Standing[]): Pro
   const boards = removed.map(({ board }) => board);
   if (boards.length) await db.delete(standings).where(and(isOwn, inArray(standings.board, boards)));
   if (added.length) await db.insert(standings).values(added);
-  await updateCounts(db, removed, added);
+  const changes = [
+    ...removed.map(({ board, score }) => ({ board, score, users: -1 })),
+    ...added.map(({ board, score }) => ({ board, score, users: 1 })),
+  ];
+  if (changes.length) await db.execute(sql`select count_standings(${JSON.stringify(changes)}::text::json)`);
 }
 
+/** The users in higher bands are known, so only those in the user's own band are counted. */
 export async function rankOf(db: Db, own: Standing): Promise<number> {
   const { board, score, reachedAtMs, userId } = standings;
-  const band = bandOf(own.score);
-  const inHigherBands = db
-    .select({ users: sum(standingCounts.users) })
+  const [higher] = await db
+    .select({ users: sum(standingCounts.users), fromScore: min(standingCounts.band) })
     .from(standingCounts)
-    .where(and(eq(standingCounts.board, own.board), gt(standingCounts.band, band.from)));
+    .where(and(eq(standingCounts.board, own.board), gt(standingCounts.band, own.score)));
+  const isInBand = and(eq(board, own.board), gte(score, own.score), lt(score, higher.fromScore ?? MAX_SCORE));
   const isAhead = sql`(${score} > ${own.score} or (${reachedAtMs}, ${userId}) < (${own.reachedAtMs}, ${own.userId}))`;
-  const [{ rank }] = await db
-    .select({ rank: sql`1 + count(*) + coalesce(${inHigherBands}, 0)`.mapWith(Number) })
-    .from(standings)
-    .where(and(eq(board, own.board), gte(score, own.score), lt(score, band.to), isAhead));
-  return rank;
+  return 1 + Number(higher.users) + (await db.$count(standings, and(isInBand, isAhead)));
 }

@@ -1,3 +1,4 @@
+import { carryProgressOver } from "../services/awards";
 import type { Context } from "../services/context";
 import { pull } from "../services/records";
 import { closeSession, discardSession, getTrack } from "../services/sessions";
@@ -6,10 +7,20 @@ import { uploadSession } from "../services/upload";
 import type { Route } from "./endpoint";
 
 export function syncRoutes(route: Route, context: Context): void {
-  route("uploadSession", ({ userId, body }) => uploadSession(context, userId, body));
-  route("closeSession", ({ userId, params }) => closeSession(context, userId, params.id));
+  /** For a call whose reply may hold a tour that the call itself does not settle. */
+  async function onNewestRoutes<Input, Reply>(
+    service: (context: Context, userId: string, input: Input) => Promise<Reply>,
+    userId: string,
+    input: Input,
+  ): Promise<Reply> {
+    await carryProgressOver(context, userId);
+    return service(context, userId, input);
+  }
+
+  route("uploadSession", ({ userId, body }) => onNewestRoutes(uploadSession, userId, body));
+  route("closeSession", ({ userId, params }) => onNewestRoutes(closeSession, userId, params.id));
+  route("abandonTour", ({ userId, params }) => onNewestRoutes(abandonTour, userId, params.id));
+  route("pull", ({ userId, query }) => onNewestRoutes(pull, userId, query.since));
   route("discardSession", ({ userId, params }) => discardSession(context, userId, params.id));
   route("getTrack", ({ userId, params, query }) => getTrack(context, userId, params.id, query.fromSeq));
-  route("abandonTour", ({ userId, params }) => abandonTour(context, userId, params.id));
-  route("pull", ({ userId, query }) => pull(context, userId, query.since));
 }

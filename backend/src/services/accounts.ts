@@ -1,7 +1,6 @@
 import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { users } from "../db/schema";
-import { setStandings } from "../db/standings";
 import { type Context, inTransaction } from "./context";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
@@ -39,9 +38,8 @@ export async function updateProfile({ db }: Context, userId: string, profile: Pr
 /** Every table that holds something of a user refers to this row, and goes with it. */
 export function deleteAccount(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (tx) => {
-    const [user] = await tx.db.select().from(users).where(eq(users.email, email)).for("update");
-    // The boards' counts do not, and must drop by one.
-    if (user) await setStandings(tx.db, user.id, []);
+    // Deletions take turns: two friends would otherwise each wait for invitations that the other is deleting.
+    await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);
     await tx.db.delete(users).where(eq(users.email, email));
     await forgetCodes(tx, email);
   });

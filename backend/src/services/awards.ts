@@ -1,27 +1,27 @@
 import { type SettledTour, settleTour } from "@lake-trail/core/awards";
-import type { Measurement } from "@lake-trail/core/tracking";
-import { eq } from "drizzle-orm";
-import { medals, sessions, tours } from "../db/schema";
+import type { Lake } from "@lake-trail/core/lakes";
+import type { Measurement, Mode } from "@lake-trail/core/tracking";
+import { and, eq, exists, gt } from "drizzle-orm";
+import { lakeVersions, medals, sessions, tours } from "../db/schema";
 import { issueCertificate } from "./certificates";
-import type { Change } from "./change";
+import { type Change, changeRecords } from "./change";
+import type { Context } from "./context";
 import { issueCoupons } from "./coupons";
 import { lakeWithRoute } from "./lakes";
 import type { Tour } from "./tours";
 
-async function settle(change: Change, tour: Tour, results: { measurement: Measurement }[]): Promise<SettledTour> {
+async function settle(
+  change: Change,
+  { lake, mode }: { lake: Lake; mode: Mode },
+  results: { measurement: Measurement }[],
+): Promise<SettledTour> {
   const measurements = results.map(({ measurement }) => measurement);
   const earlierLakes = [];
   for (const version of new Set(measurements.map(({ routeVersion }) => routeVersion))) {
-    if (version !== null) earlierLakes.push(await lakeWithRoute(change, tour.lakeId, version));
+    if (version !== null) earlierLakes.push(await lakeWithRoute(change, lake.id, version));
   }
   const name = change.user.certificateName ?? change.user.displayName ?? "";
-  return settleTour({
-    lake: await lakeWithRoute(change, tour.lakeId),
-    mode: tour.mode,
-    name,
-    measurements,
-    earlierLakes,
-  });
+  return settleTour({ lake, mode, name, measurements, earlierLakes });
 }
 
 /**
@@ -35,9 +35,11 @@ export async function settleAwards(change: Change, tour: Tour): Promise<void> {
     .from(sessions)
     .where(eq(sessions.tourId, tour.id));
   const finished = all.filter(({ state }) => state === "finished");
-  const earned = await settle(change, tour, finished);
-  const { coveredKm, movingSeconds } = finished.length === all.length ? earned : await settle(change, tour, all);
-  await db.update(tours).set({ coveredKm, movingSeconds, revision }).where(eq(tours.id, tour.id));
+  const circuit = { lake: await lakeWithRoute(change, tour.lakeId), mode: tour.mode };
+  const earned = await settle(change, circuit, finished);
+  const { coveredKm, movingSeconds } = finished.length === all.length ? earned : await settle(change, circuit, all);
+  const { routeVersion } = circuit.lake;
+  await db.update(tours).set({ routeVersion, coveredKm, movingSeconds, revision }).where(eq(tours.id, tour.id));
 
   const reached = earned.medals.map(({ medal, reachedAtMs }) => {
     return {
@@ -52,4 +54,18 @@ export async function settleAwards(change: Change, tour: Tour): Promise<void> {
   if (reached.length) await db.insert(medals).values(reached).onConflictDoNothing();
   if (earned.certificate) await issueCertificate(change, tour.id, earned.certificate);
   await issueCoupons(change);
+}
+
+/** Settles the user's tours on any route imported since. Doing so for all users in the import would take minutes. */
+export async function carryProgressOver(context: Context, userId: string): Promise<void> {
+  const { db } = context;
+  const newerRoutes = db
+    .select({ lakeId: lakeVersions.lakeId })
+    .from(lakeVersions)
+    .where(and(eq(lakeVersions.lakeId, tours.lakeId), gt(lakeVersions.routeVersion, tours.routeVersion)));
+  const behind = await db
+    .select()
+    .from(tours)
+    .where(and(eq(tours.userId, userId), exists(newerRoutes)));
+  for (const tour of behind) await changeRecords(context, userId, (change) => settleAwards(change, tour));
 }

@@ -30,11 +30,15 @@ async function savePlan(
 
     const draft = draftOf(before);
     const { friends } = await listFriends(context, ownerId);
-    const invitable = [...friends, ...(before?.invites ?? []).map(({ user }) => user)];
+    const invitedBefore = (before?.invites ?? []).map(({ user }) => user.id);
     const otherFuturePlans = await countOtherPlans(db, ownerId, id, nowMs);
-    checkDraft(draft, { nowMs, otherFuturePlans, invitableIds: invitable.map((person) => person.id) });
+    checkDraft(draft, {
+      nowMs,
+      otherFuturePlans,
+      invitableIds: [...friends.map((friend) => friend.id), ...invitedBefore],
+    });
     const revision = revisionAfter(before?.plan, draft);
-    if (!(await writePlan(db, { id, ownerId, revision }, draft))) throw noSuchPlan();
+    if (!(await writePlan(db, { id, ownerId, revision }, draft, invitedBefore))) throw noSuchPlan();
   });
   return listPlans(outer, ownerId);
 }

@@ -68,6 +68,11 @@ async function storePoints(change: Change, session: Session, upload: SessionUplo
   return { ...session, ...stored };
 }
 
+/** A request that was overtaken by a later one has older pauses, which would leave the later points uncounted. */
+function isOutdated(upload: SessionUpload, session: Session): boolean {
+  return session.final || (upload.state !== "finished" && upload.pointCount < session.pointCount);
+}
+
 /** Null for a session that was discarded. */
 async function receive(change: Change, upload: SessionUpload): Promise<{ session: Session; tour: Tour } | null> {
   const { db, user } = change;
@@ -85,7 +90,7 @@ async function receive(change: Change, upload: SessionUpload): Promise<{ session
   if (upload.tour.abandoned) await markAbandoned(change, tour);
 
   const session = known ?? (await addSession(change, upload, tour));
-  return { tour, session: session.final ? session : await storePoints(change, session, upload) };
+  return { tour, session: isOutdated(upload, session) ? session : await storePoints(change, session, upload) };
 }
 
 /** Points are committed before they are measured. If the server dies in between, the phone's retry does the rest. */
@@ -106,7 +111,7 @@ export async function uploadSession(context: Context, userId: string, upload: Se
 
     const { state, endedAtMs, pauses } = upload;
     const header = { state, endedAtMs, pauses, final: state === "finished" };
-    if (session.final || (await settleSession(context, tour, session, header))) {
+    if (isOutdated(upload, session) || (await settleSession(context, tour, session, header))) {
       return { status: "measured", ...position, records: await sessionRecords(context, userId, session) };
     }
   }

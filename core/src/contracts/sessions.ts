@@ -85,7 +85,7 @@ export const syncedTourSchema = z.object({
   status: z.enum(TOUR_STATUSES),
   startedAtMs: timeMsSchema,
   completedAtMs: timeMsSchema.nullable(),
-  /** As of the tour's last upload, open sessions included. */
+  /** On the newest route, open sessions included. */
   coveredKm: z.number(),
   movingSeconds: z.number(),
   /** Other ids under which phones started this tour. */

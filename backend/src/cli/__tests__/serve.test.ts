@@ -164,7 +164,13 @@ test.runIf(POSTGRES_URL)("two processes that start together share tokens, limits
 test.runIf(POSTGRES_URL)(
   "production mode starts only with real partners, and outlives dropped connections",
   async () => {
-    const env = { NODE_ENV: "production", SMTP_URL, SERVER_SECRET: randomUUID(), PUBLIC_URL: "https://lakes.example/" };
+    const env = {
+      NODE_ENV: "production",
+      SMTP_URL,
+      SERVER_SECRET: randomUUID(),
+      PUBLIC_URL: "https://lakes.example/",
+      OPERATOR_CONTACT: "Lakes Kft.",
+    };
     await expect(serve(env).url).rejects.toThrow(/samples: .*complete-tisza.*import-partners/);
 
     const { db, close } = await openDatabase(database);

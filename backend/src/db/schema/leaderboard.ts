@@ -41,7 +41,10 @@ export const standings = pgTable(
   ],
 );
 
-/** How many of a board's standings lie in each narrow band of scores, so that a rank need not count them one by one. */
+/**
+ * How many of a board's standings lie in each narrow band of scores, so that a rank need not count them one by one.
+ * Only the SQL function `count_standings` writes it, which a trigger also calls for each deleted user.
+ */
 export const standingCounts = pgTable(
   "standing_counts",
   {

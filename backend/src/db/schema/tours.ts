@@ -29,6 +29,8 @@ export const tours = pgTable(
     status: text({ enum: TOUR_STATUSES }).notNull(),
     startedAtMs: doublePrecision().notNull(),
     completedAtMs: doublePrecision(),
+    /** The route on which `coveredKm` was worked out. */
+    routeVersion: integer().notNull().default(1),
     coveredKm: doublePrecision().notNull().default(0),
     movingSeconds: doublePrecision().notNull().default(0),
     revision: integer().notNull(),

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
@@ -77,6 +78,8 @@ describe("ranks", () => {
     await deleteAccount(server.context, others[0].email);
     expect((await board(early)).rows).toHaveLength(100);
     expect([(await board(early)).me!.rank, (await board(late)).me!.rank]).toEqual([102, 103]);
+    await db.execute(sql`delete from users where email in ('1@example.com', '2@example.com')`);
+    expect((await board(late)).me!.rank).toBe(101);
   });
 
   test("after any changes, each rank is the place in a plain sort of the board", async () => {

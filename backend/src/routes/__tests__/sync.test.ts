@@ -70,6 +70,16 @@ describe("uploading", () => {
     await fc.assert(property, { seed: 5, numRuns: Number(process.env.PROPERTY_RUNS ?? 12) });
   });
 
+  test("a request from an earlier pause that arrives late takes nothing off", async () => {
+    const user = await server.signIn();
+    const session = ride({ start: MORNING, lengthM: 4000 });
+    const [fromMs, toMs] = [40, 42].map((seq) => session.points[seq].timeMs);
+    session.pauses = [{ fromMs, toMs }];
+    await upload(user, whileOpen(session));
+    await upload(user, { ...whileOpen(session, 41), pauses: [{ fromMs, toMs: null }] });
+    expect((await user.call("closeSession", { params: session })).sessions[0].measurement).toEqual(measured(session));
+  });
+
   test("a batch that would leave a hole is not stored, and the reply says where to go on", async () => {
     const user = await server.signIn();
     const session = ride({ start: MORNING, lengthM: 2000 });

@@ -1,3 +1,4 @@
+import { settleTour } from "@lake-trail/core/awards";
 import { offsetBy } from "@lake-trail/core/geo";
 import { readLines, withImportedRoute } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES, routeOf } from "@lake-trail/core/lakes";
@@ -37,14 +38,15 @@ async function importInMidTour(lakeId, line, { startShare, backwards }) {
   const at = Math.floor(line.length * startShare);
   const turned = [...line.slice(at), ...line.slice(0, at + 1)];
   const { lake } = withImportedRoute(bundled, readLines(gpxOf(backwards ? turned.toReversed() : turned)));
-  const { after } = await storeRoute(db, lakeId, lake.waypoints, "Survey");
+  const { before: earlier, after } = await storeRoute(db, lakeId, lake.waypoints, "Survey");
   expect(await user.call("getLake", { params: { id: lakeId }, query: {} })).toEqual(after);
 
-  // A few metres of what was ridden already make the server settle the tour on the new route.
-  await upload(user, ride({ start: "2027-06-11T06:00Z", tour, fromM: lapM * 0.9, lengthM: 100 }));
   const carried = await restore(user);
   expect(before.tours[0].coveredKm / bundled.routeLengthKm).toBeCloseTo(0.55, 2);
   expect(Math.abs(carried.tours[0].coveredKm - before.tours[0].coveredKm)).toBeLessThan(bundled.routeLengthKm * 0.03);
+  const measurements = before.sessions.map(({ measurement }) => measurement);
+  const onPhone = settleTour({ lake: after, mode: "bike", name: "", measurements, earlierLakes: [earlier] });
+  expect(carried.tours[0].coveredKm).toBe(onPhone.coveredKm);
   expect(carried.medals).toEqual(before.medals);
 
   const nearest = ({ lat, lon }) => {
@@ -79,6 +81,22 @@ describe.each([
     const line = rows.map((row) => row.split(",").map(Number)).map(([lat, lon]) => ({ lat, lon }));
     await importInMidTour("balaton", line, turn);
   });
+});
+
+it("confirms a tour that a new route completes, and tells a phone that was up to date", async () => {
+  const { waypoints } = BUNDLED_LAKES.velence;
+  const { db } = server.context;
+  // The earlier route has a detour of 2 km, which the rider leaves out.
+  const detour = { ...waypoints[3], ...offsetBy(waypoints[3], 0, 1500) };
+  await storeRoute(db, "velence", waypoints.toSpliced(4, 0, detour), "Detour");
+  const user = await server.signIn();
+  expect((await upload(user, ride({ start: "2027-06-10T06:00Z" }))).records.certificates).toEqual([]);
+  const { cursor } = await user.call("pull", { query: {} });
+
+  await storeRoute(db, "velence", waypoints, "Survey");
+  const pulled = await user.call("pull", { query: { since: cursor } });
+  expect(pulled.records).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
+  expect((await user.call("pull", { query: { since: pulled.cursor } })).records.tours).toEqual([]);
 });
 
 it("imports at the same time all take effect, and a repeat makes no version", async () => {

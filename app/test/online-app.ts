@@ -90,8 +90,8 @@ export function onPhone(userId: string) {
       .map(({ tour_id, serial, facts }) => ({ id: tour_id, serial, facts: JSON.parse(facts) }))
       .sort(byId),
     coupons: owned("coupons")
-      .map((coupon) => JSON.parse(coupon.confirmed))
-      .sort(byId),
+      .sort((a, b) => a.challenge_id.localeCompare(b.challenge_id))
+      .map((coupon) => JSON.parse(coupon.confirmed)),
   };
 }
 
@@ -112,7 +112,7 @@ export async function onServer(server: Server, email: string) {
       .sort(byId),
     medals: medals.map((medal) => ({ id: medal.medalId, atMs: medal.awardedAtMs })).sort(byId),
     certificates: certificates.map(({ tourId, serial, facts }) => ({ id: tourId, serial, facts })).sort(byId),
-    coupons: coupons.sort(byId),
+    coupons: coupons.sort((a, b) => a.challengeId.localeCompare(b.challengeId)),
   };
   return { user, records };
 }

@@ -6,6 +6,10 @@ const MIN_SECRET_LENGTH = 32;
 
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 
+/** A bare / or # would end the password early, and a part of it would be taken for the host. */
+const ENCODED_PASSWORD = /^(?!\w+:\/\/[^?]*[/#][^?]*@)/;
+const PASSWORD_ERROR = "must have its password percent-encoded, as %2F for / and %23 for #";
+
 const proxySchema = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -21,8 +25,13 @@ const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .regex(ENCODED_PASSWORD, PASSWORD_ERROR)
     .optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }).optional(),
+  SMTP_URL: z
+    .string()
+    .regex(ENCODED_PASSWORD, { error: PASSWORD_ERROR, abort: true })
+    .pipe(z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }))
+    .optional(),
   MAIL_FROM: z.string().optional(),
   SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
   PUBLIC_URL: z

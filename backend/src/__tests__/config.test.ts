@@ -22,11 +22,18 @@ test("production mode names all that is missing", () => {
   );
 });
 
+test.each(["postgres://lakes:a%2Fb=@db/lakes?user=a@b", "postgres:///lakes?host=/var/run/postgresql"])(
+  "takes DATABASE_URL=%s",
+  (DATABASE_URL) => expect(read({ DATABASE_URL }).databaseUrl).toBe(DATABASE_URL),
+);
+
 test.each([
   ["PORT", "eighty"],
   ["PORT", "70000"],
   ["DATABASE_URL", "mysql://db"],
+  ["DATABASE_URL", "postgres://lakes:12/34=@db/lakes"],
   ["SMTP_URL", "mail.example.com"],
+  ["SMTP_URL", "smtps://lakes:pa@ss#word@mail"],
   ["SERVER_SECRET", "short"],
   ["PUBLIC_URL", "lakes.example"],
   ["PUBLIC_URL", "https://example.com/lakes"],

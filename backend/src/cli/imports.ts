@@ -35,7 +35,11 @@ async function store<Result>(
   work: (db: Db) => Promise<Result>,
 ): Promise<{ result: Result; storedIn: ReportRow }> {
   // An import needs none of the server's other settings, even in production.
-  const config = readConfig({ DATABASE_URL: process.env.DATABASE_URL }, { dataDir: userPath(data) });
+  const { DATABASE_URL, NODE_ENV } = process.env;
+  const config = readConfig({ DATABASE_URL }, { dataDir: userPath(data) });
+  if (NODE_ENV === "production" && !config.databaseUrl) {
+    throw new OperatorError("Nothing was imported: production mode needs DATABASE_URL.");
+  }
   const { db, close } = await openDatabase(config).catch((error) => {
     if (!(error instanceof FolderInUseError)) throw error;
     throw new OperatorError(

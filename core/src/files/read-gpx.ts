@@ -22,6 +22,11 @@ const FIELDS = new Map<string, Field>([
   ["hacc", "accuracy"],
 ]);
 
+function pointAt(lat: string, lon: string): GpxPoint {
+  const position = readPosition(lat.trim(), lon.trim());
+  return { lat: position.lat, lon: position.lon, time: "", accuracy: "", speed: "" };
+}
+
 export function isXml(text: string): boolean {
   return /^\s*</.test(text);
 }
@@ -39,6 +44,8 @@ export function readGpx<Point>(text: string, readPoint: (point: GpxPoint) => Poi
   let [depth, pointDepth] = [0, 0];
   let point: GpxPoint | null = null;
   let field: Field | undefined;
+  /** Garmin's planners keep the road to the next route point inside that point, as `rpt` elements. */
+  const onward: GpxPoint[] = [];
 
   const localName = (name: string): string => {
     if (!localNames.has(name)) localNames.set(name, plainWord(name.slice(name.indexOf(":") + 1)));
@@ -56,12 +63,12 @@ export function readGpx<Point>(text: string, readPoint: (point: GpxPoint) => Poi
   parser.on("opentag", ({ name: fullName, attributes: { lat = "", lon = "" } }) => {
     const name = localName(fullName);
     if (++depth === 1 && name !== "gpx") throw new FileError("the file is XML, but not GPX. Export it as GPX.");
-    if (point) {
+    if (point && name === "rpt") onward.push(pointAt(lat, lon));
+    else if (point) {
       field = FIELDS.get(name);
       if (field && point[field] !== "") field = undefined;
     } else if (name === "trkpt" || name === "rtept") {
-      const position = readPosition(lat.trim(), lon.trim());
-      point = { lat: position.lat, lon: position.lon, time: "", accuracy: "", speed: "" };
+      point = pointAt(lat, lon);
       pointDepth = depth;
     } else if (name === "trk" || name === "trkseg") tracks.push([]);
     else if (name === "rte") routes.push([]);
@@ -70,7 +77,7 @@ export function readGpx<Point>(text: string, readPoint: (point: GpxPoint) => Poi
     field = undefined;
     if (depth-- !== pointDepth || !point) return;
     const lines = localName(name) === "trkpt" ? tracks : routes;
-    lines[lines.length - 1].push(readPoint(point));
+    for (const each of [point, ...onward.splice(0)]) lines[lines.length - 1].push(readPoint(each));
     point = null;
   });
 

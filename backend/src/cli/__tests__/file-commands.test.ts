@@ -15,8 +15,12 @@ const folder = mkdtempSync(join(tmpdir(), "lake-trail-files-"));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 /** As npm runs it: in the project, for a user who stands in `folder`. */
-function cli(args: string[], databaseUrl = ""): Promise<{ status: number; out: string; errors: string[] }> {
-  const env = { ...process.env, INIT_CWD: folder, DATABASE_URL: databaseUrl };
+function cli(
+  args: string[],
+  databaseUrl = "",
+  NODE_ENV = "",
+): Promise<{ status: number; out: string; errors: string[] }> {
+  const env = { ...process.env, INIT_CWD: folder, DATABASE_URL: databaseUrl, NODE_ENV };
   const main = join(import.meta.dirname, "../main.ts");
   return new Promise((resolve) => {
     execFile(process.execPath, ["--import", "tsx", main, ...args], { env }, (error, out, stderr) =>
@@ -125,6 +129,11 @@ describe("the imports", () => {
     const args = ["import-route", "velence", recording("ring.gpx"), "--also", file("way.gpx", "<gpx>")];
     expect(await cli(args)).toEqual({ status: 1, out: "", errors: [expect.stringMatching(/^way\.gpx: line 1: /)] });
     expect(existsSync(join(folder, "data"))).toBe(false);
+  });
+
+  it("do not fall back on the embedded database in production mode", async () => {
+    const { errors } = await cli(["import-places", "velence", placesFile("Új")], "", "production");
+    expect(errors).toEqual(["Nothing was imported: production mode needs DATABASE_URL."]);
   });
 
   it.runIf(POSTGRES_URL)("reach a running server on PostgreSQL", () =>

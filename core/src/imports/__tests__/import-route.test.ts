@@ -24,6 +24,11 @@ describe("a route file", () => {
   it.each([
     ["a GPX track", `<gpx><trk><trkseg>${tags("trkpt")}</trkseg></trk></gpx>`],
     ["a GPX route", `<gpx><rte>${tags("rtept")}</rte></gpx>`],
+    [
+      "a Garmin route, whose road lies inside its points",
+      `<gpx><rte><rtept lat="47" lon="18"><extensions><gpxx:RoutePointExtension><gpxx:rpt lat="47.01" lon="18"/>
+      </gpxx:RoutePointExtension></extensions></rtept><rtept lat="47.02" lon="18"/></rte></gpx>`,
+    ],
     ["a bare line", lineString],
     ["a polygon", feature({ type: "Polygon", coordinates: [pairs(line)] })],
     ["a geometry collection", feature({ type: "GeometryCollection", geometries: [lineString] })],

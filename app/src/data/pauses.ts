@@ -1,5 +1,5 @@
 import type { Pause } from "@lake-trail/core/tracking";
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt, max } from "drizzle-orm";
 import type { Db } from "./database";
 import { pauses } from "./schema";
 
@@ -15,11 +15,12 @@ export async function beginPause(db: Db, sessionKey: number, fromMs: number): Pr
   await db.insert(pauses).values({ sessionKey, fromMs });
 }
 
-export async function endPause(db: Db, sessionKey: number, toMs: number): Promise<void> {
-  await db
-    .update(pauses)
-    .set({ toMs })
-    .where(and(eq(pauses.sessionKey, sessionKey), isNull(pauses.toMs)));
+export async function endLastPause(db: Db, sessionKey: number, toMs: number): Promise<void> {
+  const last = db
+    .select({ id: max(pauses.id) })
+    .from(pauses)
+    .where(eq(pauses.sessionKey, sessionKey));
+  await db.update(pauses).set({ toMs }).where(eq(pauses.id, last));
 }
 
 export async function deletePausesAfter(db: Db, sessionKey: number, timeMs: number): Promise<void> {

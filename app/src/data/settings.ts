@@ -9,6 +9,8 @@ interface Settings {
   lapsedEmail: string;
   disclosureSeen: boolean;
   optionalPermissionsAsked: boolean;
+  /** How far the time on this phone's fixes was last ahead of its own clock. */
+  fixClockAheadMs: number;
 }
 
 export async function getSetting<Name extends keyof Settings>(db: Db, name: Name): Promise<Settings[Name] | undefined> {

@@ -1,8 +1,7 @@
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import { getLake } from "@/data/lakes";
-import { endPause } from "@/data/pauses";
-import { discardSession, reviseSession, updateSession } from "@/data/sessions";
+import { discardSession, updateSession } from "@/data/sessions";
 import { deleteTourIfEmpty } from "@/data/tours";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
 import { activeTourId } from "../tours/active-tour";
@@ -12,7 +11,7 @@ import { inTurn, lastSignMs, type OpenSession, ownSession, recordingSession } fr
 import { RecordingError } from "./recording-error";
 import { deviceRig, type Rig } from "./rig";
 import { startSource, stopSourceIfUnused, stopSourceOnceDrained, untilDrained } from "./source-control";
-import { beginSession, change, claimRecording, finishSession, pauseSession } from "./transitions";
+import { beginSession, change, claimRecording, finishSession, pauseSession, resumeSession } from "./transitions";
 import { publish } from "./view";
 
 // What the user can do. Each acts on the current user's own session, and a second tap changes nothing.
@@ -69,13 +68,7 @@ export async function startRecording({ lakeId, mode, rig = deviceRig }: StartOpt
 
 async function resume(own: OpenSession | undefined): Promise<void> {
   if (own?.row.state !== "paused") return;
-  const { row, pauses } = own;
-  await record(own.rig, (nowMs) =>
-    change(async (db) => {
-      await endPause(db, row.key, Math.max(nowMs, pauses[pauses.length - 1].fromMs, (row.lastFixMs ?? 0) + 1));
-      await reviseSession(db, row.key, { state: "recording", notice: null });
-    }),
-  );
+  await record(own.rig, (nowMs) => change((db) => resumeSession(db, own, nowMs)));
 }
 
 /** Throws a `RecordingError` if refused. */

@@ -11,8 +11,11 @@ const IDLE_MS = 3 * MS_PER_HOUR;
 /** After a restart, the batches that would fill a hole may still be queued. */
 export const QUEUED_BATCHES_WAIT_MS = 3000;
 
-/** Tells this runtime from the one before: a fix older than this was taken under another. */
 const RUNTIME_STARTED_MS = clock.now();
+
+function predatesRuntime({ rig }: OpenSession, fixMs: number): boolean {
+  return rig.clock.now() - fixMs > clock.now() - RUNTIME_STARTED_MS;
+}
 
 export interface Hole {
   fromMs: number;
@@ -27,7 +30,7 @@ export function findHoles(session: OpenSession, times: readonly number[]): Hole[
   let fromMs = lastSignMs(session);
   for (const toMs of times) {
     if (toMs - fromMs > HOLE_MS) {
-      const restarted = !session.startedHere && fromMs < RUNTIME_STARTED_MS;
+      const restarted = !session.startedHere && predatesRuntime(session, fromMs);
       holes.push({ fromMs, toMs, kind: restarted ? "interrupted" : toMs - fromMs >= IDLE_MS ? "idle" : "signalGap" });
     }
     fromMs = Math.max(fromMs, toMs);

@@ -2,6 +2,7 @@ import { MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
 import { sleep } from "@/utils/sleep";
 import type { RawFix } from "../location/fix-source";
 import { giveCues } from "./cues";
+import { foundSkew } from "./fix-clock";
 import { findHoles, type Hole, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
 import {
   inTurn,
@@ -12,9 +13,10 @@ import {
   recordingSession,
   resumedAtMs,
 } from "./open-sessions";
+import { deviceRig } from "./rig";
 import { stopStrayTask } from "./source-control";
 import { fixesFor, storeFixes } from "./store-fixes";
-import { continueInNewSession, haltSession } from "./transitions";
+import { continueInNewSession, followSkew, haltSession } from "./transitions";
 import { publish, showSaveFailed } from "./view";
 
 /** A runtime without a screen may be discarded once the task returns, so a failed write is first retried within it. */
@@ -44,6 +46,8 @@ function endingHole(session: OpenSession, fixes: RawFix[]): Hole | undefined {
 async function takeIn(batch: RawFix[]): Promise<void> {
   let session = await receivingSession();
   if (!session) return;
+  const skew = foundSkew();
+  if (skew && session.row.state === "recording" && session.rig === deviceRig) await followSkew(session, skew);
   const all = fixesFor(session, batch);
   const hole = endingHole(session, all);
   const fixes = hole ? all.filter((fix) => fix.timeMs <= hole.fromMs) : all;

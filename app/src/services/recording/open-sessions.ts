@@ -6,9 +6,11 @@ import { type Db, read } from "@/data/database";
 import { getLake } from "@/data/lakes";
 import { listPauses } from "@/data/pauses";
 import { listOpenSessions, type SessionOnLake } from "@/data/sessions";
+import { getSetting } from "@/data/settings";
 import { getTour } from "@/data/tours";
 import { createQueue } from "@/utils/queue";
 import { currentUserId } from "../stored-data";
+import { setFixClock } from "./fix-clock";
 import { LiveTrack } from "./live-track";
 import { deviceRig, type Rig } from "./rig";
 
@@ -58,6 +60,7 @@ export async function openSessions(): Promise<OpenSession[]> {
   if (!stale) return open;
   stale = false;
   try {
+    setFixClock((await read((db) => getSetting(db, "fixClockAheadMs"))) ?? 0);
     open = (await read(readStored)).map((stored) => {
       const known = open.find((session) => session.row.id === stored.row.id);
       // A write can report failure and still have gone through.

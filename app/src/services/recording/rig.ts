@@ -1,6 +1,7 @@
-import { type Clock, clock } from "../clock";
+import type { Clock } from "../clock";
 import { deviceSource } from "../location/device-source";
 import type { FixSource } from "../location/fix-source";
+import { fixClock } from "./fix-clock";
 
 /** Where a session gets its time and its fixes. */
 export interface Rig {
@@ -8,4 +9,4 @@ export interface Rig {
   source: FixSource;
 }
 
-export const deviceRig: Rig = { clock, source: deviceSource };
+export const deviceRig: Rig = { clock: fixClock, source: deviceSource };

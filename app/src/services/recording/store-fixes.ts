@@ -5,6 +5,7 @@ import { deleteCheckpointsFrom } from "@/data/checkpoints";
 import { write } from "@/data/database";
 import { fixTimesBetween, insertFixes } from "@/data/fixes";
 import { reviseSession } from "@/data/sessions";
+import { clock } from "../clock";
 import type { RawFix } from "../location/fix-source";
 import { findHoles } from "./holes";
 import { type OpenSession, updateTrack } from "./open-sessions";
@@ -16,7 +17,8 @@ function isPossible({ lat, lon, timeMs }: RawFix, nowMs: number): boolean {
 
 /** Those that were taken while the session was recording, in time order and one for each moment. */
 export function fixesFor({ row, pauses, rig }: OpenSession, batch: readonly RawFix[]): RawFix[] {
-  const nowMs = rig.clock.now();
+  // Either clock may be the wrong one.
+  const nowMs = Math.max(clock.now(), rig.clock.now());
   return batch
     .filter((fix) => isPossible(fix, nowMs) && fix.timeMs >= row.startedAtMs && segmentAt(fix.timeMs, pauses) !== null)
     .sort((a, b) => a.timeMs - b.timeMs)

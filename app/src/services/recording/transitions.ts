@@ -7,17 +7,21 @@ import { type Db, write } from "@/data/database";
 import { countFixes, deleteFixesAfter } from "@/data/fixes";
 import { getLake } from "@/data/lakes";
 import { putMeasurement, putPath } from "@/data/measurements";
-import { beginPause, deletePausesAfter } from "@/data/pauses";
+import { beginPause, deletePausesAfter, endLastPause } from "@/data/pauses";
 import { getSession, insertSession, reviseSession } from "@/data/sessions";
+import { putSetting } from "@/data/settings";
+import { getTour, updateTour } from "@/data/tours";
 import { refreshStoredData, syncTriggers } from "../stored-data";
 import { settleStoredTour } from "../tours/settle";
 import { storedLines } from "./drawn-path";
+import type { Skew } from "./fix-clock";
 import {
   lastSignMs,
   markStale,
   type OpenSession,
   openSessions,
   recordingSession,
+  resumedAtMs,
   trackOf,
   updateTrack,
 } from "./open-sessions";
@@ -67,6 +71,26 @@ export async function pauseSession(session: OpenSession, atMs: number, cause?: P
   const pauses = [...session.pauses, { fromMs: atMs, toMs: null }];
   await updateTrack(session, async (track) => {
     if (atMs < track.newestMs) await track.replayFrom(atMs + 1, pauses);
+  });
+  await openSessions();
+}
+
+export async function resumeSession(db: Db, { row, pauses }: OpenSession, atMs: number): Promise<void> {
+  await endLastPause(db, row.key, Math.max(atMs, pauses[pauses.length - 1].fromMs, (row.lastFixMs ?? 0) + 1));
+  await reviseSession(db, row.key, { state: "recording", notice: null });
+}
+
+/** Sets the recording's clock. A Start or Resume that the wrong one dated, and that has no fix yet, is dated anew. */
+export async function followSkew(session: OpenSession, { aheadMs, sinceMs }: Skew): Promise<void> {
+  const { key, tourId, startedAtMs, lastFixMs } = session.row;
+  await change(async (db) => {
+    await putSetting(db, "fixClockAheadMs", aheadMs);
+    if (lastFixMs === null) {
+      await deletePausesAfter(db, key, -1);
+      await reviseSession(db, key, { startedAtMs: sinceMs });
+      const beganTour = (await getTour(db, tourId))?.startedAtMs === startedAtMs;
+      if (beganTour) await updateTour(db, tourId, { startedAtMs: sinceMs });
+    } else if (lastFixMs < resumedAtMs(session)) await resumeSession(db, session, sinceMs);
   });
   await openSessions();
 }

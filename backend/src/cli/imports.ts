@@ -35,9 +35,8 @@ async function store<Result>(
   work: (db: Db) => Promise<Result>,
 ): Promise<{ result: Result; storedIn: ReportRow }> {
   // An import needs none of the server's other settings, even in production.
-  const { DATABASE_URL, NODE_ENV } = process.env;
-  const config = readConfig({ DATABASE_URL }, { dataDir: userPath(data) });
-  if (NODE_ENV === "production" && !config.databaseUrl) {
+  const config = readConfig({ DATABASE_URL: process.env.DATABASE_URL }, { dataDir: userPath(data) });
+  if (process.env.NODE_ENV === "production" && !config.databaseUrl) {
     throw new OperatorError("Nothing was imported: production mode needs DATABASE_URL.");
   }
   const { db, close } = await openDatabase(config).catch((error) => {

@@ -1,22 +1,51 @@
-import { and, eq, gt, gte, inArray, lt, min, sql, sum } from "drizzle-orm";
+import type { LeaderboardFilter } from "@lake-trail/core/contracts";
+import { and, eq, gt, gte, inArray, lt, min, type SQL, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
-import { standingCounts, standings } from "./schema";
+import { type Board, sessionDays, standingCounts, standings } from "./schema";
 
 export type Standing = typeof standings.$inferSelect;
 
 const MAX_SCORE = 2 ** 31 - 1;
 
-/** Makes these a user's only standings, writing just what differs. The caller holds the lock on the user's row. */
-export async function setStandings(db: Db, userId: string, due: Standing[]): Promise<void> {
-  const isOwn = eq(standings.userId, userId);
-  const held = await db.select().from(standings).where(isOwn);
+/** Which of a user's days count on a board. */
+export interface BoardScope {
+  board: Board;
+  lakeId: string;
+  mode: LeaderboardFilter["mode"];
+  firstDate: string;
+  lastDate: string;
+}
+
+/** A board with no day of the user's is left out. */
+export function addUpDays(
+  db: Db,
+  userId: string,
+  scopes: BoardScope[],
+): Promise<{ board: Board; distanceM: number; reachedAtMs: number }[]> {
+  const { lakeId, mode, date, distanceM, reachedAtMs } = sessionDays;
+  const board = sql<Board>`scope.board`;
+  return db
+    .select({ board, distanceM: sql<number>`sum(${distanceM})`, reachedAtMs: sql<number>`max(${reachedAtMs})` })
+    .from(sessionDays)
+    .innerJoin(
+      sql`json_to_recordset(${JSON.stringify(scopes)}::text::json)
+        as scope(board text, "lakeId" text, mode text, "firstDate" text, "lastDate" text)`,
+      sql`${lakeId} = scope."lakeId" and scope.mode in (${mode}, 'all') and ${date} between "firstDate" and "lastDate"`,
+    )
+    .where(eq(sessionDays.userId, userId))
+    .groupBy(board);
+}
+
+/** Makes these the user's standings on those boards, writing what differs. The caller holds the lock on the user's row. */
+export async function setStandings(db: Db, userId: string, boards: Board[], due: Standing[]): Promise<void> {
+  const isOwnOn = (list: Board[]): SQL | undefined => and(eq(standings.userId, userId), inArray(standings.board, list));
+  const held = await db.select().from(standings).where(isOwnOn(boards));
   const keyOf = ({ board, score, reachedAtMs }: Standing): string => `${board} ${score} ${reachedAtMs}`;
   const [heldKeys, dueKeys] = [new Set(held.map(keyOf)), new Set(due.map(keyOf))];
   const removed = held.filter((standing) => !dueKeys.has(keyOf(standing)));
   const added = due.filter((standing) => !heldKeys.has(keyOf(standing)));
 
-  const boards = removed.map(({ board }) => board);
-  if (boards.length) await db.delete(standings).where(and(isOwn, inArray(standings.board, boards)));
+  if (removed.length) await db.delete(standings).where(isOwnOn(removed.map(({ board }) => board)));
   if (added.length) await db.insert(standings).values(added);
   const changes = [
     ...removed.map(({ board, score }) => ({ board, score, users: -1 })),

@@ -1,7 +1,7 @@
 import swagger from "@fastify/swagger";
 import { MAX_BODY_BYTES, Refusal } from "@lake-trail/core/contracts";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Config } from "../config";
 import type { Context } from "../services/context";
 import { checkDatabase } from "../services/upkeep";
@@ -12,6 +12,7 @@ import { sendError } from "./errors";
 import { lakeRoutes } from "./lakes";
 import { leaderboardRoutes } from "./leaderboard";
 import { pageRoutes } from "./pages";
+import { checkByContracts } from "./schemas";
 import { socialRoutes } from "./social";
 import { syncRoutes } from "./sync";
 import { serveWebApp } from "./web-app";
@@ -35,8 +36,7 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, "served");
   });
   app.removeContentTypeParser("text/plain");
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  checkByContracts(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => {
     throw new Refusal("not_found", "There is no such path. /openapi.json lists them all.");

@@ -34,13 +34,27 @@ export async function settleAwards(change: Change, tour: Tour): Promise<void> {
     .select({ state: sessions.state, measurement: sessions.measurement })
     .from(sessions)
     .where(eq(sessions.tourId, tour.id));
-  const finished = all.filter(({ state }) => state === "finished");
   const circuit = { lake: await lakeWithRoute(change, tour.lakeId), mode: tour.mode };
-  const earned = await settle(change, circuit, finished);
-  const { coveredKm, movingSeconds } = finished.length === all.length ? earned : await settle(change, circuit, all);
+  const progress = await settle(change, circuit, all);
+  const { coveredKm, movingSeconds } = progress;
   const { routeVersion } = circuit.lake;
   await db.update(tours).set({ routeVersion, coveredKm, movingSeconds, revision }).where(eq(tours.id, tour.id));
 
+  // Finished sessions earn no more than all do, so they are settled apart only when something may be due.
+  const finished = all.filter(({ state }) => state === "finished");
+  const held = await db.select({ id: medals.medalId }).from(medals).where(eq(medals.userId, user.id));
+  if (progress.completed || progress.medals.some(({ medal }) => !held.some(({ id }) => id === medal.id))) {
+    await issueAwards(
+      change,
+      tour,
+      finished.length === all.length ? progress : await settle(change, circuit, finished),
+    );
+  }
+  await issueCoupons(change);
+}
+
+async function issueAwards(change: Change, tour: Tour, earned: SettledTour): Promise<void> {
+  const { db, user, revision } = change;
   const reached = earned.medals.map(({ medal, reachedAtMs }) => {
     return {
       userId: user.id,
@@ -53,7 +67,6 @@ export async function settleAwards(change: Change, tour: Tour): Promise<void> {
   });
   if (reached.length) await db.insert(medals).values(reached).onConflictDoNothing();
   if (earned.certificate) await issueCertificate(change, tour.id, earned.certificate);
-  await issueCoupons(change);
 }
 
 /** Settles the user's tours on any route imported since. Doing so for all users in the import would take minutes. */

@@ -1,7 +1,7 @@
-import { byCountingOrder, distancePerDay, periodKey, PERIODS } from "@lake-trail/core/calendar";
+import { byCountingOrder, distancePerDay, periodAt, PERIODS } from "@lake-trail/core/calendar";
 import { and, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
 import { type Board, sessionDays, sessions, tours } from "../db/schema";
-import { setStandings } from "../db/standings";
+import { addUpDays, type BoardScope, setStandings } from "../db/standings";
 import type { Change } from "./change";
 
 /** A score counts hundredths of a kilometre. */
@@ -20,32 +20,31 @@ function within({ user }: Change, spans: Span[]): SQL | undefined {
   );
 }
 
-/** Adds the user's days up to a total for each board. */
-async function updateStandings({ db, user }: Change): Promise<void> {
-  const totals = new Map<Board, { distanceM: number; reachedAtMs: number }>();
-  for (const day of await db.select().from(sessionDays).where(eq(sessionDays.userId, user.id))) {
-    for (const key of PERIODS.map((period) => periodKey(period, day.reachedAtMs))) {
-      for (const board of [`${day.lakeId} ${day.mode} ${key}`, `${day.lakeId} all ${key}`] as const) {
-        const { distanceM = 0, reachedAtMs = 0 } = totals.get(board) ?? {};
-        totals.set(board, {
-          distanceM: distanceM + day.distanceM,
-          reachedAtMs: Math.max(reachedAtMs, day.reachedAtMs),
-        });
+/** Adds the user's days up anew for each board that these days count on. */
+async function updateStandings({ db, user }: Change, days: (typeof sessionDays.$inferSelect)[]): Promise<void> {
+  const scopes = new Map<Board, BoardScope>();
+  for (const { lakeId, mode: dayMode, reachedAtMs } of days) {
+    for (const { key, firstDate, lastDate } of PERIODS.map((period) => periodAt(period, reachedAtMs))) {
+      for (const mode of [dayMode, "all"] as const) {
+        const board = `${lakeId} ${mode} ${key}` as const;
+        scopes.set(board, { board, lakeId, mode, firstDate, lastDate });
       }
     }
   }
-  const due = [...totals].map(([board, { distanceM, reachedAtMs }]) => {
+  if (!scopes.size) return;
+  const due = (await addUpDays(db, user.id, [...scopes.values()])).map(({ board, distanceM, reachedAtMs }) => {
     return { userId: user.id, board, reachedAtMs, score: Math.round(distanceM / METRES_PER_SCORE) };
   });
   await setStandings(
     db,
     user.id,
+    [...scopes.keys()],
     due.filter(({ score }) => score > 0),
   );
 }
 
 /**
- * Brings the leaderboard up to date after a session was measured or deleted; `spans` are its times before and after.
+ * Brings the leaderboard up to date after a session was measured; `spans` are its times before and after.
  * Shared time counts for the session begun first, whichever arrived first, so those that it overlaps are counted anew.
  */
 export async function recountDays(change: Change, sessionId: string, spans: Span[]): Promise<void> {
@@ -71,7 +70,7 @@ export async function recountDays(change: Change, sessionId: string, spans: Span
       mode,
     })),
   );
-  await db.delete(sessionDays).where(inArray(sessionDays.sessionId, affectedIds));
+  const earlier = await db.delete(sessionDays).where(inArray(sessionDays.sessionId, affectedIds)).returning();
   if (days.length) await db.insert(sessionDays).values(days);
-  await updateStandings(change);
+  await updateStandings(change, [...earlier, ...days]);
 }

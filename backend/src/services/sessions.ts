@@ -66,8 +66,11 @@ export async function closeSession(context: Context, userId: string, id: string)
 
 async function deleteSession(change: Change, session: Session): Promise<void> {
   if (session.final) throw new Refusal("session_conflict", "A finished session cannot be discarded.");
-  await change.db.delete(sessions).where(eq(sessions.id, session.id));
+  const isThis = eq(sessions.id, session.id);
+  // First it is counted as one that never moved, while its days are still there to be taken off their boards.
+  await change.db.update(sessions).set({ timelineFromMs: null, timelineToMs: null }).where(isThis);
   await recountDays(change, session.id, [session]);
+  await change.db.delete(sessions).where(isThis);
   await settleAwards(change, await ownTour(change, session.tourId));
 }
 

@@ -83,9 +83,20 @@ export function byCountingOrder(a: Timeline, b: Timeline): number {
 /** The totals of several sessions of one user, in any order, with shared time counted once. */
 export function totalsCountedOnce(timelines: readonly Timeline[]): Amounts {
   const inOrder = timelines.filter((timeline) => timeline.length > 0).sort(byCountingOrder);
-  const moves = inOrder.flatMap((timeline, index) => movesBeyond(timeline, inOrder.slice(0, index)));
-  return {
-    distanceM: moves.reduce((sum, move) => sum + move.distanceM, 0),
-    movingSeconds: Math.round(moves.reduce((sum, move) => sum + move.movingSeconds, 0)),
-  };
+  let [distanceM, movingSeconds] = [0, 0];
+  let underWay: Timeline[] = [];
+  for (const timeline of inOrder) {
+    const [first, last] = [timeline[0], timeline[timeline.length - 1]];
+    underWay = underWay.filter((other) => other[other.length - 1].timeMs > first.timeMs);
+    const whole = {
+      distanceM: last.distanceM - first.distanceM,
+      movingSeconds: last.movingSeconds - first.movingSeconds,
+    };
+    for (const part of underWay.length ? movesBeyond(timeline, underWay) : [whole]) {
+      distanceM += part.distanceM;
+      movingSeconds += part.movingSeconds;
+    }
+    underWay.push(timeline);
+  }
+  return { distanceM, movingSeconds: Math.round(movingSeconds) };
 }

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { measured, newTour, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
-import { users } from "../../db/schema";
+import { standings, users } from "../../db/schema";
 import { rankOf, setStandings } from "../../db/standings";
 import { deleteAccount } from "../../services/accounts";
 
@@ -74,7 +74,12 @@ describe("ranks", () => {
       )
       .returning();
     for (const { id } of others)
-      await setStandings(db, id, [{ userId: id, board: "balaton all all", score: 500, reachedAtMs: 0 }]);
+      await setStandings(
+        db,
+        id,
+        ["balaton all all"],
+        [{ userId: id, board: "balaton all all", score: 500, reachedAtMs: 0 }],
+      );
     await deleteAccount(server.context, others[0].email);
     expect((await board(early)).rows).toHaveLength(100);
     expect([(await board(early)).me!.rank, (await board(late)).me!.rank]).toEqual([102, 103]);
@@ -97,7 +102,7 @@ describe("ranks", () => {
       const own = people.map(({ id }, index) =>
         draws[index] ? [{ ...draws[index], userId: id, board: "tisza run 1999" as const }] : [],
       );
-      for (const [index, { id }] of people.entries()) await setStandings(db, id, own[index]);
+      for (const [index, { id }] of people.entries()) await setStandings(db, id, ["tisza run 1999"], own[index]);
       const sorted = own
         .flat()
         .sort((a, b) => b.score - a.score || a.reachedAtMs - b.reachedAtMs || (a.userId < b.userId ? -1 : 1));
@@ -136,6 +141,16 @@ describe("periods", () => {
       expect(await ownKm(user, { period: "week" }, Date.parse(change))).toBe(kmOf(session));
     },
   );
+});
+
+test("a discarded session leaves every board that it was on", async () => {
+  const user = await server.signIn();
+  const session = whileOpen(ride({ start: "2027-05-31T21:55:00Z", lengthM: 4000 }));
+  await upload(user, session);
+  const ownBoards = () => server.context.db.$count(standings, sql`user_id = ${user.id}`);
+  expect(await ownBoards()).toBe(10);
+  await user.call("discardSession", { params: session });
+  expect(await ownBoards()).toBe(0);
 });
 
 describe("time that two sessions share", () => {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { budapestDate, fromBudapestClock, MS_PER_HOUR, periodKey, PERIODS, toBudapestClock } from "..";
+import { budapestDate, fromBudapestClock, MS_PER_HOUR, periodAt, periodKey, PERIODS, toBudapestClock } from "..";
 
 const intl = new Intl.DateTimeFormat("en", {
   timeZone: "Europe/Budapest",
@@ -64,6 +64,14 @@ describe("periods", () => {
     const mondayMs = Date.parse("2027-11-01T00:00+01:00");
     expect(keysAt(mondayMs - 1)).toEqual(["2027-10-25", "2027-10", "2027", "all"]);
     expect(keysAt(mondayMs)).toEqual(["2027-11-01", "2027-11", "2027", "all"]);
+  });
+
+  it("knows each period's first and last day", () => {
+    expect(PERIODS.slice(0, 3).map((period) => periodAt(period, Date.parse("2028-02-29T23:59+01:00")))).toMatchObject([
+      { firstDate: "2028-02-28", lastDate: "2028-03-05" },
+      { firstDate: "2028-02-01", lastDate: "2028-02-29" },
+      { firstDate: "2028-01-01", lastDate: "2028-12-31" },
+    ]);
   });
 
   it("keeps a week whole over New Year", () => {

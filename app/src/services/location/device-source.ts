@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 import { i18n } from "@/i18n";
-import { type FixSource, toRawFix } from "./fix-source";
+import { type FixSource, toReportedFix } from "./fix-source";
 import { findObstacle } from "./permissions";
 
 /** The OS remembers this name across updates of the app: never change it. */
@@ -42,7 +42,7 @@ export const deviceSource: FixSource = {
   listen(receive) {
     // iOS also calls the task for each location error, with no locations.
     defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
-      receive((data?.locations ?? []).map(toRawFix)),
+      receive((data?.locations ?? []).map(toReportedFix)),
     );
   },
 

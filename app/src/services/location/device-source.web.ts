@@ -1,4 +1,4 @@
-import { type FixReceiver, type FixSource, toRawFix } from "./fix-source";
+import { type FixReceiver, type FixSource, toReportedFix } from "./fix-source";
 import { findObstacle } from "./permissions";
 
 let receiver: FixReceiver | undefined;
@@ -23,7 +23,7 @@ export const deviceSource: FixSource = {
 
   async start() {
     watchId ??= navigator.geolocation.watchPosition(
-      (position) => void receiver?.([toRawFix(position)]),
+      (position) => void receiver?.([toReportedFix(position)]),
       // A watch outlives a lost signal, and not a withdrawn permission.
       (error) => void (error.code === error.PERMISSION_DENIED && stop()),
       { enableHighAccuracy: true },

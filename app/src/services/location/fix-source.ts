@@ -1,12 +1,12 @@
 import type { Fix } from "@lake-trail/core/tracking";
 
 /** A fix as it arrives: the recording works out its segment. */
-export interface RawFix extends Omit<Fix, "segment"> {
+export interface ReportedFix extends Omit<Fix, "segment"> {
   mocked: boolean;
 }
 
 /** Resolves once the fixes are stored. They may be late, repeated or out of order. */
-export type FixReceiver = (fixes: RawFix[]) => Promise<void>;
+export type FixReceiver = (fixes: ReportedFix[]) => Promise<void>;
 
 /** Why location cannot be recorded. `undecided` means that the user has yet to be asked. */
 export type LocationObstacle = "undecided" | "denied" | "approximate" | "servicesOff";
@@ -33,7 +33,7 @@ interface Position {
 }
 
 /** iOS gives fractions of a millisecond, and a negative speed when it knows none. */
-export function toRawFix({ timestamp, coords, mocked = false }: Position): RawFix {
+export function toReportedFix({ timestamp, coords, mocked = false }: Position): ReportedFix {
   const { latitude, longitude, accuracy, speed } = coords;
   return {
     timeMs: Math.round(timestamp),

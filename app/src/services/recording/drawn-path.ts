@@ -2,11 +2,11 @@ import { type LatLon, metresBetween, roundedPoint, simplifyLine } from "@lake-tr
 import type { PathPoint } from "@lake-trail/core/tracking";
 
 /** A map rebuilds a whole line at each change, and long ones have crashed it. */
-const MAX_POINTS = 2000;
+const DRAWN_POINTS_LIMIT = 2000;
 /** The tail is redrawn at each fix. At this length it becomes a piece, which is not. */
 const TAIL_POINTS = 60;
 /** Leaves room for the tail, with the point that joins it to the last piece and the live position. */
-const PIECES_BUDGET = MAX_POINTS - TAIL_POINTS - 2;
+const PIECES_BUDGET = DRAWN_POINTS_LIMIT - TAIL_POINTS - 2;
 /** Thinning aims well below the budget, so that it is seldom needed. */
 const THINNED_BUDGET = PIECES_BUDGET * 0.7;
 /** Each piece is a view of its own on the map. */
@@ -48,7 +48,7 @@ function simplifyInParts(line: PathPoint[]): PathPoint[] {
 
 /** A whole path as lines that a map can draw. */
 export function drawnLines(path: readonly PathPoint[]): PathPoint[][] {
-  return thinned(linesOf(path), MAX_POINTS);
+  return thinned(linesOf(path), DRAWN_POINTS_LIMIT);
 }
 
 export function storedLines(path: readonly PathPoint[]): LatLon[][] {

@@ -1,7 +1,7 @@
 // Android may date fixes by the satellites, while the phone's own clock is set wrong. Start, Pause and "how long since
 // the last fix" are compared with those dates, so a recording keeps the fixes' time.
 import { type Clock, clock } from "../clock";
-import type { RawFix } from "../location/fix-source";
+import type { ReportedFix } from "../location/fix-source";
 
 /** Less may be the delay of a delivery, and misleads nothing. */
 const HARMLESS_SKEW_MS = 10_000;
@@ -17,7 +17,7 @@ export interface Skew {
 }
 
 let aheadMs = 0;
-let evidence: (Skew & { batch: RawFix[] })[] = [];
+let evidence: (Skew & { batch: ReportedFix[] })[] = [];
 let found: Skew | null = null;
 
 export const fixClock: Clock = { now: () => clock.now() + aheadMs };
@@ -33,7 +33,7 @@ export function foundSkew(): Skew | null {
 }
 
 /** Call as a batch arrives. Returns it, and on finding a skew the batches before it too, which may have been refused. */
-export function compareClocks(batch: RawFix[]): RawFix[] {
+export function compareClocks(batch: ReportedFix[]): ReportedFix[] {
   if (batch.length === 0) return batch;
   const newestMs = batch.reduce((newest, fix) => Math.max(newest, fix.timeMs), -Infinity);
   const arrival = { aheadMs: newestMs - clock.now(), sinceMs: newestMs, batch };

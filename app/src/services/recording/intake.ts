@@ -1,6 +1,6 @@
 import { MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
 import { sleep } from "@/utils/sleep";
-import type { RawFix } from "../location/fix-source";
+import type { ReportedFix } from "../location/fix-source";
 import { giveCues } from "./cues";
 import { foundSkew } from "./fix-clock";
 import { findHoles, type Hole, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
@@ -30,7 +30,7 @@ const FIXES_PER_WRITE = 1000;
 const FULL_SESSION_POINTS = MAX_POINTS_PER_SESSION - 1000;
 
 /** Received and not yet stored. Nothing leaves it until it is stored or belongs to no recording. */
-let waiting: RawFix[] = [];
+let waiting: ReportedFix[] = [];
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** The one that is recording, or else the last that was: its late batches still count. */
@@ -38,12 +38,12 @@ async function receivingSession(): Promise<OpenSession | undefined> {
   return (await recordingSession()) ?? [...(await openSessions())].sort((a, b) => resumedAtMs(b) - resumedAtMs(a))[0];
 }
 
-function endingHole(session: OpenSession, fixes: RawFix[]): Hole | undefined {
+function endingHole(session: OpenSession, fixes: ReportedFix[]): Hole | undefined {
   const times = session.row.state === "recording" ? fixes.map((fix) => fix.timeMs) : [];
   return findHoles(session, times).find((hole) => hole.kind !== "signalGap");
 }
 
-async function takeIn(batch: RawFix[]): Promise<void> {
+async function takeIn(batch: ReportedFix[]): Promise<void> {
   let session = await receivingSession();
   if (!session) return;
   const skew = foundSkew();
@@ -102,7 +102,7 @@ const succeeds = (work: () => Promise<void>): Promise<boolean> =>
   );
 
 /** The way in for every fix. It never throws, since the task manager would drop the batch. */
-export async function receiveFixes(batch: RawFix[]): Promise<void> {
+export async function receiveFixes(batch: ReportedFix[]): Promise<void> {
   waiting = waiting.concat(batch);
   if (await inTurn(looksInterrupted).catch(() => false)) await sleep(QUEUED_BATCHES_WAIT_MS);
   for (const delayMs of [0, ...RETRY_DELAYS_MS]) {

@@ -6,17 +6,17 @@ import { write } from "@/data/database";
 import { fixTimesBetween, insertFixes } from "@/data/fixes";
 import { reviseSession } from "@/data/sessions";
 import { clock } from "../clock";
-import type { RawFix } from "../location/fix-source";
+import type { ReportedFix } from "../location/fix-source";
 import { findHoles } from "./holes";
 import { type OpenSession, updateTrack } from "./open-sessions";
 
 /** The server refuses a whole session for one fix that is nowhere on earth, or far in the future. */
-function isPossible({ lat, lon, timeMs }: RawFix, nowMs: number): boolean {
+function isPossible({ lat, lon, timeMs }: ReportedFix, nowMs: number): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && timeMs <= nowMs + MAX_FIX_AHEAD_MS;
 }
 
 /** Those that were taken while the session was recording, in time order and one for each moment. */
-export function fixesFor({ row, pauses, rig }: OpenSession, batch: readonly RawFix[]): RawFix[] {
+export function fixesFor({ row, pauses, rig }: OpenSession, batch: readonly ReportedFix[]): ReportedFix[] {
   // Either clock may be the wrong one.
   const nowMs = Math.max(clock.now(), rig.clock.now());
   return batch
@@ -34,7 +34,7 @@ function noticeAfter(session: OpenSession, times: number[]): RecordingNotice | n
 }
 
 /** Stores those of a result of `fixesFor` that are new, and only then measures them. */
-export async function storeFixes(session: OpenSession, batch: readonly RawFix[]): Promise<void> {
+export async function storeFixes(session: OpenSession, batch: readonly ReportedFix[]): Promise<void> {
   if (batch.length === 0) return;
   const { row, pauses } = session;
   const lastFixMs = row.lastFixMs ?? -1;

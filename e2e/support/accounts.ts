@@ -45,6 +45,7 @@ interface SessionOptions {
   fromM?: number;
   /** Default one lap. */
   lengthM?: number;
+  intervalSeconds?: number;
   /** Default the day before the phones' clocks start. Sessions of one user that overlap in time count once. */
   startMs?: number;
 }

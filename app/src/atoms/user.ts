@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-/** Owns whatever is recorded while nobody is signed in. */
+/** The current user while nobody is signed in. */
 export const LOCAL_USER_ID = "local";
 
 /** Mirrors the stored setting: change it with `setCurrentUser`. */

@@ -1,10 +1,9 @@
 import type { User } from "@lake-trail/core/contracts";
-import { and, eq, ne, sql } from "drizzle-orm";
-import { LOCAL_USER_ID } from "@/atoms/user";
+import { eq, ne, sql } from "drizzle-orm";
 import { type Db, read, write } from "./database";
 import { getProfile, putProfile } from "./profiles";
 import { cachedAnswers, certificates, coupons, discards, medalAwards, profiles, sessions, tours } from "./schema";
-import { getSetting } from "./settings";
+import { getSetting, putSetting } from "./settings";
 
 /** Every table with a user id. The others' rows go with their session. */
 const OWNED_TABLES = [sessions, tours, discards, medalAwards, certificates, coupons, cachedAnswers, profiles];
@@ -18,6 +17,8 @@ export function writeAs<T>(userId: string, work: (db: Db) => PromiseLike<T>): Pr
 }
 
 export async function deleteUser(db: Db, userId: string): Promise<void> {
+  const profile = await getProfile(db, userId);
+  if (profile?.email === (await getSetting(db, "lapsedEmail"))) await putSetting(db, "lapsedEmail", "");
   for (const table of OWNED_TABLES) await db.delete(table).where(eq(table.userId, userId));
 }
 
@@ -29,23 +30,10 @@ export function eraseDeletedRows(): Promise<void> {
   });
 }
 
-/** An address gets a new id only after its account was deleted, on another phone or on the web. */
-export async function deleteFormerAccounts(db: Db, { id, email }: User): Promise<boolean> {
-  const former = await db
-    .select()
-    .from(profiles)
-    .where(and(eq(profiles.email, email), ne(profiles.userId, id)));
-  for (const { userId } of former) await deleteUser(db, userId);
-  return former.length > 0;
-}
-
-/** Gives the user what was recorded while nobody was signed in. Of an award that both hold, the user's stays. */
-export async function adoptLocalData(db: Db, user: User): Promise<void> {
-  if (user.displayName) await db.delete(profiles).where(eq(profiles.userId, LOCAL_USER_ID));
-  for (const table of OWNED_TABLES) {
-    await db.run(sql`UPDATE OR IGNORE ${table} SET user_id = ${user.id} WHERE user_id = ${LOCAL_USER_ID}`);
-  }
-  await deleteUser(db, LOCAL_USER_ID);
+/** Those who have signed out, and whose data stays on this phone. */
+export async function listOtherUserIds(db: Db, userId: string): Promise<string[]> {
+  const rows = await db.select({ id: profiles.userId }).from(profiles).where(ne(profiles.userId, userId));
+  return rows.map((row) => row.id);
 }
 
 /** Takes the server's profile, unless the phone has an edit still to send. Says whether anything changed. */

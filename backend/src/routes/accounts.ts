@@ -1,4 +1,4 @@
-import { deleteAccount, getUser, signIn, updateProfile } from "../services/accounts";
+import { deleteAccount, getUser, signIn, updateProfile, wasDeleted } from "../services/accounts";
 import type { Context } from "../services/context";
 import { mailCode } from "../services/mailed-codes";
 import { refreshTokens, signOut } from "../services/tokens";
@@ -22,4 +22,5 @@ export function accountRoutes(route: Route, context: Context): void {
     await deleteAccount(context, (await getUser(context, userId)).email);
     return OK;
   });
+  route("checkDeletion", async ({ params }) => ({ deleted: await wasDeleted(context, params.id) }));
 }

@@ -1,7 +1,7 @@
 import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
 import { eq, sql } from "drizzle-orm";
-import { users } from "../db/schema";
-import { type Context, inTransaction } from "./context";
+import { deletedAccounts, users } from "../db/schema";
+import { type Context, inTransaction, keyedHash } from "./context";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
 
@@ -35,12 +35,19 @@ export async function updateProfile({ db }: Context, userId: string, profile: Pr
   return existing(user);
 }
 
+const deletionKey = (context: Context, userId: string): string => keyedHash(context, "deleted", userId);
+
+export async function wasDeleted(context: Context, userId: string): Promise<boolean> {
+  return (await context.db.$count(deletedAccounts, eq(deletedAccounts.key, deletionKey(context, userId)))) > 0;
+}
+
 /** Every table that holds something of a user refers to this row, and goes with it. */
 export function deleteAccount(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (tx) => {
     // Deletions take turns: two friends would otherwise each wait for invitations that the other is deleting.
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);
-    await tx.db.delete(users).where(eq(users.email, email));
+    const [user] = await tx.db.delete(users).where(eq(users.email, email)).returning();
+    if (user) await tx.db.insert(deletedAccounts).values({ key: deletionKey(tx, user.id) });
     await forgetCodes(tx, email);
   });
 }

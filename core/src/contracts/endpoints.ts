@@ -5,7 +5,7 @@ import type { Endpoint, EndpointInput, EndpointRequest, EndpointResponse } from 
 import { lakeParamsSchema, lakeQuerySchema, lakeSchema, lakeVersionsSchema } from "./lakes";
 import { leaderboardQuerySchema, leaderboardSchema } from "./leaderboard";
 import { MAX_UPLOAD_BYTES } from "./limits";
-import { profileSchema, userSchema } from "./profile";
+import { deletionSchema, profileSchema, userSchema } from "./profile";
 import { sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
 import { SOCIAL_ENDPOINTS } from "./social-endpoints";
 import { pullQuerySchema, pullReplySchema, recordsSchema, uploadReplySchema } from "./sync";
@@ -66,6 +66,14 @@ export const ENDPOINTS = {
     access: "private",
     summary: "Delete the account and all its data",
     response: okSchema,
+  },
+  checkDeletion: {
+    method: "GET",
+    path: "/deleted-accounts/:id",
+    access: "public",
+    summary: "Whether the account with this id was deleted",
+    params: idParamsSchema,
+    response: deletionSchema,
   },
   listLakes: {
     method: "GET",

@@ -43,6 +43,8 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const deletionSchema = z.object({ deleted: z.boolean() });
+
 /** What names are compared by in a search. */
 export function nameKey(name: string): string {
   return name.trim().toLowerCase().normalize("NFC");

@@ -24,6 +24,20 @@ test("the migrations make every column of the schema", async () => {
   expect(found.flat()).toEqual([]);
 });
 
+test("a database with only the first migration opens whole", async () => {
+  phone.sqlite.file = new (globalThis as any).sqlJs.Database();
+  phone.sqlite.file.exec(`${bundle[0]} pragma user_version = 1;
+    insert into profiles values ('anna', 'anna@example.com', 'Anna', 'Kiss Anna', 1, 7, null);
+    insert into tours (id, user_id, lake_id, mode, status, started_at_ms) values ('t', 'anna', 'tisza', 'run', 'active', 1);
+    insert into sessions (id, user_id, tour_id, state, started_at_ms) values ('s', 'anna', 't', 'paused', 1);
+    insert into fixes values (1, 0, 2, 47.6, 20.7, 5, null, 0);`);
+  const held = () => ["profiles", "tours", "sessions", "fixes"].map((table) => rows(`select * from ${table}`));
+  const before = held();
+  delete before[0][0].deletion_asked_at_ms;
+  await app.read(async () => {});
+  expect([held(), rows("pragma user_version")]).toEqual([before, [{ user_version: bundle.length }]]);
+});
+
 test("a transaction that fails takes nothing of another with it", async () => {
   const results = await Promise.allSettled([
     app.write((db) => settings.putSetting(db, "currentUserId", "anna")),

@@ -9,8 +9,6 @@ export const profiles = sqliteTable("profiles", {
   uploadPending: integer({ mode: "boolean" }).notNull().default(false),
   /** Where the next pull begins. */
   syncCursor: integer().notNull().default(0),
-  /** The server was asked to delete the account, and its answer never came. */
-  deletionAskedAtMs: integer(),
 });
 
 export type StoredProfile = typeof profiles.$inferSelect;

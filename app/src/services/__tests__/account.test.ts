@@ -1,4 +1,5 @@
-import { callsOf, duringNext, failOnce, network } from "@test/api/network";
+import { createFakeServer } from "@test/api/fake";
+import { callsOf, duringNext, failOnce } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser, skip, visitor } from "@test/api/users";
 import { newPhone, rows, travel, alongRoute } from "@test/app";
@@ -20,24 +21,6 @@ const tablesWithRows = () =>
 beforeEach(async () => {
   newPhone("ios");
   app = await launchOnline(server);
-});
-
-test("the first sign-in adopts what was recorded before it, an open recording included", async () => {
-  await app.rename("Early Anna");
-  await app.ride({ lengthM: 29_000 });
-  await app.finish();
-  await app.ride({ lengthM: 500 });
-  expect(network.calls).toEqual([]);
-
-  const email = await app.signInAs("early@example.com");
-  expect(app.shown("openRecording")).toMatchObject({ state: "recording" });
-  await cycleOn(500);
-  await app.finish();
-  await app.quiet();
-  const { sessions, certificates } = await expectInStep(server, email);
-  expect(sessions).toHaveLength(2);
-  expect(certificates).toMatchObject([{ facts: { name: "Early Anna" } }]);
-  expect(Object.values(onPhone("local")).flat()).toEqual([]);
 });
 
 test("a second user neither sees nor uploads the first one's sessions, which sync when she returns", async () => {
@@ -149,21 +132,36 @@ describe("deleting the account", () => {
   test("that never reached the server costs nothing, also when the sign-in lapses later", async () => {
     failOnce("deleteMe", "down");
     await expect(app.deleteAccount()).rejects.toMatchObject({ kind: "unreachable" });
-    skip(90_000);
-    await app.sync();
     await visitor.call("signOut", { body: heldRefreshToken() });
     await app.sync();
     expect([app.currentUserId(), syncStates().length]).toEqual(["local", 2]);
   });
 
-  test("elsewhere wipes this phone once the address signs in anew", async () => {
+  test.each([
+    ["signed in", () => undefined],
+    ["signed out", () => app.signOut()],
+    ["another user's", () => app.signOut().then(() => app.signInAs())],
+  ])("elsewhere wipes a phone that is %s, at its next round", async (_, prepare) => {
+    const userId = app.currentUserId();
+    await prepare();
+    await app.quiet();
     await (await apiUser(server, undefined, email)).call("deleteMe");
     await app.sync();
-    await app.signInAs(email);
-    expect([tablesWithRows(), rows("select * from profiles").length, phone.gpsRunning]).toEqual([
-      ["profiles"],
-      1,
+    await app.quiet();
+    expect([Object.values(onPhone(userId)).flat(), rows("select * from fixes"), phone.gpsRunning]).toEqual([
+      [],
+      [],
       false,
     ]);
+    expect(Buffer.from(phone.sqlite.file.export()).includes(email)).toBe(false);
+  });
+
+  test("is not assumed of a server that has lost it, as after a restore from a backup", async () => {
+    const userId = app.currentUserId();
+    Object.assign(server, createFakeServer());
+    await app.sync();
+    await app.quiet();
+    await app.signInAs(email);
+    expect([app.currentUserId() === userId, onPhone(userId).sessions.length]).toEqual([false, 2]);
   });
 });

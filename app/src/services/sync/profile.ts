@@ -5,11 +5,7 @@ import { storeServerProfile, writeAs } from "@/data/accounts";
 import { read } from "@/data/database";
 import { getProfile, putProfile } from "@/data/profiles";
 import { i18n } from "@/i18n";
-import { clock } from "../clock";
 import { refreshStoredData } from "../stored-data";
-
-/** A request to delete the account that has had no effect after this long never will. */
-const DELETION_GIVEN_UP_MS = 60_000;
 
 export async function pushProfile(userId: string): Promise<void> {
   const edited = await read((db) => getProfile(db, userId));
@@ -29,12 +25,6 @@ export async function pushProfile(userId: string): Promise<void> {
 
 /** Brings an edit that was made on another phone. */
 export async function pullProfile(userId: string): Promise<void> {
-  const askedAtMs = clock.now();
   const user = await request("getMe", {}, userId);
-  const changed = await writeAs(userId, async (db) => {
-    const deletionAskedAtMs = (await getProfile(db, userId))?.deletionAskedAtMs ?? Infinity;
-    if (deletionAskedAtMs < askedAtMs - DELETION_GIVEN_UP_MS) await putProfile(db, { userId, deletionAskedAtMs: null });
-    return storeServerProfile(db, user);
-  });
-  if (changed) void refreshStoredData();
+  if (await writeAs(userId, (db) => storeServerProfile(db, user))) void refreshStoredData();
 }

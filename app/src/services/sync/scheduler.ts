@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { CallFailure } from "@/api/call-failure";
 import { syncStatusAtom } from "@/atoms/sync";
 import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
-import { watchSignIn } from "../account";
+import { watchSignIn, wipeDeletedAccounts } from "../account";
 import { currentUserId, syncTriggers } from "../stored-data";
 import { syncRound } from "./round";
 
@@ -43,6 +43,8 @@ async function runRounds(): Promise<void> {
       () => null,
       (error: unknown) => (userId === currentUserId() ? error : null),
     );
+    // This is no concern of whoever holds the phone now, and the next round asks again.
+    await wipeDeletedAccounts().catch(() => undefined);
   }
   running = null;
   if (failure) retryLater(failure);

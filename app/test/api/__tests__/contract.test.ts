@@ -67,7 +67,13 @@ describe.each(SERVER_KINDS)("the %s server", (kind) => {
     const second = await apiUser(server, undefined, anna.email);
     await visitor.call("signOut", { body: anna });
     await refused(anna.call("getMe"), "unauthorized");
+    const deletionOf = (id: string) => visitor.call("checkDeletion", { params: { id } });
+    expect(await deletionOf(anna.id)).toEqual({ deleted: false });
     await second.call("deleteMe");
+    expect([await deletionOf(anna.id), await deletionOf(randomUUID())]).toEqual([
+      { deleted: true },
+      { deleted: false },
+    ]);
     await refused(visitor.call("refreshTokens", { body: second }), "refresh_refused");
     const again = await apiUser(server, undefined, anna.email);
     expect(again.id).not.toBe(anna.id);

@@ -89,7 +89,10 @@ export function accountHandlers(state: State): Handlers {
     getMe: ({ user }) => user,
     updateMe: ({ user, body }) => Object.assign(user, body),
 
+    checkDeletion: ({ params }) => ({ deleted: state.deletedUserIds.has(params.id) }),
+
     deleteMe({ user }) {
+      state.deletedUserIds.add(user.id);
       for (const [table, rows] of Object.entries(state)) {
         if (Array.isArray(rows)) state[table] = rows.filter((row: any) => row !== user && row.userId !== user.id);
       }

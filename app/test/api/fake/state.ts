@@ -26,6 +26,7 @@ export function emptyState() {
   return {
     revision: 0,
     users: [] as User[],
+    deletedUserIds: new Set<string>(),
     codes: new Map<string, { code: string; sentAtMs: number; tries: number; used: boolean }>(),
     devices: [] as { id: string; userId: string; generation: number }[],
     lakes: Object.values(BUNDLED_LAKES) as Lake[],

@@ -36,6 +36,12 @@ export const devices = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** A user who is merely missing may have been lost with a restore, so phones wipe their copy only for one of these. */
+export const deletedAccounts = pgTable("deleted_accounts", {
+  /** A keyed hash of the user's id. */
+  key: text().primaryKey(),
+});
+
 export const mailedCodes = pgTable("mailed_codes", {
   /** A keyed hash of purpose and address. */
   key: text().primaryKey(),

@@ -46,7 +46,7 @@ describe("deleting an account", () => {
     expect((await user.send("getMe")).status).toBe(401);
     expect((await user.send("refreshTokens", { body: { refreshToken: user.refreshToken } })).status).toBe(401);
     expect((await open(verifyUrl)).status).toBe(404);
-    const impersonal = ["finisher_counts", "generated_settings", "lake_versions", "partners"];
+    const impersonal = ["deleted_accounts", "finisher_counts", "generated_settings", "lake_versions", "partners"];
     expect(await tablesWithRows()).toEqual([...impersonal, "rate_limits"]);
     server.nowMs += 25 * 3_600_000;
     await deleteExpired(server.context);

@@ -1,0 +1,1 @@
+ALTER TABLE `profiles` DROP COLUMN `deletion_asked_at_ms`;

@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_accounts" (
+	"key" text PRIMARY KEY NOT NULL
+);

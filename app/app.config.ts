@@ -1,6 +1,10 @@
 import type { ExpoConfig } from "expo/config";
+import { withDangerousMod } from "expo/config-plugins";
+import { version } from "./package.json";
 
 const APP_ID = process.env.APP_ID || "app.laketrail.tracker";
+const BUILD_NUMBER = Number(process.env.BUILD_NUMBER || 1);
+const apiUrl = process.env.API_URL || undefined;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
 
@@ -35,7 +39,7 @@ const purposeStrings = ({ whileInUse, always, motion, addPhoto }: typeof PURPOSE
 const config: ExpoConfig = {
   name: "Lake Trail Tracker",
   slug: "lake-trail-tracker",
-  version: "0.1.0",
+  version,
   scheme: "laketrail",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
@@ -43,19 +47,23 @@ const config: ExpoConfig = {
   locales: { en: { ios: purposeStrings(PURPOSES.en) }, hu: { ios: purposeStrings(PURPOSES.hu) } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: purposeStrings(PURPOSES.en),
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     permissions: [
       // Every fix arrives through a persisted job: without this the process crashes on the first one.
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.POST_NOTIFICATIONS",
     ],
-    // The app only adds pictures, and Play rejects needless access to the whole gallery.
     blockedPermissions: [
+      // Expo's template asks to draw over other apps.
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      // The app only adds pictures, and Play rejects needless access to the whole gallery.
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_MEDIA_VIDEO",
       "android.permission.READ_MEDIA_AUDIO",
@@ -83,9 +91,20 @@ const config: ExpoConfig = {
     "@react-native-community/datetimepicker",
   ],
   extra: {
-    apiUrl: process.env.API_URL || undefined,
+    apiUrl,
     hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
   },
 };
 
-export default config;
+/** Runs only when a native project is written: a browser takes the address from its page. */
+function withAddressCheck(unchecked: ExpoConfig, platform: "android" | "ios"): ExpoConfig {
+  return withDangerousMod(unchecked, [
+    platform,
+    (project) => {
+      if (/^https?:\/\/./.test(apiUrl ?? "")) return project;
+      throw new Error("Set API_URL to the server's address, such as https://api.example.org: nobody could sign in.");
+    },
+  ]);
+}
+
+export default withAddressCheck(withAddressCheck(config, "android"), "ios");

@@ -72,14 +72,16 @@ describe("with no settings", () => {
   });
 });
 
-test("map keys and the API's address come from the environment", () => {
+test("map keys, the build number and the API's address come from the environment", () => {
   const build = resolve({
     GOOGLE_MAPS_ANDROID_KEY: "a-key",
     GOOGLE_MAPS_IOS_KEY: "i-key",
     API_URL: "https://api.test",
+    BUILD_NUMBER: "7",
   });
 
   expect(build.metaData["com.google.android.geo.API_KEY"]).toBe("a-key");
+  expect([build.plist.CFBundleVersion, build.config.android.versionCode]).toEqual(["7", 7]);
   expect(build.plist.GMSApiKey).toBe("i-key");
   expect(build.config.extra).toEqual({ apiUrl: "https://api.test", hasMapsKey: { android: true, ios: true } });
 });

@@ -1,4 +1,4 @@
-export { KMH_PER_MPS, SPEED_CAP_KMH, TRACKER_VERSION } from "./limits";
+export { KMH_PER_MPS } from "./limits";
 export * from "./model";
 export * from "./pauses";
 export * from "./suggest-end";

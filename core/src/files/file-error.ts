@@ -1,9 +1,19 @@
 /** For track and place files alike. */
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
+/** The kind of cause, for wording it in another language. */
+export type FileFault = "size" | "empty" | "format" | "number" | "time";
+
 /** Something is wrong with a file that a user gave. The message is one line, and names the cause. */
 export class FileError extends Error {
   override name = "FileError";
+
+  constructor(
+    message: string,
+    readonly fault: FileFault = "format",
+  ) {
+    super(message);
+  }
 }
 
 const MAX_QUOTED_LENGTH = 40;
@@ -16,9 +26,9 @@ export function quoted(value: string): string {
 
 /** Adds where in the file it happened to a `FileError`, and leaves other errors as they are. */
 export function located(error: unknown, where: string): unknown {
-  return error instanceof FileError ? new FileError(`${where}: ${error.message}`) : error;
+  return error instanceof FileError ? new FileError(`${where}: ${error.message}`, error.fault) : error;
 }
 
 export function refuseEmpty(text: string): void {
-  if (!/\S/.test(text)) throw new FileError("the file is empty.");
+  if (!/\S/.test(text)) throw new FileError("the file is empty.", "empty");
 }

@@ -88,6 +88,6 @@ export function readGpx<Point>(text: string, readPoint: (point: GpxPoint) => Poi
   }
   const hasPoints = (line: Point[]): boolean => line.length > 0;
   const lines = (tracks.some(hasPoints) ? tracks : routes).filter(hasPoints);
-  if (lines.length === 0) throw new FileError("the GPX file has no track points.");
+  if (lines.length === 0) throw new FileError("the GPX file has no track points.", "empty");
   return lines;
 }

@@ -47,7 +47,10 @@ function readGpxFixes(text: string): Fix[] {
 function refuseDoubtfulAccuracy({ accuracy, lat }: { accuracy: string; lat: string }): void {
   const mark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(accuracy)?.[1];
   if (mark && lat.includes(mark === "," ? "." : ",")) {
-    throw new FileError(`the accuracy "${accuracy}" is ambiguous. Save the file without thousands separators.`);
+    throw new FileError(
+      `the accuracy "${accuracy}" is ambiguous. Save the file without thousands separators.`,
+      "number",
+    );
   }
 }
 
@@ -71,23 +74,24 @@ function readCsvFixes(text: string): Fix[] {
 function refuseTimeless(fixes: Fix[]): void {
   const timeless = fixes.filter((fix) => Number.isNaN(fix.timeMs));
   if (timeless.length === fixes.length) {
-    throw new FileError("its points have no times, so it is a planned route and not a recording.");
+    throw new FileError("its points have no times, so it is a planned route and not a recording.", "time");
   }
   if (timeless.length > 0) {
     const first = fixes.indexOf(timeless[0]) + 1;
     throw new FileError(
       `the time is missing at ${timeless.length} of its ${fixes.length} points, first at point ${first}.`,
+      "time",
     );
   }
   if (fixes.length > 1 && fixes.every((fix) => fix.timeMs === fixes[0].timeMs)) {
-    throw new FileError("all its points have the same time, so no speed can be worked out.");
+    throw new FileError("all its points have the same time, so no speed can be worked out.", "time");
   }
 }
 
 /** The fixes of a GPX or CSV recording, in time order. Throws a `FileError` that names the cause. */
 export function readTrack(text: string): Fix[] {
   const fixes = isXml(text) ? readGpxFixes(text) : readCsvFixes(text);
-  if (fixes.length === 0) throw new FileError("the file has a header but no positions.");
+  if (fixes.length === 0) throw new FileError("the file has a header but no positions.", "empty");
   refuseTimeless(fixes);
   return fixes.sort((a, b) => a.timeMs - b.timeMs);
 }

@@ -36,7 +36,7 @@ function readCount(text: string): number {
   const scientific = SCIENTIFIC_COUNT.exec(text);
   if (!scientific) return NaN;
   if (scientific[1].length >= Number(scientific[2])) return Number(text.replace(",", "."));
-  throw new FileError(`the time ${quoted(text)} has lost its last digits. Save the column as whole numbers.`);
+  throw new FileError(`the time ${quoted(text)} has lost its last digits. Save the column as whole numbers.`, "time");
 }
 
 /**
@@ -51,5 +51,6 @@ export function readTime(text: string, countsMilliseconds = false): number {
   if (timeMs < MAX_EPOCH_MS) return Math.round(timeMs);
   throw new FileError(
     `the time ${quoted(text)} is not understood. Write it as 2027-06-30T08:15:00Z, or as milliseconds since 1970.`,
+    "time",
   );
 }

@@ -24,7 +24,10 @@ function readNumber(text: string, what: string): number {
   const bare = GROUPED.test(text) ? text.replace(/\s|[.,](?=.*[.,])/g, "") : text.replace("−", "-");
   const value = DECIMAL.test(bare) ? Number(bare.replace(",", ".")) : NaN;
   if (Number.isFinite(value)) return value;
-  throw new FileError(text === "" ? `the ${what} is missing.` : `the ${what} ${quoted(text)} is not a number.`);
+  throw new FileError(
+    text === "" ? `the ${what} is missing.` : `the ${what} ${quoted(text)} is not a number.`,
+    "number",
+  );
 }
 
 export function readOptionalNumber(text: string, what: string): number | null {
@@ -33,7 +36,10 @@ export function readOptionalNumber(text: string, what: string): number | null {
 
 export function checkedPosition(lat: number, lon: number): LatLon {
   if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
-  throw new FileError(`latitude ${lat}, longitude ${lon} is not a position. Give degrees, as 47.2184 and 18.5808.`);
+  throw new FileError(
+    `latitude ${lat}, longitude ${lon} is not a position. Give degrees, as 47.2184 and 18.5808.`,
+    "number",
+  );
 }
 
 export function readPosition(lat: string, lon: string): LatLon {

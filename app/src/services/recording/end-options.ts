@@ -2,7 +2,14 @@ import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import { routeOf } from "@lake-trail/core/lakes";
 import { firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
-import { type EndSuggestion, type PathPoint, suggestEnd, totalsAt } from "@lake-trail/core/tracking";
+import {
+  type EndSuggestion,
+  type Fix,
+  isUsable,
+  type PathPoint,
+  suggestEnd,
+  totalsAt,
+} from "@lake-trail/core/tracking";
 import { read } from "@/data/database";
 import { listFixes } from "@/data/fixes";
 import { drawnLines } from "./drawn-path";
@@ -48,6 +55,14 @@ function linesUntil(lines: PathPoint[][], timeMs: number, position: LatLon): Lat
     );
 }
 
+/** The tracker keeps no path at a vehicle's speed, so the drive is drawn from the fixes themselves. */
+function withDrive(path: readonly PathPoint[], fixes: readonly Fix[], boardedMs: number): PathPoint[] {
+  const drive = fixes
+    .filter((fix) => fix.timeMs > boardedMs && isUsable(fix))
+    .map((fix, at, all) => ({ ...fix, startsLine: at > 0 && fix.segment !== all[at - 1].segment }));
+  return [...path.filter((point) => point.timeMs <= boardedMs), ...drive];
+}
+
 /** What "End earlier" needs for the open session. Null if there is none, or nothing in it to cut. */
 export function loadEndOptions(): Promise<EndOptions | null> {
   return inTurn(async () => {
@@ -62,12 +77,13 @@ export function loadEndOptions(): Promise<EndOptions | null> {
     const stepTimes = firstCoveredTimes(routeOf(before.lake), onNewestRoute(session, track, coverage));
     for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
     stepTimes.sort();
-    const lines = drawnLines(path);
+    const suggestion = suggestEnd(fixes, timeline, row.mode);
+    const lines = drawnLines(suggestion?.reason === "vehicle" ? withDrive(path, fixes, suggestion.timeMs) : path);
 
     return {
       fromMs: fixes[0].timeMs,
       toMs: fixes[fixes.length - 1].timeMs,
-      suggestion: suggestEnd(fixes, timeline, row.mode),
+      suggestion,
       lines,
       previewAt(timeMs) {
         const { distanceM, movingSeconds } = totalsAt(timeline, timeMs);

@@ -7,7 +7,7 @@ import { type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
-import { MessageBar } from "@/components/shell/message-bar";
+import { MessageBar } from "@/components/common/message-bar";
 import { StorageGate } from "@/components/shell/storage-gate";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
+import { useTrailTheme } from "@/constants/theme";
 import { useAccountStage } from "@/hooks/account/useAccount";
 import { CalendarScreen } from "@/screens/calendar-screen";
 import { CertificateScreen } from "@/screens/certificate-screen";
@@ -20,10 +21,10 @@ import { ProfileSetupScreen } from "@/screens/profile-setup-screen";
 import { RecordingScreen } from "@/screens/recording-screen";
 import { SessionsScreen } from "@/screens/sessions-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
-import { startSync } from "@/services/sync/scheduler";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { SummaryScreen } from "@/screens/summary-screen";
 import { TourStartScreen } from "@/screens/tour-start-screen";
+import { startSync } from "@/services/sync/scheduler";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -37,6 +38,8 @@ export function RootStack(): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = { header, contentStyle: { paddingBottom: bottom } };
+  // These end in a card, whose colour runs on under the home bar.
+  const onCard = { contentStyle: { paddingBottom: bottom, backgroundColor: useTrailTheme().colors.surface } };
   const stage = useAccountStage();
   useEffect(() => startSync(), []);
 
@@ -60,52 +63,42 @@ export function RootStack(): ReactElement | null {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, contentStyle: {} }} />
 
-      <Stack.Group navigationKey="tours">
-        <Stack.Screen
-          name="TourStart"
-          component={TourStartScreen}
-          options={({ route }) => ({ title: t(`common.lakes.${route.params.lakeId}`) })}
-        />
-        <Stack.Screen name="Missing" component={MissingScreen} options={{ title: t("home.missing.title") }} />
-        <Stack.Screen name="Recording" component={RecordingScreen} options={{ title: t("recording.title") }} />
-        <Stack.Screen
-          name="EndEarlier"
-          component={EndEarlierScreen}
-          options={{ title: t("recording.finishing.endEarlier") }}
-        />
-        <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />
-        <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
-      </Stack.Group>
+      <Stack.Screen
+        name="TourStart"
+        component={TourStartScreen}
+        options={({ route }) => ({ title: t(`common.lakes.${route.params.lakeId}`) })}
+      />
+      <Stack.Screen name="Missing" component={MissingScreen} options={{ title: t("home.missing.title") }} />
+      <Stack.Screen name="Recording" component={RecordingScreen} options={{ ...onCard, title: t("recording.title") }} />
+      <Stack.Screen
+        name="EndEarlier"
+        component={EndEarlierScreen}
+        options={{ ...onCard, title: t("recording.finishing.endEarlier") }}
+      />
+      <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
 
-      <Stack.Group navigationKey="awards">
-        <Stack.Screen
-          name="Certificates"
-          component={CertificatesScreen}
-          options={{ title: t("common.you.certificates") }}
-        />
-        <Stack.Screen name="Certificate" component={CertificateScreen} options={{ title: t("certificate.title") }} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
-      </Stack.Group>
+      <Stack.Screen
+        name="Certificates"
+        component={CertificatesScreen}
+        options={{ title: t("common.you.certificates") }}
+      />
+      <Stack.Screen name="Certificate" component={CertificateScreen} options={{ title: t("certificate.title") }} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
 
-      <Stack.Group navigationKey="coupons">
-        <Stack.Screen name="Coupons" component={CouponsScreen} options={{ title: t("common.you.coupons") }} />
-        <Stack.Screen name="Coupon" component={CouponScreen} options={{ title: t("coupons.coupon") }} />
-      </Stack.Group>
+      <Stack.Screen name="Coupons" component={CouponsScreen} options={{ title: t("common.you.coupons") }} />
+      <Stack.Screen name="Coupon" component={CouponScreen} options={{ title: t("coupons.coupon") }} />
 
-      <Stack.Group navigationKey="social">
-        <Stack.Screen name="Friends" component={FriendListScreen} options={{ title: t("common.you.friends") }} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} options={{ title: t("common.you.calendar") }} />
-        <Stack.Screen name="Plan" component={PlanScreen} options={{ title: t("plans.titles.plan") }} />
-        <Stack.Screen
-          name="PlanTour"
-          component={PlanTourScreen}
-          options={({ route }) => ({ title: t("plan" in route.params ? "plans.titles.edit" : "plans.titles.new") })}
-        />
-      </Stack.Group>
+      <Stack.Screen name="Friends" component={FriendListScreen} options={{ title: t("common.you.friends") }} />
+      <Stack.Screen name="Calendar" component={CalendarScreen} options={{ title: t("common.you.calendar") }} />
+      <Stack.Screen name="Plan" component={PlanScreen} options={{ title: t("plans.titles.plan") }} />
+      <Stack.Screen
+        name="PlanTour"
+        component={PlanTourScreen}
+        options={({ route }) => ({ title: t("plan" in route.params ? "plans.titles.edit" : "plans.titles.new") })}
+      />
 
-      <Stack.Group navigationKey="account">
-        <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.settings") }} />
-      </Stack.Group>
+      <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.settings") }} />
     </Stack.Navigator>
   );
 }

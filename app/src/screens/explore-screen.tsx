@@ -1,15 +1,14 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from "@lake-trail/core/lakes";
-import { spanLines } from "@lake-trail/core/progress";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Choices } from "@/components/common/choices";
 import { PAGE_CONTENT } from "@/components/common/page";
 import { LakePicker } from "@/components/common/pickers";
-import type { MapLine } from "@/components/map/model";
 import { MapActions } from "@/components/places/map-actions";
 import { PlacesMap } from "@/components/places/places-map";
+import { useCoveredLines } from "@/components/tours/tour-lines";
 import { PLACE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useLakes } from "@/hooks/lakes/useLakes";
@@ -23,16 +22,7 @@ export function ExploreScreen(): ReactElement {
   const [categories, setCategories] = useState<PlaceCategory[]>([...PLACE_CATEGORIES]);
   const lake = useLakes()[lakeId];
   const position = usePosition(useIsFocused());
-  const covered = useCoveredSpans(lakeId).data;
-  const lines = useMemo(
-    () =>
-      spanLines(lake, covered ?? []).map((points, index): MapLine => ({
-        id: `covered-${index}`,
-        kind: "covered",
-        points,
-      })),
-    [lake, covered],
-  );
+  const lines = useCoveredLines(lake, useCoveredSpans(lakeId).data);
 
   const toggle = (category: PlaceCategory): void =>
     setCategories(PLACE_CATEGORIES.filter((each) => categories.includes(each) !== (each === category)));
@@ -62,6 +52,6 @@ export function ExploreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACE.xs, paddingVertical: SPACE.sm },
+  filters: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   map: { flex: 1 },
 });

@@ -23,6 +23,7 @@ export function FriendListScreen(): ReactElement {
       tabIndex={0}
       contentContainerStyle={PAGE_CONTENT}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
       sections={sections}
@@ -31,12 +32,14 @@ export function FriendListScreen(): ReactElement {
       ListHeaderComponent={
         <>
           <StaleNotice query={query} title={t("friends.needConnection")} />
-          <Loaded remote query={query}>
-            {(list) => <PeopleSearch list={list} />}
-          </Loaded>
+          <PeopleSearch list={query.data} />
         </>
       }
-      ListEmptyComponent={query.data && blank}
+      ListEmptyComponent={
+        <Loaded remote query={query}>
+          {() => blank}
+        </Loaded>
+      }
       renderSectionHeader={({ section: { key, data } }) => (
         <SectionTitle>{t(`friends.sections.${key}`, { amount: data.length })}</SectionTitle>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { BlankState } from "@/components/common/blank-state";
 import { Loaded } from "@/components/common/loaded";
-import { PAGE_CONTENT } from "@/components/common/page";
+import { Footer, PAGE_CONTENT } from "@/components/common/page";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { BoardFilters } from "@/components/leaderboard/board-filters";
 import { StandingRow } from "@/components/leaderboard/standing-row";
@@ -46,7 +46,7 @@ export function LeaderboardScreen(): ReactElement {
         }
       />
       {board.data && (
-        <View style={[PAGE_CONTENT, styles.pinned]}>
+        <Footer>
           <StandingRow
             own
             rank={me?.rank ?? null}
@@ -54,7 +54,7 @@ export function LeaderboardScreen(): ReactElement {
             totalKm={me?.totalKm ?? 0}
             testID="own-standing"
           />
-        </View>
+        </Footer>
       )}
     </>
   );
@@ -63,5 +63,4 @@ export function LeaderboardScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACE.xs, paddingVertical: SPACE.sm },
   header: { gap: SPACE.sm, marginBottom: SPACE.sm },
-  pinned: { paddingVertical: SPACE.sm },
 });

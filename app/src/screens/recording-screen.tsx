@@ -3,6 +3,7 @@ import { type ReactElement, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
+import { FarAtStart } from "@/components/recording/far-at-start";
 import { LiveAwards } from "@/components/recording/live-awards";
 import { LiveMap } from "@/components/recording/live-map";
 import { LiveProgress } from "@/components/recording/live-progress";
@@ -12,7 +13,6 @@ import { RecordingNotices } from "@/components/recording/recording-notices";
 import { Strip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
-import { useTrailTheme } from "@/constants/theme";
 import { PlaybackNotice } from "@/demo";
 import { useOnline } from "@/hooks/common/useOnline";
 import { useLakes } from "@/hooks/lakes/useLakes";
@@ -27,7 +27,6 @@ export function RecordingScreen(): ReactElement {
 function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
   const { lakeId, mode } = recording;
   const { t } = useTranslation();
-  const { colors } = useTrailTheme();
   const navigation = useNavigation();
   const lake = useLakes()[lakeId];
   const online = useOnline();
@@ -43,11 +42,12 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
         <LiveMap lake={lake} />
         <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
           <RecordingNotices recording={recording} problem={resume.problem} />
+          <FarAtStart lake={lake} />
           <LiveAwards />
           <PlaybackNotice recording={recording} />
         </ScrollView>
       </View>
-      <View style={[styles.dashboard, { backgroundColor: colors.surface }]}>
+      <View style={styles.dashboard}>
         <Readouts recording={recording} />
         <LiveProgress lake={lake} onShowMissing={() => navigation.navigate("Missing", { lakeId, mode })} />
         <RecordingButtons recording={recording} resume={resume} />
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   top: { flex: 1, flexDirection: "column-reverse" },
   dashboard: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   notices: { flexGrow: 0, flexShrink: 1 },
-  noticeList: { gap: SPACE.xs },
+  noticeList: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
 });

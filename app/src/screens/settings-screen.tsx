@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
       />
       <LinkRow icon="ruler" title={t("account.settings.units")} detail={t("account.settings.metric")} />
       <LinkRow icon="shield-lock-outline" title={t("account.settings.privacy")} onPress={openPrivacyNotice} />
-      <LinkRow icon="map-outline" title={t("account.settings.credits")} onPress={() => setCreditsShown(true)} />
+      <LinkRow icon="map-outline" title={t("map.credits.title")} onPress={() => setCreditsShown(true)} />
       {creditsShown && <CreditsSheet lakes={lakes} onDismiss={() => setCreditsShown(false)} />}
 
       <SectionTitle>{t("account.sync.title")}</SectionTitle>

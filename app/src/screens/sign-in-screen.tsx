@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { SignInForm } from "@/components/account/sign-in-form";
 import { LakeScene } from "@/components/art/lake-scene";
 import { ActionButton } from "@/components/common/action-button";
@@ -9,23 +8,27 @@ import { Loaded } from "@/components/common/loaded";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { Panel } from "@/components/common/panel";
-import { Muted } from "@/components/common/typography";
+import { Headline, Muted } from "@/components/common/typography";
 import { CORNER } from "@/constants/layout";
 import { useLeftBehind } from "@/hooks/account/useAccount";
+import { useLargeText } from "@/hooks/common/useLargeText";
 import { useOnline } from "@/hooks/common/useOnline";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const largeText = useLargeText();
   return (
     <Page>
-      <View style={styles.scene}>
-        <LakeScene lakeId="balaton" height={132} />
-      </View>
-      <Text role="heading" aria-level={2} variant="titleLarge">
+      {!largeText && (
+        <View style={styles.scene}>
+          <LakeScene lakeId="balaton" height={132} />
+        </View>
+      )}
+      <Headline role="heading" aria-level={2}>
         {t("account.signIn.title")}
-      </Text>
+      </Headline>
       <Muted>{t("account.signIn.tagline")}</Muted>
       {!online && <Notice tone="warning" icon="cloud-off-outline" message={t("account.signIn.offline")} />}
       <Loaded query={useLeftBehind()}>

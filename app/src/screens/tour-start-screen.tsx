@@ -1,4 +1,5 @@
 import type { Mode } from "@lake-trail/core/tracking";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/common/action-button";
@@ -19,6 +20,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { DemoPanel } from "@/demo";
 import { useLakes } from "@/hooks/lakes/useLakes";
 import { useLocationGate } from "@/hooks/location/useLocationGate";
+import { usePosition } from "@/hooks/location/usePosition";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
@@ -32,6 +34,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const lake = useLakes()[lakeId];
   const tours = useTours();
   const open = useOpenRecording();
+  const position = usePosition(useIsFocused());
   const [chosenMode, setMode] = useState<Mode | undefined>(route.params.mode);
 
   const toursHere = tours.data?.active.filter((tour) => tour.lakeId === lakeId) ?? [];
@@ -69,7 +72,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       )}
       {problem && <LocationProblem problem={problem} onRetry={open ? undefined : gate.enter} />}
       {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
-      <FarWarning lake={lake} />
+      <FarWarning lake={lake} position={position} />
       <Loaded query={tours}>
         {() => (
           <>

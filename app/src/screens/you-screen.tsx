@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/components/common/link-row";
 import { Page } from "@/components/common/page";
+import { ProfileHeading } from "@/components/profile/profile-heading";
 import { useSocialBadges } from "@/hooks/social/useSocialLists";
 
 export function YouScreen(): ReactElement {
@@ -11,6 +12,7 @@ export function YouScreen(): ReactElement {
   const badges = useSocialBadges();
   return (
     <Page>
+      <ProfileHeading />
       <LinkRow
         icon="certificate-outline"
         title={t("common.you.certificates")}

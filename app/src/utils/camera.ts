@@ -15,7 +15,7 @@ export interface Offset {
   y: number;
 }
 
-export const CLOSEST_METRES_PER_POINT = 0.5;
+const CLOSEST_METRES_PER_POINT = 0.5;
 const FARTHEST_METRES_PER_POINT = 1000;
 /** A short track is still shown with its surroundings. */
 const CLOSEST_FIT_METRES_PER_POINT = 1.5;

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { codeAnswerSchema } from "@lake-trail/core/contracts";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { BackHandler, Platform, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { describeFailure, describeWait } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
@@ -41,6 +41,16 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: 
     send.mutate(email, { onSuccess: onResent });
   };
   const failure = verify.error ?? send.error;
+
+  // Both steps are one screen, which Android's back button would leave, and the app with it.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
 
   return (
     <>

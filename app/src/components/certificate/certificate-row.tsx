@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import type { StoredCertificate } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useFormats";
+import { useTourName } from "@/hooks/tours/useTourName";
 import { LakeScene } from "../art/lake-scene";
 import { Glyph } from "../common/glyph";
 import { Panel } from "../common/panel";
@@ -15,12 +16,13 @@ export function CertificateRow(props: { certificate: StoredCertificate; onPress:
   const { facts, serial } = props.certificate;
   const { t } = useTranslation();
   const formats = useFormats();
+  const nameOf = useTourName();
   return (
     <Panel onPress={props.onPress} style={styles.card}>
       <LakeScene lakeId={facts.lakeId} height={88} />
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="titleMedium">{`${t(`common.lakes.${facts.lakeId}`)} · ${t(`common.modes.${facts.mode}`)}`}</Text>
+          <Text variant="titleMedium">{nameOf(facts)}</Text>
           <Muted>{formats.date(facts.completedAtMs)}</Muted>
           <Tag label={serial ?? t("certificate.pending")} tone={serial ? "good" : "waiting"} />
         </View>

@@ -51,7 +51,7 @@ function MeasuredViewer(props: { certificate: Printable; wording: Wording; width
       <ZoomWindow
         label={spokenText(wording, certificate.serial)}
         picture={size}
-        tools={<Choices label={t("certificate.format")} options={options} chosen={format} onPress={choose} />}
+        tools={<Choices quiet label={t("certificate.format")} options={options} chosen={format} onPress={choose} />}
       >
         {sheet}
       </ZoomWindow>

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Offset, Size } from "@/utils/camera";
@@ -10,6 +11,7 @@ import { GlyphButton } from "../common/glyph-button";
 
 const BUTTON_STEP = 1.8;
 const DOUBLE_TAP_FACTOR = 3;
+const GLIDE_MS = 180;
 
 interface Props {
   /** For screen readers. */
@@ -26,17 +28,21 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const [window, setWindow] = useState<Size>({ width: 0, height: 0 });
-  const [wanted, setWanted] = useState(WHOLE_PICTURE);
+  const [{ wanted, glides }, setState] = useState({ wanted: WHOLE_PICTURE, glides: false });
+  const still = useReducedMotion();
   const fit = Math.min(window.width / picture.width, window.height / picture.height);
   const inView = (zoom: Zoom): Zoom =>
     keptInView(zoom, { width: picture.width * fit, height: picture.height * fit }, window);
-  const change = (to: (zoom: Zoom) => Zoom): void => setWanted((zoom) => inView(to(zoom)));
+  // The picture sticks to a finger, and glides after a tap.
+  const change = (to: (zoom: Zoom) => Zoom, glides = false): void =>
+    setState(({ wanted }) => ({ wanted: inView(to(wanted)), glides }));
   const fromMiddle = (x: number, y: number): Offset => ({ x: x - window.width / 2, y: y - window.height / 2 });
   const { factor, x, y } = inView(wanted);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .enabled(factor > 1)
+    // One finger on the whole picture scrolls the page. Disabling the gesture would let a browser take the pinch.
+    .minPointers(factor > 1 ? 1 : 2)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => change((zoom) => ({ ...zoom, x: zoom.x + changeX, y: zoom.y + changeY })));
   const pinch = Gesture.Pinch()
@@ -48,13 +54,18 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
     .runOnJS(true)
     .numberOfTaps(2)
     .onStart((tap) =>
-      change((zoom) => (zoom.factor > 1 ? WHOLE_PICTURE : zoomedBy(zoom, DOUBLE_TAP_FACTOR, fromMiddle(tap.x, tap.y)))),
+      change(
+        (zoom) => (zoom.factor > 1 ? WHOLE_PICTURE : zoomedBy(zoom, DOUBLE_TAP_FACTOR, fromMiddle(tap.x, tap.y))),
+        true,
+      ),
     );
 
   const placed = {
     left: (window.width - picture.width) / 2,
     top: (window.height - picture.height) / 2,
     transform: [{ translateX: x }, { translateY: y }, { scale: fit * factor }],
+    transitionProperty: "transform" as const,
+    transitionDuration: glides && !still ? GLIDE_MS : 0,
   };
   const zoomButton = (
     icon: "magnify-plus-outline" | "magnify-minus-outline",
@@ -65,7 +76,7 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
       icon={icon}
       label={name}
       color={colors.primary}
-      onPress={() => change((zoom) => zoomedBy(zoom, step))}
+      onPress={() => change((zoom) => zoomedBy(zoom, step), true)}
     />
   );
   return (
@@ -80,16 +91,16 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
           style={styles.window}
         >
           {fit > 0 && (
-            <View aria-hidden style={[styles.picture, picture, placed]}>
+            <Animated.View aria-hidden style={[styles.picture, picture, placed]}>
               {children}
-            </View>
+            </Animated.View>
           )}
         </View>
       </GestureDetector>
       <View style={styles.tools}>
         <View style={styles.grow}>{tools}</View>
-        {zoomButton("magnify-minus-outline", t("certificate.zoomOut"), 1 / BUTTON_STEP)}
-        {zoomButton("magnify-plus-outline", t("certificate.zoomIn"), BUTTON_STEP)}
+        {zoomButton("magnify-minus-outline", t("common.zoomOut"), 1 / BUTTON_STEP)}
+        {zoomButton("magnify-plus-outline", t("common.zoomIn"), BUTTON_STEP)}
       </View>
     </>
   );

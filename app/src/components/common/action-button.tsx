@@ -4,10 +4,8 @@ import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useLargeText } from "@/hooks/common/useLargeText";
 import { Glyph } from "./glyph";
-
-/** Two large buttons must fit side by side on the narrowest phone. */
-const LARGE_LABEL_SCALE = 1.3;
 
 interface Props {
   label: string;
@@ -18,13 +16,15 @@ interface Props {
   disabled?: boolean;
   /** Shows a spinner and takes no presses. */
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Unlike Paper's button, its label wraps, as Hungarian and large text need. */
 export function ActionButton(props: Props): ReactElement {
-  const { label, onPress, kind = "primary", icon, large, disabled, busy, style } = props;
+  const { label, onPress, kind = "primary", icon, large, disabled, busy, maxFontSizeMultiplier, style } = props;
   const { colors } = useTrailTheme();
+  const glyph = useLargeText() ? undefined : icon;
   const [fill, ink] = {
     primary: [colors.primary, colors.onPrimary],
     secondary: [colors.primaryContainer, colors.onPrimaryContainer],
@@ -44,10 +44,14 @@ export function ActionButton(props: Props): ReactElement {
       style={[styles.frame, { backgroundColor, minHeight: large ? LARGE_TOUCH_TARGET : TOUCH_TARGET }, style]}
     >
       <View style={styles.content}>
-        {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} size={20} color={color} />}
+        {busy ? (
+          <ActivityIndicator aria-hidden color={color} />
+        ) : (
+          glyph && <Glyph name={glyph} size={20} color={color} />
+        )}
         <Text
           variant={large ? "titleMedium" : "labelLarge"}
-          maxFontSizeMultiplier={large ? LARGE_LABEL_SCALE : undefined}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.label, { color }]}
         >
           {label}

@@ -2,40 +2,52 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
-import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "./glyph";
+
+/** More options than this are drawn as chips. */
+const MOST_SEGMENTS = 4;
 
 interface Props<Value> {
   /** For screen readers. */
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
-  /** A list makes the chips checkboxes; a single value makes them radio buttons. */
+  /** A single value makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;
   /** For filters, which must leave room for what they filter: the row scrolls sideways where it would wrap. */
   oneLine?: boolean;
+  /** Marks the choice in a pale colour, so that it does not compete with the screen's main choice or button. */
+  quiet?: boolean;
 }
 
-/** A row of chips that wraps when the words need it. */
-export function Choices<Value extends string>({
-  label,
-  options,
-  chosen,
-  onPress,
-  oneLine,
-}: Props<Value>): ReactElement {
+/** A row of options that wraps when the words need it. */
+export function Choices<Value extends string>(props: Props<Value>): ReactElement {
+  const { label, options, chosen, onPress, oneLine } = props;
   const { colors } = useTrailTheme();
   const single = typeof chosen === "string";
-  const [fill, ink] = single
-    ? [colors.primary, colors.onPrimary]
-    : [colors.primaryContainer, colors.onPrimaryContainer];
-  const chips = (
-    <View role={single ? "radiogroup" : "group"} aria-label={label} style={[styles.row, !oneLine && styles.wrapping]}>
+  const segmented = single && options.length <= MOST_SEGMENTS;
+  const [fill, ink] =
+    single && !props.quiet ? [colors.primary, colors.onPrimary] : [colors.primaryContainer, colors.onPrimaryContainer];
+  const row = (
+    <View
+      role={single ? "radiogroup" : "group"}
+      aria-label={label}
+      style={[
+        styles.row,
+        oneLine ? styles.growing : styles.wrapping,
+        segmented
+          ? [styles.track, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]
+          : styles.chips,
+      ]}
+    >
       {options.map((option) => {
         const checked = single ? chosen === option.value : chosen.includes(option.value);
-        const color = checked ? ink : colors.onSurface;
-        const backgroundColor = checked ? fill : colors.surface;
+        const color = checked ? ink : colors.onSurfaceVariant;
+        const look = checked
+          ? { backgroundColor: fill, borderColor: colors.primary }
+          : !segmented && { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
         return (
           <TouchableRipple
             key={option.value}
@@ -43,11 +55,15 @@ export function Choices<Value extends string>({
             role={single ? "radio" : "checkbox"}
             aria-checked={checked}
             onPress={() => onPress(option.value)}
-            style={[styles.chip, { backgroundColor, borderColor: checked ? colors.primary : colors.outlineVariant }]}
+            style={[styles.target, (segmented || oneLine) && styles.growing]}
           >
-            <View style={styles.content}>
+            <View style={[styles.face, !segmented && styles.chip, look]}>
               {option.icon && <Glyph name={option.icon} size={18} color={color} />}
-              <Text variant="labelLarge" style={[styles.label, { color }]}>
+              <Text
+                variant="labelLarge"
+                maxFontSizeMultiplier={oneLine ? COMPACT_TEXT_SCALE : undefined}
+                style={[styles.label, { color }]}
+              >
                 {option.label}
               </Text>
             </View>
@@ -56,34 +72,38 @@ export function Choices<Value extends string>({
       })}
     </View>
   );
-  return oneLine ? (
+  if (!oneLine) return row;
+  return (
     <ScrollView
       horizontal
       style={styles.scroller}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.line}
+      contentContainerStyle={styles.growing}
     >
-      {chips}
+      {row}
     </ScrollView>
-  ) : (
-    chips
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: "row", gap: SPACE.xs },
-  wrapping: { flexGrow: 0, flexWrap: "wrap" },
+  row: { flexDirection: "row" },
+  growing: { flexGrow: 1 },
+  wrapping: { flexWrap: "wrap" },
   scroller: { flexGrow: 0 },
-  line: { flexGrow: 1 },
-  chip: {
+  track: { borderRadius: CORNER, borderWidth: StyleSheet.hairlineWidth, paddingHorizontal: SPACE.xs },
+  chips: { columnGap: SPACE.xs },
+  target: { maxWidth: "100%", minHeight: TOUCH_TARGET, paddingVertical: SPACE.xs, borderRadius: CORNER },
+  face: {
     flexGrow: 1,
-    maxWidth: "100%",
-    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACE.sm,
-    borderRadius: CORNER,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER - 2,
     borderWidth: 1,
+    borderColor: "transparent",
   },
-  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.xs },
+  chip: { paddingHorizontal: SPACE.sm, borderRadius: TOUCH_TARGET / 2 },
   label: { flexShrink: 1 },
 });

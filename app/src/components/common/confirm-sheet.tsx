@@ -5,21 +5,31 @@ import { useTrailTheme } from "@/constants/theme";
 import { ActionButton } from "./action-button";
 import { Sheet, type SheetProps } from "./sheet";
 
-interface Props extends Omit<SheetProps, "children"> {
+interface Props {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
   onConfirm: () => void;
+  onDismiss: () => void;
 }
 
-export function ConfirmSheet(props: Props): ReactElement {
-  const { message, confirmLabel, cancelLabel, destructive, busy, onConfirm, ...sheet } = props;
+export function ConfirmSheet({ visible, title, ...props }: Props & Omit<SheetProps, "children">): ReactElement {
+  return (
+    <Sheet visible={visible} title={title} onDismiss={props.onDismiss}>
+      <Confirmation {...props} />
+    </Sheet>
+  );
+}
+
+/** The question by itself, for a sheet that is already open. */
+export function Confirmation(props: Props): ReactElement {
+  const { message, confirmLabel, cancelLabel, destructive, busy, onConfirm, onDismiss } = props;
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   return (
-    <Sheet {...sheet}>
+    <>
       <Text variant="bodyLarge">{message}</Text>
       <ActionButton
         kind={destructive ? "danger" : "primary"}
@@ -28,7 +38,7 @@ export function ConfirmSheet(props: Props): ReactElement {
         busy={busy}
         onPress={onConfirm}
       />
-      <ActionButton kind="text" label={cancelLabel ?? t("common.cancel")} onPress={sheet.onDismiss} />
-    </Sheet>
+      <ActionButton kind="text" label={cancelLabel ?? t("common.cancel")} onPress={onDismiss} />
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
-import { Muted } from "./typography";
+import { Headline, Muted } from "./typography";
 
 /** A row of labelled values, which wraps when they need the room. */
 export function Figures({ figures }: { figures: readonly { label: string; value: string }[] }): ReactElement {
@@ -11,9 +10,7 @@ export function Figures({ figures }: { figures: readonly { label: string; value:
       {figures.map(({ label, value }) => (
         <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
           <Muted variant="bodySmall">{label}</Muted>
-          <Text variant="titleLarge" style={styles.value}>
-            {value}
-          </Text>
+          <Headline style={styles.value}>{value}</Headline>
         </View>
       ))}
     </View>

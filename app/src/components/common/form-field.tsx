@@ -1,5 +1,5 @@
 import type { ParseKeys } from "i18next";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
@@ -21,10 +21,12 @@ export function FormField<Values extends FieldValues, Parsed>(props: Props<Value
   const { control, name, label, hint, style, ...input } = props;
   const { colors } = useTrailTheme();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const borderColor = error ? colors.error : colors.outline;
+  const [focused, setFocused] = useState(false);
+  const edge = error ? colors.error : focused ? colors.primary : colors.outline;
+  const frame = { borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 };
 
   return (
     <View style={styles.frame}>
@@ -34,9 +36,10 @@ export function FormField<Values extends FieldValues, Parsed>(props: Props<Value
         aria-label={label}
         value={value ?? ""}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         placeholderTextColor={colors.onSurfaceVariant}
-        style={[styles.input, { borderColor, color: colors.onSurface, backgroundColor: colors.surface }, style]}
+        style={[styles.input, frame, { color: colors.onSurface, backgroundColor: colors.surface }, style]}
         {...input}
       />
       {error ? <FieldMessage error={error} /> : hint && <Muted>{hint}</Muted>}
@@ -48,7 +51,7 @@ export function FormField<Values extends FieldValues, Parsed>(props: Props<Value
 export function FieldMessage({ error }: { error: { message?: string } }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Text role="alert" variant="bodyMedium" style={{ color: useTrailTheme().colors.error }}>
+    <Text role="alert" aria-live="polite" variant="bodyMedium" style={{ color: useTrailTheme().colors.error }}>
       {t(`common.invalid.${error.message}` as ParseKeys)}
     </Text>
   );
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     borderWidth: 1,
     borderRadius: CORNER,
+    outlineStyle: "solid",
     fontFamily: FONT.regular,
     fontSize: 16,
   },

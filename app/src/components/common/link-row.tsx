@@ -4,6 +4,8 @@ import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useLargeText } from "@/hooks/common/useLargeText";
+import { CountBadge } from "./count-badge";
 import { Glyph } from "./glyph";
 import { Panel } from "./panel";
 import { Muted } from "./typography";
@@ -21,22 +23,16 @@ interface Props {
 
 export function LinkRow({ icon, title, detail, children, badge, onPress }: Props): ReactElement {
   const { colors } = useTrailTheme();
+  const largeText = useLargeText();
   return (
     <Panel onPress={onPress} style={styles.row}>
-      <Glyph name={icon} color={colors.primary} />
+      {!largeText && <Glyph name={icon} color={colors.primary} />}
       <View style={styles.words}>
         <Text variant="titleSmall">{title}</Text>
         {detail ? <Muted>{detail}</Muted> : null}
         {children}
       </View>
-      {badge ? (
-        <Text
-          variant="labelMedium"
-          style={[styles.badge, { backgroundColor: colors.tertiary, color: colors.onTertiary }]}
-        >
-          {badge}
-        </Text>
-      ) : null}
+      {badge ? <CountBadge label={String(badge)} /> : null}
       {onPress && <Glyph name="chevron-right" />}
     </Panel>
   );
@@ -45,5 +41,4 @@ export function LinkRow({ icon, title, detail, children, badge, onPress }: Props
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1, gap: 2 },
-  badge: { minWidth: 24, padding: SPACE.xs, borderRadius: 24, overflow: "hidden", textAlign: "center" },
 });

@@ -10,7 +10,7 @@ import { BlankState } from "./blank-state";
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: () => unknown };
-  /** The data comes from the server, so being offline explains a failure. */
+  /** The data comes from the server, so a failure is put down to the connection. */
   remote?: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -22,10 +22,10 @@ export function Loaded<Data>({ query, remote, children }: Props<Data>): ReactNod
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return <Skeleton />;
 
-  const cause = remote && !online ? "offline" : "failed";
+  const cause = remote ? (online ? "unreachable" : "offline") : "failed";
   return (
     <BlankState
-      icon={cause === "offline" ? "cloud-off-outline" : "alert-circle-outline"}
+      icon={remote ? "cloud-off-outline" : "alert-circle-outline"}
       title={t(`common.${cause}.title`)}
       message={t(`common.${cause}.message`)}
     >

@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useLargeText } from "@/hooks/common/useLargeText";
 import { Glyph } from "./glyph";
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 /** A banner that stays for as long as its cause does. */
 export function Notice({ message, title, tone = "info", icon, children }: Props): ReactElement {
   const { colors } = useTrailTheme();
+  const largeText = useLargeText();
   const { fill, color, toneIcon } = (
     {
       info: { fill: colors.secondaryContainer, color: colors.onSecondaryContainer, toneIcon: "information-outline" },
@@ -27,9 +29,13 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
   )[tone];
 
   return (
-    <View role={tone === "info" ? "status" : "alert"} style={[styles.frame, { backgroundColor: fill }]}>
+    <View
+      role={tone === "info" ? "status" : "alert"}
+      aria-live="polite"
+      style={[styles.frame, { backgroundColor: fill }]}
+    >
       <View style={styles.row}>
-        <Glyph name={icon ?? toneIcon} size={20} color={color} />
+        {!largeText && <Glyph name={icon ?? toneIcon} size={20} color={color} />}
         <View style={styles.words}>
           {title ? (
             <Text variant="titleSmall" style={{ color }}>

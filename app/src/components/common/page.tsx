@@ -2,10 +2,10 @@ import { useHeaderHeight } from "@react-navigation/elements";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
 
 interface Props {
   children: ReactNode;
-  /** Stays in view below the scrolling content. */
   footer?: ReactNode;
 }
 
@@ -16,14 +16,24 @@ export function Page({ children, footer }: Props): ReactElement {
       <ScrollView contentContainerStyle={[PAGE_CONTENT, styles.grow]} keyboardShouldPersistTaps="handled" tabIndex={0}>
         {children}
       </ScrollView>
-      {footer ? <View style={[PAGE_CONTENT, styles.footer]}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
+  );
+}
+
+/** Stays in view below whatever scrolls. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.rule, { borderColor: useTrailTheme().colors.outlineVariant }]}>
+      <View style={[PAGE_CONTENT, styles.footer]}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  rule: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { paddingVertical: SPACE.sm, gap: SPACE.sm },
   content: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", padding: SPACE.md, gap: SPACE.md },
 });

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { MessageBar } from "./message-bar";
 import { TapGuard } from "./tap-guard";
+import { Headline } from "./typography";
 
 export interface SheetProps {
   visible: boolean;
@@ -17,23 +19,38 @@ export interface SheetProps {
 export function Sheet({ visible, title, onDismiss, children }: SheetProps): ReactElement | null {
   const { colors } = useTrailTheme();
   const { bottom } = useSafeAreaInsets();
+  const still = useReducedMotion();
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   if (!visible) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <TapGuard phase={title} style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <View style={[styles.card, { backgroundColor: colors.elevation.level3, paddingBottom: bottom }]}>
+        <Animated.View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.card, !still && RISING, { backgroundColor: colors.elevation.level3, paddingBottom: bottom }]}
+        >
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" aria-level={2} variant="titleLarge">
+            <Headline role="heading" aria-level={2}>
               {title}
-            </Text>
+            </Headline>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
+        {/* A modal hides the app's own, and what a sheet's button does can fail. */}
+        <MessageBar />
       </TapGuard>
     </Modal>
   );
 }
+
+const RISING = {
+  animationName: css.keyframes({ from: { transform: [{ translateY: 160 }] }, to: { transform: [{ translateY: 0 }] } }),
+  animationDuration: 180,
+  animationTimingFunction: "ease-out",
+} as const;
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: "flex-end", alignItems: "center" },

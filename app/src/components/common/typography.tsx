@@ -6,6 +6,11 @@ import { useTrailTheme } from "@/constants/theme";
 
 type Props = TextProps<never>;
 
+/** Large already: at twice its size, one long word would not fit across a small phone. */
+export function Headline(props: Props): ReactElement {
+  return <Text variant="titleLarge" maxFontSizeMultiplier={1.4} {...props} />;
+}
+
 export function SectionTitle({ style, ...props }: Props): ReactElement {
   return <Text role="heading" aria-level={2} variant="titleMedium" style={[styles.section, style]} {...props} />;
 }

@@ -9,7 +9,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { statusOf } from "@/services/coupons";
 import { Glyph } from "../common/glyph";
 import { Panel } from "../common/panel";
-import { Muted } from "../common/typography";
+import { Headline, Muted } from "../common/typography";
 import { CouponStatusTag } from "./coupon-status-tag";
 
 /** What the partner's staff look at. */
@@ -23,9 +23,7 @@ export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement
   return (
     <Panel style={styles.ticket}>
       <Glyph name="ice-cream" size={56} color={usable ? colors.tertiary : colors.outline} />
-      <Text variant="titleLarge" style={styles.centred}>
-        {confirmed?.partner.name ?? t("coupons.coupon")}
-      </Text>
+      <Headline style={styles.centred}>{confirmed?.partner.name ?? t("coupons.coupon")}</Headline>
       <Muted style={styles.centred}>
         {confirmed?.partner.address ?? t(`coupons.challenges.${coupon.challengeId}`)}
       </Muted>

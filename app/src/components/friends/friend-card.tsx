@@ -13,7 +13,7 @@ import { PersonRow } from "./person-row";
 
 /** The lists of a `FriendList`, in the order of the screen. */
 export const RELATIONS = ["incoming", "friends", "outgoing"] as const;
-export type Relation = (typeof RELATIONS)[number];
+type Relation = (typeof RELATIONS)[number];
 
 interface ActionProps {
   person: Person;

@@ -15,7 +15,8 @@ import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
 import { FriendCard, RELATIONS } from "./friend-card";
 
-export function PeopleSearch({ list }: { list: FriendList }): ReactElement {
+/** Without the list, everyone found is offered a request; the server ignores one that is not needed. */
+export function PeopleSearch({ list }: { list?: FriendList }): ReactElement {
   const { t } = useTranslation();
   const search = usePeopleSearch();
   const { control, handleSubmit } = useForm({
@@ -30,7 +31,7 @@ export function PeopleSearch({ list }: { list: FriendList }): ReactElement {
           control={control}
           name="query"
           label={t("friends.search.label")}
-          hint={t("friends.search.hint", { tag: list.ownTag })}
+          hint={list && t("friends.search.hint", { tag: list.ownTag })}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -51,7 +52,7 @@ export function PeopleSearch({ list }: { list: FriendList }): ReactElement {
   );
 }
 
-function Matches({ people, list }: { people: Person[]; list: FriendList }): ReactElement {
+function Matches({ people, list }: { people: Person[]; list?: FriendList }): ReactElement {
   const { t } = useTranslation();
   if (people.length === 0) return <Notice message={t("friends.search.none")} />;
   return (
@@ -61,7 +62,7 @@ function Matches({ people, list }: { people: Person[]; list: FriendList }): Reac
         <FriendCard
           key={person.id}
           person={person}
-          relation={RELATIONS.find((relation) => list[relation].some(({ id }) => id === person.id))}
+          relation={RELATIONS.find((relation) => list?.[relation].some(({ id }) => id === person.id))}
         />
       ))}
       {people.length === MAX_SEARCH_MATCHES && <Notice message={t("friends.search.many")} />}

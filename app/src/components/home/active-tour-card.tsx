@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Tour } from "@/data/schema";
+import { useLargeText } from "@/hooks/common/useLargeText";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { Glyph } from "../common/glyph";
 import { Panel } from "../common/panel";
@@ -22,10 +23,11 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const nameOf = useTourName();
+  const largeText = useLargeText();
   return (
     <Panel onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <CircuitBadge lake={lake} covered={tour.covered} />
+        {!largeText && <CircuitBadge lake={lake} covered={tour.covered} />}
         <View style={styles.words}>
           <Text variant="labelLarge" style={{ color: colors.tertiary }}>
             {t("home.activeTour")}

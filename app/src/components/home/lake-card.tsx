@@ -11,7 +11,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { LakeScene } from "../art/lake-scene";
 import { Glyph } from "../common/glyph";
 import { Panel } from "../common/panel";
-import { Muted } from "../common/typography";
+import { Headline, Muted } from "../common/typography";
 import { ProgressTrack } from "../tours/progress-track";
 
 interface Props {
@@ -33,7 +33,7 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
       <LakeScene lakeId={lake.id} height={88} />
       <View style={styles.body}>
         <View style={styles.heading}>
-          <Text variant="titleLarge">{name}</Text>
+          <Headline>{name}</Headline>
           <Text variant="titleMedium" style={{ color: ink }}>
             {length}
           </Text>

@@ -19,6 +19,7 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
       <LakePicker value={filter.lake} onChange={(lake) => onChange({ ...filter, lake })} />
       <Choices
         oneLine
+        quiet
         label={t("leaderboard.period")}
         options={PERIODS.map((value) => ({ value, label: t(`leaderboard.periods.${value}`) }))}
         chosen={filter.period}
@@ -26,6 +27,7 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
       />
       <Choices
         oneLine
+        quiet
         label={t("common.mode")}
         options={LEADERBOARD_MODES.map((value) => ({
           value,

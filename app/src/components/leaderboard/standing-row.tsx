@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useFormats";
+import { CountBadge } from "../common/count-badge";
 import { Panel } from "../common/panel";
 
 const PODIUM_PLACES = 3;
@@ -19,13 +20,9 @@ interface Props extends Pick<LeaderboardRow, "displayName" | "totalKm"> {
 export function StandingRow({ rank, displayName, totalKm, own, testID }: Props): ReactElement {
   const { colors } = useTrailTheme();
   const formats = useFormats();
-  const podium = rank !== null &&
-    rank <= PODIUM_PLACES && { backgroundColor: colors.tertiary, color: colors.onTertiary };
   return (
     <Panel testID={testID} style={[styles.row, own && { backgroundColor: colors.primaryContainer }]}>
-      <Text variant="labelLarge" style={[styles.rank, podium]}>
-        {rank === null ? "–" : formats.number(rank, 0)}
-      </Text>
+      <CountBadge label={rank === null ? "–" : formats.number(rank, 0)} plain={rank === null || rank > PODIUM_PLACES} />
       <Text variant="bodyLarge" style={styles.name}>
         {displayName}
       </Text>
@@ -45,7 +42,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     rowGap: 0,
   },
-  rank: { minWidth: 28, padding: SPACE.xs, borderRadius: 28, overflow: "hidden", textAlign: "center" },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   figure: { marginLeft: "auto", fontVariant: ["tabular-nums"] },
 });

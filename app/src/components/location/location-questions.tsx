@@ -36,7 +36,7 @@ export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElemen
           <ActionButton
             kind="text"
             icon="open-in-new"
-            label={t("location.disclosure.privacy")}
+            label={t("account.settings.privacy")}
             onPress={openPrivacyNotice}
           />
           <ActionButton label={t("location.disclosure.accept")} onPress={gate.agree} />

@@ -59,7 +59,7 @@ export function DrawnSurface(props: SurfaceProps): ReactElement {
           ))}
         </G>
       </Svg>
-      <TownLabels lake={lake} size={size} marks={pins} toView={toView} />
+      <TownLabels lake={lake} size={size} marks={position ? [...pins, position] : pins} still={still} toView={toView} />
       {pins.map((pin) => (
         <Pressable
           key={pin.id}

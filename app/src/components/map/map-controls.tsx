@@ -15,8 +15,8 @@ export function MapControls({ control, canFollow, onWholeLake }: Props): ReactEl
   const { t } = useTranslation();
   return (
     <View style={styles.column}>
-      <MapButton icon="plus" label={t("map.zoomIn")} onPress={() => control.zoom(2)} />
-      <MapButton icon="minus" label={t("map.zoomOut")} onPress={() => control.zoom(0.5)} />
+      <MapButton icon="plus" label={t("common.zoomIn")} onPress={() => control.zoom(2)} />
+      <MapButton icon="minus" label={t("common.zoomOut")} onPress={() => control.zoom(0.5)} />
       <MapButton icon="arrow-expand-all" label={t("map.wholeLake")} onPress={onWholeLake} />
       {canFollow && (
         <MapButton

@@ -34,7 +34,7 @@ const RIMS = [
 ];
 const BEADS = repeated(48, (bead) => `M${pointOnCircle(50, 50, 41.6, bead / 48)}h.01`);
 
-export type MedalColors = Record<"rim" | "beads" | "enamel" | "emblem", string>;
+type MedalColors = Record<"rim" | "beads" | "enamel" | "emblem", string>;
 
 function earnedColors({ lakeId, tier }: Medal): MedalColors {
   const { accent, deep } = LAKE_INKS[lakeId];

@@ -1,5 +1,5 @@
 import { type Medal, MEDALS } from "@lake-trail/core/awards";
-import type { LakeId } from "@lake-trail/core/lakes";
+import { LAKE_IDS, type LakeId } from "@lake-trail/core/lakes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -16,7 +16,15 @@ const MEDAL_SIZE = 76;
 /** Holds the longest word of a title. */
 const NARROWEST_CELL = 96;
 
-export function MedalGrid({ lakeId, dates }: { lakeId: LakeId; dates: MedalDates }): ReactElement {
+/** The lake of the newest medal comes first, so that nobody scrolls past locked medals to find their own. */
+export function MedalGrids({ dates }: { dates: MedalDates }): ReactElement[] {
+  const newestMs = (lakeId: LakeId): number => Math.max(...MEDALS[lakeId].map(({ id }) => dates[id] ?? 0));
+  return [...LAKE_IDS]
+    .sort((a, b) => newestMs(b) - newestMs(a))
+    .map((lakeId) => <MedalGrid key={lakeId} lakeId={lakeId} dates={dates} />);
+}
+
+function MedalGrid({ lakeId, dates }: { lakeId: LakeId; dates: MedalDates }): ReactElement {
   const { t } = useTranslation();
   const medals = MEDALS[lakeId];
   const earned = medals.filter((medal) => medal.id in dates).length;
@@ -59,7 +67,7 @@ function MedalCell({ medal, earnedAtMs }: { medal: Medal; earnedAtMs?: number })
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "baseline" },
   grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACE.lg, marginTop: SPACE.xs },
-  cell: { flexBasis: "33%", flexGrow: 1, maxWidth: "100%", alignItems: "center", paddingHorizontal: 2 },
+  cell: { flexBasis: "33%", maxWidth: "100%", alignItems: "center", paddingHorizontal: 2 },
   title: { marginTop: SPACE.xs },
   words: { textAlign: "center", maxWidth: "100%" },
 });

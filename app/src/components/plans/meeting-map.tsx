@@ -3,7 +3,7 @@ import type { LakeId } from "@lake-trail/core/lakes";
 import { nearestTown } from "@lake-trail/core/progress";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { CORNER } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
@@ -53,9 +53,10 @@ export function MeetingMap({ lakeId, point, focus, onPress }: Props): ReactEleme
         style={styles.map}
       />
       {point && (
-        <Text aria-live="polite" variant="bodyLarge">
-          {describe(point)} <Muted selectable>{`${point.lat.toFixed(5)},\u00a0${point.lon.toFixed(5)}`}</Muted>
-        </Text>
+        <View aria-live="polite">
+          <Text variant="bodyLarge">{describe(point)}</Text>
+          <Muted selectable>{`${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}</Muted>
+        </View>
       )}
     </>
   );

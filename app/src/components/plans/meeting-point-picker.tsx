@@ -27,7 +27,8 @@ export function MeetingPointPicker({ lakeId, value, onChange }: Props): ReactEle
   const chosen = towns.find((town) => value && town.lat === value.lat && town.lon === value.lon);
 
   const chooseTown = (name: string): void => {
-    const [centre] = towns.filter((town) => town.name === name).map(({ lat, lon }) => ({ lat, lon }));
+    const { lat, lon } = towns.find((town) => town.name === name)!;
+    const centre = { lat, lon };
     onChange(centre);
     setFocus(centre);
     setChoosing(false);

@@ -1,6 +1,10 @@
-import { budapestDate, fromBudapestClock, MS_PER_DAY, toBudapestClock } from "@lake-trail/core/calendar";
+import { budapestDate, MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { Plan } from "@lake-trail/core/contracts";
 import { needsAttention } from "@lake-trail/core/social";
+import { addMonths } from "date-fns/addMonths";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -17,7 +21,6 @@ import { DayCell, type DayMarking } from "./day-cell";
 const MONDAY = 1;
 /** Any week will do, to name its days. */
 const WEEK_MS = Array.from({ length: 7 }, (_, index) => Date.UTC(2024, 0, 1) + index * MS_PER_DAY);
-const MONTH_LENGTH = "yyyy-mm".length;
 const NoHeader = (): null => null;
 
 interface Props {
@@ -44,10 +47,11 @@ export function MonthView({ date, plans, onChange }: Props): ReactElement {
     marking.waiting ||= needsAttention(plan, nowMs);
   }
 
+  // Days on a calendar, read and written alike in the phone's own zone, which therefore does not matter.
+  const day = parseISO(date);
   const turn = (months: number): void => {
-    const shown = toBudapestClock(Date.parse(date));
-    const first = budapestDate(fromBudapestClock({ ...shown, month: shown.month + months, day: 1 }));
-    onChange(today.startsWith(first.slice(0, MONTH_LENGTH)) ? today : first);
+    const month = addMonths(day, months);
+    onChange(isSameMonth(month, parseISO(today)) ? today : lightFormat(month, "yyyy-MM-01"));
   };
 
   return (
@@ -68,7 +72,7 @@ export function MonthView({ date, plans, onChange }: Props): ReactElement {
       </View>
       <Calendar
         // It reads its theme once, and would announce a change of month in English.
-        key={`${date.slice(0, MONTH_LENGTH)} ${dark}`}
+        key={`${lightFormat(day, "yyyy-MM")} ${dark}`}
         current={date}
         firstDay={MONDAY}
         hideExtraDays

@@ -4,29 +4,29 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useChangeNotice } from "@/hooks/social/useChangeNotice";
+import { useTourName } from "@/hooks/tours/useTourName";
 import { Notice } from "../common/notice";
 import { Panel } from "../common/panel";
 import { Tag } from "../common/tag";
-import { Muted, SectionTitle } from "../common/typography";
+import { Headline, Muted, SectionTitle } from "../common/typography";
 import { PersonRow } from "../friends/person-row";
 import { MeetingMap } from "./meeting-map";
 import { StatusTag } from "./status-tag";
 
 export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
-  const { lakeId, mode, startsAtMs, meetingPoint, note, owner, invitees, invitation } = plan;
+  const { lakeId, startsAtMs, meetingPoint, note, owner, invitees, invitation } = plan;
   const { t } = useTranslation();
   const formats = useFormats();
+  const nameOf = useTourName();
   const changed = useChangeNotice(plan);
   return (
     <>
       {changed && <Notice tone="warning" message={t("plans.changedBy", { name: owner.displayName })} />}
       <Panel>
-        <Text role="heading" aria-level={2} variant="titleLarge">
-          {t(`common.lakes.${lakeId}`)} · {t(`common.modes.${mode}`)}
-        </Text>
-        <Text variant="bodyLarge">
-          {formats.dateTime(startsAtMs)} <Muted>{t("plans.budapestTime")}</Muted>
-        </Text>
+        <Headline role="heading" aria-level={2}>
+          {nameOf(plan)}
+        </Headline>
+        <Text variant="bodyLarge">{t("plans.budapestTime", { time: formats.dateTime(startsAtMs) })}</Text>
         {note ? (
           <Text selectable variant="bodyLarge">
             {note}

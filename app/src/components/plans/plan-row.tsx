@@ -6,20 +6,22 @@ import { StyleSheet, View } from "react-native";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
+import { useTourName } from "@/hooks/tours/useTourName";
 import { LinkRow } from "../common/link-row";
 import { Tag } from "../common/tag";
 import { StatusTag } from "./status-tag";
 
 export function PlanRow({ plan }: { plan: Plan }): ReactElement {
-  const { id, lakeId, mode, startsAtMs, owner, invitation } = plan;
+  const { id, mode, startsAtMs, owner, invitation } = plan;
   const { t } = useTranslation();
   const formats = useFormats();
   const { navigate } = useNavigation();
+  const nameOf = useTourName();
   const when = formats.dateTime(startsAtMs);
   return (
     <LinkRow
       icon={MODE_ICONS[mode]}
-      title={`${t(`common.lakes.${lakeId}`)} · ${t(`common.modes.${mode}`)}`}
+      title={nameOf(plan)}
       detail={invitation ? `${when}\n${t("plans.invitedBy", { name: owner.displayName })}` : when}
       onPress={() => navigate("Plan", { planId: id })}
     >

@@ -41,13 +41,14 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
         hint={t("profile.displayNameHint")}
         autoComplete="nickname"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus("certificateName")}
       />
       <FormField
         {...nameField}
         name="certificateName"
         label={t("profile.certificateName")}
-        hint={t("profile.certificateNameHint")}
+        hint={t(profile?.displayName ? "profile.certificateNameKept" : "profile.certificateNameHint")}
         autoComplete="name"
         returnKeyType="done"
         onSubmitEditing={() => submit()}

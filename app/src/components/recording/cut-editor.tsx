@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
-import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLakes } from "@/hooks/lakes/useLakes";
@@ -15,7 +15,7 @@ import { Figures } from "../common/figures";
 import { GlyphButton } from "../common/glyph-button";
 import { PAGE_CONTENT } from "../common/page";
 import { TapGuard } from "../common/tap-guard";
-import { Muted } from "../common/typography";
+import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
 import { CutSlider } from "./cut-slider";
@@ -48,23 +48,26 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
         pins={[{ id: "end", lat: kept.position.lat, lon: kept.position.lon, face: "flag-checkered", label: endAt }]}
         style={styles.map}
       />
-      <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      <View style={styles.panel}>
         <ScrollView contentContainerStyle={[PAGE_CONTENT, styles.content]}>
           {/* What comes and goes lies above the slider, which would otherwise move under the finger. */}
           {loss ? (
-            <Text role="alert" variant="labelLarge" style={{ color: colors.tertiary }}>
+            <Text
+              role="alert"
+              variant="labelLarge"
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+              style={{ color: colors.tertiary }}
+            >
               {loss}
             </Text>
           ) : null}
-          <Muted>
+          <Muted maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
             {suggestion?.timeMs === cutMs &&
               `${t(`recording.finishing.${suggestion.reason}`, { time: formats.time(cutMs) })} `}
             {t(cuts ? "recording.cut.deletes" : "recording.cut.hint")}
           </Muted>
           <View style={styles.heading}>
-            <Text variant="titleLarge" style={styles.endAt}>
-              {endAt}
-            </Text>
+            <Headline style={styles.endAt}>{endAt}</Headline>
             {suggestion && suggestion.timeMs !== cutMs && (
               <GlyphButton
                 icon="restore"

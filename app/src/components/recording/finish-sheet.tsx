@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useCommand } from "@/hooks/recording/useCommand";
@@ -10,6 +9,7 @@ import { useDiscard, useFinish } from "@/hooks/recording/useFinish";
 import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
 import { pauseRecording } from "@/services/recording/commands";
 import { ActionButton } from "../common/action-button";
+import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
@@ -30,17 +30,15 @@ export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
       {step === "finishing" ? (
         <WaysToFinish sessionId={sessionId} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
       ) : (
-        <>
-          <Text variant="bodyLarge">{t("recording.discarding.message")}</Text>
-          <ActionButton
-            kind="danger"
-            icon="delete-outline"
-            label={t("recording.discarding.confirm")}
-            busy={discard.isPending}
-            onPress={() => discard.mutate()}
-          />
-          <ActionButton label={t("recording.discarding.keep")} onPress={() => setStep("finishing")} />
-        </>
+        <Confirmation
+          destructive
+          message={t("recording.discarding.message")}
+          confirmLabel={t("recording.discarding.confirm")}
+          cancelLabel={t("recording.discarding.keep")}
+          busy={discard.isPending}
+          onConfirm={() => discard.mutate()}
+          onDismiss={() => setStep("finishing")}
+        />
       )}
     </Sheet>
   );
@@ -105,6 +103,6 @@ function WaysToFinish({ sessionId, onDismiss, onDiscard }: Props & { onDiscard: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACE.sm },
-  half: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  half: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
 import { useLiveMedals, useLiveProgress } from "@/hooks/recording/useRecording";
@@ -13,6 +13,7 @@ import { MedalArt } from "../medals/medal-art";
 import { PrintedNameNotice } from "../profile/printed-name-notice";
 
 const ART_SIZE = 52;
+const COMPACT = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
 
 /** The newest thing that this session has reached. It stays until closed, since the phone is mostly in a pocket. */
 export function LiveAwards(): ReactElement | null {
@@ -26,17 +27,21 @@ export function LiveAwards(): ReactElement | null {
   if (!progress || !reached || reached === closed) return null;
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+    <View style={styles.frame}>
       <View role="status" aria-live="polite" style={styles.row}>
         {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Glyph name="flag-checkered" color={colors.tertiary} />}
         <View style={styles.words}>
-          {progress.completed && <Text variant="titleMedium">{t("home.completed")}</Text>}
+          {progress.completed && (
+            <Text variant="titleMedium" {...COMPACT}>
+              {t("home.completed")}
+            </Text>
+          )}
           {medal && (
-            <Text variant="titleSmall" style={{ color: colors.tertiary }}>
+            <Text variant="titleSmall" {...COMPACT} style={{ color: colors.tertiary }}>
               {t("recording.newMedal", { title: titleOf(medal) })}
             </Text>
           )}
-          <Muted>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
+          <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
         </View>
         <GlyphButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
       </View>

@@ -2,12 +2,11 @@ import type { Lake } from "@lake-trail/core/lakes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLiveProgress } from "@/hooks/recording/useRecording";
 import { GlyphButton } from "../common/glyph-button";
 import { TourProgress } from "../tours/tour-progress";
-import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissing: () => void }): ReactElement | null {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissin
   if (!progress) return null;
   return (
     <View style={styles.row}>
-      <TourProgress brief lake={lake} progress={progress} maxFontSizeMultiplier={DASHBOARD_TEXT_SCALE} />
+      <TourProgress brief lake={lake} progress={progress} maxFontSizeMultiplier={COMPACT_TEXT_SCALE} />
       <GlyphButton
         icon="map-marker-path"
         color={colors.primary}

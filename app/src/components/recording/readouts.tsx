@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLiveReading } from "@/hooks/recording/useRecording";
 import { Muted } from "../common/typography";
 import { statusOf } from "./status";
 import { Strip } from "./strip";
-import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 /** In points. A short phone gives up some size to keep the map. */
 const FIGURE_SIZES = { roomy: { main: 68, side: 34 }, short: { main: 44, side: 28 } };
@@ -31,7 +30,7 @@ const Readout = memo(function Readout({ label, value, size }: ReadoutProps): Rea
       >
         {value}
       </Text>
-      <Muted variant="labelMedium" maxFontSizeMultiplier={DASHBOARD_TEXT_SCALE}>
+      <Muted variant="labelMedium" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
         {label}
       </Muted>
     </View>

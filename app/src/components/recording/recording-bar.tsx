@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
-import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLiveReading, useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { Glyph } from "../common/glyph";
 import { statusOf, toneColors } from "./status";
-import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 /** Sits above the tabs while a recording is open, and opens one that has paused itself, so that its notice is seen. */
 export function RecordingBar(): ReactElement | null {
@@ -39,7 +38,7 @@ function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => 
 
   const status = statusOf(recording, reading, t, formats);
   const { backgroundColor, color } = toneColors(theme, recording.saveFailed ? "trouble" : status.tone);
-  const words = { style: { color }, maxFontSizeMultiplier: DASHBOARD_TEXT_SCALE };
+  const words = { style: { color }, maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
   return (
     <TouchableRipple role="button" onPress={onPress} style={{ backgroundColor }}>
       <View style={styles.row}>

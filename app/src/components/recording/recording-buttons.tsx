@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import type { LocationGate } from "@/hooks/location/useLocationGate";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { pauseRecording } from "@/services/recording/commands";
@@ -11,16 +11,16 @@ import { TapGuard } from "../common/tap-guard";
 import { LocationQuestions } from "../location/location-questions";
 import { FinishSheet } from "./finish-sheet";
 
-export function RecordingButtons({
-  recording,
-  resume,
-}: {
+interface Props {
   recording: OpenRecording;
   resume: LocationGate;
-}): ReactElement {
+}
+
+export function RecordingButtons({ recording, resume }: Props): ReactElement {
   const { t } = useTranslation();
   const [finishing, setFinishing] = useState(false);
   const pause = useCommand(pauseRecording);
+  const look = { large: true, maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: styles.button };
   const toggle =
     recording.state === "paused"
       ? ({ icon: "play", label: t("recording.resume"), busy: resume.busy, onPress: resume.enter } as const)
@@ -29,14 +29,8 @@ export function RecordingButtons({
   return (
     <>
       <TapGuard phase={recording.state} style={styles.row}>
-        <ActionButton large style={styles.button} {...toggle} />
-        <ActionButton
-          large
-          kind="secondary"
-          style={styles.button}
-          label={t("recording.finish")}
-          onPress={() => setFinishing(true)}
-        />
+        <ActionButton {...look} {...toggle} />
+        <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => setFinishing(true)} />
       </TapGuard>
       {finishing && <FinishSheet sessionId={recording.sessionId} onDismiss={() => setFinishing(false)} />}
       <LocationQuestions gate={resume} />

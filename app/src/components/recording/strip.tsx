@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "../common/glyph";
 import { type Status, toneColors } from "./status";
-import { DASHBOARD_TEXT_SCALE } from "./text-scale";
 
 /** One line across the screen, whose colour can be read at a glance. */
 export const Strip = memo(function Strip({ text, icon, tone }: Status): ReactElement {
@@ -13,7 +12,7 @@ export const Strip = memo(function Strip({ text, icon, tone }: Status): ReactEle
   return (
     <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
       <Glyph name={icon} size={18} color={color} />
-      <Text variant="labelLarge" maxFontSizeMultiplier={DASHBOARD_TEXT_SCALE} style={[styles.text, { color }]}>
+      <Text variant="labelLarge" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} style={[styles.text, { color }]}>
         {text}
       </Text>
     </View>

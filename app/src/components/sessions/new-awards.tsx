@@ -36,7 +36,7 @@ export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }
             ))}
           </View>
           <Text variant="labelLarge" style={styles.titles}>
-            {medals.map(titleOf).join(" · ")}
+            {medals.map((medal) => titleOf(medal).replaceAll(" ", "\u00a0")).join(", ")}
           </Text>
         </Panel>
       )}

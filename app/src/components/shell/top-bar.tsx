@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { HEADER_HEIGHT, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { GlyphButton } from "../common/glyph-button";
 import { AppMark } from "./app-mark";
@@ -21,7 +21,15 @@ export function TopBar({ title, onBack, action }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      style={[styles.bar, { paddingTop: top, backgroundColor: colors.background, borderColor: colors.outlineVariant }]}
+      style={[
+        styles.bar,
+        {
+          paddingTop: top,
+          height: top + HEADER_HEIGHT,
+          backgroundColor: colors.background,
+          borderColor: colors.outlineVariant,
+        },
+      ]}
     >
       {onBack ? (
         <GlyphButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
@@ -46,5 +54,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   mark: { width: TOUCH_TARGET, alignItems: "center" },
-  title: { flex: 1, fontSize: 18, marginVertical: 14, marginHorizontal: SPACE.xs },
+  title: { flex: 1, fontSize: 18, marginHorizontal: SPACE.xs },
 });

@@ -1,18 +1,16 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/hooks/common/useFormats";
-import { usePosition } from "@/hooks/location/usePosition";
 import { Notice } from "../common/notice";
 
 /** Beyond an hour's walk, it is more likely the wrong lake than the way there. */
 const FAR_KM = 5;
 
-export function FarWarning({ lake }: { lake: Lake }): ReactElement | null {
+export function FarWarning({ lake, position }: { lake: Lake; position: LatLon | null }): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
-  const position = usePosition(useIsFocused());
   const awayKm = position ? distanceToRoute(routeOf(lake), position) / 1000 : 0;
   if (awayKm <= FAR_KM) return null;
   return (

@@ -8,7 +8,7 @@ import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useFormats";
 import { Panel } from "../common/panel";
-import { Muted } from "../common/typography";
+import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
@@ -28,7 +28,7 @@ export function TourOverview({ lake, tour }: { lake: Lake; tour: Tour | undefine
           </>
         ) : (
           <>
-            <Text variant="titleLarge">{formats.statedKm(lake.routeLengthKm)}</Text>
+            <Headline>{formats.statedKm(lake.routeLengthKm)}</Headline>
             <Muted>{t("home.start.intro", { percent: COMPLETION_PERCENT })}</Muted>
           </>
         )}

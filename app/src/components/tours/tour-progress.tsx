@@ -1,6 +1,6 @@
 import { MEDALS } from "@lake-trail/core/awards";
 import type { Lake } from "@lake-trail/core/lakes";
-import type { Progress } from "@lake-trail/core/progress";
+import { COMPLETION_PERCENT, type Progress } from "@lake-trail/core/progress";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -40,7 +40,11 @@ export function TourProgress({ lake, progress, brief, maxFontSizeMultiplier }: P
       </View>
       <ProgressTrack percent={percent} marks={medalMarks} />
       {!brief && (
-        <Muted>{neededKm > 0 ? t("home.needed", { needed: formats.km(neededKm) }) : t("home.completed")}</Muted>
+        <Muted>
+          {neededKm > 0
+            ? t("home.needed", { needed: formats.km(neededKm), percent: COMPLETION_PERCENT })
+            : t("home.completed")}
+        </Muted>
       )}
     </View>
   );

@@ -122,7 +122,7 @@ test("refused access offers Share, which takes no second press and claims nothin
   await openOn({ os: "android", version: 29 });
   pictures.answer = "denied";
   await press("Save image");
-  expect(screen.getByText(/You can share the image instead/)).toBeTruthy();
+  expect(screen.getByText(/Share the image instead/)).toBeTruthy();
 
   await press("Share");
   await press("Share");

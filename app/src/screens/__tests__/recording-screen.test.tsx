@@ -53,6 +53,11 @@ test("a failed write is shown for as long as it keeps failing", async () => {
   expect(screen.getByText("Your latest positions are not saved yet")).toBeTruthy();
   await screen.press("Pause");
   expect(app.store.get(require("@/atoms/message").messageAtom).text).toMatch(/^That could not be saved/);
+  // Only the screen is mounted, so this is the sheet's own copy of the message.
+  await screen.press("Finish session");
+  await screen.press("Save and finish");
+  expect(screen.getByText(/^That could not be saved/)).toBeTruthy();
+  await screen.press("Not yet");
 
   phone.sqlite.before = null;
   await during(() => wait(6000));

@@ -3,10 +3,10 @@ import type { LatLon } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
 import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
 import type { Offset } from "@/utils/camera";
-import { boxAround, distance, nearestOf, pathThrough, pointsAlong, roundCorners } from "./geometry";
+import { type Box, boxAround, distance, nearestOf, pathThrough, pointsAlong, roundCorners } from "@/utils/plane";
 import { badgeNumber, type DayBadge } from "./ledger";
 import { MapRoom } from "./map-labels";
-import type { Box, Caption, Phrase, WidthOf } from "./model";
+import type { Caption, Phrase, WidthOf } from "./model";
 import { projectionFor } from "./projection";
 import type { Wording } from "./wording";
 

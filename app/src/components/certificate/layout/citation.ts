@@ -1,5 +1,6 @@
 import type { LakeInks } from "@/constants/award-colors";
-import { type Box, type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
+import type { Box } from "@/utils/plane";
+import { type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
 import { fitName, namePhrase, settingsOf } from "./name-lines";
 import type { Wording } from "./wording";
 
@@ -9,7 +10,7 @@ const AT = { certifies: 20, nameMiddle: 86, deed: 169, date: 208, figures: 226 }
 /** Leaves room for stacked accents, and for Arabic's deep tails above them. */
 const NAME_LEADING = 1.34;
 
-export interface Citation {
+interface Citation {
   /** Path data. */
   rules: string;
   captions: Caption[];

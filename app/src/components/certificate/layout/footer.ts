@@ -1,6 +1,6 @@
 import type { LakeInks } from "@/constants/award-colors";
-import { boxAround } from "./geometry";
-import { type Box, type Caption, spacedCapitals } from "./model";
+import { type Box, boxAround } from "@/utils/plane";
+import { type Caption, spacedCapitals } from "./model";
 import type { Wording } from "./wording";
 
 export const FOOTER_HEIGHT = 118;

@@ -1,6 +1,7 @@
 import type { LakeInks } from "@/constants/award-colors";
 import type { Offset } from "@/utils/camera";
-import type { Box, Caption, Phrase, WidthOf } from "./model";
+import type { Box } from "@/utils/plane";
+import type { Caption, Phrase, WidthOf } from "./model";
 import type { DayLine } from "./wording";
 
 /** The more days, the more columns and the smaller the type. */

@@ -1,6 +1,5 @@
 import type { Offset } from "@/utils/camera";
-import { boxAround, contains, distance, isInsideRing, overlap } from "./geometry";
-import type { Box } from "./model";
+import { type Box, boxAround, contains, distance, encloses, isInsideRing, overlap } from "@/utils/plane";
 
 const DIRECTIONS = 24;
 /** From a mark to the edge of its label. The wider gaps are for crowded places. */
@@ -41,7 +40,7 @@ export class MapRoom {
       }),
     );
     const [best] = places
-      .filter(({ box }) => this.isFree(box) && this.isInFrame(box))
+      .filter(({ box }) => this.isFree(box) && encloses(this.frame, box))
       .filter(({ box }) => !nearby.some((point) => contains(box, point, ROUTE_CLEARANCE)))
       .map((place) => {
         const room = Math.min(AMPLE_ROOM, ...nearby.map((point) => distance(point, place.middle)));
@@ -52,9 +51,5 @@ export class MapRoom {
     if (!best) return null;
     this.take(boxAround(best.middle, width + 8, height + 4));
     return best.middle;
-  }
-
-  private isInFrame(box: Box): boolean {
-    return contains(this.frame, box) && contains(this.frame, { x: box.x + box.width, y: box.y + box.height });
   }
 }

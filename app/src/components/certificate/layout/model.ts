@@ -1,9 +1,7 @@
 import type { Face } from "@/constants/certificate-fonts";
-import type { Offset, Size } from "@/utils/camera";
+import type { Offset } from "@/utils/camera";
 
 // A sheet is laid out in units of its own, about a thousand across, and scaled as a whole when it is drawn.
-
-export interface Box extends Offset, Size {}
 
 /** One line of type, which never wraps. `y` is its baseline. */
 export interface Caption extends Offset {

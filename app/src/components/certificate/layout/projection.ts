@@ -1,14 +1,13 @@
 import { boundsOf, type LatLon } from "@lake-trail/core/geo";
 import { metresFrom, type Offset } from "@/utils/camera";
-import { contains, pointsAlong } from "./geometry";
-import type { Box } from "./model";
+import { type Box, contains, pointsAlong } from "@/utils/plane";
 
 /** Leaves room for a town's name between the circuit and the title. */
 const TITLE_CLEARANCE = 44;
 const SHRINK_STEP = 0.97;
 const SMALLEST_SHARE = 0.3;
 
-export interface Projection {
+interface Projection {
   unitsPerMetre: number;
   place(point: LatLon): Offset;
 }

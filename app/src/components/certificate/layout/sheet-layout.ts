@@ -5,13 +5,14 @@ import { SHEET_PIXELS, type SheetFormat } from "@/constants/certificate";
 import type { StoredCertificate } from "@/data/schema";
 import type { Size } from "@/utils/camera";
 import { mix } from "@/utils/colors";
+import type { Box } from "@/utils/plane";
 import { LANDSCAPE } from "../../art/landscapes";
 import { type Circuit, circuitPhrases, layOutCircuit } from "./circuit";
 import { CITATION_HEIGHT, citationPhrases, layOutCitation } from "./citation";
 import { dayColors } from "./day-colors";
 import { type Footer, FOOTER_HEIGHT, layOutFooter } from "./footer";
 import { layOutLedger, type Ledger, ledgerHeight, ledgerPhrases } from "./ledger";
-import { type Box, type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
+import { type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
 import type { Wording } from "./wording";
 
 /**
@@ -25,6 +26,7 @@ const PAGES = {
 /** A double rule round the print, by its distance from the edge. */
 const KEYLINES = [22, 25.5];
 const BLOCK_GAP = 26;
+const NOTE_HEIGHT = 20;
 /** The share of the landscape's height that the map leaves to it; the rest is mostly sky. */
 const SKYLINE_SHARE = 0.74;
 
@@ -75,7 +77,8 @@ export function layOutSheet(
 
   const footerBox = blockAbove(height - foot, FOOTER_HEIGHT);
   const ruleY = footerBox.y - BLOCK_GAP * 0.7;
-  const ledgerBox = blockAbove(ruleY - BLOCK_GAP * 0.6, hasLedger ? ledgerHeight(wording.days.length) : 0);
+  const noteBox = blockAbove(ruleY - BLOCK_GAP * 0.6, wording.note ? NOTE_HEIGHT : 0);
+  const ledgerBox = blockAbove(noteBox.y, hasLedger ? ledgerHeight(wording.days.length) : 0);
   const citationBox = blockAbove(ledgerBox.y - (hasLedger ? 12 : 0), CITATION_HEIGHT);
   const poster = { x: border, y: border, width: width - 2 * border, height: citationBox.y - BLOCK_GAP - border };
 
@@ -93,6 +96,7 @@ export function layOutSheet(
   const inTitle = { x: title.x, align: "left" } as const;
   const keyline = (inset: number): string => `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}z`;
   const faint = mix(inks.deep, PAPER, 0.3);
+  const note = { face: "italic", size: 12.5, x: width / 2, y: noteBox.y + NOTE_HEIGHT, color: faint } as const;
 
   return {
     ...{ width, height, poster, circuit, ledger, footer, verifyUrl, lakeId: facts.lakeId, mode: facts.mode },
@@ -103,6 +107,7 @@ export function layOutSheet(
       ...circuit.captions,
       ...citation.captions,
       ...(ledger?.captions ?? []),
+      ...(wording.note ? [{ ...note, text: wording.note }] : []),
       ...footer.captions,
       { text: wording.credit, face: "roman", size: 9, x: width / 2, y: height - foot + 29, color: faint },
     ],

@@ -1,5 +1,7 @@
 import { type CertificateDay, type CertificateFacts, MEDALS } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
+import { COMPLETION_PERCENT } from "@lake-trail/core/progress";
+import { KMH_PER_MPS } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { Formats } from "@/i18n/formats";
 
@@ -32,6 +34,8 @@ export interface Wording {
   pending: string;
   noSerial: string;
   issuer: string;
+  /** Explains a total distance that is below the route's length. */
+  note: string | null;
   credit: string;
 }
 
@@ -74,7 +78,11 @@ export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Format
       { label: t("certificate.sheet.route"), value: formats.stated(routeLengthKm), unit: "km" },
       { label: t("certificate.sheet.distance"), value: formats.number(km, 2), unit: "km" },
       { label: t("certificate.sheet.time"), value: formats.duration(movingSeconds) },
-      { label: t("certificate.sheet.speed"), value: formats.number((km * 3600) / movingSeconds, 1), unit: "km/h" },
+      {
+        label: t("certificate.sheet.speed"),
+        value: formats.number((distanceM / movingSeconds) * KMH_PER_MPS, 1),
+        unit: "km/h",
+      },
     ],
     days: dayLines(facts, t, formats),
     medals: MEDALS[lakeId].map((medal) => ({
@@ -85,6 +93,7 @@ export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Format
     pending: t("certificate.pending"),
     noSerial: t("certificate.sheet.noSerial"),
     issuer: t("common.appName"),
+    note: km < routeLengthKm ? t("certificate.sheet.note", { percent: COMPLETION_PERCENT }) : null,
     credit: t("certificate.sheet.credit"),
   };
 }

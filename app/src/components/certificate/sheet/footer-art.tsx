@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { Circle, G, Path } from "react-native-svg";
 import { encode } from "uqr";
 import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
+import type { Box } from "@/utils/plane";
 import { Emblem } from "../../art/emblem";
 import type { EmblemShape } from "../../art/emblems";
 import { disc, pointOnCircle, repeated } from "../../art/paths";
 import { MedalFace } from "../../medals/medal-face";
-import type { Box } from "../layout/model";
 import type { SheetLayout } from "../layout/sheet-layout";
 
 const MODE_MARKS: Record<Mode, EmblemShape> = {

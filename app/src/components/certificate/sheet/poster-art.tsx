@@ -3,9 +3,9 @@ import { type ReactElement, useId } from "react";
 import { ClipPath, Defs, G, Rect } from "react-native-svg";
 import { LAKE_INKS, PAPER } from "@/constants/award-colors";
 import { colorAlong, mix } from "@/utils/colors";
+import type { Box } from "@/utils/plane";
 import { Landscape } from "../../art/landscape";
 import { LANDSCAPE } from "../../art/landscapes";
-import type { Box } from "../layout/model";
 
 /** Flat bands, as on a screen print. They narrow towards the horizon, which keeps the glow below the map. */
 const SKY_BANDS = 18;

@@ -1,5 +1,6 @@
-import type { Offset } from "@/utils/camera";
-import type { Box } from "./model";
+import type { Offset, Size } from "./camera";
+
+export interface Box extends Offset, Size {}
 
 export const distance = (a: Offset, b: Offset): number => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -20,6 +21,18 @@ export function contains(box: Box, { x, y }: Offset, margin = 0): boolean {
 
 export function overlap(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+/** Whether the line from `a` to `b` passes through the box. */
+export function crosses(box: Box, a: Offset, b: Offset): boolean {
+  const [across, down] = [b.x - a.x, b.y - a.y];
+  if (!overlap(box, boxAround(between(a, b, 0.5), Math.abs(across), Math.abs(down)))) return false;
+  const offLine = across * (box.y + box.height / 2 - a.y) - down * (box.x + box.width / 2 - a.x);
+  return 2 * Math.abs(offLine) < Math.abs(across) * box.height + Math.abs(down) * box.width;
+}
+
+export function encloses(outer: Box, inner: Box): boolean {
+  return contains(outer, inner) && contains(outer, { x: inner.x + inner.width, y: inner.y + inner.height });
 }
 
 export function isInsideRing(ring: readonly Offset[], { x, y }: Offset): boolean {

@@ -1,10 +1,9 @@
 import { createAccount, newEmail, signIn, uploadSession } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { backToHome, button, finishSession, startTour, travel } from "./support/tours";
+import { backToHome, button, finishSession, says, startTour, travel } from "./support/tours";
 
 const field = ({ page }: Phone, name: string) => page.getByRole("textbox", { name });
-const shown = ({ page }: Phone, text: string | RegExp) => expect(page.getByText(text).last()).toBeVisible();
 const confirm = ({ page }: Phone, name: string) => page.getByRole("dialog").getByRole("button", { name }).click();
 
 test("check 1: a new address and a display name lead to three lakes at 0% and no active tour", async ({
@@ -47,21 +46,21 @@ test("Sign-in says what is wrong: offline, a bad address, a dead server, a wrong
   await field(phone, "E-mail address").fill(email);
 
   await page.context().setOffline(true);
-  await shown(phone, "Connect to sign in");
+  await says(phone, "Connect to sign in");
   await expect(button(phone, "Send code")).toBeDisabled();
   await phone.photograph("sign-in-offline");
   await page.context().setOffline(false);
 
   await page.route("**/auth/request", (route) => route.abort(), { times: 1 });
   await button(phone, "Send code").click();
-  await shown(phone, "The server cannot be reached");
+  await says(phone, "The server cannot be reached");
   await button(phone, "Send code").click();
   const first = await server.codeSentTo(email);
   await expect(button(phone, /^New code in \d+ s$/)).toBeDisabled();
 
   await button(phone, "Use another address").click();
   await button(phone, "Send code").click();
-  await shown(phone, /^Too many tries\. Try again in \d+ s\.$/);
+  await says(phone, /^Too many tries\. Try again in \d+ s\.$/);
   await button(phone, "I already have a code").click();
 
   await server.skip(60_000);
@@ -70,7 +69,7 @@ test("Sign-in says what is wrong: offline, a bad address, a dead server, a wrong
   const second = await server.codeSentTo(email);
   await field(phone, "Code").fill(first);
   await button(phone, "Sign in").click();
-  await shown(phone, "That is not the code that we sent last");
+  await says(phone, "That is not the code that we sent last");
   await phone.photograph("sign-in-code");
   await field(phone, "Code").fill(second);
   await button(phone, "Sign in").click();
@@ -83,7 +82,7 @@ test("Settings has the profile, the units, the privacy notice and the credits, i
   const phone = await newPhone({ locale: "hu-HU" });
   const { page } = phone;
   await button(phone, "Beállítások").click();
-  await shown(phone, "Metrikus: km és km/h");
+  await says(phone, "Metrikus: km és km/h");
   await button(phone, /^Profil szerkesztése/).click();
   await field(phone, "Megjelenő név").fill("Panni");
   await button(phone, "Mentés").click();
@@ -93,7 +92,7 @@ test("Settings has the profile, the units, the privacy notice and the credits, i
   await button(phone, "Adatkezelési tájékoztató").click();
   await expect((await opened).locator("html")).toHaveAttribute("lang", "hu");
   await (await opened).close();
-  await button(phone, "Az adatok forrása").click();
+  await button(phone, "Térképadatok").click();
   await expect(page.getByRole("dialog")).toContainText(/OpenStreetMap.*EuroVelo.*GeoNames/s);
 });
 
@@ -105,10 +104,10 @@ test("signing out warns of an unsynced session, hides it from the next user and 
   await finishSession(phone);
   await backToHome(phone);
   await button(phone, "Settings").click();
-  await shown(phone, "Sessions waiting to be sent: 1");
+  await says(phone, "Sessions waiting to be sent: 1");
   await phone.photograph("settings");
   await button(phone, "Sign out").click();
-  await shown(phone, /^Sessions not yet synced: 1\./);
+  await says(phone, /^Sessions not yet synced: 1\./);
   await phone.photograph("sign-out");
   await confirm(phone, "Sign out");
   await expect.poll(async () => (await anna.send("getMe")).status).toBe(401);
@@ -131,10 +130,10 @@ test("a refused refresh leads to Sign-in, while the recording goes on", async ({
   await travel(phone, { lengthM: 300, intervalSeconds: 10 });
   await account.call("signOut", { body: { refreshToken: await page.evaluate<string>("localStorage.refreshToken") } });
   await page.context().setOffline(true);
-  await shown(phone, "Offline – saving locally");
+  await says(phone, "Offline – saving locally");
   await page.context().setOffline(false);
-  await shown(phone, "You were signed out");
-  await shown(phone, "A recording is still running");
+  await says(phone, "You were signed out");
+  await says(phone, "A recording is still running");
   await expect(field(phone, "E-mail address")).toHaveValue(account.email);
   await phone.photograph("sign-in-lapsed");
 
@@ -162,7 +161,7 @@ test("deleting the account removes it from the phone and the leaderboard", async
   await button(phone, "Delete account").click();
   await phone.photograph("delete-account");
   await confirm(phone, "Delete for good");
-  await shown(phone, "Your account has been deleted");
+  await says(phone, "Your account has been deleted");
   expect(await board()).not.toContain(leaver.id);
   expect(await page.evaluate("localStorage.refreshToken")).toBeUndefined();
 

@@ -3,7 +3,7 @@ import { faultsOf, inkedLines, inkSpanIn, openCertificate, picture, qrCodeIn, sa
 import { FINISHERS, finishOnServer } from "./support/finishers";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { backToHome, button, finishSession, openTourStart, startTour, travel } from "./support/tours";
+import { backToHome, button, finishSession, openTab, openTourStart, says, startTour, travel } from "./support/tours";
 
 const PRINT = { width: 2100, height: 2970 };
 const STORY = { width: 1512, height: 2688 };
@@ -36,16 +36,16 @@ test("check 7: 0.1 km more at 2.8 km earns Velence's first medal, dated today", 
   await expect(page.getByText(/^2\.(79|8[0-4])\skm of/).filter({ visible: true })).toBeVisible();
   await expect(page.getByText("New medals")).toBeHidden();
   await backToHome(phone);
-  await page.getByRole("tab", { name: "Medals" }).click();
+  await openTab(phone, "Medals");
   await expect(medal).toHaveText(/2\.89\skm.*Locked/);
 
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(phone, "Home");
   await startTour(phone);
   await travel(phone, { fromM: 2800, lengthM: 100 });
   await finishSession(phone);
   await expect(page.getByText("New medals")).toBeVisible();
   await backToHome(phone);
-  await page.getByRole("tab", { name: "Medals" }).click();
+  await openTab(phone, "Medals");
   await expect(medal).toHaveText(/2\.89\skm.*16 June 2027/);
   await expect(page.getByRole("listitem").filter({ hasText: "Locked" })).toHaveCount(14);
   await phone.photograph("medals");
@@ -53,12 +53,12 @@ test("check 7: 0.1 km more at 2.8 km earns Velence's first medal, dated today", 
 
 test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and one coupon", async ({ phone }) => {
   const { page } = phone;
-  await page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, "Certificates").click();
   await expect(page.getByText("No certificates yet")).toBeVisible();
   await phone.photograph("certificates-empty");
   await button(phone, "Back").click();
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(phone, "Home");
 
   await startTour(phone, { mode: "bike" });
   await travel(phone, { ...RIDE, lengthM: 28_000 });
@@ -79,8 +79,13 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await button(phone, "Save").click();
   await expect(page.getByRole("status").filter({ hasText: "Kőszegi Anna" })).toBeVisible();
   await button(phone, "Resume").click();
+  await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { ...RIDE, fromM: 28_000, lengthM: 900 });
   await finishSession(phone);
+  await button(phone, /^New ice-cream coupon/).click();
+  await says(phone, /^Your code arrives once/);
+  await phone.photograph("coupon-pending");
+  await button(phone, "Back").click();
   await button(phone, "View certificate").click();
 
   for (const text of ["Kőszegi Anna", "16 June 2027", "cycled all the way round Lake Velence", "PENDING"]) {
@@ -101,7 +106,7 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   expect(coupons.map((coupon) => coupon.challengeId)).toEqual(["complete-velence"]);
   await button(phone, "Back").click();
   await backToHome(phone);
-  await page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, /^Coupons/).click();
   await expect(button(phone, /Issued/)).toHaveCount(1);
 });
@@ -134,17 +139,40 @@ Object.values(FINISHERS).forEach((finisher, index) => {
 
 test("a certificate zooms, and saves the same image zoomed, offline and in dark mode", async ({ newPhone, server }) => {
   const { email } = await finishOnServer(server, FINISHERS.cyrillic);
-  const phone = await newPhone({ email });
+  const phone = await newPhone({ email, hasTouch: true });
   const { page } = phone;
   await openCertificate(phone);
+  await says(phone, /^Total distance is measured by GPS/);
   await phone.photograph("certificate");
   const light = await saveImage(phone);
 
   const shownWidth = async () => (await picture(phone).locator("svg").boundingBox())!.width;
   const whole = await shownWidth();
+  const zoom = async () => (await shownWidth()) / whole;
+  await picture(phone).dblclick({ delay: 30 });
+  await expect.poll(zoom).toBeCloseTo(3, 1);
+
+  // Dragged far to the right, it stops with its left edge at the window's.
+  const window = (await picture(phone).boundingBox())!;
+  const middle = { x: window.x + window.width / 2, y: window.y + window.height / 2 };
+  for (let drag = 0; drag < 2; drag++) {
+    await page.mouse.move(window.x + 10, middle.y);
+    await page.mouse.down();
+    await page.mouse.move(window.x + window.width - 10, middle.y, { steps: 10 });
+    await page.mouse.up();
+  }
+  await expect.poll(async () => (await picture(phone).locator("svg").boundingBox())!.x).toBeCloseTo(window.x, 0);
+
+  await phone.pinch(middle, { fromApart: 300, toApart: 30 });
+  await expect.poll(zoom).toBeCloseTo(1, 1);
+  await phone.pinch(middle, { fromApart: 30, toApart: 300 });
+  await expect.poll(zoom).toBeGreaterThan(2);
+  await phone.pinch(middle, { fromApart: 30, toApart: 300 });
+  await expect.poll(zoom).toBeCloseTo(5, 1);
+  await button(phone, "Zoom out").click();
+  await expect.poll(zoom).toBeCloseTo(5 / 1.8, 1);
   await button(phone, "Zoom in").click();
-  await expect.poll(shownWidth).toBeGreaterThan(1.5 * whole);
-  await phone.photograph("certificate-zoomed");
+  await expect.poll(zoom).toBeCloseTo(5, 1);
 
   await page.context().setOffline(true);
   await page.emulateMedia({ colorScheme: "dark" });

@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import { uploadSession } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { button } from "./support/tours";
+import { button, openTab } from "./support/tours";
 
 async function openIssuedCoupon(phone: Phone, photographed = false) {
   await uploadSession(phone.account);
   await phone.page.reload();
-  await phone.page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, "Coupons").click();
   const row = button(phone, /^Complete Lake Velence.*Issued/);
   await expect(row).toBeVisible();
@@ -40,6 +40,7 @@ test("check 9: a coupon is redeemed once, and not while offline", async ({ phone
   await phone.page.context().setOffline(true);
   await redeem(phone);
   await expect(shown(phone, "Connect to redeem")).toBeVisible();
+  await phone.photograph("coupon-offline");
   expect((await couponOnServer(phone)).status).toBe("issued");
 
   await phone.page.context().setOffline(false);

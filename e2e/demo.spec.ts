@@ -2,8 +2,9 @@ import { writeGpx } from "@lake-trail/core/files";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { measureFixes } from "@lake-trail/core/tracking";
+import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
-import { backToHome, button, expectFigure, figure, finishSession, openTourStart, simulateRoute } from "./support/tours";
+import { backToHome, button, finishSession, openTourStart, says, simulateRoute } from "./support/tours";
 
 test("a simulated lap needs no location, pauses, and goes on from what the tour lacks", async ({ newPhone }) => {
   const phone = await newPhone({ permissions: [] });
@@ -53,6 +54,9 @@ test("a GPX file plays to the figures of its replay, and a bad one is refused wi
   await choose("");
   await expect(phone.page.getByText("That file cannot be played: the file is empty.")).toBeVisible();
   await phone.photograph("tour-start-demo");
+  await phone.speak("hu-HU");
+  await says(phone, "Ez a fájl nem játszható le: nincs benne egyetlen nyomvonalpont sem.");
+  await phone.speak("en-GB");
 
   await choose(writeGpx({ name: "Walk", mode: "walk", fixes }));
   await expect(phone.page.getByText("The playback is over")).toBeVisible();

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { createAccount, uploadSession } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { SERVER_START_MS } from "./support/server";
+import { openTab } from "./support/tours";
 
 const choose = (page: Page, name: string) => page.getByRole("radio", { name, exact: true }).click();
 
@@ -28,7 +29,7 @@ test("check 10: filtered by bike and this week, only bike kilometres count, in o
   }
   const board = (...rows: [string, number][]) => rows.map(([name, km]) => [expect.stringContaining(name), km]);
 
-  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await openTab(phone, "Leaderboard");
   await choose(page, "Tisza");
   await choose(page, "This week");
   await expect.poll(() => rivals(page)).toEqual(board(["Anna", 7], ["Bence", 6]));
@@ -48,7 +49,7 @@ test("check 10: filtered by bike and this week, only bike kilometres count, in o
   // With the API out of reach, a fresh launch has only what the phone stored.
   await page.route("**/leaderboard*", (route) => route.abort());
   await page.reload();
-  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await openTab(phone, "Leaderboard");
   await page.context().setOffline(true);
   await choose(page, "Tisza");
   await expect.poll(() => rivals(page)).toEqual(board(["Anna", 7], ["Bence", 6]));

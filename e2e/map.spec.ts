@@ -1,5 +1,9 @@
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
+import { writeFile } from "node:fs/promises";
+import { uploadSession } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { startServer } from "./support/server";
+import { button, openTab } from "./support/tours";
 
 const { velence } = BUNDLED_LAKES;
 
@@ -7,7 +11,7 @@ test("the Map tab clusters places, filters them and opens a place's sheet, offli
   const { page } = phone;
   await phone.standAt(velence.waypoints[6]);
   await page.context().setOffline(true);
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(phone, "Map");
   const clusters = page.getByRole("button", { name: /^\d+ places$/ });
   await expect(clusters.first()).toBeVisible();
   await phone.photograph("map-balaton");
@@ -50,7 +54,7 @@ test("the Map tab clusters places, filters them and opens a place's sheet, offli
 test("the map pans, zooms and follows the position", async ({ phone }) => {
   const { page } = phone;
   await phone.standAt(velence.waypoints[6]);
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(phone, "Map");
   await page.getByRole("radio", { name: "Velence" }).click();
   const map = (await page.getByRole("group", { name: "Map: Lake Velence" }).boundingBox())!;
   const fromMiddle = async () => {
@@ -73,4 +77,49 @@ test("the map pans, zooms and follows the position", async ({ phone }) => {
   await page.mouse.move(map.x + 160, map.y + 100, { steps: 12 });
   await page.mouse.up();
   await expect.poll(async () => (await fromMiddle()).x).toBeGreaterThan(90);
+});
+
+test("the Map tab draws the stretches that were travelled, on their own lake", async ({ newPhone }) => {
+  const phone = await newPhone({ permissions: undefined });
+  const { page, account } = phone;
+  const covered = page.getByRole("group", { name: /^Map: / }).getByTestId("line-covered");
+  await uploadSession(account, { fromM: 1000, lengthM: 3000 });
+  await uploadSession(account, { mode: "walk", fromM: 9000, lengthM: 1000, startMs: Date.UTC(2027, 5, 12) });
+  await page.reload();
+  await openTab(phone, "Map");
+  await expect(page.getByRole("radio", { name: "Velence" })).toBeChecked();
+  await expect(covered).toHaveCount(2);
+  // The map's unit is the metre.
+  const metres = await covered.evaluateAll((lines) => lines.map((line: SVGPathElement) => line.getTotalLength()));
+  expect(metres.map((length) => Math.round(length / 200) * 200)).toEqual([3000, 1000]);
+  await button(phone, "Show my position").click();
+  await phone.photograph("map-travelled");
+  await button(phone, "Cancel").click();
+
+  await page.getByRole("radio", { name: "Tisza" }).click();
+  await expect(covered).toHaveCount(0);
+});
+
+test("places that the operator imports replace the bundled ones, and stay when the server is down", async ({
+  newPhone,
+}, testInfo) => {
+  const file = testInfo.outputPath("places.csv");
+  await writeFile(file, "name,category,address,lat,lon\nNádfedeles Büfé,restaurant,Tópart utca 1.,47.2,18.6\n");
+  const server = await startServer({ commandFirst: ["import-places", "velence", file] });
+  try {
+    const phone = await newPhone({ server });
+    const expectImported = async () => {
+      await openTab(phone, "Map");
+      await phone.page.getByRole("radio", { name: "Velence" }).click();
+      await button(phone, "Nádfedeles Büfé").click();
+      await expect(phone.page.getByRole("dialog")).toContainText(/Restaurant.*Tópart utca 1\./);
+      await expect(phone.page.getByLabel(/^\d+ places$/)).toHaveCount(0);
+    };
+    await expectImported();
+    await phone.page.route(/\/lakes\b/, (route) => route.abort());
+    await phone.page.reload();
+    await expectImported();
+  } finally {
+    await server.stop();
+  }
 });

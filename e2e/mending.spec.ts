@@ -1,17 +1,9 @@
 import { readTrack } from "@lake-trail/core/files";
 import { measureFixes } from "@lake-trail/core/tracking";
 import { readFile } from "node:fs/promises";
+import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
-import {
-  backToHome,
-  button,
-  expectFigure,
-  figure,
-  finishSession,
-  openTourStart,
-  startTour,
-  travel,
-} from "./support/tours";
+import { backToHome, button, finishSession, openTab, openTourStart, startTour, travel } from "./support/tours";
 
 test("End earlier suggests cutting off the drive home, and the past session exports what was kept", async ({
   phone,
@@ -28,6 +20,8 @@ test("End earlier suggests cutting off the drive home, and the past session expo
   await button(phone, "End earlier").click();
   await expect(page.getByRole("slider")).toBeVisible();
   await expectFigure(phone, "Distance", 3.2, 0.15);
+  const widthOf = async (kind: string) => (await page.getByTestId(`line-${kind}`).last().boundingBox())!.width;
+  expect(await widthOf("cut"), "the drive is drawn").toBeGreaterThan(2 * (await widthOf("path")));
 
   const slider = (await page.getByRole("slider").boundingBox())!;
   await page.mouse.move(slider.x + slider.width * 0.6, slider.y + slider.height / 2);
@@ -46,7 +40,7 @@ test("End earlier suggests cutting off the drive home, and the past session expo
   await expectFigure(phone, "Distance", draggedKm + 1 / 3, 0.05);
   await expect(page.getByText("New medals")).toBeHidden();
   await backToHome(phone);
-  await page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, "Sessions").click();
   await phone.photograph("sessions");
   await button(phone, /^Lake Velence · Bike/).click();
@@ -70,9 +64,10 @@ test("Discard asks first, and leaves neither session nor tour", async ({ phone }
   await button(phone, "Discard session").click();
   await expect(button(phone, /^Lake Velence, .* Walk 0%/)).toBeVisible();
   await expect(phone.page.getByText("Active tour")).toBeHidden();
-  await phone.page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, "Sessions").click();
   await expect(phone.page.getByText("No sessions yet")).toBeVisible();
+  await phone.photograph("sessions-empty");
 });
 
 test("a tour lists what it lacks, longest first, and can be abandoned", async ({ phone }) => {
@@ -82,6 +77,7 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await travel(phone, { lengthM: 1000, speedKmh: 30 });
   await button(phone, "Pause").click();
   await button(phone, "Resume").click();
+  await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { fromM: 4000, lengthM: 1000, speedKmh: 30 });
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveText([/, 2\d\.\d.km/, /\S+ – \S+, [23]\.\d.km/]);
@@ -92,12 +88,13 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await backToHome(phone);
 
   await openTourStart(phone, { mode: "bike" });
-  await expect(page.getByText(/^26\.\d\d.km more to complete$/).last()).toBeVisible();
+  await expect(page.getByText(/^26\.\d\d.km more to complete, at 98%$/).last()).toBeVisible();
   await phone.photograph("tour-start");
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveCount(2);
   await button(phone, "Back").click();
   await button(phone, "Abandon tour").click();
+  await phone.photograph("abandon");
   await button(phone, "Abandon").click();
   await expect(button(phone, "Start new")).toBeVisible();
   await button(phone, "Back").click();

@@ -94,6 +94,7 @@ test("check 11: a friend's Tisza bike tour is pending on the calendar, and Accep
     await expect(region(a.page, "6 November 2027")).toContainText("No tour is planned");
     await button(b, "Accept").click();
     await expect(b.page.getByText("No longer in your calendar")).toBeVisible();
+    await b.photograph("plan-gone");
   });
 });
 
@@ -119,12 +120,16 @@ test("Plan tour names its faults, keeps its input through failed saves and plans
 
   await enterStart(page, "2027-06-20", "10:00");
   await page.getByLabel("Note").fill("By the pier");
+  await button(phone, "Choose a town").click();
+  await phone.photograph("plan-tour-towns");
+  await button(phone, "Cancel").click();
   await chooseTown(page, "Tihany");
   await expect(page.getByText("Near Tihany")).toBeVisible();
   await page.getByRole("radio", { name: "Velence" }).click();
   await expect(alert("Choose a meeting point")).toBeVisible();
   await chooseTown(page, "Agárd");
   await button(phone, "Back").click();
+  await phone.photograph("unsaved");
   await button(phone, "Keep editing").click();
 
   await page.context().setOffline(true);

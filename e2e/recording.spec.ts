@@ -4,23 +4,13 @@ import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import {
-  backToHome,
-  button,
-  expectFigure,
-  figure,
-  finishSession,
-  openTourStart,
-  startTour,
-  travel,
-} from "./support/tours";
+import { backToHome, button, finishSession, openTab, openTourStart, says, startTour, travel } from "./support/tours";
 
 const WALK = join(import.meta.dirname, "../../shared/traces/walk_wheel_normal1.csv");
 const { waypoints, towns } = BUNDLED_LAKES.velence;
-
-const says = (phone: Phone, text: string | RegExp) => expect(phone.page.getByText(text).last()).toBeVisible();
 
 /** Two taps on one spot, as far apart as a finger makes them. */
 async function doubleTap(phone: Phone, name: string, across = 0.5) {
@@ -144,6 +134,7 @@ test("after a reload in mid-ride the session is paused with a notice, and fits a
   await phone.photograph("recording-interrupted");
   await button(phone, "Battery settings help").click();
   await says(phone, /records only while this page is open/);
+  await phone.photograph("battery-help");
   await button(phone, "Close").click();
 
   await button(phone, "Resume").click();
@@ -172,12 +163,13 @@ test("the status line says why it is not counting, on Recording and on every tab
   await says(phone, "Paused");
   await button(phone, "Back").click();
   for (const tab of ["Map", "Medals", "Leaderboard", "You", "Home"]) {
-    await phone.page.getByRole("tab", { name: tab }).click();
+    await openTab(phone, tab);
     await expect(button(phone, /^Paused/)).toBeVisible();
   }
   await phone.photograph("home-recording");
   await openTourStart(phone, { lake: "tisza" });
   await says(phone, "A session is already open");
+  await phone.photograph("tour-start-other-open");
   await button(phone, "Go to the recording").click();
   await button(phone, "Back").click();
   await button(phone, /^Paused/).click();
@@ -199,12 +191,14 @@ test("Tour start warns far from the lake, and double taps do no harm", async ({ 
   await doubleTap(phone, "Start new");
   await expect(phone.page.getByText(/km from the route/)).toBeHidden();
   await button(phone, "Agree and continue").click();
+  await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { lengthM: 100 });
   await finishSession(phone);
   await backToHome(phone);
 
   await openTourStart(phone);
   await doubleTap(phone, "Resume", 0.25);
+  await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { fromM: 100, lengthM: 100 });
   await says(phone, "Recording on the route");
   await doubleTap(phone, "Pause");
@@ -213,7 +207,24 @@ test("Tour start warns far from the lake, and double taps do no harm", async ({ 
   await expect(phone.page.getByText("Paused").first()).toBeVisible();
   await doubleTap(phone, "Save and finish");
   await backToHome(phone);
-  await phone.page.getByRole("tab", { name: "You" }).click();
+  await openTab(phone, "You");
   await button(phone, "Sessions").click();
   await expect(button(phone, /^Lake Velence · Walk/)).toHaveCount(2);
+});
+
+test("on the very first start, when Tour start has no position yet, Recording warns far from the lake", async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ permissions: undefined });
+  await openTourStart(phone, { lake: "tisza" });
+  await button(phone, "Start new").click();
+  await phone.page.context().grantPermissions(["geolocation"]);
+  await button(phone, "Agree and continue").click();
+  await expect(button(phone, "Pause")).toBeVisible();
+  await travel(phone, { lengthM: 60 });
+  await says(phone, /^You are 1\d\d.km from the route$/);
+  await phone.photograph("recording-far");
+  await travel(phone, { fromM: 60, lengthM: 200 });
+  await says(phone, /km off the route$/);
+  await expect(phone.page.getByText(/km from the route$/)).toBeHidden();
 });

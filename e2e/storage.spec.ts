@@ -1,5 +1,6 @@
+import { figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
-import { button, figure, startTour, travel } from "./support/tours";
+import { button, startTour, travel } from "./support/tours";
 
 test("a second tab says so and leaves the recording alone, then takes over once the first is closed", async ({
   phone,
@@ -8,6 +9,7 @@ test("a second tab says so and leaves the recording alone, then takes over once 
   const second = await phone.page.context().newPage();
   await second.goto(phone.server.url);
   await expect(second.getByText("Already open in another tab")).toBeVisible();
+  await phone.photograph("second-tab", second);
 
   await travel(phone, { lengthM: 300 });
   await expect.poll(() => figure(phone, "Distance")).toBeGreaterThan(0.26);

@@ -1,21 +1,12 @@
 import { readTrack } from "@lake-trail/core/files";
 import { readFile } from "node:fs/promises";
+import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import {
-  backToHome,
-  button,
-  expectFigure,
-  figure,
-  finishSession,
-  simulateRoute,
-  startTour,
-  travel,
-} from "./support/tours";
+import { backToHome, button, finishSession, openTab, simulateRoute, startTour, travel } from "./support/tours";
 
 const shown = ({ page }: Phone, text: string | RegExp) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
-const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
 const recordsOf = async ({ account }: Phone) => (await account.call("pull", { query: {} })).records;
 
 test("check 5: 2 km recorded offline are kept, sync on reconnect and reach the leaderboard", async ({ phone }) => {
@@ -82,10 +73,10 @@ test("the demo's lap confirms its certificate, and a second browser gets everyth
   await button(second, /^Sessions/).click();
   await button(second, /Synced/).click();
   await shown(second, /^This session’s path is on the server/);
+  await second.photograph("summary-offline");
   await page.context().setOffline(false);
   await expect(page.getByText(/session’s path/)).toHaveCount(0);
   expect(await figure(second, "Distance")).toBe(km);
-  await second.photograph("summary-restored");
 
   const download = page.waitForEvent("download");
   await button(second, /GPX/).click();

@@ -39,7 +39,7 @@ export function qrCodeIn(png: PNG) {
 }
 
 /** Where a line of text has ink, as shares of the picture's width. */
-export interface InkedLine {
+interface InkedLine {
   text: string;
   left: number;
   right: number;

@@ -7,7 +7,7 @@ import { newTour, restore, sessionOf, upload } from "../../backend/test/rides";
 import { createAccount } from "./accounts";
 import type { Server } from "./server";
 
-export interface Finisher {
+interface Finisher {
   /** Names the saved picture. */
   label: string;
   name: string;

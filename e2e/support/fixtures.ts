@@ -5,7 +5,7 @@ import { type Server, startServer } from "./server";
 
 interface Fixtures {
   /** Makes a phone and opens the app on it: at Home, signed in as a new user unless `email` names an existing one. */
-  newPhone: (options?: PhoneOptions & SignInOptions & { signedOut?: boolean }) => Promise<Phone>;
+  newPhone: (options?: PhoneOptions & SignInOptions & { signedOut?: boolean; server?: Server }) => Promise<Phone>;
   phone: Phone;
 }
 
@@ -20,8 +20,8 @@ export const test = base.extend<Fixtures, { server: Server }>({
   ],
   newPhone: async ({ browser, server }, provide) => {
     const phones: Phone[] = [];
-    await provide(async ({ signedOut, email, displayName, certificateName, ...options } = {}) => {
-      const phone = await Phone.create(browser, server, options);
+    await provide(async ({ signedOut, email, displayName, certificateName, server: ownServer, ...options } = {}) => {
+      const phone = await Phone.create(browser, ownServer ?? server, options);
       phones.push(phone);
       await phone.open();
       if (!signedOut) await signIn(phone, { email, displayName, certificateName });

@@ -5,7 +5,7 @@ import { type Browser, type BrowserContextOptions, type CDPSession, expect, type
 import { join } from "node:path";
 import type { Account } from "./accounts";
 import { deviceScript } from "./device-script";
-import { auditScreen } from "./screen-audit";
+import { auditScreen, setLanguage } from "./screen-audit";
 import { type Server, SERVER_START_MS } from "./server";
 
 export const OUTPUT = join(import.meta.dirname, "../output");
@@ -60,6 +60,10 @@ export class Phone {
     await this.page.evaluate(`device.setTime(${timeMs})`);
   }
 
+  speak(language: string) {
+    return setLanguage(this.page, language);
+  }
+
   /** Puts the phone somewhere, without waiting for the app to ask. */
   async standAt({ lat, lon }: LatLon) {
     await this.chromium.send("Emulation.setGeolocationOverride", { latitude: lat, longitude: lon, accuracy: 5 });
@@ -77,8 +81,19 @@ export class Phone {
     }
   }
 
+  /** Moves two fingers, side by side, together or apart. The phone needs `hasTouch`. */
+  async pinch({ x, y }: { x: number; y: number }, { fromApart, toApart }: { fromApart: number; toApart: number }) {
+    const STEPS = 20;
+    for (let step = 0; step <= STEPS; step++) {
+      const apart = fromApart + ((toApart - fromApart) * step) / STEPS;
+      const touchPoints = [-1, 1].map((side, id) => ({ id, x: x + (side * apart) / 2, y }));
+      await this.chromium.send("Input.dispatchTouchEvent", { type: step ? "touchMove" : "touchStart", touchPoints });
+    }
+    await this.chromium.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
   /** Saves and audits the screen in each look, as e2e/output/screens/NAME-LOOK.png. */
-  photograph(name: string) {
-    return auditScreen(this.page, join(OUTPUT, "screens", name));
+  photograph(name: string, page = this.page) {
+    return auditScreen(page, join(OUTPUT, "screens", name));
   }
 }

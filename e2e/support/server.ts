@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import type { AddressInfo } from "node:net";
@@ -10,6 +10,7 @@ import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
 const ROOT = join(import.meta.dirname, "../..");
+const COMMAND_LINE = "backend/src/cli/main.ts";
 
 /** The server's clock starts here: Wednesday 16 June 2027, 20:00 in Budapest. */
 export const SERVER_START_MS = Date.UTC(2027, 5, 16, 18);
@@ -17,7 +18,7 @@ export const SERVER_START_MS = Date.UTC(2027, 5, 16, 18);
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server, with an empty database and a real SMTP server to send to, both on loopback. */
-export async function startServer() {
+export async function startServer({ commandFirst }: { commandFirst?: string[] } = {}) {
   const inboxes = new Map<string, string>();
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -31,21 +32,23 @@ export async function startServer() {
   await once(smtp.listen(0, "127.0.0.1"), "listening");
 
   const folder = await mkdtemp(join(tmpdir(), "lake-trail-e2e-"));
-  const loaders = ["--import", "tsx", "--import", "./e2e/support/server-clock.mjs"];
-  const child = spawn(
-    process.execPath,
-    [...loaders, "backend/src/cli/main.ts", "serve", "--port", "0", "--data", folder],
-    {
+  if (commandFirst) {
+    execFileSync(process.execPath, ["--import", "tsx", COMMAND_LINE, ...commandFirst, "--data", folder], {
       cwd: ROOT,
-      stdio: ["ignore", "pipe", "inherit", "ipc"],
-      env: {
-        PATH: process.env.PATH,
-        SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-        TRUST_PROXY: "127.0.0.1",
-        CLOCK_SHIFT_MS: String(SERVER_START_MS - Date.now()),
-      },
+      env: {},
+    });
+  }
+  const loaders = ["--import", "tsx", "--import", "./e2e/support/server-clock.mjs"];
+  const child = spawn(process.execPath, [...loaders, COMMAND_LINE, "serve", "--port", "0", "--data", folder], {
+    cwd: ROOT,
+    stdio: ["ignore", "pipe", "inherit", "ipc"],
+    env: {
+      PATH: process.env.PATH,
+      SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+      TRUST_PROXY: "127.0.0.1",
+      CLOCK_SHIFT_MS: String(SERVER_START_MS - Date.now()),
     },
-  );
+  });
   const exited = once(child, "exit");
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout!.on("data", (chunk) => {

@@ -6,12 +6,16 @@ import { expect } from "@playwright/test";
 import common from "../../app/src/i18n/en/common.json" with { type: "json" };
 import type { Phone } from "./phone";
 
-export interface TourChoice {
+interface TourChoice {
   lake?: LakeId;
   mode?: Mode;
 }
 
 export const button = ({ page }: Phone, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+
+export const says = ({ page }: Phone, text: string | RegExp) => expect(page.getByText(text).last()).toBeVisible();
+
+export const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
 
 /** From Home. */
 export async function openTourStart(phone: Phone, { lake = "velence", mode = "walk" }: TourChoice = {}) {
@@ -57,20 +61,4 @@ export async function finishSession(phone: Phone) {
 /** From the Session summary. */
 export async function backToHome(phone: Phone) {
   await button(phone, "Back to Home").click();
-}
-
-/** The number under a label that starts like this, on Recording, End earlier or the summary. A time is in seconds. */
-export async function figure({ page }: Phone, label: string) {
-  const spoken = await page.getByRole("group", { name: new RegExp(`^${label}.*: `) }).getAttribute("aria-label");
-  const parts = spoken!.split(": ")[1].split(":");
-  return parts.reduce((total, part) => total * 60 + parseFloat(part), 0);
-}
-
-export async function expectFigure(phone: Phone, label: string, expected: number, tolerance: number) {
-  await expect(async () => {
-    const shown = await figure(phone, label);
-    expect(Math.abs(shown - expected), `${label} reads ${shown}, not ${expected}`).toBeLessThanOrEqual(
-      tolerance + 1e-9,
-    );
-  }).toPass({ timeout: 20_000, intervals: [100] });
 }

@@ -11,7 +11,7 @@ function distanceToAny(lakes: readonly Lake[], point: LatLon): number {
 }
 
 export function isNearLake(lakes: readonly Lake[], point: LatLon): boolean {
-  return distanceToAny(lakes, point) <= NEAR_LAKE_M;
+  return lakes.some((lake) => distanceToRoute(routeOf(lake), point) <= NEAR_LAKE_M);
 }
 
 export function refuseFarFromLake(lakes: readonly Lake[], point: LatLon): void {

@@ -2,7 +2,6 @@ import {
   type Endpoint,
   type EndpointName,
   ENDPOINTS,
-  errorSchema,
   type InputOf,
   type ResponseOf,
   urlOf,
@@ -10,6 +9,7 @@ import {
 import { onlineManager } from "@tanstack/react-query";
 import { API_URL } from "./address";
 import { CallFailure } from "./call-failure";
+import { readRefusal, readReply } from "./replies";
 
 const TIMEOUT_MS = 15_000;
 /** A full page of points is about 700 KB, which this allows at the 50 kbit/s of a poor rural signal. */
@@ -38,8 +38,8 @@ export async function exchange<Name extends EndpointName>(
       signal: controller.signal,
     });
     const answer: unknown = await reply.json();
-    if (reply.ok) return endpoint.response.parse(answer) as ResponseOf<Name>;
-    throw new CallFailure(reply.status < 500 ? "refused" : "unreachable", errorSchema.parse(answer));
+    if (reply.ok) return readReply(name, answer) as ResponseOf<Name>;
+    throw readRefusal(reply.status, answer);
   } catch (error) {
     // That includes the answer of a hotel's login page or a proxy: only our server's own words are a refusal.
     throw error instanceof CallFailure ? error : new CallFailure("unreachable", { message: String(error) });

@@ -1,23 +1,31 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SQLiteBindValue } from "expo-sqlite";
 import { createQueue } from "@/utils/queue";
 import { connect, inTransaction, rowsOf } from "./connection";
 
-export type Db = SqliteRemoteDatabase;
+export type Db = SqliteRemoteDatabase & {
+  /** Without a JIT, Drizzle takes ten times as long to build a statement with many values as SQLite takes to run it. */
+  raw: typeof raw;
+};
 
 // expo-sqlite's transactions take no lock, so all work takes turns. So do the statements within one piece of work.
 const workQueue = createQueue();
 const statementQueue = createQueue();
 
-const db = drizzle(
-  (sql, params, method) =>
-    statementQueue(async () => {
-      const rows = await rowsOf(await connect(), sql, params);
-      return { rows: method === "get" ? rows[0] : rows };
-    }),
+function raw(sql: string, params: SQLiteBindValue[]): Promise<unknown[][]> {
+  return statementQueue(async () => rowsOf(await connect(), sql, params));
+}
+
+const orm = drizzle(
+  async (sql, params, method) => {
+    const rows = await raw(sql, params);
+    return { rows: method === "get" ? rows[0] : rows };
+  },
   // The options must come third: in second place, the casing is ignored.
   undefined,
   { casing: "snake_case" },
 );
+const db: Db = Object.assign(orm, { raw });
 
 /** Gives `work` the database to itself. Inside, pass `db` on: a nested `read` or `write` would wait for ever. */
 export function read<T>(work: (db: Db) => PromiseLike<T>): Promise<T> {

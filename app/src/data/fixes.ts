@@ -1,6 +1,6 @@
 import type { TrackPoint } from "@lake-trail/core/contracts";
 import { type Fix, type Pause, segmentAt } from "@lake-trail/core/tracking";
-import { and, between, count, eq, gt } from "drizzle-orm";
+import { and, between, count, eq, gt, max } from "drizzle-orm";
 import type { Db } from "./database";
 import { fixes } from "./schema";
 
@@ -11,8 +11,14 @@ const FIXES_PER_PAGE = 5000;
 /** Skips a point whose `seq` or time the session already holds. */
 export async function insertFixes(db: Db, sessionKey: number, points: readonly TrackPoint[]): Promise<void> {
   for (let from = 0; from < points.length; from += ROWS_PER_INSERT) {
-    const rows = points.slice(from, from + ROWS_PER_INSERT).map((point) => ({ ...point, sessionKey }));
-    await db.insert(fixes).values(rows).onConflictDoNothing();
+    const rows = points
+      .slice(from, from + ROWS_PER_INSERT)
+      .map((p) => [sessionKey, p.seq, p.timeMs, p.lat, p.lon, p.accuracyM, p.speedMps, Number(p.mocked)]);
+    await db.raw(
+      `INSERT INTO fixes (session_key, seq, time_ms, lat, lon, accuracy_m, speed_mps, mocked)
+       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?, ?)").join()} ON CONFLICT DO NOTHING`,
+      rows.flat(),
+    );
   }
 }
 
@@ -27,6 +33,14 @@ export async function fixTimesBetween(db: Db, sessionKey: number, fromMs: number
 export async function countFixes(db: Db, sessionKey: number): Promise<number> {
   const [{ held }] = await db.select({ held: count() }).from(fixes).where(eq(fixes.sessionKey, sessionKey));
   return held;
+}
+
+export async function nextSeqOf(db: Db, sessionKey: number): Promise<number> {
+  const [{ last }] = await db
+    .select({ last: max(fixes.seq) })
+    .from(fixes)
+    .where(eq(fixes.sessionKey, sessionKey));
+  return (last ?? -1) + 1;
 }
 
 export async function deleteFixesAfter(db: Db, sessionKey: number, timeMs: number): Promise<void> {

@@ -46,10 +46,10 @@ export async function putLake(db: Db, lake: Lake): Promise<void> {
     .insert(lakeVersions)
     .values({ lakeId: lake.id, routeVersion: lake.routeVersion, lake })
     .onConflictDoUpdate({ target: [lakeVersions.lakeId, lakeVersions.routeVersion], set: { lake } });
-  forgetLoadedLakes();
+  forgetLoadedLake(lake);
 }
 
 /** Also needed after a transaction that stored a lake has been rolled back. */
-export function forgetLoadedLakes(): void {
-  loaded.clear();
+export function forgetLoadedLake({ id, routeVersion }: Lake): void {
+  loaded.delete(nameOf(id, routeVersion));
 }

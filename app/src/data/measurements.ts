@@ -1,17 +1,12 @@
 import type { LatLon } from "@lake-trail/core/geo";
-import type { Measurement } from "@lake-trail/core/tracking";
-import { and, eq, ne, sum } from "drizzle-orm";
+import type { Measurement, Totals } from "@lake-trail/core/tracking";
+import { and, eq, type SQL, sum } from "drizzle-orm";
 import type { Db } from "./database";
 import { measurements, paths, sessions } from "./schema";
 import { updateSession } from "./sessions";
 
-type Owner = { tourId: string } | { userId: string };
-
-const finishedOf = (owner: Owner): ReturnType<typeof and> =>
-  and(
-    "tourId" in owner ? eq(sessions.tourId, owner.tourId) : eq(sessions.userId, owner.userId),
-    eq(sessions.state, "finished"),
-  );
+const finishedOf = (userId: string): SQL | undefined =>
+  and(eq(sessions.userId, userId), eq(sessions.state, "finished"));
 
 /** Stores a session's result, the phone's or the server's, over the one before. */
 export async function putMeasurement(db: Db, sessionKey: number, measurement: Measurement): Promise<void> {
@@ -22,7 +17,7 @@ export async function putMeasurement(db: Db, sessionKey: number, measurement: Me
   await updateSession(db, sessionKey, { distanceM: measurement.distanceM, movingSeconds: measurement.movingSeconds });
 }
 
-async function selectMeasurements(db: Db, condition: ReturnType<typeof and>): Promise<Measurement[]> {
+async function selectMeasurements(db: Db, condition: SQL | undefined): Promise<Measurement[]> {
   const rows = await db
     .select({ measurement: measurements.measurement })
     .from(sessions)
@@ -31,14 +26,14 @@ async function selectMeasurements(db: Db, condition: ReturnType<typeof and>): Pr
   return rows.map((row) => row.measurement);
 }
 
-/** Of the finished sessions of a tour or a user. */
-export function listMeasurements(db: Db, owner: Owner): Promise<Measurement[]> {
-  return selectMeasurements(db, finishedOf(owner));
+/** The session that is open on this phone has none yet. */
+export function listMeasurements(db: Db, tourId: string): Promise<Measurement[]> {
+  return selectMeasurements(db, eq(sessions.tourId, tourId));
 }
 
-/** Of a tour's open sessions. Only the restored ones have a measurement. */
-export function listOpenMeasurements(db: Db, tourId: string): Promise<Measurement[]> {
-  return selectMeasurements(db, and(eq(sessions.tourId, tourId), ne(sessions.state, "finished")));
+/** Of the user's finished sessions. */
+export async function listTimelines(db: Db, userId: string): Promise<Totals[][]> {
+  return (await selectMeasurements(db, finishedOf(userId))).map((measurement) => measurement.timeline);
 }
 
 /** Counts overlapping sessions twice. */
@@ -46,7 +41,7 @@ export async function summedDistanceM(db: Db, userId: string): Promise<number> {
   const [{ metres }] = await db
     .select({ metres: sum(sessions.distanceM) })
     .from(sessions)
-    .where(finishedOf({ userId }));
+    .where(finishedOf(userId));
   return Number(metres);
 }
 

@@ -29,12 +29,13 @@ async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {
 
 /** Also moves into it whatever the phone holds under the ids that were merged into it. */
 export async function putServerTour(db: Db, userId: string, tour: SyncedTour): Promise<void> {
-  const { id, lakeId, mode, status, startedAtMs, mergedIds } = tour;
+  const { id, lakeId, mode, status, startedAtMs, completedAtMs, mergedIds } = tour;
   const held = await db
     .select()
     .from(tours)
     .where(inArray(tours.id, [id, ...mergedIds]));
-  await db.insert(tours).values({ id, userId, lakeId, mode, status, startedAtMs }).onConflictDoNothing();
+  await db.insert(tours).values({ id, userId, lakeId, mode, status, startedAtMs, completedAtMs }).onConflictDoNothing();
+  if (held.length === 0) return;
   for (const copy of held) if (copy.id !== id) await mergeTour(db, copy.id, id);
 
   const outcome = await outcomeOf(db, userId, tour, held);

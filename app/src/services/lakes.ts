@@ -2,10 +2,10 @@ import { BUNDLED_LAKES, type Lake, LAKE_IDS } from "@lake-trail/core/lakes";
 import { getDefaultStore } from "jotai";
 import { lakesAtom } from "@/atoms/lakes";
 import { read, write } from "@/data/database";
-import { forgetLoadedLakes, getLake, isLakeStored, putLake } from "@/data/lakes";
+import { forgetLoadedLake, getLake, isLakeStored, putLake } from "@/data/lakes";
 import { listTourIdsOn } from "@/data/tours";
 import { refreshStoredData } from "./stored-data";
-import { settleStoredTour } from "./tours/settle";
+import { updateStanding } from "./tours/settle";
 
 export async function loadLakes(): Promise<void> {
   const store = getDefaultStore();
@@ -17,10 +17,11 @@ export async function loadLakes(): Promise<void> {
 function storeLake(lake: Lake): Promise<void> {
   return write(async (db) => {
     try {
+      const onlyPlacesChanged = await isLakeStored(db, { ...lake, placesVersion: 0 });
       await putLake(db, lake);
-      for (const tourId of await listTourIdsOn(db, lake.id)) await settleStoredTour(db, tourId);
+      if (!onlyPlacesChanged) for (const tourId of await listTourIdsOn(db, lake.id)) await updateStanding(db, tourId);
     } finally {
-      forgetLoadedLakes();
+      forgetLoadedLake(lake);
     }
   });
 }

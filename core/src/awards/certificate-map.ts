@@ -1,4 +1,4 @@
-import { budapestDayNumber, dateOfDayNumber } from "../calendar";
+import { budapestDayNumber, dateOfDayNumber, MS_PER_HOUR } from "../calendar";
 import { type LatLon, roundedPoint, simplifyLine } from "../geo";
 import { type Route, type RouteSpan, stepsIn, vertexAt } from "../lakes";
 import { kilometresOf, nearestTown, spanLines, type StepTimes } from "../progress";
@@ -16,9 +16,13 @@ interface Day {
 /** In order of date, by Budapest day number. */
 function daysOf(times: StepTimes): [number, Day][] {
   const days = new Map<number, Day>();
+  // Budapest's midnight is on a full hour, and finding the day for each of 20,000 steps would be slow.
+  const dayOfHour = new Map<number, number>();
   times.forEach((timeMs, step) => {
     if (timeMs === Infinity) return;
-    const dayNumber = budapestDayNumber(timeMs);
+    const hour = Math.floor(timeMs / MS_PER_HOUR);
+    const dayNumber = dayOfHour.get(hour) ?? budapestDayNumber(timeMs);
+    dayOfHour.set(hour, dayNumber);
     const day = days.get(dayNumber) ?? { spans: [], firstStep: step, lastStep: step };
     days.set(dayNumber, day);
     const span = day.spans[day.spans.length - 1];

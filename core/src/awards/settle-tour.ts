@@ -1,30 +1,23 @@
 import { totalsCountedOnce } from "../calendar";
-import { type Lake, mergeSpans, type Route, routeOf, type RouteSpan } from "../lakes";
-import {
-  carryCoverage,
-  firstCoveredTimes,
-  kilometresOf,
-  type Progress,
-  progressOf,
-  stepsToComplete,
-} from "../progress";
-import { type CoveredStretch, type Measurement, type Mode, type Totals, totalsAt } from "../tracking";
+import { type Lake, type Route, routeOf } from "../lakes";
+import { carryTimes, firstCoveredTimes, kilometresOf, progressOf, stepsToComplete, type StepTimes } from "../progress";
+import { type Mode, type Totals, totalsAt } from "../tracking";
 import type { CertificateFacts } from "./certificate-facts";
 import { certificateMap } from "./certificate-map";
 import { type Medal, medalsReached, reachesMedal } from "./medals";
+import {
+  type CoverageByRoute,
+  coverageByRoute,
+  type MeasuredTour,
+  spansOn,
+  type TourStanding,
+  tourStanding,
+} from "./tour-standing";
 
-type SessionResult = Pick<Measurement, "coverage" | "timeline" | "routeVersion">;
-
-export interface TourToSettle {
-  /** In its newest version. */
-  lake: Lake;
+export interface TourToSettle extends MeasuredTour {
   mode: Mode;
   /** To print on the certificate. */
   name: string;
-  /** Of the tour's finished sessions, in any order. */
-  measurements: readonly SessionResult[];
-  /** The other versions of the lake that any of them was measured on. */
-  earlierLakes?: readonly Lake[];
 }
 
 export interface ReachedMedal {
@@ -32,23 +25,17 @@ export interface ReachedMedal {
   reachedAtMs: number;
 }
 
-export interface SettledTour extends Progress {
-  /** On the newest route, merged and in order. */
-  covered: RouteSpan[];
-  distanceM: number;
-  movingSeconds: number;
+export interface SettledTour extends TourStanding {
   medals: ReachedMedal[];
   completedAtMs: number | null;
   certificate: CertificateFacts | null;
 }
 
-function coverageOn(lake: Lake, earlierLakes: readonly Lake[], session: SessionResult): CoveredStretch[] {
-  if (session.coverage.length === 0 || session.routeVersion === lake.routeVersion) return session.coverage;
-  const measuredOn = earlierLakes.find(
-    ({ id, routeVersion }) => id === lake.id && routeVersion === session.routeVersion,
+function timesOn(lake: Lake, coverage: CoverageByRoute): StepTimes {
+  const [first = new Float64Array(), ...others] = coverage.map(({ measuredOn, stretches }) =>
+    carryTimes(firstCoveredTimes(routeOf(measuredOn), stretches), measuredOn, lake),
   );
-  if (!measuredOn) throw new Error(`Route version ${session.routeVersion} of ${lake.id} is needed and was not given.`);
-  return carryCoverage(session.coverage, measuredOn, lake);
+  return others.reduce((earliest, times) => earliest.map((timeMs, step) => Math.min(timeMs, times[step])), first);
 }
 
 function stepsToReach(route: Route, medal: Medal): number {
@@ -65,34 +52,36 @@ function cutAt(timeline: Totals[], timeMs: number): Totals[] {
 }
 
 /**
- * Everything that follows from a tour's sessions, the same on phone and server. It knows nothing of what was awarded
+ * Everything that follows from a tour's finished sessions, the same on phone and server. It knows nothing of what was awarded
  * before: callers add what is new, and never replace or withdraw what they hold.
  */
-export function settleTour({ lake, mode, name, measurements, earlierLakes = [] }: TourToSettle): SettledTour {
+export function settleTour(tour: TourToSettle): SettledTour {
+  const standing = tourStanding(tour);
+  const coverage = coverageByRoute(tour);
+  // A lap that was whole on the route it was made on stays whole, whatever an update has added since.
+  const routes = [tour.lake, ...coverage.map(({ measuredOn }) => measuredOn).filter((other) => other !== tour.lake)];
+  const laps = routes.map((lake) => ({ lake, ...progressOf(lake, spansOn(lake, coverage)) }));
+  const { lake, ...progress } = laps.find((lap) => lap.completed) ?? laps[0];
   const route = routeOf(lake);
-  const stretches = measurements.flatMap((session) => coverageOn(lake, earlierLakes, session));
-  const covered = mergeSpans(stretches);
-  const progress = progressOf(lake, covered);
-  const timelines = measurements.map((session) => session.timeline);
 
-  const times = firstCoveredTimes(route, stretches);
+  const times = timesOn(lake, coverage);
   const inOrder = times.filter(Number.isFinite).sort();
   const medals = medalsReached(lake.id, progress).map((medal) => ({
     medal,
     reachedAtMs: inOrder[stepsToReach(route, medal) - 1],
   }));
-  const settled = { ...progress, ...totalsCountedOnce(timelines), covered, medals };
+  const settled = { ...standing, ...progress, medals };
   if (!progress.completed) return { ...settled, completedAtMs: null, certificate: null };
 
   const completedAtMs = inOrder[stepsToComplete(route) - 1];
   const lastCoveredMs = inOrder[inOrder.length - 1];
   const certificate: CertificateFacts = {
-    name,
+    name: tour.name,
     lakeId: lake.id,
-    mode,
+    mode: tour.mode,
     routeLengthKm: lake.routeLengthKm,
     completedAtMs,
-    ...totalsCountedOnce(timelines.map((timeline) => cutAt(timeline, lastCoveredMs))),
+    ...totalsCountedOnce(tour.measurements.map(({ timeline }) => cutAt(timeline, lastCoveredMs))),
     ...certificateMap(route, times),
   };
   return { ...settled, completedAtMs, certificate };

@@ -5,7 +5,7 @@ import type { CoveredStretch } from "../tracking";
 export type StepTimes = Float64Array;
 
 /** A step is covered once its far end is reached, in either direction. */
-export function stepCoveredAtMs({ fromIndex, toIndex, fromMs, toMs }: CoveredStretch, step: number): number {
+function stepCoveredAtMs({ fromIndex, toIndex, fromMs, toMs }: CoveredStretch, step: number): number {
   const farEnd = toMs >= fromMs ? step + 1 : step;
   return Math.round(fromMs + ((toMs - fromMs) * (farEnd - fromIndex)) / (toIndex - fromIndex));
 }

@@ -1,7 +1,7 @@
 import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import { routeOf } from "@lake-trail/core/lakes";
-import { firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
+import { carryTimes, firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
 import {
   type EndSuggestion,
   type Fix,
@@ -13,7 +13,7 @@ import {
 import { read } from "@/data/database";
 import { listFixes } from "@/data/fixes";
 import { drawnLines } from "./drawn-path";
-import { newMedals, onNewestRoute } from "./live-progress";
+import { newMedals } from "./live-progress";
 import { inTurn, ownSession, trackOf } from "./open-sessions";
 
 export interface EndPreview {
@@ -74,7 +74,8 @@ export function loadEndOptions(): Promise<EndOptions | null> {
     if (fixes.length < 2) return null;
 
     const { timeline, coverage, path } = track.tracker.measure();
-    const stepTimes = firstCoveredTimes(routeOf(before.lake), onNewestRoute(session, track, coverage));
+    const { route } = track.options;
+    const stepTimes = carryTimes(firstCoveredTimes(route, coverage), route.lake, before.lake);
     for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
     stepTimes.sort();
     const suggestion = suggestEnd(fixes, timeline, row.mode);

@@ -1,7 +1,6 @@
 import { type Medal, medalsReached } from "@lake-trail/core/awards";
 import { mergeSpans, type RouteSpan } from "@lake-trail/core/lakes";
-import { carryCoverage, type Progress, progressOf } from "@lake-trail/core/progress";
-import type { CoveredStretch } from "@lake-trail/core/tracking";
+import { carrySpans, type Progress, progressOf } from "@lake-trail/core/progress";
 import type { LiveTrack } from "./live-track";
 import type { OpenSession } from "./open-sessions";
 
@@ -9,14 +8,6 @@ export interface LiveProgress {
   progress: Progress;
   covered: RouteSpan[];
   medals: Medal[];
-}
-
-/** A session stays on the route that it was started on, so after an update its coverage is carried over. */
-export function onNewestRoute({ before }: OpenSession, track: LiveTrack, coverage: CoveredStretch[]): CoveredStretch[] {
-  const measuredOn = track.options.route.lake;
-  return measuredOn.routeVersion === before.lake.routeVersion
-    ? coverage
-    : carryCoverage(coverage, measuredOn, before.lake);
 }
 
 export function newMedals({ before }: OpenSession, progress: Progress): Medal[] {
@@ -31,8 +22,8 @@ export function liveProgress(session: OpenSession, track: LiveTrack, spans: read
   const last = known.get(spans);
   if (last?.before === before) return last.result;
 
-  const timeless = spans.map((span) => ({ ...span, fromMs: 0, toMs: 0 }));
-  const covered = mergeSpans([...before.covered, ...onNewestRoute(session, track, timeless)]);
+  // A session stays on the route that it was started on.
+  const covered = mergeSpans([...before.covered, ...carrySpans(spans, track.options.route.lake, before.lake)]);
   const progress = progressOf(before.lake, covered);
   const result = { progress, covered, medals: newMedals(session, progress) };
   known.set(spans, { before, result });

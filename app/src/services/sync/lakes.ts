@@ -18,8 +18,10 @@ export async function updateLakes(): Promise<void> {
 
 /** Call before storing results: without the route that one was measured on, its coverage would vanish. */
 export async function ensureRoutesOf({ tours, sessions }: SyncRecords): Promise<void> {
-  for (const { tourId, measurement } of sessions) {
-    const lakeId = tours.find((tour) => tour.id === tourId)?.lakeId;
-    if (lakeId && measurement.routeVersion !== null) await ensureLake(lakeId, measurement.routeVersion);
+  for (const tour of tours) {
+    const versions = sessions
+      .filter(({ tourId }) => tourId === tour.id)
+      .map(({ measurement }) => measurement.routeVersion);
+    for (const version of new Set(versions)) if (version !== null) await ensureLake(tour.lakeId, version);
   }
 }

@@ -3,10 +3,10 @@ import { writeAs } from "@/data/accounts";
 import type { Db } from "@/data/database";
 import { hasUnsyncedFinish } from "@/data/outbox";
 import { deletePendingCoupons, putServerAwards } from "@/data/server-awards";
-import { deleteSessions, putServerSession } from "@/data/server-sessions";
+import { deleteSessions, putServerSessions } from "@/data/server-sessions";
 import { deleteEmptyTours, putServerTour } from "@/data/server-tours";
 import { refreshStoredData } from "../stored-data";
-import { settleStoredTour } from "../tours/settle";
+import { updateStanding } from "../tours/settle";
 import { ensureRoutesOf } from "./lakes";
 
 interface Options {
@@ -24,13 +24,13 @@ export async function storeRecords(userId: string, records: SyncRecords, options
   await writeAs(userId, async (db) => {
     await options.acknowledge?.(db);
     for (const tour of records.tours) await putServerTour(db, userId, tour);
-    for (const session of records.sessions) await putServerSession(db, userId, session);
+    await putServerSessions(db, userId, records.sessions);
     const shortened = await deleteSessions(db, userId, records.discardedSessionIds);
     await putServerAwards(db, userId, records, options.earnedBy ?? null);
     await deleteEmptyTours(db, userId);
     // The server has counted everything and not issued them, so they would stay pending for ever.
     if (options.complete && !(await hasUnsyncedFinish(db, userId))) await deletePendingCoupons(db, userId);
-    for (const id of new Set([...records.tours.map((tour) => tour.id), ...shortened])) await settleStoredTour(db, id);
+    for (const id of new Set([...records.tours.map((tour) => tour.id), ...shortened])) await updateStanding(db, id);
   });
   void refreshStoredData();
 }

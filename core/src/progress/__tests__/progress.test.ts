@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { carryCoverage, firstCoveredTimes, missingStretches, nearestTown, progressOf, spanLines } from "..";
+import { carrySpans, carryTimes, firstCoveredTimes, missingStretches, nearestTown, progressOf, spanLines } from "..";
 import { metresBetween, offsetBy } from "../../geo";
-import { BUNDLED_LAKES, distanceToRoute, mergeSpans, routeOf, vertexAt } from "../../lakes";
+import { BUNDLED_LAKES, distanceToRoute, mergeSpans, routeOf, stepsIn, vertexAt } from "../../lakes";
 
 const { velence, tisza } = BUNDLED_LAKES;
 const route = routeOf(velence);
@@ -118,10 +118,12 @@ describe("coverage on a new route", () => {
     fc.assert(
       fc.property(anySpans, fc.nat(velence.waypoints.length - 1), fc.boolean(), (spans, start, backwards) => {
         const lake = redrawn(start, backwards, 20);
-        const carried = carryCoverage(timed(spans), velence, lake);
+        const carried = carrySpans(spans, velence, lake);
         expect(Math.abs(progressOf(lake, carried).coveredKm - progressOf(velence, spans).coveredKm)).toBeLessThan(0.2);
-        for (const { fromIndex, fromMs } of carried) {
-          expect(metresBetween(vertexAt(routeOf(lake), fromIndex), vertexAt(route, fromMs / 1000))).toBeLessThan(40);
+        const times = carryTimes(firstCoveredTimes(route, timed(spans)), velence, lake);
+        expect(times.filter(Number.isFinite)).toHaveLength(stepsIn(carried));
+        for (const step of carried.flatMap(({ fromIndex, toIndex }) => [fromIndex, toIndex - 1])) {
+          expect(metresBetween(vertexAt(routeOf(lake), step), vertexAt(route, times[step] / 1000))).toBeLessThan(40);
         }
       }),
       { seed: 3, numRuns: 40 },
@@ -130,6 +132,6 @@ describe("coverage on a new route", () => {
 
   it("gets no holes where the line has moved far", () => {
     const lake = redrawn(7, true, 900);
-    expect(progressOf(lake, carryCoverage(timed([share(0, 1)]), velence, lake)).coveredKm).toBe(28.9);
+    expect(progressOf(lake, carrySpans([share(0, 1)], velence, lake)).coveredKm).toBe(28.9);
   });
 });

@@ -23,3 +23,13 @@ export class CallFailure extends Error {
 export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is CallFailure & { code: ErrorCode } {
   return error instanceof CallFailure && codes.some((code) => code === error.code);
 }
+
+/** These say nothing against the request, and would meet every other one too. */
+const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited", "profile_required"];
+
+/** The server objects to what this one request holds. */
+export function isObjection(error: unknown): error is CallFailure {
+  return (
+    error instanceof CallFailure && error.kind === "refused" && !GENERAL_REFUSALS.some((code) => code === error.code)
+  );
+}

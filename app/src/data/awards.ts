@@ -1,7 +1,10 @@
-import type { ChallengeId, MedalId } from "@lake-trail/core/awards";
-import { and, eq } from "drizzle-orm";
+import { type ChallengeId, challengesMet, type MedalId } from "@lake-trail/core/awards";
+import type { LakeId } from "@lake-trail/core/lakes";
+import { and, eq, lte } from "drizzle-orm";
 import type { Db } from "./database";
-import { certificates, coupons, medalAwards, type Session } from "./schema";
+import { summedDistanceM } from "./measurements";
+import { certificates, coupons, medalAwards, type Session, tours } from "./schema";
+import { getTour } from "./tours";
 
 // Each award is added once, and adding it again changes nothing.
 
@@ -32,7 +35,37 @@ export interface Earned {
   certificate: boolean;
 }
 
-export async function earnedBy(db: Db, { id, userId, tourId }: Session): Promise<Earned> {
+/** What a session that was recorded elsewhere earned, going by the dates of the user's awards. */
+async function earnedDuring(db: Db, session: Session): Promise<Earned> {
+  const { userId, tourId, startedAtMs, endedAtMs } = session;
+  const isDuring = (timeMs: number | null): boolean =>
+    timeMs !== null && timeMs >= startedAtMs && timeMs <= (endedAtMs ?? 0);
+  const completedBy = (timeMs: number): Promise<{ lakeId: LakeId }[]> =>
+    db
+      .selectDistinct({ lakeId: tours.lakeId })
+      .from(tours)
+      .where(and(eq(tours.userId, userId), lte(tours.completedAtMs, timeMs)));
+  const metBy = async (timeMs: number): Promise<ChallengeId[]> => {
+    const completedLakeIds = (await completedBy(timeMs)).map((tour) => tour.lakeId);
+    return challengesMet({ completedLakeIds, distanceM: await summedDistanceM(db, userId, timeMs) }).map(
+      ({ id }) => id,
+    );
+  };
+  const [before, after] = [await metBy(startedAtMs), await metBy(endedAtMs ?? 0)];
+  const medals = (await listMedalAwards(db, userId)).filter(
+    (award) => award.tourId === tourId && isDuring(award.awardedAtMs),
+  );
+  const held = (await listCoupons(db, userId)).map((coupon) => coupon.challengeId);
+  return {
+    medalIds: medals.map((award) => award.medalId).sort(),
+    challengeIds: held.filter((id) => after.includes(id) && !before.includes(id)),
+    certificate: isDuring((await getTour(db, tourId))?.completedAtMs ?? null),
+  };
+}
+
+export async function earnedBy(db: Db, session: Session): Promise<Earned> {
+  if (session.restored) return earnedDuring(db, session);
+  const { id, userId, tourId } = session;
   const itsCertificate = and(eq(certificates.tourId, tourId), eq(certificates.sessionId, id));
   const isIts = (award: { sessionId: string | null }): boolean => award.sessionId === id;
   return {

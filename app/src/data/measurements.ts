@@ -1,6 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import type { Measurement, Totals } from "@lake-trail/core/tracking";
-import { and, eq, type SQL, sum } from "drizzle-orm";
+import { and, eq, lte, type SQL, sum } from "drizzle-orm";
 import type { Db } from "./database";
 import { measurements, paths, sessions } from "./schema";
 import { updateSession } from "./sessions";
@@ -37,11 +37,11 @@ export async function listTimelines(db: Db, userId: string): Promise<Totals[][]>
 }
 
 /** Counts overlapping sessions twice. */
-export async function summedDistanceM(db: Db, userId: string): Promise<number> {
+export async function summedDistanceM(db: Db, userId: string, untilMs = Number.MAX_SAFE_INTEGER): Promise<number> {
   const [{ metres }] = await db
     .select({ metres: sum(sessions.distanceM) })
     .from(sessions)
-    .where(finishedOf(userId));
+    .where(and(finishedOf(userId), lte(sessions.endedAtMs, untilMs)));
   return Number(metres);
 }
 

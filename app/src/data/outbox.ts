@@ -1,15 +1,17 @@
 import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
-import { and, count, eq, gte, inArray, ne } from "drizzle-orm";
+import { and, count, eq, gte, inArray, ne, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
 import { discards, fixes, type Session, sessions, tours } from "./schema";
 
 export interface Outbox {
   discardIds: string[];
-  abandonedTourIds: string[];
+  abandonedTours: { id: string; circuit: string }[];
   /** Oldest first, the refused ones too. */
   sessions: (Pick<Session, "id" | "refusal"> & { circuit: string })[];
 }
+
+const circuit = sql<string>`${tours.lakeId} || ' ' || ${tours.mode}`;
 
 const isUnsynced = (userId: string): ReturnType<typeof and> =>
   and(eq(sessions.userId, userId), inArray(sessions.syncState, ["local", "refused"]));
@@ -18,20 +20,16 @@ const isUnsynced = (userId: string): ReturnType<typeof and> =>
 export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
   const discarded = await db.select().from(discards).where(eq(discards.userId, userId));
   const abandoned = await db
-    .select({ id: tours.id })
+    .select({ id: tours.id, circuit })
     .from(tours)
     .where(and(eq(tours.userId, userId), eq(tours.status, "abandoned"), eq(tours.abandonPending, true)));
   const unsynced = await db
-    .select({ id: sessions.id, refusal: sessions.refusal, lakeId: tours.lakeId, mode: tours.mode })
+    .select({ id: sessions.id, refusal: sessions.refusal, circuit })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(isUnsynced(userId))
     .orderBy(sessions.startedAtMs, sessions.key);
-  return {
-    discardIds: discarded.map((row) => row.sessionId),
-    abandonedTourIds: abandoned.map((row) => row.id),
-    sessions: unsynced.map(({ id, refusal, lakeId, mode }) => ({ id, refusal, circuit: `${lakeId} ${mode}` })),
-  };
+  return { discardIds: discarded.map((row) => row.sessionId), abandonedTours: abandoned, sessions: unsynced };
 }
 
 export async function countUnsynced(db: Db, userId: string): Promise<{ waiting: number; refused: number }> {
@@ -87,10 +85,10 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
     .where(and(eq(sessions.id, sessionId), ne(sessions.syncState, "synced")));
   if (!found) return null;
   const { sessions: session, tours: tour } = found;
-  const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, nextUploadSeq: fromSeq } = session;
+  const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, nextUploadSeq: fromSeq } = session;
   const { lakeId, mode } = tour;
   const body = {
-    ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, fromSeq },
+    ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, fromSeq },
     tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned: tour.status === "abandoned" },
     pauses: await listPauses(db, key),
     points: await listPoints(db, key, fromSeq),

@@ -6,10 +6,12 @@ import { AppState } from "react-native";
 export function followDeviceState(): void {
   onlineManager.setEventListener((setOnline) => {
     const update = (state: NetworkState): void => setOnline(state.isConnected !== false);
-    // If the first read fails, the app counts as online and finds out by trying.
-    getNetworkStateAsync().then(update, () => undefined);
-    const subscription = addNetworkStateListener(update);
-    return () => subscription.remove();
+    // If a read fails, the app goes on as it was, and finds out by trying.
+    const ask = (): void => void getNetworkStateAsync().then(update, () => undefined);
+    ask();
+    // A suspended app is not told of changes.
+    const subscriptions = [addNetworkStateListener(update), AppState.addEventListener("change", ask)];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));

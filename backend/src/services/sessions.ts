@@ -12,7 +12,7 @@ import { ownTour, type Tour } from "./tours";
 
 export type Session = typeof sessions.$inferSelect;
 
-type Header = Pick<Session, "state" | "final" | "endedAtMs" | "pauses">;
+type Header = Pick<Session, "state" | "final" | "endedAtMs" | "pauses"> & { routeVersion?: number | null };
 
 const noSuchSession = (): Refusal => new Refusal("not_found", "You have no session with this id.");
 
@@ -34,7 +34,8 @@ async function ownSession(context: Context, userId: string, id: string): Promise
  * having stored nothing, if another request changed the session meanwhile.
  */
 export async function settleSession(context: Context, tour: Tour, session: Session, header: Header): Promise<boolean> {
-  const measurement = await measureTrack(context, tour, session.id, header.pauses);
+  const measurement = await measureTrack(context, tour, session.id, header);
+  const { state, final, endedAtMs, pauses } = header;
   const span = {
     timelineFromMs: measurement.timeline.at(0)?.timeMs ?? null,
     timelineToMs: measurement.timeline.at(-1)?.timeMs ?? null,
@@ -44,7 +45,7 @@ export async function settleSession(context: Context, tour: Tour, session: Sessi
     if (!now || now.final || now.nextSeq !== session.nextSeq || now.pointCount !== session.pointCount) return false;
     await change.db
       .update(sessions)
-      .set({ ...header, ...span, measurement, revision: change.revision })
+      .set({ state, final, endedAtMs, pauses, ...span, measurement, revision: change.revision })
       .where(eq(sessions.id, session.id));
     await recountDays(change, session.id, [now, span]);
     await settleAwards(change, tour);
@@ -60,7 +61,8 @@ export async function closeSession(context: Context, userId: string, id: string)
     });
     if (session.state === "finished") return sessionRecords(context, userId, session);
     const endedAtMs = (await lastPointTimeMs(context.db, id)) ?? session.startedAtMs;
-    await settleSession(context, tour, session, { state: "finished", final: false, endedAtMs, pauses: session.pauses });
+    const asMeasured = { pauses: session.pauses, routeVersion: session.measurement.routeVersion };
+    await settleSession(context, tour, session, { state: "finished", final: false, endedAtMs, ...asMeasured });
   }
 }
 

@@ -109,8 +109,8 @@ export async function uploadSession(context: Context, userId: string, upload: Se
       return { status: "receiving", ...position, records };
     }
 
-    const { state, endedAtMs, pauses } = upload;
-    const header = { state, endedAtMs, pauses, final: state === "finished" };
+    const { state, endedAtMs, pauses, routeVersion } = upload;
+    const header = { state, endedAtMs, pauses, routeVersion, final: state === "finished" };
     if (isOutdated(upload, session) || (await settleSession(context, tour, session, header))) {
       return { status: "measured", ...position, records: await sessionRecords(context, userId, session) };
     }

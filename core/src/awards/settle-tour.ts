@@ -70,7 +70,7 @@ export function settleTour(tour: TourToSettle): SettledTour {
     medal,
     reachedAtMs: inOrder[stepsToReach(route, medal) - 1],
   }));
-  const settled = { ...standing, ...progress, medals };
+  const settled = { ...standing, ...progress, coveredKm: standing.coveredKm, medals };
   if (!progress.completed) return { ...settled, completedAtMs: null, certificate: null };
 
   const completedAtMs = inOrder[stepsToComplete(route) - 1];

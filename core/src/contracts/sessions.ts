@@ -41,6 +41,8 @@ export const sessionUploadSchema = z
       startedAtMs: timeMsSchema,
       abandoned: z.boolean().default(false),
     }),
+    /** The route that the phone showed, if it may be older than the newest. */
+    routeVersion: z.int32().min(0).nullish(),
     /** "End earlier": points after this time are deleted. */
     cutAtMs: timeMsSchema.nullable().default(null),
     /** `points` skips none that the phone holds from this seq on. */

@@ -1,6 +1,5 @@
 import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { routeOf } from "@lake-trail/core/lakes";
 import { carryTimes, firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
 import {
   type EndSuggestion,

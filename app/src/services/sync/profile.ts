@@ -1,4 +1,4 @@
-import { isRefusal } from "@/api/call-failure";
+import { isObjection } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/message";
 import { storeServerProfile, writeAs } from "@/data/accounts";
@@ -13,7 +13,7 @@ export async function pushProfile(userId: string): Promise<void> {
   const { displayName, certificateName } = edited;
   await request("updateMe", { body: { displayName, certificateName } }, userId).catch((error) => {
     // Sending it again would change nothing, and every session would wait behind it.
-    if (!isRefusal(error, "invalid_request")) throw error;
+    if (!isObjection(error)) throw error;
     showMessage(i18n.t("account.sync.profileRefused"));
   });
   await writeAs(userId, async (db) => {

@@ -1,10 +1,10 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { ErrorCode, SyncRecords } from "@lake-trail/core/contracts";
-import { isRefusal } from "@/api/call-failure";
+import { isObjection, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, type Outbox, readOutbox } from "@/data/outbox";
+import { deleteDiscard, readOutbox } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
@@ -34,25 +34,6 @@ async function carryOut(
   }
 }
 
-async function closeLeftOpen(userId: string): Promise<void> {
-  for (const id of await read((db) => listLeftOpen(db, userId, clock.now() - LEFT_OPEN_MS))) {
-    await carryOut(userId, request("closeSession", { params: { id } }, userId));
-  }
-}
-
-/** Returns the server's fault, if a session ran into one. Only the later sessions of its circuit wait for it. */
-async function uploadAll(userId: string, sessions: Outbox["sessions"]): Promise<unknown> {
-  const faults = new Map<string, unknown>();
-  for (const { id, circuit } of sessions) {
-    if (faults.has(circuit)) continue;
-    await uploadSession(userId, id).catch((error) => {
-      if (!isRefusal(error, "internal")) throw error;
-      faults.set(circuit, error);
-    });
-  }
-  return [...faults.values()][0];
-}
-
 async function pull(userId: string): Promise<void> {
   const start = (await read((db) => getProfile(db, userId)))?.syncCursor ?? 0;
   for (let page = { cursor: start, more: true }; page.more;) {
@@ -69,21 +50,44 @@ async function pull(userId: string): Promise<void> {
 export async function syncRound(userId: string, retryRefused: boolean): Promise<void> {
   // Read at one moment, so that a tour started during the round cannot overtake the abandoning of the one before.
   const outbox = await read((db) => readOutbox(db, userId));
-  await pushProfile(userId);
-  for (const id of outbox.discardIds) {
-    await carryOut(userId, request("discardSession", { params: { id } }, userId), (db) => deleteDiscard(db, id));
-  }
-  for (const id of outbox.abandonedTourIds) {
-    const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
-    await carryOut(userId, request("abandonTour", { params: { id } }, userId), acknowledge);
-  }
-  await closeLeftOpen(userId);
-  const due = outbox.sessions.filter(({ refusal }) => !refusal || retryRefused || refusal.code === "fix_in_future");
-  const fault = await uploadAll(userId, due);
+  const faults: unknown[] = [];
+  /** Says whether it went through. A request that the server cannot handle must not hold up all the others for good. */
+  const attempt = (work: Promise<void>): Promise<boolean> =>
+    work.then(
+      () => true,
+      (error: unknown) => {
+        if (!isObjection(error) && !isRefusal(error, "internal")) throw error;
+        faults.push(error);
+        return false;
+      },
+    );
+  const closeLeftOpen = async (): Promise<void> => {
+    for (const id of await read((db) => listLeftOpen(db, userId, clock.now() - LEFT_OPEN_MS))) {
+      await attempt(carryOut(userId, request("closeSession", { params: { id } }, userId)));
+    }
+  };
 
-  await pull(userId);
-  await closeLeftOpen(userId);
-  await pullProfile(userId);
+  await attempt(pushProfile(userId));
+  for (const id of outbox.discardIds) {
+    const acknowledge = (db: Db): Promise<void> => deleteDiscard(db, id);
+    await attempt(carryOut(userId, request("discardSession", { params: { id } }, userId), acknowledge));
+  }
+  // On these, a later tour would be merged into the one that the server still takes for active.
+  const heldUp = new Set<string>();
+  for (const { id, circuit } of outbox.abandonedTours) {
+    const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
+    const reply = request("abandonTour", { params: { id } }, userId);
+    if (!(await attempt(carryOut(userId, reply, acknowledge)))) heldUp.add(circuit);
+  }
+  await closeLeftOpen();
+  for (const { id, circuit, refusal } of outbox.sessions) {
+    const isDue = !refusal || retryRefused || refusal.code === "fix_in_future";
+    if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
+  }
+
+  await attempt(pull(userId));
+  await closeLeftOpen();
+  await attempt(pullProfile(userId));
   await updateLakes();
-  if (fault) throw fault;
+  if (faults.length > 0) throw faults[0];
 }

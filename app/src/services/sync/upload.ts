@@ -1,16 +1,14 @@
-import type { ErrorCode } from "@lake-trail/core/contracts";
-import { CallFailure, isRefusal } from "@/api/call-failure";
+import uuid from "react-native-uuid";
+import { CallFailure, isObjection } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
 import { markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
+import { putProfile } from "@/data/profiles";
 import { updateSession } from "@/data/sessions";
 import { refreshStoredData } from "../stored-data";
 import { pushProfile } from "./profile";
 import { storeRecords } from "./records";
-
-/** These say nothing against the session, and would meet every other one too. */
-const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited", "profile_required"];
 
 /** Says whether the server wants more. */
 async function sendChunk(userId: string, { body, session }: NextUpload): Promise<boolean> {
@@ -26,6 +24,9 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
     await writeAs(userId, advance);
     return true;
   }
+  const serversEndMs = records.sessions.find(({ id }) => id === session.id)?.endedAtMs ?? Infinity;
+  if (finished && serversEndMs !== body.endedAtMs && serversEndMs < (session.lastFixMs ?? 0))
+    throw new CallFailure("refused", { code: "session_conflict", message: "It was finished earlier elsewhere." });
   await storeRecords(userId, records, {
     earnedBy: finished ? session.id : undefined,
     async acknowledge(db) {
@@ -36,6 +37,20 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
   return false;
 }
 
+/**
+ * A phone that was set up from a backup can go on with a session that went on differently on the old phone. Both
+ * versions are kept: this one gets a new id, and the time that they share counts once.
+ */
+async function sendAsAnother(userId: string, sessionKey: number): Promise<void> {
+  const id = uuid.v4();
+  await writeAs(userId, async (db) => {
+    await updateSession(db, sessionKey, { id, nextUploadSeq: 0 });
+    // The pull that brought the other version passed it over.
+    await putProfile(db, { userId, syncCursor: 0 });
+  });
+  await uploadSession(userId, id);
+}
+
 /** Sends what the server lacks of a session. A refusal of it is stored with the session, and is not thrown. */
 export async function uploadSession(userId: string, sessionId: string): Promise<void> {
   for (let more = true; more;) {
@@ -44,8 +59,9 @@ export async function uploadSession(userId: string, sessionId: string): Promise<
     try {
       more = await sendChunk(userId, next);
     } catch (error) {
-      if (!(error instanceof CallFailure) || error.kind !== "refused" || isRefusal(error, ...GENERAL_REFUSALS))
-        throw error;
+      if (!isObjection(error)) throw error;
+      const hasForked = error.code === "session_conflict" && next.body.state === "finished" && next.body.fromSeq > 0;
+      if (hasForked) return sendAsAnother(userId, next.session.key);
       const { code = "invalid_request", message } = error;
       await writeAs(userId, (db) => markUploaded(db, next.session, { code, message }));
       return void refreshStoredData();

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
+import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { callsOf, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { skip } from "@test/api/users";
@@ -207,7 +208,40 @@ describe("against the real server", () => {
     expect((await expectInStep(server, email)).sessions[0].measurement.distanceM / 1000).toBeCloseTo(2, 1);
   });
 
+  test("a phone set up from a backup goes on with a session that was finished since, and keeps that ride", async () => {
+    await app.ride({ lengthM: 1000 });
+    await app.pauseRecording();
+    await app.quiet();
+    const backup = phone.sqlite.file.export();
+    await record({ fromM: 1000, lengthM: 1000 });
+
+    switchPhone();
+    phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
+    app = await launchOnline(server);
+    await app.signInAs(email);
+    await record({ fromM: 2000, lengthM: 3000 });
+    const { user, tours } = await expectInStep(server, email);
+    expect(tours[0].km).toBeCloseTo(5, 0);
+    expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).me!.totalKm).toBeCloseTo(5, 0);
+  });
+
   test(PROPERTY, () => expectNothingLost(real, 2), LONG_MS);
+
+  test("a lap finished offline keeps its certificate, though a new route has a diversion", async () => {
+    setOnline(false);
+    await record({ lengthM: 29_000 });
+    const { velence } = BUNDLED_LAKES;
+    const waypoints = velence.waypoints.map((point, at) =>
+      at >= 10 && at < 20 ? { ...point, lat: point.lat + 0.02 } : point,
+    );
+    await server.publishRoute({ ...velence, waypoints });
+    setOnline(true);
+    await app.quiet();
+    await server.publishRoute(velence);
+    await app.sync();
+    const held = await expectInStep(server, email);
+    expect(held).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
+  });
 });
 
 describe("against the fake", () => {

@@ -3,8 +3,9 @@ import { callsOf, duringNext, failOnce, network, refusal } from "@test/api/netwo
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
 import { alongRoute, launchHeadless, newPhone, rows, travel } from "@test/app";
-import { setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline, onPhone, syncStates } from "@test/online-app";
+import { phone, setAppState, setOnline } from "@test/fakes/phone";
+import { expectInStep, launchOnline, onPhone, onServer, switchPhone, syncStates } from "@test/online-app";
+import { randomUUID } from "node:crypto";
 
 const server = serverForTests();
 let app, email;
@@ -161,19 +162,17 @@ describe("a new route", () => {
     expect(rows("select covered from tours")[0].covered).not.toBe(before.covered);
     expect(Math.abs(percent() - before.percent)).toBeLessThanOrEqual(1);
   });
+});
 
-  test("on which a lap falls short leaves the tour active, with nothing pending for ever", async () => {
-    setOnline(false);
-    await record({ lengthM: 29_000 });
-    const detour = velence.waypoints.map((point, at) =>
-      at >= 10 && at < 20 ? { ...point, lat: point.lat + 0.02 } : point,
-    );
-    await server.publishRoute({ ...velence, waypoints: detour });
-    await reconnect();
-    const held = onPhone(app.currentUserId());
-    expect(held).toMatchObject({ tours: [{ status: "active" }], certificates: [], coupons: [] });
-    expect(held.medals).toHaveLength(5);
-  });
+test("a lap that the server finds short leaves the tour active, with nothing pending for ever", async () => {
+  setOnline(false);
+  await record({ lengthM: 29_000 });
+  // Stands for a tracker that is stricter than the phone's.
+  phone.sqlite.file.exec("update fixes set accuracy_m = 99 where seq between 100 and 200");
+  await reconnect();
+  const held = onPhone(app.currentUserId());
+  expect(held).toMatchObject({ tours: [{ status: "active" }], certificates: [], coupons: [] });
+  expect(held.medals).toHaveLength(5);
 });
 
 test("a pull that was under way cannot make a redeemed coupon usable again", async () => {
@@ -183,4 +182,112 @@ test("a pull that was under way cannot make a redeemed coupon usable again", asy
   duringNext("pull", () => require("@/services/coupons").redeemCoupon(stored, stored.confirmed));
   await app.sync();
   expect(onPhone(app.currentUserId()).coupons).toMatchObject([{ status: "redeemed" }]);
+});
+
+describe("a later server", () => {
+  /** Rewrites the replies of one endpoint. */
+  function rewrite(name: string, edit: (reply: any) => unknown) {
+    const { answer } = server;
+    server.answer = async (call) => {
+      const reply = await answer(call);
+      if (call.name !== name) return reply;
+      const body = JSON.parse(reply.text);
+      edit(body);
+      return { ...reply, text: JSON.stringify(body) };
+    };
+  }
+
+  test("with new fields, challenges, medals, modes and lakes stalls nothing", async () => {
+    await record({ lengthM: 29_000 });
+    const { records: known } = await onServer(server, email);
+    rewrite("pull", ({ records }) => {
+      const [tourId, id] = [randomUUID(), randomUUID()];
+      records.badges = [{ name: "Early bird" }];
+      records.tours.unshift({ ...records.tours[0], id: tourId, mode: "kayak" });
+      records.sessions.unshift({ ...records.sessions[0], id, tourId, calories: 300 });
+      records.medals.push({ ...records.medals[0], medalId: "velence-6" });
+      records.coupons.push({ ...records.coupons[0], challengeId: "distance-500", status: "reserved" });
+    });
+    rewrite("listLakes", ({ lakes }) => lakes.push({ ...lakes[0], id: "ferto" }));
+    switchPhone();
+    app = await launchOnline(server);
+    await app.signInAs(email);
+    expect([app.failure(), onPhone(app.currentUserId())]).toEqual([null, known]);
+  });
+
+  test("whose reason for refusing a session is new blocks no other", async () => {
+    setOnline(false);
+    await record({ lengthM: 500 });
+    await record({ fromM: 500, lengthM: 500 });
+    failOnce("uploadSession", { status: 422, text: JSON.stringify({ code: "looks_driven", message: "No." }) });
+    await reconnect();
+    expect([syncStates(), app.failure()]).toEqual([["refused", "synced"], null]);
+  });
+
+  test("whose reply to an upload cannot be read still brings the rest", async () => {
+    rewrite("uploadSession", (reply) => (reply.status = "queued"));
+    await (await apiUser(server, undefined, email)).call("updateMe", { body: { displayName: "Second" } });
+    await record({ lengthM: 500 });
+    expect([syncStates(), rows("select display_name from profiles")]).toEqual([
+      ["local"],
+      [{ display_name: "Second" }],
+    ]);
+  });
+});
+
+test.each(["updateMe", "discardSession", "abandonTour"])(
+  "a server that keeps failing on %s still gets the other sessions, and loses nothing",
+  async (failing) => {
+    await record({ lengthM: 500 });
+    await app.ride({ fromM: 500, lengthM: 500 });
+    await app.sync();
+    setOnline(false);
+    await app.discardRecording();
+    await app.abandonTour(rows("select id from tours")[0].id);
+    await app.rename("Second");
+    await record({ fromM: 9000, lengthM: 500 });
+    await app.startRecording({ lakeId: "tisza", mode: "walk" });
+    await app.pauseRecording();
+    network.fault = (call) => call.name === failing && refusal("internal");
+    await reconnect();
+    expect([syncStates().at(-1), app.failure().code]).toEqual(["synced", "internal"]);
+
+    network.fault = () => undefined;
+    await app.finish();
+    await app.quiet();
+    const { tours, sessions } = await expectInStep(server, email);
+    expect([tours.map((tour) => tour.status).sort(), sessions.length]).toEqual([["abandoned", "active", "active"], 3]);
+  },
+);
+
+test("a reconnect that the app slept through is noticed on its return", async () => {
+  setOnline(false);
+  await record({ lengthM: 500 });
+  setAppState("background");
+  phone.online = true;
+  setAppState("active");
+  await app.quiet();
+  expect(syncStates()).toEqual(["synced"]);
+});
+
+test("a restored session's summary lists what it earned", async () => {
+  const ids = [await record({ lengthM: 8000 }), await record({ fromM: 7900, lengthM: 21_500 })];
+  for (let lap = 0; lap < 3; lap++) ids.push(await record({ lengthM: 29_000, intervalSeconds: 30 }));
+  const earned = () =>
+    app.read(async (db) => {
+      const sessions = ids.map((id) => require("@/data/sessions").getSession(db, app.currentUserId(), id));
+      return Promise.all(sessions.map(async (session) => require("@/data/awards").earnedBy(db, await session)));
+    });
+  const atFinish = await earned();
+  expect(atFinish.map(({ challengeIds }) => challengeIds.join())).toEqual([
+    "",
+    "complete-velence",
+    "",
+    "",
+    "distance-100",
+  ]);
+  switchPhone();
+  app = await launchOnline(server);
+  await app.signInAs(email);
+  expect(await earned()).toEqual(atFinish);
 });

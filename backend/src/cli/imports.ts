@@ -21,7 +21,7 @@ import { readUserFile } from "./read-file";
 import { printReport, type ReportRow } from "./report";
 import { userPath } from "./user-path";
 
-export interface ImportOptions {
+interface ImportOptions {
   data: string;
   credit?: string;
   also?: string[];

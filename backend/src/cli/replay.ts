@@ -8,7 +8,7 @@ import { OperatorError } from "../operator-error";
 import { readUserFile } from "./read-file";
 import { printReport, type ReportRow } from "./report";
 
-export interface ReplayOptions {
+interface ReplayOptions {
   mode: Mode;
   lake?: LakeId;
   json?: boolean;

@@ -19,7 +19,7 @@ export class FolderInUseError extends OperatorError {
   }
 }
 
-function isRunning(pid: number): boolean {
+function processExists(pid: number): boolean {
   try {
     return pid > 0 && process.kill(pid, 0);
   } catch {
@@ -32,7 +32,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const pidFile = join(folder, "pid");
   for (;;) {
     const holder = Number(await readFile(pidFile, "utf8").catch(() => ""));
-    const held = holder !== process.pid && isRunning(holder);
+    const held = holder !== process.pid && processExists(holder);
     try {
       const stale = held ? BUSY_HOLDER_MS : DEAD_HOLDER_MS;
       const release = await lockfile.lock(folder, { lockfilePath: join(folder, "lock"), update: HEARTBEAT_MS, stale });

@@ -3,7 +3,7 @@ import { and, desc, eq } from "drizzle-orm";
 import type { Db } from "./database";
 import { lakeVersions } from "./schema";
 
-export type LakeVersion = Pick<Lake, "id" | "routeVersion" | "placesVersion">;
+type LakeVersion = Pick<Lake, "id" | "routeVersion" | "placesVersion">;
 
 export function currentLakeVersions(db: Db): Promise<LakeVersion[]> {
   const { lakeId, routeVersion, placesVersion } = lakeVersions;

@@ -12,7 +12,7 @@ export async function seedCatalogue(db: Db): Promise<void> {
 
   const samples = CHALLENGES.map(({ id, lakeId }) => {
     const { name: town, lat, lon } = BUNDLED_LAKES[lakeId ?? "balaton"].towns[0];
-    return { challengeId: id, name: "Sample Ice Cream Parlour", address: town, lat, lon, sample: true };
+    return { challengeId: id, name: "Minta Fagyizó", address: town, lat, lon, sample: true };
   });
   await db.insert(partners).values(samples).onConflictDoNothing();
 }

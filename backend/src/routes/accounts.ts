@@ -1,4 +1,4 @@
-import { deleteAccount, getUser, signIn, updateProfile, wasDeleted } from "../services/accounts";
+import { eraseUser, getUser, signIn, updateProfile, wasDeleted } from "../services/accounts";
 import type { Context } from "../services/context";
 import { mailCode } from "../services/mailed-codes";
 import { refreshTokens, signOut } from "../services/tokens";
@@ -19,7 +19,7 @@ export function accountRoutes(route: Route, context: Context): void {
   route("getMe", ({ userId }) => getUser(context, userId));
   route("updateMe", ({ userId, body }) => updateProfile(context, userId, body));
   route("deleteMe", async ({ userId }) => {
-    await deleteAccount(context, (await getUser(context, userId)).email);
+    await eraseUser(context, (await getUser(context, userId)).email);
     return OK;
   });
   route("checkDeletion", async ({ params }) => ({ deleted: await wasDeleted(context, params.id) }));

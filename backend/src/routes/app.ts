@@ -20,12 +20,12 @@ import { serveWebApp } from "./web-app";
 const RESOURCES = [accountRoutes, lakeRoutes, syncRoutes, leaderboardRoutes, couponRoutes, socialRoutes];
 
 /** Lets a full upload through on a weak signal, and frees a connection that has stalled. */
-const REQUEST_TIMEOUT_MS = 120_000;
+const STALLED_REQUEST_MS = 120_000;
 
 export async function buildApp(context: Context, config: Config): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: STALLED_REQUEST_MS,
     trustProxy: config.trustProxy,
     logger: { level: config.logLevel },
     // Fastify's own lines hold the caller's address and the full path, which may be a certificate's secret one.

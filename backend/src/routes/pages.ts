@@ -1,6 +1,6 @@
 import { codeSchema, emailSchema, type Language, languageSchema, Refusal } from "@lake-trail/core/contracts";
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { deleteAccount } from "../services/accounts";
+import { eraseUser } from "../services/accounts";
 import { findCertificate } from "../services/certificates";
 import type { Context } from "../services/context";
 import { mailCode, spendCode } from "../services/mailed-codes";
@@ -37,7 +37,7 @@ async function answerDeletionForm(context: Context, request: FastifyRequest, for
   const code = codeSchema.safeParse(form.get("code")).data;
   if (!code) throw new Refusal("invalid_request", "This is not a code.");
   await spendCode(context, "deleteAccount", email, code);
-  await deleteAccount(context, email);
+  await eraseUser(context, email);
   return deletedPage(language);
 }
 

@@ -42,7 +42,7 @@ export async function wasDeleted(context: Context, userId: string): Promise<bool
 }
 
 /** Every table that holds something of a user refers to this row, and goes with it. */
-export function deleteAccount(context: Context, email: string): Promise<void> {
+export function eraseUser(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (tx) => {
     // Deletions take turns: two friends would otherwise each wait for invitations that the other is deleting.
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);

@@ -8,7 +8,7 @@ import { readLake } from "../db/lakes";
 import { lakeVersions, partners } from "../db/schema";
 
 /** They are the same object when the import held nothing new, so that phones download nothing. */
-export interface LakeUpdate {
+interface LakeUpdate {
   before: Lake;
   after: Lake;
 }

@@ -4,7 +4,7 @@ import { rateLimits } from "../db/schema";
 import { type Context, keyedHash } from "./context";
 
 /** One limit as it applies to one address, network or user. */
-export interface Allowance extends RateLimit {
+interface Allowance extends RateLimit {
   /** Names the limit, and completes the sentence "Too many …". */
   what: string;
   who: string;

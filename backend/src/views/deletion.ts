@@ -47,7 +47,7 @@ const TEXTS = {
   },
 };
 
-export interface DeletionForm {
+interface DeletionForm {
   /** First the address is asked for, then the code. */
   step: "email" | "code";
   email: string;

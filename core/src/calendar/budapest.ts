@@ -7,7 +7,7 @@ const MARCH = 3;
 const OCTOBER = 10;
 
 /** What a calendar and a clock on a wall in Budapest show. */
-export interface WallClock {
+interface WallClock {
   year: number;
   /** 1 to 12. */
   month: number;

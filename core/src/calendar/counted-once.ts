@@ -4,7 +4,7 @@ import { budapestDate } from "./budapest";
 type Timeline = readonly Totals[];
 type Amounts = Omit<Totals, "timeMs">;
 
-export interface DayDistance {
+interface DayDistance {
   /** The Budapest date, as 2027-06-30. */
   date: string;
   distanceM: number;

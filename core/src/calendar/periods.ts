@@ -8,9 +8,9 @@ import { startOfYear } from "date-fns/startOfYear";
 import { toBudapestClock } from "./budapest";
 
 export const PERIODS = ["week", "month", "year", "all"] as const;
-export type Period = (typeof PERIODS)[number];
+type Period = (typeof PERIODS)[number];
 
-export interface PeriodSpan {
+interface PeriodSpan {
   /** 2027-06-28 (a week, by its Monday), 2027-06, 2027 or "all". */
   key: string;
   /** As 2027-06-30. */

@@ -44,7 +44,7 @@ export const inviteSchema = answerSchema.partial().nullish();
 
 export const planRevisionSchema = z.object({ revision: z.int32().min(0) });
 
-export const planSchema = planDetailsSchema.extend({
+const planSchema = planDetailsSchema.extend({
   id: idSchema,
   owner: personSchema,
   /** Rises with each change of the details. */

@@ -4,7 +4,7 @@ import { FileError, located } from "./file-error";
 import { plainWord, readPosition } from "./values";
 
 /** Its fields are as the file spells them, and "" where it has none. */
-export interface GpxPoint extends LatLon {
+interface GpxPoint extends LatLon {
   time: string;
   accuracy: string;
   speed: string;

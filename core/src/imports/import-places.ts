@@ -24,7 +24,7 @@ const readCategory = choiceReader("category", {
 const readExactness = choiceReader("position", { exact: ["pontos"], approximate: ["közelítő"], town: ["település"] });
 const readLake = choiceReader("lake", LAKE_WORDS);
 
-export interface ImportedPlaces {
+interface ImportedPlaces {
   places: Place[];
   /** How many entries were left out, by reason. */
   skipped: Record<string, number>;

@@ -20,7 +20,7 @@ const MAX_OTHER_WAY_M = 1500;
 /** Bounds the work. A whole other ring with its side roads stays far below it. */
 const MAX_OTHER_WAY_LAPS = 10;
 
-export interface RouteChange {
+interface RouteChange {
   lengthM: number;
   meanMoveM: number;
   /** The farthest that either line gets from the other, and where. */

@@ -1,7 +1,7 @@
 import { FileError } from "../files";
 import type { LatLon } from "../geo";
 import { BUNDLED_LAKES, distanceToRoute, type Lake, routeOf } from "../lakes";
-import { COMPLETION_PERCENT, missingStretches, progressOf } from "../progress";
+import { missingStretches, progressOf } from "../progress";
 import { pathAlongRoute, simulateFixes } from "../simulation";
 import { measureFixes } from "../tracking";
 import { coordinates, kilometres } from "./lines";
@@ -13,6 +13,8 @@ const LENGTH_TOLERANCE_PERCENT = 10;
 /** A line there and back along one shore has the right length, but encloses next to nothing. */
 const MIN_ENCLOSED_SHARE = 0.5;
 const TRIAL_RIDE = { speedKmh: 15, intervalSeconds: 2, startMs: 0 };
+/** Completion allows for a missed 2 %, which is for riders' detours: the line itself may use up only a little of it. */
+const MIN_TRIAL_PERCENT = 99.5;
 
 function typicalDistanceM(lake: Lake, points: readonly LatLon[]): number {
   const every = Math.ceil(points.length / SAMPLED_POINTS);
@@ -57,18 +59,18 @@ function enclosedArea({ waypoints }: Lake): number {
   return Math.abs(twice);
 }
 
-/** Rides the new route once with the real tracker, so that no route goes out on which nobody can finish. */
+/** Rides the new route once with the real tracker, so that no route goes out on which it is hard to finish. */
 export function refuseUnfinishable(imported: Lake): void {
   if (enclosedArea(imported) < enclosedArea(BUNDLED_LAKES[imported.id]) * MIN_ENCLOSED_SHARE) {
     throw new FileError(`the line does not go round ${imported.name}.`);
   }
   const fixes = simulateFixes({ ...TRIAL_RIDE, path: pathAlongRoute(imported) });
   const { coverage } = measureFixes(fixes, { mode: "bike", route: routeOf(imported) });
-  const { completed, percent } = progressOf(imported, coverage);
-  if (completed) return;
+  const percent = (progressOf(imported, coverage).coveredKm / imported.routeLengthKm) * 100;
+  if (percent >= MIN_TRIAL_PERCENT) return;
   const [longest] = missingStretches(imported, coverage);
   throw new FileError(
     `the line runs over itself near ${longest.fromTown} (${coordinates(longest.line[0])}), so a full lap would ` +
-      `cover ${percent} % and not the ${COMPLETION_PERCENT} % needed. Cut out the repeated stretch.`,
+      `cover only ${percent.toFixed(1)} % of it. Cut out the repeated stretch.`,
   );
 }

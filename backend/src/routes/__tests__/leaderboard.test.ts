@@ -6,7 +6,7 @@ import { measured, newTour, ride, upload, whileOpen } from "../../../test/rides"
 import { testServer, type TestUser } from "../../../test/server";
 import { standings, users } from "../../db/schema";
 import { rankOf, setStandings } from "../../db/standings";
-import { deleteAccount } from "../../services/accounts";
+import { eraseUser } from "../../services/accounts";
 
 const server = testServer();
 const kmOf = (session) => Math.round(measured(session).distanceM / 10) / 100;
@@ -80,7 +80,7 @@ describe("ranks", () => {
         ["balaton all all"],
         [{ userId: id, board: "balaton all all", score: 500, reachedAtMs: 0 }],
       );
-    await deleteAccount(server.context, others[0].email);
+    await eraseUser(server.context, others[0].email);
     expect((await board(early)).rows).toHaveLength(100);
     expect([(await board(early)).me!.rank, (await board(late)).me!.rank]).toEqual([102, 103]);
     await db.execute(sql`delete from users where email in ('1@example.com', '2@example.com')`);

@@ -106,6 +106,7 @@ describe("an imported route", () => {
       [along(0, 12_000), along(12_000, 1350, true), along(10_650, LAP_M - 10_650)],
       "runs over itself near",
     ],
+    ["a lap that runs on for 1.5 km", [[...lap, ...along(10, 1480)]], "runs over itself near"],
     ["there and back on one shore", [along(0, LAP_M / 2), along(LAP_M / 2, LAP_M / 2, true)], "does not go round"],
   ])("is refused when it is %s", (_, lines, cause) => expect(() => importOf(...lines)).toThrow(cause));
 });

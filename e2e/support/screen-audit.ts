@@ -51,8 +51,7 @@ const readTexts = `${visibleTexts}.filter((text) => text.dir && !text.closest('[
 const cutOffTexts = `${readTexts}
   .filter((text) => {
     const { left, right } = text.getBoundingClientRect();
-    const scrolls = getComputedStyle(text.closest('[role$="group"]')?.parentElement.parentElement ?? text).overflowX === "auto";
-    return (!scrolls && (left < -1 || right > innerWidth + 1)) || (text.clientWidth && text.scrollWidth > text.clientWidth + 1);
+    return left < -1 || right > innerWidth + 1 || (text.clientWidth && text.scrollWidth > text.clientWidth + 1);
   })
   .map((text) => text.textContent)`;
 

@@ -6,5 +6,5 @@ export const TOUCH_TARGET = 48;
 export const LARGE_TOUCH_TARGET = 60;
 /** Keeps lines readable on a tablet or in a desktop browser. */
 export const MAX_CONTENT_WIDTH = 640;
-/** What must share the screen with a map or a list follows the system's text size only this far. */
+/** What is large already, or must leave room for a map or a list, follows the system's text size only this far. */
 export const COMPACT_TEXT_SCALE = 1.3;

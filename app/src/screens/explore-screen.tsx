@@ -32,7 +32,7 @@ export function ExploreScreen(): ReactElement {
       <View style={[PAGE_CONTENT, styles.filters]}>
         <LakePicker value={lakeId} onChange={chooseLake} />
         <Choices
-          oneLine
+          compact
           label={t("map.places")}
           options={PLACE_CATEGORIES.map((value) => ({
             value,

@@ -8,6 +8,7 @@ import { BackHandler, Platform, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { describeFailure, describeWait } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
+import { COMPACT_TEXT_SCALE } from "@/constants/layout";
 import { CodeHint } from "@/demo";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -64,6 +65,7 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: 
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
         style={styles.code}

@@ -41,5 +41,5 @@ export function ExportActions({ start, running, outcome }: CertificateExport): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1, maxWidth: "100%" },
+  button: { flexGrow: 1 },
 });

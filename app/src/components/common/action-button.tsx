@@ -62,7 +62,13 @@ export function ActionButton(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: CORNER, justifyContent: "center", paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  frame: {
+    maxWidth: "100%",
+    borderRadius: CORNER,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
   content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.sm },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { COMPACT_TEXT_SCALE, CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
@@ -16,27 +16,26 @@ interface Props<Value> {
   /** A single value makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;
-  /** For filters, which must leave room for what they filter: the row scrolls sideways where it would wrap. */
-  oneLine?: boolean;
+  /** For filters, which must leave room for what they filter: their text grows less. */
+  compact?: boolean;
   /** Marks the choice in a pale colour, so that it does not compete with the screen's main choice or button. */
   quiet?: boolean;
 }
 
 /** A row of options that wraps when the words need it. */
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
-  const { label, options, chosen, onPress, oneLine } = props;
+  const { label, options, chosen, onPress, compact } = props;
   const { colors } = useTrailTheme();
   const single = typeof chosen === "string";
   const segmented = single && options.length <= MOST_SEGMENTS;
   const [fill, ink] =
     single && !props.quiet ? [colors.primary, colors.onPrimary] : [colors.primaryContainer, colors.onPrimaryContainer];
-  const row = (
+  return (
     <View
       role={single ? "radiogroup" : "group"}
       aria-label={label}
       style={[
         styles.row,
-        oneLine ? styles.growing : styles.wrapping,
         segmented
           ? [styles.track, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]
           : styles.chips,
@@ -55,13 +54,13 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
             role={single ? "radio" : "checkbox"}
             aria-checked={checked}
             onPress={() => onPress(option.value)}
-            style={[styles.target, (segmented || oneLine) && styles.growing]}
+            style={[styles.target, (segmented || compact) && styles.growing]}
           >
             <View style={[styles.face, !segmented && styles.chip, look]}>
               {option.icon && <Glyph name={option.icon} size={18} color={color} />}
               <Text
                 variant="labelLarge"
-                maxFontSizeMultiplier={oneLine ? COMPACT_TEXT_SCALE : undefined}
+                maxFontSizeMultiplier={compact ? COMPACT_TEXT_SCALE : undefined}
                 style={[styles.label, { color }]}
               >
                 {option.label}
@@ -72,24 +71,11 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
       })}
     </View>
   );
-  if (!oneLine) return row;
-  return (
-    <ScrollView
-      horizontal
-      style={styles.scroller}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.growing}
-    >
-      {row}
-    </ScrollView>
-  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", flexWrap: "wrap" },
   growing: { flexGrow: 1 },
-  wrapping: { flexWrap: "wrap" },
-  scroller: { flexGrow: 0 },
   track: { borderRadius: CORNER, borderWidth: StyleSheet.hairlineWidth, paddingHorizontal: SPACE.xs },
   chips: { columnGap: SPACE.xs },
   target: { maxWidth: "100%", minHeight: TOUCH_TARGET, paddingVertical: SPACE.xs, borderRadius: CORNER },
@@ -99,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     borderRadius: CORNER - 2,
     borderWidth: 1,
     borderColor: "transparent",

@@ -13,7 +13,7 @@ interface Props<Value> {
 export function LakePicker({ value, onChange }: Props<LakeId>): ReactElement {
   const { t } = useTranslation();
   const options = LAKE_IDS.map((id) => ({ value: id, label: t(`common.lakesShort.${id}`) }));
-  return <Choices oneLine label={t("common.lake")} options={options} chosen={value} onPress={onChange} />;
+  return <Choices compact label={t("common.lake")} options={options} chosen={value} onPress={onChange} />;
 }
 
 export function ModePicker({ value, onChange }: Props<Mode>): ReactElement {

@@ -18,7 +18,7 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
     <View style={styles.rows}>
       <LakePicker value={filter.lake} onChange={(lake) => onChange({ ...filter, lake })} />
       <Choices
-        oneLine
+        compact
         quiet
         label={t("leaderboard.period")}
         options={PERIODS.map((value) => ({ value, label: t(`leaderboard.periods.${value}`) }))}
@@ -26,7 +26,7 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
         onPress={(period) => onChange({ ...filter, period })}
       />
       <Choices
-        oneLine
+        compact
         quiet
         label={t("common.mode")}
         options={LEADERBOARD_MODES.map((value) => ({

@@ -6,7 +6,7 @@ import { exchange } from "./exchange";
 import { accessTokenFor } from "./tokens";
 
 /**
- * Calls the API, and throws an `CallFailure` if that fails. Work that spans several calls passes the `userId` that it
+ * Calls the API, and throws a `CallFailure` if that fails. Work that spans several calls passes the `userId` that it
  * began with: if someone else has signed in since, the call fails.
  */
 export async function request<Name extends EndpointName>(

@@ -4,7 +4,6 @@ import { and, eq, lte } from "drizzle-orm";
 import type { Db } from "./database";
 import { summedDistanceM } from "./measurements";
 import { certificates, coupons, medalAwards, type Session, tours } from "./schema";
-import { getTour } from "./tours";
 
 // Each award is added once, and adding it again changes nothing.
 
@@ -31,15 +30,12 @@ export function listCoupons(db: Db, userId: string): Promise<(typeof coupons.$in
 export interface Earned {
   medalIds: MedalId[];
   challengeIds: ChallengeId[];
-  /** Its Finish completed the tour. */
-  certificate: boolean;
 }
 
 /** What a session that was recorded elsewhere earned, going by the dates of the user's awards. */
 async function earnedDuring(db: Db, session: Session): Promise<Earned> {
   const { userId, tourId, startedAtMs, endedAtMs } = session;
-  const isDuring = (timeMs: number | null): boolean =>
-    timeMs !== null && timeMs >= startedAtMs && timeMs <= (endedAtMs ?? 0);
+  const isDuring = (timeMs: number): boolean => timeMs >= startedAtMs && timeMs <= (endedAtMs ?? 0);
   const completedBy = (timeMs: number): Promise<{ lakeId: LakeId }[]> =>
     db
       .selectDistinct({ lakeId: tours.lakeId })
@@ -59,14 +55,12 @@ async function earnedDuring(db: Db, session: Session): Promise<Earned> {
   return {
     medalIds: medals.map((award) => award.medalId).sort(),
     challengeIds: held.filter((id) => after.includes(id) && !before.includes(id)),
-    certificate: isDuring((await getTour(db, tourId))?.completedAtMs ?? null),
   };
 }
 
 export async function earnedBy(db: Db, session: Session): Promise<Earned> {
   if (session.restored) return earnedDuring(db, session);
-  const { id, userId, tourId } = session;
-  const itsCertificate = and(eq(certificates.tourId, tourId), eq(certificates.sessionId, id));
+  const { id, userId } = session;
   const isIts = (award: { sessionId: string | null }): boolean => award.sessionId === id;
   return {
     medalIds: (await listMedalAwards(db, userId))
@@ -74,6 +68,5 @@ export async function earnedBy(db: Db, session: Session): Promise<Earned> {
       .map((award) => award.medalId)
       .sort(),
     challengeIds: (await listCoupons(db, userId)).filter(isIts).map((coupon) => coupon.challengeId),
-    certificate: (await db.select({ id: certificates.tourId }).from(certificates).where(itsCertificate)).length > 0,
   };
 }

@@ -104,6 +104,14 @@ export async function markUploaded(db: Db, { key, revision }: Session, refusal: 
     .where(and(eq(sessions.key, key), eq(sessions.revision, revision)));
 }
 
+/** For a session that the server still holds, this costs one request without points. */
+export async function markAllUnsynced(db: Db, userId: string): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ syncState: "local", refusal: null })
+    .where(and(eq(sessions.userId, userId), eq(sessions.restored, false)));
+}
+
 export async function deleteDiscard(db: Db, sessionId: string): Promise<void> {
   await db.delete(discards).where(eq(discards.sessionId, sessionId));
 }

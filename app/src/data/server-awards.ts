@@ -22,7 +22,7 @@ export async function putServerAwards(
     const set = { serial, verifyUrl, issuedAtMs, facts };
     await db
       .insert(certificates)
-      .values({ ...owner, tourId, ...set })
+      .values({ userId, tourId, ...set })
       .onConflictDoUpdate({ target: certificates.tourId, set });
   }
   for (const confirmed of records.coupons) {

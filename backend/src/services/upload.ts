@@ -1,11 +1,4 @@
-import {
-  MAX_FIX_AHEAD_MS,
-  MAX_POINTS_PER_SESSION,
-  Refusal,
-  type SessionUpload,
-  type TrackPoint,
-  type UploadReply,
-} from "@lake-trail/core/contracts";
+import { Refusal, type SessionUpload, takePoints, type UploadReply } from "@lake-trail/core/contracts";
 import { measureFixes } from "@lake-trail/core/tracking";
 import { and, eq } from "drizzle-orm";
 import { discardedSessions, sessions, tours } from "../db/schema";
@@ -27,43 +20,14 @@ async function addSession({ db, user, revision }: Change, upload: SessionUpload,
   return session;
 }
 
-/** Skipping a point that is no repeat would lose it without a word. */
-async function checkRepeats({ db }: Change, sessionId: string, repeats: TrackPoint[]): Promise<void> {
-  if (!repeats.length) return;
-  const held = await readPoints(db, sessionId, repeats[0].seq, repeats.length);
-  const heldTimes = new Map(held.map(({ seq, timeMs }) => [seq, timeMs]));
-  const other = repeats.find(({ seq, timeMs }) => (heldTimes.get(seq) ?? timeMs) !== timeMs);
-  if (other) throw new Refusal("session_conflict", `The session already has a different point with seq ${other.seq}.`);
-}
-
-async function storePoints(change: Change, session: Session, upload: SessionUpload): Promise<Session> {
-  const { db } = change;
-  const { cutAtMs, pauses } = upload;
-  const followsOn = upload.fromSeq <= session.nextSeq;
-  const fresh = followsOn ? upload.points.filter(({ seq }) => seq >= session.nextSeq) : [];
-  const kept = fresh.filter(({ timeMs }) => timeMs <= (cutAtMs ?? Infinity));
-  const early = kept.find(({ timeMs }) => timeMs > change.now() + MAX_FIX_AHEAD_MS);
-  if (early) {
-    throw new Refusal("fix_in_future", `Point ${early.seq} is dated in the future. Check the phone's clock.`);
-  }
-  await checkRepeats(
-    change,
-    session.id,
-    upload.points.filter(({ seq }) => seq < session.nextSeq),
-  );
-
-  const cut = cutAtMs === null ? 0 : await deletePointsAfter(db, session.id, cutAtMs);
-  const pointCount = session.pointCount - cut + kept.length;
-  if (Math.max(pointCount, upload.pointCount) > MAX_POINTS_PER_SESSION) {
-    throw new Refusal("too_many_points", `A session holds at most ${MAX_POINTS_PER_SESSION} points.`);
-  }
-  const hasNoMore = upload.state === "finished" && followsOn && !upload.points.length;
-  if (hasNoMore && upload.fromSeq === session.nextSeq && pointCount < upload.pointCount) {
-    throw new Refusal("points_missing", `The session should have ${upload.pointCount} points, and has ${pointCount}.`);
-  }
-
-  await appendPoints(db, session.id, kept);
-  const stored = { pointCount, pauses, nextSeq: fresh.length ? fresh[fresh.length - 1].seq + 1 : session.nextSeq };
+async function storePoints({ db, now }: Change, session: Session, upload: SessionUpload): Promise<Session> {
+  const { id, nextSeq } = session;
+  const repeats = upload.points.filter(({ seq }) => seq < nextSeq);
+  const points = repeats.length ? await readPoints(db, id, repeats[0].seq, repeats.length) : [];
+  const cut = upload.cutAtMs === null ? 0 : await deletePointsAfter(db, id, upload.cutAtMs);
+  const { added, ...position } = takePoints(upload, { nextSeq, pointCount: session.pointCount - cut, points }, now());
+  await appendPoints(db, id, added);
+  const stored = { ...position, pauses: upload.pauses };
   await db.update(sessions).set(stored).where(eq(sessions.id, session.id));
   return { ...session, ...stored };
 }

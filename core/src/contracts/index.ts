@@ -13,3 +13,4 @@ export * from "./plans";
 export * from "./profile";
 export * from "./sessions";
 export * from "./sync";
+export * from "./take-points";

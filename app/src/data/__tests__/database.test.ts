@@ -30,10 +30,13 @@ test("a database with only the first migration opens whole", async () => {
     insert into profiles values ('anna', 'anna@example.com', 'Anna', 'Kiss Anna', 1, 7, null);
     insert into tours (id, user_id, lake_id, mode, status, started_at_ms) values ('t', 'anna', 'tisza', 'run', 'active', 1);
     insert into sessions (id, user_id, tour_id, state, started_at_ms) values ('s', 'anna', 't', 'paused', 1);
+    insert into certificates values ('t', 'anna', 's', 3, 'TIS-2027-0001', 'https://example.com/', '{}');
     insert into fixes values (1, 0, 2, 47.6, 20.7, 5, null, 0);`);
-  const held = () => ["profiles", "tours", "sessions", "fixes"].map((table) => rows(`select * from ${table}`));
+  const held = () =>
+    ["profiles", "certificates", "tours", "sessions", "fixes"].map((table) => rows(`select * from ${table}`));
   const before = held();
   delete before[0][0].deletion_asked_at_ms;
+  delete before[1][0].session_id;
   await app.read(async () => {});
   expect([held(), rows("pragma user_version")]).toEqual([before, [{ user_version: bundle.length }]]);
 });

@@ -2,7 +2,7 @@ import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/aw
 import type { Coupon } from "@lake-trail/core/contracts";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-// In each table, `sessionId` is the session whose Finish earned the award on this phone, if any.
+// `sessionId` is the session whose Finish earned the award on this phone, if any.
 
 export const medalAwards = sqliteTable(
   "medal_awards",
@@ -21,7 +21,6 @@ export const certificates = sqliteTable(
   {
     tourId: text().primaryKey(),
     userId: text().notNull(),
-    sessionId: text(),
     issuedAtMs: integer().notNull(),
     /** This and `verifyUrl` are null until the server confirms the certificate. */
     serial: text(),

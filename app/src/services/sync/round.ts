@@ -4,12 +4,13 @@ import { isObjection, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, readOutbox } from "@/data/outbox";
+import { deleteDiscard, markAllUnsynced, readOutbox } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
 import { clock } from "../clock";
 import { refreshServerData } from "../server-data";
+import { syncTriggers } from "../stored-data";
 import { updateLakes } from "./lakes";
 import { pullProfile, pushProfile } from "./profile";
 import { storeRecords } from "./records";
@@ -39,8 +40,14 @@ async function pull(userId: string): Promise<void> {
   for (let page = { cursor: start, more: true }; page.more;) {
     const { records, cursor, more } = await request("pull", { query: { since: page.cursor } }, userId);
     if (cursor === page.cursor) break;
-    const acknowledge = (db: Db): Promise<void> => putProfile(db, { userId, syncCursor: cursor });
+    // The server's database was restored from a backup, and lacks what was sent since.
+    const wentBack = cursor < page.cursor;
+    const acknowledge = async (db: Db): Promise<void> => {
+      if (wentBack) await markAllUnsynced(db, userId);
+      await putProfile(db, { userId, syncCursor: cursor });
+    };
     await storeRecords(userId, records, { acknowledge, complete: !more });
+    if (wentBack) syncTriggers.emit("resend");
     page = { cursor, more };
     if (!more) void refreshServerData("getLeaderboard");
   }

@@ -49,14 +49,19 @@ export async function settleStoredTour(db: Db, tourId: string, sessionId: string
   const { medals, certificate: facts, ...standing } = settleTour({ ...(await measuredTour(db, tour)), mode, name });
 
   await storeStanding(db, tour, standing);
-  const earner = { userId, tourId, sessionId };
   await addMedalAwards(
     db,
-    medals.map(({ medal, reachedAtMs }) => ({ ...earner, medalId: medal.id, awardedAtMs: reachedAtMs })),
+    medals.map(({ medal, reachedAtMs }) => ({
+      userId,
+      tourId,
+      sessionId,
+      medalId: medal.id,
+      awardedAtMs: reachedAtMs,
+    })),
   );
   if (facts && tour.status === "active") {
     await updateTour(db, tourId, { ...COMPLETED, completedAtMs: facts.completedAtMs });
-    await addCertificate(db, { ...earner, issuedAtMs: clock.now(), facts });
+    await addCertificate(db, { userId, tourId, issuedAtMs: clock.now(), facts });
   }
   await addPendingCoupons(db, userId, sessionId);
 }

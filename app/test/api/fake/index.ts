@@ -1,5 +1,6 @@
 // The API in memory. It takes its schemas, measuring and awards from core; the contract suite holds it to the server.
 import { type Endpoint, ENDPOINTS, MAX_BODY_BYTES, Refusal } from "@lake-trail/core/contracts";
+import { deserialize, serialize } from "node:v8";
 import type { Call, Server } from "../network";
 import { accountHandlers, callerOf } from "./accounts";
 import { couponHandlers } from "./coupons";
@@ -30,7 +31,7 @@ function parsed(schema: Endpoint["body"], value: unknown) {
   return result?.data;
 }
 
-export function createFakeServer(): Server {
+export function createFakeServer(): Server & { backUp(): () => void } {
   const state = emptyState();
   const handlers = Object.assign({}, ...RESOURCES.map((resource) => resource(state)));
 
@@ -57,6 +58,11 @@ export function createFakeServer(): Server {
         if (!(error instanceof Refusal)) throw error;
         return { status: error.status, text: JSON.stringify(error.body) };
       }
+    },
+    /** Gives the function that restores the backup. */
+    backUp() {
+      const copy = deserialize(serialize(state));
+      return () => Object.assign(state, copy);
     },
     codeSentTo: async (email) => state.codes.get(email)!.code,
     async publishRoute(lake) {

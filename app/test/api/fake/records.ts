@@ -21,7 +21,8 @@ export function recordsOf(state: State, userId: string, wanted: (row: any) => bo
 
 export function recordHandlers(state: State): Handlers {
   return {
-    pull({ user, query: { since } }) {
+    pull({ user, query }) {
+      const since = query.since > state.revision ? 0 : query.since;
       const revisionsIn = (...tables: any[][]) =>
         ownedBy(tables.flat(), user.id)
           .map((row) => row.revision)

@@ -1,11 +1,4 @@
-import {
-  MAX_FIX_AHEAD_MS,
-  MAX_POINTS_PER_REQUEST,
-  MAX_POINTS_PER_SESSION,
-  Refusal,
-  type SessionUpload,
-  type User,
-} from "@lake-trail/core/contracts";
+import { MAX_POINTS_PER_REQUEST, Refusal, type SessionUpload, takePoints, type User } from "@lake-trail/core/contracts";
 import { routeOf } from "@lake-trail/core/lakes";
 import { measureFixes, segmentAt } from "@lake-trail/core/tracking";
 import { recordsOf } from "./records";
@@ -14,22 +7,10 @@ import { settleAwards, tourFor } from "./tours";
 
 const notFound = () => new Refusal("not_found", "You have no session with this id.");
 
-function storePoints(session: FakeSession, { fromSeq, points, pointCount, cutAtMs, state }: SessionUpload) {
-  const heldTimes = new Map(session.points.map(({ seq, timeMs }) => [seq, timeMs]));
-  const fresh = fromSeq <= session.nextSeq ? points.filter(({ seq }) => seq >= session.nextSeq) : [];
-  const all = [...session.points, ...fresh].filter(({ timeMs }) => timeMs <= (cutAtMs ?? Infinity));
-  if (fresh.some(({ timeMs }) => timeMs > Date.now() + MAX_FIX_AHEAD_MS)) {
-    throw new Refusal("fix_in_future", "A point is dated in the future.");
-  }
-  if (points.some(({ seq, timeMs }) => (heldTimes.get(seq) ?? timeMs) !== timeMs)) {
-    throw new Refusal("session_conflict", "The session has other points under these numbers.");
-  }
-  if (pointCount > MAX_POINTS_PER_SESSION) throw new Refusal("too_many_points", "The session has too many points.");
-  if (state === "finished" && !points.length && fromSeq === session.nextSeq && all.length < pointCount) {
-    throw new Refusal("points_missing", "Points are missing.");
-  }
-  const nextSeq = fresh.length ? fresh.at(-1)!.seq + 1 : session.nextSeq;
-  Object.assign(session, { points: all, pointCount: all.length, nextSeq });
+function storePoints(session: FakeSession, upload: SessionUpload) {
+  const points = session.points.filter(({ timeMs }) => timeMs <= (upload.cutAtMs ?? Infinity));
+  const { added, ...position } = takePoints(upload, { ...session, points, pointCount: points.length }, Date.now());
+  Object.assign(session, position, { points: [...points, ...added] });
 }
 
 export function sessionHandlers(state: State): Handlers {

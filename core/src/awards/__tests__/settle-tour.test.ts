@@ -35,6 +35,15 @@ it("a tour without sessions has nothing", () => {
   expect(settle([])).toMatchObject({ coveredKm: 0, distanceM: 0, movingSeconds: 0, medals: [], certificate: null });
 });
 
+it("a lap stays whole when a new route adds a loop that it never went round", () => {
+  const loop = [offsetBy(lake.waypoints[0], 0, 4000), offsetBy(lake.waypoints[0], 300, 4000)];
+  const longer = { ...lake, routeVersion: 2, waypoints: [...lake.waypoints, lake.waypoints[0], ...loop] };
+  const lap = ride(along(200, LAP_M - 400));
+  const tour = settle([lap], { lake: longer, earlierLakes: [lake] });
+  expect(progressOf(longer, tour.covered).completed).toBe(false);
+  expect(tour).toMatchObject({ percent: 100, certificate: settle([lap]).certificate, medals: settle([lap]).medals });
+});
+
 describe.each([false, true])("a lap in one day from Gárdony, backwards %s", (backwards) => {
   const tour = settle([ride(along(GARDONY_M, LAP_M, backwards))]);
 

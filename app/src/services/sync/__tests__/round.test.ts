@@ -260,6 +260,17 @@ test.each(["updateMe", "discardSession", "abandonTour"])(
   },
 );
 
+test("a server that was restored from a backup gets back the sessions that it lost", async () => {
+  await record({ lengthM: 3000 });
+  const restoreBackup = (server as any).backUp();
+  await record({ fromM: 2900, lengthM: 26_500 });
+  await record({ lengthM: 500 });
+  const { sessions, tours } = onPhone(app.currentUserId());
+  restoreBackup();
+  await app.sync();
+  expect(await expectInStep(server, email)).toMatchObject({ sessions, tours, certificates: [{}] });
+});
+
 test("a reconnect that the app slept through is noticed on its return", async () => {
   setOnline(false);
   await record({ lengthM: 500 });

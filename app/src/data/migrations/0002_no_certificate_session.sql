@@ -1,0 +1,1 @@
+ALTER TABLE `certificates` DROP COLUMN `session_id`;

@@ -8,7 +8,8 @@ export async function serve({ port, data }: { port?: string; data: string }): Pr
   const stopped = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 
   console.log(`Lake Trail Tracker is listening on ${server.url}`);
-  if (!config.databaseUrl) console.log(`This is a demo, with its data in ${config.dataDir}`);
+  if (!config.production)
+    console.log(`This is a demo, with its data in ${config.databaseUrl ? "PostgreSQL" : config.dataDir}`);
   if (!config.smtpUrl) console.log("No mail is sent: sign-in codes appear here.");
 
   await stopped;

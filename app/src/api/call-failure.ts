@@ -25,7 +25,7 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is CallF
 }
 
 /** These say nothing against the request, and would meet every other one too. */
-const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited", "profile_required"];
+const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited"];
 
 /** The server objects to what this one request holds. */
 export function isObjection(error: unknown): error is CallFailure {

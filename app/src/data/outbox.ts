@@ -7,7 +7,7 @@ import { discards, fixes, type Session, sessions, tours } from "./schema";
 export interface Outbox {
   discardIds: string[];
   abandonedTours: { id: string; circuit: string }[];
-  /** Oldest first, the refused ones too. */
+  /** In the order of recording, whatever their dates, so that a tour completes before the next begins. */
   sessions: (Pick<Session, "id" | "refusal"> & { circuit: string })[];
 }
 
@@ -28,7 +28,7 @@ export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(isUnsynced(userId))
-    .orderBy(sessions.startedAtMs, sessions.key);
+    .orderBy(sessions.key);
   return { discardIds: discarded.map((row) => row.sessionId), abandonedTours: abandoned, sessions: unsynced };
 }
 

@@ -22,6 +22,9 @@ const LEFT_OPEN_MS = MS_PER_DAY;
 /** The server has nothing to do it to: it never saw the id, or the session is already final. */
 const NOTHING_TO_DO: ErrorCode[] = ["not_found", "session_conflict"];
 
+/** Their cause goes with time or a profile edit, so the session is tried again in each round. */
+const PASSING_REFUSALS: ErrorCode[] = ["fix_in_future", "profile_required"];
+
 async function carryOut(
   userId: string,
   reply: Promise<SyncRecords>,
@@ -88,7 +91,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   }
   await closeLeftOpen();
   for (const { id, circuit, refusal } of outbox.sessions) {
-    const isDue = !refusal || retryRefused || refusal.code === "fix_in_future";
+    const isDue = !refusal || retryRefused || PASSING_REFUSALS.includes(refusal.code);
     if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
   }
 

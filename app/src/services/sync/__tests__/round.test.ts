@@ -271,6 +271,30 @@ test("a server that was restored from a backup gets back the sessions that it lo
   expect(await expectInStep(server, email)).toMatchObject({ sessions, tours, certificates: [{}] });
 });
 
+test("a first name that the server refuses leads back to Profile setup, and the sessions follow the next", async () => {
+  await app.signOut();
+  email = await app.signInAs("new@example.com");
+  setOnline(false);
+  await app.rename("Refused");
+  await record({ lengthM: 500 });
+  failOnce("updateMe", refusal("invalid_request"));
+  await reconnect();
+  expect(rows(`select display_name from profiles where email = '${email}'`)).toEqual([{ display_name: null }]);
+  await app.rename("Accepted");
+  await app.quiet();
+  expect((await expectInStep(server, email)).sessions).toHaveLength(1);
+});
+
+test("a new tour dated before the Finish that completed the last, as by the demo, is a tour of its own", async () => {
+  await record({ lengthM: 15_000 });
+  setOnline(false);
+  await record({ fromM: 14_900, lengthM: 14_500 });
+  const backdated = await record({ lengthM: 500 });
+  phone.sqlite.file.exec(`update sessions set started_at_ms = started_at_ms - 86400000 where id = '${backdated}'`);
+  await reconnect();
+  expect((await expectInStep(server, email)).tours.map((tour) => tour.status).sort()).toEqual(["active", "completed"]);
+});
+
 test("a reconnect that the app slept through is noticed on its return", async () => {
   setOnline(false);
   await record({ lengthM: 500 });

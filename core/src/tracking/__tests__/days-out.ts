@@ -5,6 +5,7 @@ import { Day, shifted, silent, weak } from "./day";
 
 const { perfect, pocket } = RECEPTION;
 const indoors = { driftM: 12, jitterM: 3, accuracyM: 22 };
+const jumpy = { driftM: 0, jitterM: 3, accuracyM: 6 };
 
 /** Each figure is [right value, slack]: metres travelled, moving seconds, metres covered. */
 export interface DayOut {
@@ -36,6 +37,12 @@ const lap = Array.from({ length: 40 }, (_, leg) => [
 ]);
 
 export const DAYS_OUT: DayOut[] = [
+  ...[1, 3, 5].map((every) =>
+    out(`a walk with fixes that scatter, one every ${every} s`, "walk", (s) => new Day(s, jumpy).go(3000, 4), {
+      m: [3000, 60],
+      every,
+    }),
+  ),
   ...[1, 5, 30, 60].flatMap((every) => [
     out(`a walk with a fix every ${every} s`, "walk", (s) => new Day(s).go(1000, 5), { ...kilometre, every }),
     out(`a run in a pocket with a fix every ${every} s`, "run", (s) => new Day(s, pocket).go(3000, 10), {

@@ -4,6 +4,8 @@ import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** Three fixes within this time lie on a straight line but for noise, so they show how much of it there is. */
 const DENSE_SPAN_S = 4.5;
+/** So do sparser ones over this little ground, though only a share of their miss is jitter: the rest is drift or bend. */
+const SPARSE = { spanM: 25, jitterShare: 0.8 };
 /** Further apart, neighbours say nothing about a fix. */
 const NEIGHBOUR_S = 6;
 const JITTER_MEMORY_FIXES = 30;
@@ -48,12 +50,14 @@ export function smoothStage(state: SmoothState, mode: Mode, next: Stage): Stage 
     const expected = pointBetween(before, after, toMiddleS / spanS);
     const missM = apartM(expected, middle);
     const known = state.jitterM ?? middle.errorM * JITTER_SHARE;
+    const showsNoise = spanS <= DENSE_SPAN_S || apartM(before, after) <= SPARSE.spanM;
     // A sharp corner misses too, so no single miss may raise the estimate much.
-    if (spanS <= DENSE_SPAN_S) state.jitterM = known + (Math.min(missM, 3 * known + 0.1) - known) / JITTER_MEMORY_FIXES;
+    if (showsNoise) state.jitterM = known + (Math.min(missM, 3 * known + 0.1) - known) / JITTER_MEMORY_FIXES;
 
     const bendM = (MAX_ACCELERATION_MPS2 * toMiddleS * (spanS - toMiddleS)) / 2;
     if (missM > Math.max(middle.errorM, known / JITTER_SHARE) + bendM && apartM(before, after) < 2 * missM) return;
-    if (spanS > DENSE_SPAN_S) return passAsItIs(middle);
+    if (state.jitterM === null) return passAsItIs(middle);
+    if (spanS > DENSE_SPAN_S) return pass(middle, middle.lat, middle.lon, known * SPARSE.jitterShare, 1);
     if (spanS > AVERAGED_SPAN_S || apartM(before, after) > middle.errorM * AVERAGED_WITHIN[mode]) {
       return pass(middle, middle.lat, middle.lon, known, 1);
     }

@@ -8,31 +8,27 @@ import { CouponTicket } from "@/components/coupons/coupon-ticket";
 import { RedeemAction } from "@/components/coupons/redeem-action";
 import type { ScreenProps } from "@/constants/routes";
 import { useCoupons } from "@/hooks/coupons/useCoupons";
+import { statusOf } from "@/services/coupons";
 
 export function CouponScreen({ route }: ScreenProps<"Coupon">): ReactElement {
   const { t } = useTranslation();
+  const query = useCoupons();
+  const stored = query.data?.find((coupon) => coupon.challengeId === route.params.challengeId);
   return (
-    <Page>
-      <Loaded query={useCoupons()}>
-        {(coupons) => {
-          const stored = coupons.find((coupon) => coupon.challengeId === route.params.challengeId);
-          if (!stored) {
-            return (
-              <BlankState icon="ice-cream" title={t("coupons.missing.title")} message={t("coupons.missing.message")} />
-            );
-          }
-          return (
+    <Page footer={stored?.confirmed && <RedeemAction stored={stored} coupon={stored.confirmed} />}>
+      <Loaded query={query}>
+        {() =>
+          stored ? (
             <>
               <CouponTicket coupon={stored} />
               {stored.confirmed?.partner.sample && <Notice tone="warning" message={t("coupons.sample")} />}
-              {stored.confirmed ? (
-                <RedeemAction stored={stored} coupon={stored.confirmed} />
-              ) : (
-                <Notice icon="cloud-sync-outline" message={t("coupons.pending")} />
-              )}
+              {statusOf(stored) === "issued" && <Notice message={t("coupons.redeemHint")} />}
+              {!stored.confirmed && <Notice icon="cloud-sync-outline" message={t("coupons.pending")} />}
             </>
-          );
-        }}
+          ) : (
+            <BlankState icon="ice-cream" title={t("coupons.missing.title")} message={t("coupons.missing.message")} />
+          )
+        }
       </Loaded>
     </Page>
   );

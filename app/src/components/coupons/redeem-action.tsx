@@ -27,10 +27,8 @@ export function RedeemAction({ stored, coupon }: { stored: StoredCoupon; coupon:
     <>
       {usable && !online ? (
         <Notice tone="warning" icon="cloud-off-outline" message={t("coupons.connect")} />
-      ) : redeem.error && !wasOffline ? (
-        <Notice tone="error" message={describeFailure(redeem.error)} />
       ) : (
-        usable && <Notice message={t("coupons.redeemHint")} />
+        redeem.error && !wasOffline && <Notice tone="error" message={describeFailure(redeem.error)} />
       )}
       <ActionButton large label={t("coupons.redeem")} disabled={!usable} onPress={ask} />
       <ConfirmSheet

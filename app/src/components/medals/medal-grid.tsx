@@ -13,8 +13,8 @@ import { Muted, SectionTitle } from "../common/typography";
 import { MedalArt } from "./medal-art";
 
 const MEDAL_SIZE = 76;
-/** Holds the longest word of a title. */
-const NARROWEST_CELL = 96;
+/** Holds the longest word of a title, and three fit across the narrowest phone. */
+const NARROWEST_CELL = 86;
 
 /** The lake of the newest medal comes first, so that nobody scrolls past locked medals to find their own. */
 export function MedalGrids({ dates }: { dates: MedalDates }): ReactElement[] {

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describe-failure";
 import { ActionButton } from "@/components/common/action-button";
-import { FieldMessage } from "@/components/common/form-field";
+import { FieldMessage } from "@/components/common/labelled-input";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { UnsavedGuard } from "@/components/common/unsaved-guard";

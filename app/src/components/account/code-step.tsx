@@ -14,7 +14,7 @@ import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useOnline";
 import { signIn } from "@/services/account";
 import { ActionButton } from "../common/action-button";
-import { FormField } from "../common/form-field";
+import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
 
 interface Props {
@@ -57,7 +57,7 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: 
     <>
       <Text variant="bodyLarge">{t("account.signIn.sentTo", { email })}</Text>
       <CodeHint />
-      <FormField
+      <LabelledInput
         control={control}
         name="code"
         label={t("account.signIn.code")}

@@ -7,7 +7,7 @@ import { describeFailure } from "@/api/describe-failure";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useOnline";
 import { ActionButton } from "../common/action-button";
-import { FormField } from "../common/form-field";
+import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
 
 interface Props {
@@ -32,7 +32,7 @@ export function EmailStep({ initialEmail, codeRequest: { send }, onDone }: Props
 
   return (
     <>
-      <FormField
+      <LabelledInput
         control={control}
         name="email"
         label={t("account.signIn.email")}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLargeText } from "@/hooks/common/useLargeText";
@@ -11,7 +11,7 @@ interface Props {
   label: string;
   onPress: () => void;
   kind?: "primary" | "secondary" | "text" | "danger";
-  icon?: IconName;
+  icon?: GlyphName;
   large?: boolean;
   disabled?: boolean;
   /** Shows a spinner and takes no presses. */

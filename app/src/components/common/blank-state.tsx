@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "./glyph";
 import { Muted } from "./typography";
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   /** Says what to do next. */
   message: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { COMPACT_TEXT_SCALE, CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "./glyph";
@@ -12,7 +12,7 @@ const MOST_SEGMENTS = 4;
 interface Props<Value> {
   /** For screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: GlyphName }[];
   /** A single value makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;

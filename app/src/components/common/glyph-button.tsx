@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { Glyph } from "./glyph";
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   /** For screen readers. */
   label: string;
   onPress: () => void;

@@ -1,10 +1,10 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { useTrailTheme } from "@/constants/theme";
 
 interface Props {
-  name: IconName;
+  name: GlyphName;
   size?: number;
   color?: string;
 }

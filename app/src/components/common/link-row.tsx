@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLargeText } from "@/hooks/common/useLargeText";
@@ -11,7 +11,7 @@ import { Panel } from "./panel";
 import { Muted } from "./typography";
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   detail?: string;
   /** Shown below the words: a `Tag`, say. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLargeText } from "@/hooks/common/useLargeText";
@@ -11,7 +11,7 @@ interface Props {
   message: string;
   title?: string;
   tone?: "info" | "warning" | "error";
-  icon?: IconName;
+  icon?: GlyphName;
   /** Buttons that offer a way out. */
   children?: ReactNode;
 }

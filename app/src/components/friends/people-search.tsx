@@ -9,7 +9,7 @@ import { SPACE } from "@/constants/layout";
 import { useOnline } from "@/hooks/common/useOnline";
 import { usePeopleSearch } from "@/hooks/social/usePeopleSearch";
 import { ActionButton } from "../common/action-button";
-import { FormField } from "../common/form-field";
+import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
 import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
@@ -27,7 +27,7 @@ export function PeopleSearch({ list }: { list?: FriendList }): ReactElement {
   return (
     <>
       <Panel>
-        <FormField
+        <LabelledInput
           control={control}
           name="query"
           label={t("friends.search.label")}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import { useTrailTheme } from "@/constants/theme";
 import { GlyphButton } from "../common/glyph-button";
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   lit?: boolean;
   onPress: () => void;

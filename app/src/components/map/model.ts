@@ -1,6 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import type { Lake } from "@lake-trail/core/lakes";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import type { TrailTheme } from "@/constants/theme";
 import type { Camera, Size } from "@/utils/camera";
 
@@ -23,7 +23,7 @@ export interface MapPin extends LatLon {
   /** For screen readers. */
   label: string;
   /** An icon, or a cluster's count. */
-  face: IconName | number;
+  face: GlyphName | number;
   onPress?: () => void;
 }
 

@@ -13,8 +13,11 @@ import { Muted, SectionTitle } from "../common/typography";
 import { MedalArt } from "./medal-art";
 
 const MEDAL_SIZE = 76;
-/** Holds the longest word of a title, and three fit across the narrowest phone. */
-const NARROWEST_CELL = 86;
+/** Holds the longest word of a title. */
+const NARROWEST_CELL = 96;
+const MOST_COLUMNS = 3;
+/** The page's and the card's, on both sides. */
+const MARGINS = 2 * (SPACE.md + SPACE.lg);
 
 /** The lake of the newest medal comes first, so that nobody scrolls past locked medals to find their own. */
 export function MedalGrids({ dates }: { dates: MedalDates }): ReactElement[] {
@@ -47,9 +50,10 @@ function MedalCell({ medal, earnedAtMs }: { medal: Medal; earnedAtMs?: number })
   const { t } = useTranslation();
   const formats = useFormats();
   const titleOf = useMedalTitle();
-  const minWidth = NARROWEST_CELL * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(MOST_COLUMNS, Math.floor((width - MARGINS) / (NARROWEST_CELL * fontScale)) || 1);
   return (
-    <View role="listitem" accessible style={[styles.cell, { minWidth }]}>
+    <View role="listitem" accessible style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
       <MedalArt medal={medal} size={MEDAL_SIZE} locked={earnedAtMs === undefined} />
       <Text variant="titleSmall" style={[styles.words, styles.title]}>
         {titleOf(medal)}
@@ -67,7 +71,7 @@ function MedalCell({ medal, earnedAtMs }: { medal: Medal; earnedAtMs?: number })
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", alignItems: "baseline" },
   grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACE.lg, marginTop: SPACE.xs },
-  cell: { flexBasis: "33%", maxWidth: "100%", alignItems: "center", paddingHorizontal: 2 },
+  cell: { alignItems: "center", paddingHorizontal: 2 },
   title: { marginTop: SPACE.xs },
   words: { textAlign: "center", maxWidth: "100%" },
 });

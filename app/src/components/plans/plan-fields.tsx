@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import type { PlanControl } from "@/hooks/social/usePlanForm";
-import { FieldMessage, FormField } from "../common/form-field";
+import { FieldMessage, LabelledInput } from "../common/labelled-input";
 import { LakePicker, ModePicker } from "../common/pickers";
 import { InviteePicker } from "./invitee-picker";
 import { MeetingPointPicker } from "./meeting-point-picker";
@@ -50,7 +50,7 @@ export function PlanFields({ control, invitable }: { control: PlanControl; invit
       <Field label={t("plans.form.invite")} error={invitees.fieldState.error}>
         <InviteePicker people={invitable} value={invitees.field.value ?? []} onChange={invitees.field.onChange} />
       </Field>
-      <FormField
+      <LabelledInput
         multiline
         control={control}
         name="note"

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import type { StoredProfile } from "@/data/schema";
 import { saveProfile } from "@/services/profile";
 import { ActionButton } from "../common/action-button";
-import { FormField } from "../common/form-field";
+import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
 import { UnsavedGuard } from "../common/unsaved-guard";
 
@@ -34,7 +34,7 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
   const nameField = { control, autoCapitalize: "words", autoCorrect: false } as const;
   return (
     <>
-      <FormField
+      <LabelledInput
         {...nameField}
         name="displayName"
         label={t("profile.displayName")}
@@ -44,7 +44,7 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("certificateName")}
       />
-      <FormField
+      <LabelledInput
         {...nameField}
         name="certificateName"
         label={t("profile.certificateName")}

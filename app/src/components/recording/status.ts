@@ -1,13 +1,13 @@
 import type { LiveReading } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { OpenRecording } from "@/atoms/recording";
-import type { IconName } from "@/constants/icons";
+import type { GlyphName } from "@/constants/icons";
 import type { TrailTheme } from "@/constants/theme";
 import type { Formats } from "@/i18n/formats";
 
 export interface Status {
   text: string;
-  icon: IconName;
+  icon: GlyphName;
   tone: "good" | "trouble" | "neutral";
 }
 

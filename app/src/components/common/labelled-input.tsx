@@ -16,8 +16,7 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   hint?: string;
 }
 
-/** A labelled text input. */
-export function FormField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
+export function LabelledInput<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
   const { control, name, label, hint, style, ...input } = props;
   const { colors } = useTrailTheme();
   const {

@@ -40,14 +40,14 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
       {/* Notices take their room from the map, never from the figures and buttons. */}
       <View style={styles.top}>
         <LiveMap lake={lake} />
-        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+        <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]}>
           <RecordingNotices recording={recording} problem={resume.problem} />
           <FarAtStart lake={lake} />
           <LiveAwards />
           <PlaybackNotice recording={recording} />
         </ScrollView>
       </View>
-      <View style={styles.dashboard}>
+      <View style={styles.column}>
         <Readouts recording={recording} />
         <LiveProgress lake={lake} onShowMissing={() => navigation.navigate("Missing", { lakeId, mode })} />
         <RecordingButtons recording={recording} resume={resume} />
@@ -58,7 +58,7 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { flex: 1, flexDirection: "column-reverse" },
-  dashboard: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   notices: { flexGrow: 0, flexShrink: 1 },
   noticeList: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
 });

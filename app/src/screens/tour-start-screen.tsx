@@ -78,6 +78,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
           <>
             <SectionTitle>{t("home.start.mode")}</SectionTitle>
             <ModePicker value={mode} onChange={setMode} />
+            {!open && <DemoPanel lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
             <TourOverview lake={lake} tour={tour} />
             {tour && (
               <LinkRow
@@ -87,7 +88,6 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
               />
             )}
             {tour && <PrintedNameNotice percent={tour.percent} />}
-            {!open && <DemoPanel lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
             {tour && !openHere && <AbandonTour tourId={tour.id} />}
           </>
         )}

@@ -51,7 +51,7 @@ export function LiveAwards(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACE.sm, gap: SPACE.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  frame: { paddingVertical: SPACE.xs, gap: SPACE.sm },
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.sm, gap: SPACE.md },
   words: { flex: 1 },
 });

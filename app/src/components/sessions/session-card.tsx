@@ -33,7 +33,6 @@ export function SessionCard({ lake, session, path }: Props): ReactElement {
   const averageKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
   return (
     <Panel style={styles.card}>
-      <LakeMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
       <View style={styles.body}>
         <View>
           <Text variant="titleMedium">{nameOf(session)}</Text>
@@ -48,6 +47,7 @@ export function SessionCard({ lake, session, path }: Props): ReactElement {
         />
         <SyncState session={session} />
       </View>
+      <LakeMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
     </Panel>
   );
 }

@@ -3,9 +3,11 @@ import { restore } from "../../backend/test/rides";
 import { network, type Server } from "./api/network";
 import { apiUser, mailedCode, newEmail } from "./api/users";
 import { alongRoute, idle, launchApp, rows, travel } from "./app";
-import { killApp, phone, resetPhone } from "./fakes/phone";
+import { killApp, phone, resetPhone, setOnline } from "./fakes/phone";
 
 export const BIKE = { lakeId: "velence", mode: "bike" } as const;
+
+type Stretch = { fromM?: number; lengthM: number; intervalSeconds?: number };
 
 export async function launchOnline(server: Server) {
   const base = await launchApp();
@@ -48,11 +50,22 @@ export async function launchOnline(server: Server) {
     },
 
     /** Cycles along Velence in the open session, or in a new one, and leaves it recording. */
-    async ride(stretch: { fromM?: number; lengthM: number; intervalSeconds?: number }) {
+    async ride(stretch: Stretch) {
       await base.startRecording(BIKE);
       const fixes = alongRoute({ speedKmh: 20, intervalSeconds: 10, ...stretch });
       await travel(fixes, 500);
       return fixes;
+    },
+    /** The same up to Finish and the round after it. Gives the session's id. */
+    async record(stretch: Stretch, cutAtMs?: (fixes: any[]) => number) {
+      const fixes = await app.ride(stretch);
+      const id = await base.finish(cutAtMs?.(fixes));
+      await app.quiet();
+      return id;
+    },
+    async reconnect() {
+      setOnline(true);
+      await app.quiet();
     },
   };
   await app.quiet();

@@ -4,8 +4,8 @@ import { and, between, count, eq, gt, max } from "drizzle-orm";
 import type { Db } from "./database";
 import { fixes } from "./schema";
 
-/** Each row binds eight values, and binding slows down as a statement grows. */
-const ROWS_PER_INSERT = 100;
+/** A statement costs four trips to the native side, whatever its size. */
+const ROWS_PER_INSERT = 500;
 const FIXES_PER_PAGE = 5000;
 
 /** Skips a point whose `seq` or time the session already holds. */

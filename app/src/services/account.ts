@@ -6,6 +6,7 @@ import { deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } fr
 import { type Db, read, write } from "@/data/database";
 import { getProfile } from "@/data/profiles";
 import { putSetting } from "@/data/settings";
+import { deleteExportedFiles } from "./exported-files";
 import { queryClient } from "./query-client";
 import { SERVER_KEY } from "./server-data";
 import { currentUserId, refreshStoredData, setCurrentUser } from "./stored-data";
@@ -39,12 +40,17 @@ export function signOut(): Promise<void> {
   return leave();
 }
 
+async function eraseTraces(): Promise<void> {
+  await eraseDeletedRows();
+  deleteExportedFiles();
+}
+
 /** Deletes the account on the server and then on the phone, which also stops a recording of the user's. */
 export async function deleteAccount(): Promise<void> {
   const userId = currentUserId();
   await request("deleteMe", {}, userId);
   await leave((db) => deleteUser(db, userId));
-  await eraseDeletedRows().catch(ignore);
+  await eraseTraces().catch(ignore);
 }
 
 /** Wipes the signed-out users whose account was deleted elsewhere, or here with the reply lost. */
@@ -53,7 +59,7 @@ export async function wipeDeletedAccounts(): Promise<void> {
     if (!(await request("checkDeletion", { params: { id } })).deleted) continue;
     await write((db) => deleteUser(db, id));
     await refreshStoredData();
-    await eraseDeletedRows();
+    await eraseTraces();
   }
 }
 

@@ -9,6 +9,9 @@ import { getSession, type SessionOnLake } from "@/data/sessions";
 import { storedLines } from "./recording/drawn-path";
 import { currentUserId } from "./stored-data";
 
+/** Enough for a path of 2,000 points. Measuring all of a long day's would hold the screen for a second. */
+const MAX_FIXES_DRAWN = 8000;
+
 // Both give null for a restored session whose fixes have yet to be downloaded.
 
 async function wholeTrack(db: Db, { key, pointCount }: SessionOnLake): Promise<Fix[] | null> {
@@ -23,7 +26,9 @@ export async function sessionPath(sessionId: string): Promise<LatLon[][] | null>
 
   const fixes = await read((db) => wholeTrack(db, session));
   if (!fixes) return null;
-  const lines = storedLines(measureFixes(fixes, { mode: session.mode }).path);
+  const stride = Math.ceil(fixes.length / MAX_FIXES_DRAWN);
+  const some = fixes.filter((_, at) => at % stride === 0);
+  const lines = storedLines(measureFixes(some, { mode: session.mode }).path);
   if (session.state === "finished") await write((db) => putPath(db, session.key, lines));
   return lines;
 }

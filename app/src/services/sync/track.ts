@@ -10,9 +10,11 @@ import { currentUserId, refreshStoredData } from "../stored-data";
 export async function downloadTrack(id: string): Promise<void> {
   const userId = currentUserId();
   const session = await read((db) => getSession(db, userId, id));
-  if (!session?.restored || (await read((db) => countFixes(db, session.key))) >= session.pointCount) return;
-  // A download that was cut off goes on where it stopped.
-  let fromSeq: number | null = await read((db) => nextSeqOf(db, session.key));
+  if (!session?.restored) return;
+  const [held, nextSeq] = await read((db) => Promise.all([countFixes(db, session.key), nextSeqOf(db, session.key)]));
+  if (held >= session.pointCount) return;
+  // A download that was cut off goes on where it stopped, unless earlier points are missing too.
+  let fromSeq: number | null = held === nextSeq ? nextSeq : 0;
   while (fromSeq !== null) {
     const page: TrackPage = await request("getTrack", { params: { id }, query: { fromSeq } }, userId);
     await writeAs(userId, (db) => insertFixes(db, session.key, page.points));

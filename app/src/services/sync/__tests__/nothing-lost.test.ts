@@ -28,13 +28,6 @@ async function begin(on) {
   email = await app.signInAs();
 }
 
-async function record(stretch, cutAtMs?: (fixes: any[]) => number) {
-  const fixes = await app.ride(stretch);
-  const id = await app.finish(cutAtMs?.(fixes));
-  await app.quiet();
-  return id;
-}
-
 async function takeNewPhone() {
   const first = switchPhone();
   app = await launchOnline(server);
@@ -65,8 +58,7 @@ async function expectNothingLost(on, seed: number) {
       let countdown = statements;
       if (now === "killedStoring") phone.sqlite.before = () => countdown-- === 0 && killApp();
     };
-    setOnline(true);
-    await app.quiet();
+    await app.reconnect();
     while (left.length > 0 && app.isAlive() && app.failure()) await app.sync();
     Object.assign(network, { fault: () => undefined, meanwhile: () => undefined });
     phone.sqlite.before = null;
@@ -97,8 +89,7 @@ async function expectNothingLost(on, seed: number) {
     }
     if (app.shown("openRecording")) await finish();
     const statuses = rows("select id, status from tours");
-    setOnline(true);
-    await app.quiet();
+    await app.reconnect();
 
     const { user, sessions } = await expectInStep(server, email);
     expect(new Map(sessions.map(({ id, measurement }) => [id, measurement]))).toEqual(kept);
@@ -114,14 +105,14 @@ describe("against the real server", () => {
   beforeEach(() => begin(real));
 
   test("with the first reply to every step lost, phone and server end up with the phone's own figures", async () => {
-    await record({ lengthM: 500 });
+    await app.record({ lengthM: 500 });
     await app.ride({ fromM: 500, lengthM: 500 });
     await app.sync();
     setOnline(false);
     await app.discardRecording();
     await app.abandonTour(rows("select id from tours")[0].id);
     await app.rename("Anna", "Kőszegi Anna");
-    const lap = await record({ lengthM: 30_000, intervalSeconds: 1 }, (fixes) => fixes.at(-100).timeMs);
+    const lap = await app.record({ lengthM: 30_000, intervalSeconds: 1 }, (fixes) => fixes.at(-100).timeMs);
     const offline = onPhone(app.currentUserId());
 
     const lost = new Set<string>();
@@ -129,8 +120,7 @@ describe("against the real server", () => {
       const step = `${name} ${/"fromSeq":\d+/.exec(body) ?? ""}`.trim();
       return !lost.has(step) && lost.add(step) && "lostReply";
     };
-    setOnline(true);
-    await app.quiet();
+    await app.reconnect();
     for (let rounds = 0; app.failure() && rounds < 20; rounds++) await app.sync();
 
     expect([...lost]).toEqual([
@@ -154,10 +144,10 @@ describe("against the real server", () => {
   test("two phones' halves of a lap merge into one tour with one certificate", async () => {
     const first = await takeNewPhone();
     setOnline(false);
-    await record({ lengthM: 15_000 });
+    await app.record({ lengthM: 15_000 });
     const second = switchPhone(first);
     app = await launchOnline(server);
-    await record({ fromM: 14_800, lengthM: 15_000 });
+    await app.record({ fromM: 14_800, lengthM: 15_000 });
 
     switchPhone({ ...second, online: true });
     app = await launchOnline(server);
@@ -169,7 +159,7 @@ describe("against the real server", () => {
   });
 
   test("after a reinstall in mid-session, the progress is back at once and the tour goes on to its certificate", async () => {
-    const whole = await record({ lengthM: 10_000 });
+    const whole = await app.record({ lengthM: 10_000 });
     const points = ownPoints(whole);
     await app.ride({ fromM: 9800, lengthM: 10_000 });
     await app.sync();
@@ -182,11 +172,10 @@ describe("against the real server", () => {
     expect(ownPoints(whole)).toEqual(points);
 
     setOnline(false);
-    await record({ fromM: 19_600, lengthM: 10_000 });
+    await app.record({ fromM: 19_600, lengthM: 10_000 });
     expect(onPhone(app.currentUserId()).certificates).toMatchObject([{ serial: null }]);
-    await record({ lengthM: 500 });
-    setOnline(true);
-    await app.quiet();
+    await app.record({ lengthM: 500 });
+    await app.reconnect();
     const { tours, certificates } = await expectInStep(server, email);
     expect([tours.map((tour) => tour.status).sort(), certificates.length]).toEqual([["active", "completed"], 1]);
   });
@@ -202,7 +191,7 @@ describe("against the real server", () => {
     const second = switchPhone(first);
     app = await launchOnline(server);
     expect(app.shown("openRecording")).toMatchObject({ state: "paused" });
-    await record({ fromM: 1000, lengthM: 1000 });
+    await app.record({ fromM: 1000, lengthM: 1000 });
     switchPhone(second);
     app = await launchOnline(server);
     expect((await expectInStep(server, email)).sessions[0].measurement.distanceM / 1000).toBeCloseTo(2, 1);
@@ -213,13 +202,13 @@ describe("against the real server", () => {
     await app.pauseRecording();
     await app.quiet();
     const backup = phone.sqlite.file.export();
-    await record({ fromM: 1000, lengthM: 1000 });
+    await app.record({ fromM: 1000, lengthM: 1000 });
 
     switchPhone();
     phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
     app = await launchOnline(server);
     await app.signInAs(email);
-    await record({ fromM: 2000, lengthM: 3000 });
+    await app.record({ fromM: 2000, lengthM: 3000 });
     const { user, tours } = await expectInStep(server, email);
     expect(tours[0].km).toBeCloseTo(5, 0);
     expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).me!.totalKm).toBeCloseTo(5, 0);
@@ -229,14 +218,13 @@ describe("against the real server", () => {
 
   test("a lap finished offline keeps its certificate, though a new route has a diversion", async () => {
     setOnline(false);
-    await record({ lengthM: 29_000 });
+    await app.record({ lengthM: 29_000 });
     const { velence } = BUNDLED_LAKES;
     const waypoints = velence.waypoints.map((point, at) =>
       at >= 10 && at < 20 ? { ...point, lat: point.lat + 0.02 } : point,
     );
     await server.publishRoute({ ...velence, waypoints });
-    setOnline(true);
-    await app.quiet();
+    await app.reconnect();
     await server.publishRoute(velence);
     await app.sync();
     const held = await expectInStep(server, email);

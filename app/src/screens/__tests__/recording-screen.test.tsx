@@ -47,7 +47,7 @@ test("a new fix redraws the path's tail and the readouts, and neither the other 
 test("a failed write is shown for as long as it keeps failing", async () => {
   const screen = await showScreen("Recording");
   phone.sqlite.before = (sql) => {
-    if (sql.startsWith("insert")) throw new Error("database or disk is full");
+    if (/^insert/i.test(sql)) throw new Error("database or disk is full");
   };
   await during(() => travel(alongRoute({ lengthM: 300 })));
   expect(screen.getByText("Your latest positions are not saved yet")).toBeTruthy();

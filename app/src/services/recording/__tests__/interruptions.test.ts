@@ -171,7 +171,7 @@ describe("without movement", () => {
 describe("a failed write", () => {
   const failInserts = (times) => {
     phone.sqlite.before = (sql) => {
-      if (sql.startsWith('insert into "fixes"') && times-- > 0) throw new Error("database or disk is full");
+      if (/^insert into "?fixes/i.test(sql) && times-- > 0) throw new Error("database or disk is full");
     };
   };
   const held = () => rows("select count(*) held from fixes")[0].held;

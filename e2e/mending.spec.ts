@@ -88,7 +88,7 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await backToHome(phone);
 
   await openTourStart(phone, { mode: "bike" });
-  await expect(page.getByText(/^26\.\d\d.km more to complete, at 98%$/).last()).toBeVisible();
+  await expect(page.getByText(/^26\.\d\d.km more to reach the 98% needed$/).last()).toBeVisible();
   await phone.photograph("tour-start");
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveCount(2);

@@ -7,6 +7,7 @@ import { Text } from "react-native-paper";
 import { FONT } from "@/constants/fonts";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import { Muted } from "./typography";
 
 interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
@@ -48,10 +49,11 @@ export function LabelledInput<Values extends FieldValues, Parsed>(props: Props<V
 
 /** A schema's error, whose message is a key under `common.invalid`. */
 export function FieldMessage({ error }: { error: { message?: string } }): ReactElement {
-  const { t } = useTranslation();
+  const message = useTranslation().t(`common.invalid.${error.message}` as ParseKeys);
+  useAnnouncement(message);
   return (
     <Text role="alert" aria-live="polite" variant="bodyMedium" style={{ color: useTrailTheme().colors.error }}>
-      {t(`common.invalid.${error.message}` as ParseKeys)}
+      {message}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import type { GlyphName } from "@/constants/icons";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import { useLargeText } from "@/hooks/common/useLargeText";
 import { Glyph } from "./glyph";
 
@@ -20,6 +21,7 @@ interface Props {
 export function Notice({ message, title, tone = "info", icon, children }: Props): ReactElement {
   const { colors } = useTrailTheme();
   const largeText = useLargeText();
+  useAnnouncement(tone === "info" ? null : [title, message].filter(Boolean).join(". "));
   const { fill, color, toneIcon } = (
     {
       info: { fill: colors.secondaryContainer, color: colors.onSecondaryContainer, toneIcon: "information-outline" },

@@ -1,4 +1,4 @@
-import type { Lake } from "@lake-trail/core/lakes";
+import { BUNDLED_LAKES, type Lake } from "@lake-trail/core/lakes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -8,11 +8,16 @@ import { Muted } from "../common/typography";
 
 export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
+  // The others are names, or an operator's own words.
+  const translated = (credit: string): string =>
+    credit === BUNDLED_LAKES.balaton.credits.places ? t("map.credits.bundledPlaces") : credit;
   return (
     <Sheet visible title={t("map.credits.title")} onDismiss={onDismiss}>
       {(["route", "towns", "places"] as const).map((part) => (
         <Text key={part} variant="bodyLarge">
-          {t(`map.credits.${part}`, { source: [...new Set(lakes.map((lake) => lake.credits[part]))].join("; ") })}
+          {t(`map.credits.${part}`, {
+            source: [...new Set(lakes.map((lake) => translated(lake.credits[part])))].join("; "),
+          })}
         </Text>
       ))}
       <Muted>{t("map.credits.note")}</Muted>

@@ -53,6 +53,14 @@ program
   .addOption(dataOption)
   .action(async (file, options) => (await import("./imports")).importPartners(file, options));
 
+// A trial in a scratch folder must not replace what the real server holds.
+program.hook("preAction", (_, command) => {
+  const namesBoth = command.getOptionValueSource("data") === "cli" && process.env.DATABASE_URL?.trim();
+  if (namesBoth && command.name().startsWith("import-")) {
+    throw new OperatorError("Nothing was imported: --data and DATABASE_URL name different databases. Leave one out.");
+  }
+});
+
 await program.parseAsync().catch((error) => {
   if (error instanceof OperatorError) program.error(error.message);
   throw error;

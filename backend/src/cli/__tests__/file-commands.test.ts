@@ -91,7 +91,8 @@ describe("the imports", () => {
   beforeAll(async () => void (database = await createTestDatabase()));
   afterAll(() => database.remove());
 
-  const run = (...args: string[]) => cli([...args, "--data", database.dataDir], database.databaseUrl);
+  const run = (...args: string[]) =>
+    database.databaseUrl ? cli(args, database.databaseUrl) : cli([...args, "--data", database.dataDir]);
   async function withServer(work: (call: ReturnType<typeof clientOf>["call"]) => Promise<void>) {
     const env = { DATABASE_URL: database.databaseUrl, LOG_LEVEL: "silent" };
     const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir }));
@@ -134,6 +135,11 @@ describe("the imports", () => {
   it("do not fall back on the embedded database in production mode", async () => {
     const { errors } = await cli(["import-places", "velence", placesFile("Új")], "", "production");
     expect(errors).toEqual(["Nothing was imported: production mode needs DATABASE_URL."]);
+  });
+
+  it("do not choose between a data folder and DATABASE_URL", async () => {
+    const { errors } = await cli(["import-places", "velence", placesFile("Új"), "--data", "trial"], "postgres:///real");
+    expect(errors).toEqual([expect.stringContaining("--data and DATABASE_URL name different databases")]);
   });
 
   it.runIf(POSTGRES_URL)("reach a running server on PostgreSQL", () =>

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { BlankState } from "@/components/common/blank-state";
 import { Loaded } from "@/components/common/loaded";
-import { PAGE_CONTENT } from "@/components/common/page";
+import { FULL_PAGE_CONTENT } from "@/components/common/page";
 import { SessionRow } from "@/components/sessions/session-row";
 import type { ScreenProps } from "@/constants/routes";
 import { usePastSessions } from "@/hooks/sessions/useSessions";
@@ -18,7 +18,7 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
   return (
     <FlatList
       tabIndex={0}
-      contentContainerStyle={[PAGE_CONTENT, styles.list]}
+      contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
       onEndReached={loadMore}
       renderItem={({ item }) => (
@@ -37,7 +37,3 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
-});

@@ -46,7 +46,7 @@ async function eraseTraces(): Promise<void> {
 }
 
 /** Deletes the account on the server and then on the phone, which also stops a recording of the user's. */
-export async function deleteAccount(): Promise<void> {
+export async function eraseAccount(): Promise<void> {
   const userId = currentUserId();
   await request("deleteMe", {}, userId);
   await leave((db) => deleteUser(db, userId));

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
 import { useOnline } from "@/hooks/common/useOnline";
-import { deleteAccount } from "@/services/account";
+import { eraseAccount } from "@/services/account";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
 import { Notice } from "../common/notice";
@@ -14,7 +14,7 @@ export function DeleteAccountButton(): ReactElement {
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const deletion = useMutation({
-    mutationFn: deleteAccount,
+    mutationFn: eraseAccount,
     onSuccess: () => showMessage(t("account.delete.done")),
     onSettled: () => setAsking(false),
   });

@@ -13,7 +13,7 @@ interface Props {
 export function Page({ children, footer }: Props): ReactElement {
   return (
     <KeyboardAvoidingView style={styles.fill} behavior="padding" keyboardVerticalOffset={useHeaderHeight()}>
-      <ScrollView contentContainerStyle={[PAGE_CONTENT, styles.grow]} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <ScrollView contentContainerStyle={FULL_PAGE_CONTENT} keyboardShouldPersistTaps="handled" tabIndex={0}>
         {children}
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
@@ -40,3 +40,5 @@ const styles = StyleSheet.create({
 
 /** For a list that scrolls by itself, so that it lines up with a `Page`. */
 export const PAGE_CONTENT = styles.content;
+/** The same, at least as tall as the screen, so that an empty state is centred. */
+export const FULL_PAGE_CONTENT = [styles.content, styles.grow];

@@ -119,7 +119,7 @@ describe("deleting the account", () => {
   test("wipes the user, even with a reply on its way, and stops the task", async () => {
     await require("../server-data").fetchAndKeep("listCoupons", {}, app.currentUserId());
     for (const name of ["velence-bike.gpx", "certificate.png", "font.ttf"]) mockCache.add(name);
-    duringNext("uploadSession", () => app.deleteAccount());
+    duringNext("uploadSession", () => app.eraseAccount());
     await app.sync();
 
     expect([app.currentUserId(), tablesWithRows(), phone.keychain.size]).toEqual(["local", [], 0]);
@@ -130,14 +130,14 @@ describe("deleting the account", () => {
 
   test("is completed at the next launch if its reply was lost", async () => {
     failOnce("deleteMe", "lostReply");
-    await expect(app.deleteAccount()).rejects.toMatchObject({ kind: "unreachable" });
+    await expect(app.eraseAccount()).rejects.toMatchObject({ kind: "unreachable" });
     app = await launchOnline(server);
     expect([app.currentUserId(), tablesWithRows(), phone.gpsRunning]).toEqual(["local", [], false]);
   });
 
   test("that never reached the server costs nothing, also when the sign-in lapses later", async () => {
     failOnce("deleteMe", "down");
-    await expect(app.deleteAccount()).rejects.toMatchObject({ kind: "unreachable" });
+    await expect(app.eraseAccount()).rejects.toMatchObject({ kind: "unreachable" });
     await visitor.call("signOut", { body: heldRefreshToken() });
     await app.sync();
     expect([app.currentUserId(), syncStates().length]).toEqual(["local", 2]);

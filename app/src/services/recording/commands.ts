@@ -6,6 +6,7 @@ import { deleteTourIfEmpty } from "@/data/tours";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
 import { activeTourId } from "../tours/active-tour";
 import { giveCues } from "./cues";
+import { forgetEvidence } from "./fix-clock";
 import { receiveFixes, storeWaitingFixes } from "./intake";
 import { inTurn, lastSignMs, type OpenSession, ownSession, recordingSession } from "./open-sessions";
 import { RecordingError } from "./recording-error";
@@ -28,6 +29,7 @@ function command<T>(work: (own: OpenSession | undefined) => Promise<T>): Promise
 /** The source starts first: if it cannot, nothing claims to be recording. */
 async function record(rig: Rig, store: (nowMs: number) => Promise<void>): Promise<void> {
   const nowMs = rig.clock.now();
+  forgetEvidence();
   await startSource(rig);
   try {
     // The phone has changed hands, and its new holder's way must not go into another's session.

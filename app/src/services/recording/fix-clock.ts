@@ -32,6 +32,17 @@ export function foundSkew(): Skew | null {
   return found;
 }
 
+/** Whether the last batch disagreed with `fixClock`, and it is too early to say why. */
+export function isClockInDoubt(): boolean {
+  return evidence.length > 0;
+}
+
+/** Call at Start and Resume, which earlier fixes must neither date nor join. */
+export function forgetEvidence(): void {
+  evidence = [];
+  found = null;
+}
+
 /** Call as a batch arrives. Returns it, and on finding a skew the batches before it too, which may have been refused. */
 export function compareClocks(batch: ReportedFix[]): ReportedFix[] {
   if (batch.length === 0) return batch;

@@ -2,7 +2,7 @@ import { MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
 import { sleep } from "@/utils/sleep";
 import type { ReportedFix } from "../location/fix-source";
 import { giveCues } from "./cues";
-import { foundSkew } from "./fix-clock";
+import { foundSkew, isClockInDoubt } from "./fix-clock";
 import { findHoles, type Hole, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
 import {
   inTurn,
@@ -60,6 +60,8 @@ async function takeIn(batch: ReportedFix[]): Promise<void> {
   }
   if (session.row.state !== "recording") return;
   if (hole?.kind === "interrupted") return haltSession(session, "interrupted");
+  // A Start or Resume that the wrong clock dated only seems to lie hours back.
+  if (hole && (session.row.lastFixMs ?? 0) < resumedAtMs(session) && isClockInDoubt()) return;
   const sinceMs = await idleSinceMs(session, hole?.toMs ?? lastSignMs(session));
   if (sinceMs !== null) await haltSession(session, "idle", sinceMs);
 }

@@ -86,6 +86,29 @@ test.each([-HOUR, HOUR])(
   },
 );
 
+test("a clock that was a day fast, and is put right between two sessions, does not stop the second", async () => {
+  await startWithError(24 * HOUR);
+  await walk(0, 300, 1);
+  await app.finish();
+  await wait(HOUR);
+  setClockError(0);
+  await app.startRecording({ lakeId: "velence", mode: "walk" });
+  await walk(300, 300, 1);
+
+  expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
+});
+
+test("fixes from before a Discard neither date nor join the next session", async () => {
+  await startWithError(HOUR);
+  await walk(0, 3, 1);
+  await app.discardRecording();
+  await wait(24 * HOUR);
+  await app.startRecording({ lakeId: "velence", mode: "walk" });
+  await walk(300, 300, 1);
+
+  expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
+});
+
 test("a runtime that lives for one batch knows the clock's error already", async () => {
   await startWithError(-HOUR);
   await walk(0, 300);

@@ -30,6 +30,10 @@ export function takePoints(
   if (Math.max(pointCount, upload.pointCount) > MAX_POINTS_PER_SESSION) {
     throw new Refusal("too_many_points", `A session holds at most ${MAX_POINTS_PER_SESSION} points.`);
   }
+  // Another phone went on with it, and this one's pauses would leave those points uncounted for good.
+  if (upload.state === "finished" && pointCount > upload.pointCount) {
+    throw new Refusal("session_conflict", `The session already has ${pointCount} points, not ${upload.pointCount}.`);
+  }
   const hasNoMore = upload.state === "finished" && upload.fromSeq === held.nextSeq && upload.points.length === 0;
   if (hasNoMore && pointCount < upload.pointCount) {
     throw new Refusal("points_missing", `The session should have ${upload.pointCount} points, and has ${pointCount}.`);

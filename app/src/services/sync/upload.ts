@@ -16,10 +16,12 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
   // The name may have been edited since the round began, and a certificate keeps the one that the server holds.
   if (finished) await pushProfile(userId);
   const { status, nextSeq, records } = await request("uploadSession", { body }, userId);
-  const advance = (db: Db): Promise<void> => updateSession(db, session.key, { nextUploadSeq: nextSeq });
+  // Points that the server holds beyond those sent may be another phone's.
+  const nextUploadSeq = Math.min(nextSeq, (body.points.at(-1)?.seq ?? body.fromSeq - 1) + 1);
+  const advance = (db: Db): Promise<void> => updateSession(db, session.key, { nextUploadSeq });
 
   if (status === "receiving") {
-    if (nextSeq === body.fromSeq)
+    if (nextUploadSeq === body.fromSeq)
       throw new CallFailure("refused", { code: "points_missing", message: "No point was taken." });
     await writeAs(userId, advance);
     return true;
@@ -48,11 +50,11 @@ async function sendAsAnother(userId: string, sessionKey: number): Promise<void> 
     // The pull that brought the other version passed it over.
     await putProfile(db, { userId, syncCursor: 0 });
   });
-  await uploadSession(userId, id);
+  await uploadSession(userId, id, { mayHaveForked: false });
 }
 
 /** Sends what the server lacks of a session. A refusal of it is stored with the session, and is not thrown. */
-export async function uploadSession(userId: string, sessionId: string): Promise<void> {
+export async function uploadSession(userId: string, sessionId: string, { mayHaveForked = true } = {}): Promise<void> {
   for (let more = true; more;) {
     const next = await read((db) => readNextUpload(db, sessionId));
     if (!next) return;
@@ -60,7 +62,7 @@ export async function uploadSession(userId: string, sessionId: string): Promise<
       more = await sendChunk(userId, next);
     } catch (error) {
       if (!isObjection(error)) throw error;
-      const hasForked = error.code === "session_conflict" && next.body.state === "finished" && next.body.fromSeq > 0;
+      const hasForked = mayHaveForked && error.code === "session_conflict" && next.body.state === "finished";
       if (hasForked) return sendAsAnother(userId, next.session.key);
       const { code = "invalid_request", message } = error;
       await writeAs(userId, (db) => markUploaded(db, next.session, { code, message }));

@@ -56,10 +56,18 @@ async function pull(userId: string): Promise<void> {
   }
 }
 
+/** Call before sending anything: each change moves the server's cursor on, and would hide that it had gone back. */
+async function checkForRestore(userId: string): Promise<void> {
+  const since = (await read((db) => getProfile(db, userId)))?.syncCursor ?? 0;
+  if (since === 0 || (await request("pull", { query: { since } }, userId)).cursor >= since) return;
+  await writeAs(userId, async (db) => {
+    await markAllUnsynced(db, userId);
+    await putProfile(db, { userId, syncCursor: 0 });
+  });
+}
+
 /** Sends what the phone has and takes what the server has. It can be cut off anywhere, and run again. */
 export async function syncRound(userId: string, retryRefused: boolean): Promise<void> {
-  // Read at one moment, so that a tour started during the round cannot overtake the abandoning of the one before.
-  const outbox = await read((db) => readOutbox(db, userId));
   const faults: unknown[] = [];
   /** Says whether it went through. A request that the server cannot handle must not hold up all the others for good. */
   const attempt = (work: Promise<void>): Promise<boolean> =>
@@ -77,6 +85,10 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
     }
   };
 
+  const waiting = await read((db) => readOutbox(db, userId));
+  if (Object.values(waiting).some((list) => list.length > 0)) await attempt(checkForRestore(userId));
+  // Read at one moment, so that a tour started during the round cannot overtake the abandoning of the one before.
+  const outbox = await read((db) => readOutbox(db, userId));
   await attempt(pushProfile(userId));
   for (const id of outbox.discardIds) {
     const acknowledge = (db: Db): Promise<void> => deleteDiscard(db, id);

@@ -124,8 +124,8 @@ describe("against the real server", () => {
     for (let rounds = 0; app.failure() && rounds < 20; rounds++) await app.sync();
 
     expect([...lost]).toEqual([
-      ...["refreshTokens", "updateMe", "discardSession", "abandonTour"],
-      ...['uploadSession "fromSeq":0', 'uploadSession "fromSeq":5000', "pull", "getMe", "listLakes"],
+      ...["refreshTokens", "pull", "updateMe", "discardSession", "abandonTour"],
+      ...['uploadSession "fromSeq":0', 'uploadSession "fromSeq":5000', "getMe", "listLakes"],
     ]);
     network.fault = () => undefined;
     const { user, sessions, tours, medals, certificates, coupons } = await expectInStep(server, email);

@@ -1,5 +1,5 @@
 import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
-import { and, count, eq, gte, inArray, ne, sql } from "drizzle-orm";
+import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
 import { discards, fixes, type Session, sessions, tours } from "./schema";
@@ -53,6 +53,27 @@ export async function hasUnsyncedFinish(db: Db, userId: string, tourId?: string)
   return found.length > 0;
 }
 
+/**
+ * The tour of a refused session, if this phone has completed it and begun the next. The server takes it for active, and
+ * would merge the next into it. So it is told to abandon the tour, which the session can still complete.
+ */
+export async function overtakenTourOf(db: Db, sessionId: string): Promise<string | null> {
+  const [refused] = await db
+    .select({ key: sessions.key, userId: sessions.userId, tourId: tours.id, circuit })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(and(eq(sessions.id, sessionId), eq(sessions.syncState, "refused"), eq(tours.status, "completed")));
+  if (!refused) return null;
+  const isLater = and(eq(sessions.userId, refused.userId), gt(sessions.key, refused.key), eq(sessions.restored, false));
+  const onNextTour = await db
+    .select({ key: sessions.key })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(and(isLater, eq(circuit, refused.circuit), ne(tours.id, refused.tourId)))
+    .limit(1);
+  return onNextTour.length > 0 ? refused.tourId : null;
+}
+
 type PointRow = [number, number, number, number, number | null, number | null, 0 | 1];
 
 async function listPoints(db: Db, sessionKey: number, fromSeq: number): Promise<TrackPoint[]> {
@@ -87,9 +108,10 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
   const { sessions: session, tours: tour } = found;
   const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, nextUploadSeq: fromSeq } = session;
   const { lakeId, mode } = tour;
+  const abandoned = tour.status === "abandoned" || (await overtakenTourOf(db, id)) !== null;
   const body = {
     ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, fromSeq },
-    tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned: tour.status === "abandoned" },
+    tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned },
     pauses: await listPauses(db, key),
     points: await listPoints(db, key, fromSeq),
   };

@@ -4,7 +4,7 @@ import { isObjection, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, markAllUnsynced, readOutbox } from "@/data/outbox";
+import { deleteDiscard, markAllUnsynced, overtakenTourOf, readOutbox } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
@@ -96,15 +96,18 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   }
   // On these, a later tour would be merged into the one that the server still takes for active.
   const heldUp = new Set<string>();
-  for (const { id, circuit } of outbox.abandonedTours) {
+  const abandon = async (id: string, circuit: string): Promise<void> => {
     const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
     const reply = request("abandonTour", { params: { id } }, userId);
     if (!(await attempt(carryOut(userId, reply, acknowledge)))) heldUp.add(circuit);
-  }
+  };
+  for (const { id, circuit } of outbox.abandonedTours) await abandon(id, circuit);
   await closeLeftOpen();
   for (const { id, circuit, refusal } of outbox.sessions) {
     const isDue = !refusal || retryRefused || PASSING_REFUSALS.includes(refusal.code);
     if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
+    const overtakenId = await read((db) => overtakenTourOf(db, id));
+    if (overtakenId) await abandon(overtakenId, circuit);
   }
 
   await attempt(pull(userId));

@@ -8,6 +8,10 @@ import { FULL_PAGE_CONTENT } from "@/components/common/page";
 import type { ScreenProps } from "@/constants/routes";
 import { useCertificates } from "@/hooks/certificate/useCertificates";
 
+/** Each row has a drawn scene, so far fewer are kept ready than a list would by default. */
+const ROWS_IN_VIEW = 5;
+const SCREENS_DRAWN = 3;
+
 export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">): ReactElement {
   const { t } = useTranslation();
   const query = useCertificates();
@@ -16,6 +20,8 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
       tabIndex={0}
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
+      initialNumToRender={ROWS_IN_VIEW}
+      windowSize={SCREENS_DRAWN}
       keyExtractor={({ tourId }) => tourId}
       renderItem={({ item }) => (
         <CertificateRow

@@ -23,12 +23,20 @@ export function overlap(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-/** Whether the line from `a` to `b` passes through the box. */
-export function crosses(box: Box, a: Offset, b: Offset): boolean {
-  const [across, down] = [b.x - a.x, b.y - a.y];
-  if (!overlap(box, boxAround(between(a, b, 0.5), Math.abs(across), Math.abs(down)))) return false;
-  const offLine = across * (box.y + box.height / 2 - a.y) - down * (box.x + box.width / 2 - a.x);
-  return 2 * Math.abs(offLine) < Math.abs(across) * box.height + Math.abs(down) * box.width;
+/** Whether the ring's line passes through the box. It runs at each frame of a pan, so it allocates nothing. */
+export function crossesBox(ring: readonly Offset[], { x, y, width, height }: Box): boolean {
+  const right = x + width;
+  const bottom = y + height;
+  for (let index = 0, a = ring[ring.length - 1]; index < ring.length; a = ring[index++]) {
+    const b = ring[index];
+    if ((a.x <= x && b.x <= x) || (a.x >= right && b.x >= right)) continue;
+    if ((a.y <= y && b.y <= y) || (a.y >= bottom && b.y >= bottom)) continue;
+    const across = b.x - a.x;
+    const down = b.y - a.y;
+    const offLine = across * (y + height / 2 - a.y) - down * (x + width / 2 - a.x);
+    if (2 * Math.abs(offLine) < Math.abs(across) * height + Math.abs(down) * width) return true;
+  }
+  return false;
 }
 
 export function encloses(outer: Box, inner: Box): boolean {

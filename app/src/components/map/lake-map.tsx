@@ -61,11 +61,13 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
   const control = useCamera({ size, frame: frame ?? wholeLake, position, follow });
   const { camera } = control;
 
+  // A map that has only just appeared is at rest already.
+  const [firstCamera] = useState(camera);
   useEffect(() => {
     if (!onSettle) return;
-    const timer = setTimeout(() => onSettle({ camera, size }), SETTLE_MS);
+    const timer = setTimeout(() => onSettle({ camera, size }), camera === firstCamera ? 0 : SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [camera, size, onSettle]);
+  }, [camera, firstCamera, size, onSettle]);
 
   // Google's map on iOS keeps showing a line whose points are taken away, so such a line is unmounted.
   const drawable = [...circuit, ...lines].filter((line) => line.points.length > 1);

@@ -9,6 +9,9 @@ const HARMLESS_SKEW_MS = 10_000;
 /** Late batches come in a bunch, and a stale fix comes once. Only another clock stays off by the same amount. */
 const STEADY = { withinMs: 2000, forMs: 5000, batches: 3 };
 
+/** Another clock shows itself within a few batches. Once they stop coming, there is nothing more to wait for. */
+const DOUBT_MS = 30_000;
+
 export interface Skew {
   /** How far the fixes' clock is ahead of the phone's. */
   aheadMs: number;
@@ -34,7 +37,8 @@ export function foundSkew(): Skew | null {
 
 /** Whether the last batch disagreed with `fixClock`, and it is too early to say why. */
 export function isClockInDoubt(): boolean {
-  return evidence.length > 0;
+  const last = evidence.at(-1);
+  return last !== undefined && clock.now() + last.aheadMs - last.sinceMs < DOUBT_MS;
 }
 
 /** Call at Start and Resume, which earlier fixes must neither date nor join. */

@@ -1,4 +1,5 @@
 import { AppState } from "react-native";
+import { isClockInDoubt } from "./fix-clock";
 import { findHoles, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
 import { looksInterrupted, storeWaitingFixes } from "./intake";
 import { inTurn, lastSignMs, markStale, type OpenSession, recordingSession } from "./open-sessions";
@@ -32,7 +33,8 @@ async function inspect(waited: boolean): Promise<boolean> {
 
   checkedAtMs = session.rig.clock.now();
   const interrupted = findHoles(session, [checkedAtMs])[0]?.kind === "interrupted";
-  const sinceMs = await idleSinceMs(session, checkedAtMs);
+  // A clock that has just been set forward only seems to have left the last movement hours behind.
+  const sinceMs = isClockInDoubt() ? null : await idleSinceMs(session, checkedAtMs);
   if (!waited) return interrupted || sinceMs !== null;
   if (interrupted) await haltSession(session, "interrupted");
   else if (sinceMs !== null) await haltSession(session, "idle", sinceMs);

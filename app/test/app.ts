@@ -60,9 +60,10 @@ export function launchHeadless() {
     store,
     /** Finishes the open session, and gives its id. */
     async finish(cutAtMs?: number) {
-      const { sessionId } = store.get(atoms.openRecordingAtom);
-      await finished(this.finishRecording(sessionId, cutAtMs));
-      return sessionId;
+      const { sessionKey } = store.get(atoms.openRecordingAtom);
+      const [{ id }] = rows(`select id from sessions where key = ${sessionKey}`);
+      await finished(this.finishRecording(sessionKey, cutAtMs));
+      return id;
     },
     /** What the screens would show, by the start of its atom's name: "openRecording", "liveReading" and so on. */
     shown: (part: string) => store.get(atoms[`${part}Atom`]),

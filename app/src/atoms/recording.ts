@@ -17,7 +17,7 @@ export type RecordingNotice =
   | { kind: "continued"; atMs: number };
 
 export interface OpenRecording {
-  sessionId: string;
+  sessionKey: number;
   tourId: string;
   lakeId: LakeId;
   mode: Mode;

@@ -23,7 +23,7 @@ export type StackRoutes = {
   Missing: { lakeId: LakeId; mode: Mode };
   Recording: undefined;
   EndEarlier: undefined;
-  Summary: { sessionId: string };
+  Summary: { sessionKey: number };
   Sessions: undefined;
 
   EditProfile: undefined;

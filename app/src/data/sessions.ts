@@ -2,7 +2,7 @@ import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
-import { discards, type Session, sessions, tours } from "./schema";
+import { coupons, discards, medalAwards, type Session, sessions, tours } from "./schema";
 
 export interface SessionOnLake extends Session {
   lakeId: LakeId;
@@ -21,6 +21,11 @@ function selectSessions(db: Db, condition: SQL | undefined, limit = -1): Promise
 
 export async function getSession(db: Db, userId: string, id: string): Promise<SessionOnLake | null> {
   return (await selectSessions(db, and(eq(sessions.id, id), eq(sessions.userId, userId))))[0] ?? null;
+}
+
+/** For a screen that stays open: a sync can change a session's id, but not its key. */
+export async function getSessionByKey(db: Db, userId: string, key: number): Promise<SessionOnLake | null> {
+  return (await selectSessions(db, and(eq(sessions.key, key), eq(sessions.userId, userId))))[0] ?? null;
 }
 
 /** Those that this phone is recording or has paused: at most one for each user. */
@@ -62,6 +67,14 @@ export async function reviseSession(db: Db, key: number, changes: Partial<Sessio
     .update(sessions)
     .set({ ...changes, syncState: "local", refusal: null, revision: sql`${sessions.revision} + 1` })
     .where(eq(sessions.key, key));
+}
+
+/** To the server it is then a session that it has never seen. The awards that it earned stay its own. */
+export async function renameSession(db: Db, session: Session, id: string): Promise<void> {
+  await updateSession(db, session.key, { id, nextUploadSeq: 0 });
+  for (const awards of [medalAwards, coupons]) {
+    await db.update(awards).set({ sessionId: id }).where(eq(awards.sessionId, session.id));
+  }
 }
 
 /** Deletes it with all that it holds, and leaves a tombstone. */

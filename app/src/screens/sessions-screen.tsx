@@ -22,7 +22,7 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
       data={query.data}
       onEndReached={loadMore}
       renderItem={({ item }) => (
-        <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionId: item.id })} />
+        <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionKey: item.key })} />
       )}
       ListEmptyComponent={
         <Loaded query={query}>

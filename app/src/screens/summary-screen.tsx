@@ -22,7 +22,7 @@ import { type SessionSummary, useSessionPath, useSessionSummary } from "@/hooks/
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const { t } = useTranslation();
-  const query = useSessionSummary(route.params.sessionId);
+  const query = useSessionSummary(route.params.sessionKey);
   return (
     <Page footer={query.data !== undefined && <WaysOn tour={query.data?.tour} />}>
       <Loaded query={query}>

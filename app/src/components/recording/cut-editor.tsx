@@ -27,7 +27,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
   const formats = useFormats();
   const { colors } = useTrailTheme();
   const lake = useLakes()[recording.lakeId];
-  const finish = useFinish(recording.sessionId);
+  const finish = useFinish(recording.sessionKey);
   const [cutMs, setCutMs] = useState(suggestion?.timeMs ?? toMs);
 
   const whole = useMemo(() => options.previewAt(toMs), [options, toMs]);

@@ -15,12 +15,12 @@ import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
 
 interface Props {
-  sessionId: string;
+  sessionKey: number;
   onDismiss: () => void;
 }
 
 /** Recording goes on beneath it, so a press in a pocket costs nothing. */
-export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
+export function FinishSheet({ sessionKey, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<"finishing" | "discarding">("finishing");
   const discard = useDiscard();
@@ -28,7 +28,7 @@ export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
   return (
     <Sheet visible title={t(`recording.${step}.title`)} onDismiss={onDismiss}>
       {step === "finishing" ? (
-        <WaysToFinish sessionId={sessionId} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
+        <WaysToFinish sessionKey={sessionKey} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
       ) : (
         <Confirmation
           destructive
@@ -44,13 +44,13 @@ export function FinishSheet({ sessionId, onDismiss }: Props): ReactElement {
   );
 }
 
-function WaysToFinish({ sessionId, onDismiss, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
+function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const reading = useLiveReading();
   const suggestion = useEndOptions().data?.suggestion;
-  const finish = useFinish(sessionId);
+  const finish = useFinish(sessionKey);
   const endEarlier = useCommand(async () => {
     onDismiss();
     await pauseRecording();

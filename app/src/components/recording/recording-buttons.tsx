@@ -32,7 +32,7 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
         <ActionButton {...look} {...toggle} />
         <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => setFinishing(true)} />
       </TapGuard>
-      {finishing && <FinishSheet sessionId={recording.sessionId} onDismiss={() => setFinishing(false)} />}
+      {finishing && <FinishSheet sessionKey={recording.sessionKey} onDismiss={() => setFinishing(false)} />}
       <LocationQuestions gate={resume} />
     </>
   );

@@ -4,11 +4,11 @@ import { discardRecording, finishRecording } from "@/services/recording/commands
 import { useCommand } from "./useCommand";
 
 /** Leads to the summary, with only Home behind it: there is no recording to go back to. */
-export function useFinish(sessionId: string): UseMutationResult<void, Error, { cutAtMs?: number }> {
+export function useFinish(sessionKey: number): UseMutationResult<void, Error, { cutAtMs?: number }> {
   const navigation = useNavigation();
   return useCommand(async ({ cutAtMs }) => {
-    await finishRecording(sessionId, cutAtMs);
-    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionId } }] });
+    await finishRecording(sessionKey, cutAtMs);
+    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] });
   });
 }
 

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryR
 import { type Earned, earnedBy } from "@/data/awards";
 import { read } from "@/data/database";
 import type { Tour } from "@/data/schema";
-import { getSession, listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
+import { getSessionByKey, listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
 import { getTour } from "@/data/tours";
 import { sessionPath } from "@/services/session-track";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../storage/useStoredQuery";
@@ -16,9 +16,9 @@ export interface SessionSummary {
 }
 
 /** Null if the user has no such session. */
-export function useSessionSummary(sessionId: string): UseQueryResult<SessionSummary | null> {
-  return useStoredQuery(["summary", sessionId], async (db, userId) => {
-    const session = await getSession(db, userId, sessionId);
+export function useSessionSummary(sessionKey: number): UseQueryResult<SessionSummary | null> {
+  return useStoredQuery(["summary", sessionKey], async (db, userId) => {
+    const session = await getSessionByKey(db, userId, sessionKey);
     const tour = session && (await getTour(db, session.tourId));
     return session && tour ? { session, tour, earned: await earnedBy(db, session) } : null;
   });

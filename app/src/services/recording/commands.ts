@@ -90,9 +90,9 @@ export async function pauseRecording(): Promise<void> {
 }
 
 /** Makes the session and its awards final. With `cutAtMs`, everything after that moment is deleted first. */
-export async function finishRecording(sessionId: string, cutAtMs?: number): Promise<void> {
+export async function finishRecording(sessionKey: number, cutAtMs?: number): Promise<void> {
   const paused = async (own: OpenSession | undefined): Promise<OpenSession | undefined> => {
-    if (own?.row.id !== sessionId) return undefined;
+    if (own?.row.key !== sessionKey) return undefined;
     await pause(own);
     return own;
   };

@@ -33,10 +33,10 @@ function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[
 }
 
 function viewOf(session: OpenSession, track: LiveTrack, shown: RecordingView | null): RecordingView {
-  const { id, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
+  const { key: sessionKey, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
   const state = session.row.state === "recording" ? "recording" : "paused";
-  const recording: OpenRecording = { sessionId: id, tourId, lakeId, mode, state, startedAtMs, notice, saveFailed };
-  const last = shown?.recording.sessionId === id ? shown : null;
+  const recording: OpenRecording = { sessionKey, tourId, lakeId, mode, state, startedAtMs, notice, saveFailed };
+  const last = shown?.recording.sessionKey === sessionKey ? shown : null;
 
   const fresh = readingOf(session, track);
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.

@@ -5,7 +5,8 @@ import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
 import { markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
 import { putProfile } from "@/data/profiles";
-import { updateSession } from "@/data/sessions";
+import type { Session } from "@/data/schema";
+import { renameSession, updateSession } from "@/data/sessions";
 import { refreshStoredData } from "../stored-data";
 import { pushProfile } from "./profile";
 import { storeRecords } from "./records";
@@ -43,10 +44,10 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
  * A phone that was set up from a backup can go on with a session that went on differently on the old phone. Both
  * versions are kept: this one gets a new id, and the time that they share counts once.
  */
-async function sendAsAnother(userId: string, sessionKey: number): Promise<void> {
+async function sendAsAnother(userId: string, session: Session): Promise<void> {
   const id = uuid.v4();
   await writeAs(userId, async (db) => {
-    await updateSession(db, sessionKey, { id, nextUploadSeq: 0 });
+    await renameSession(db, session, id);
     // The pull that brought the other version passed it over.
     await putProfile(db, { userId, syncCursor: 0 });
   });
@@ -63,7 +64,7 @@ export async function uploadSession(userId: string, sessionId: string, { mayHave
     } catch (error) {
       if (!isObjection(error)) throw error;
       const hasForked = mayHaveForked && error.code === "session_conflict" && next.body.state === "finished";
-      if (hasForked) return sendAsAnother(userId, next.session.key);
+      if (hasForked) return sendAsAnother(userId, next.session);
       const { code = "invalid_request", message } = error;
       await writeAs(userId, (db) => markUploaded(db, next.session, { code, message }));
       return void refreshStoredData();

@@ -65,8 +65,8 @@ test("double taps do no harm, and each change is announced once", async () => {
   await travel(alongRoute({ lengthM: 100 }));
   await twice(app.pauseRecording);
   await twice(app.resumeRecording);
-  const { sessionId } = app.shown("openRecording");
-  await twice(() => app.finishRecording(sessionId));
+  const { sessionKey } = app.shown("openRecording");
+  await twice(() => app.finishRecording(sessionKey));
 
   expect(rows("select state from sessions")).toEqual([{ state: "finished" }]);
   expect(rows("select * from tours")).toHaveLength(1);
@@ -101,7 +101,7 @@ describe("fixes", () => {
     const walk = alongRoute({ lengthM: 300 });
     await travel(walk.slice(0, 100));
     jest.setSystemTime(walk[199].timeMs);
-    const finishing = app.finishRecording(app.shown("openRecording").sessionId);
+    const finishing = app.finishRecording(app.shown("openRecording").sessionKey);
     await wait(500);
     await deliver(walk.slice(100));
     await finished(finishing);

@@ -63,19 +63,19 @@ test("a kill at any statement of Finish leaves all of its awards or none", async
   await ride({ intervalSeconds: 10 });
   await app.pauseRecording();
   await wait(2000);
-  const { sessionId } = app.shown("openRecording");
+  const { sessionKey } = app.shown("openRecording");
 
   let kills = 0;
   for (let state = "paused"; state === "paused"; state = rows("select state from sessions")[0].state) {
     expect(awards()).toEqual([0, 0, 0]);
     let writes = kills++;
     phone.sqlite.before = (sql) => !sql.startsWith("select") && writes-- === 0 && killApp();
-    void app.finishRecording(sessionId);
+    void app.finishRecording(sessionKey);
     await idle();
     phone.sqlite.before = null;
     app = await launchApp();
   }
-  await app.finishRecording(sessionId);
+  await app.finishRecording(sessionKey);
 
   expect(kills).toBeGreaterThan(8);
   expect(awards()).toEqual([5, 1, 1]);
@@ -116,11 +116,11 @@ test("End earlier undoes what the removed part earned", async () => {
 
 test("Discard leaves only a tombstone, and keeps a tour that has other sessions", async () => {
   await ride({ lengthM: 4000 });
-  const { sessionId } = app.shown("openRecording");
+  const [{ id }] = rows("select id from sessions");
   await app.discardRecording();
 
   expect(["tours", "sessions", "fixes", "checkpoints", "medal_awards"].map(count)).toEqual([0, 0, 0, 0, 0]);
-  expect(rows("select session_id from discards")).toEqual([{ session_id: sessionId }]);
+  expect(rows("select session_id from discards")).toEqual([{ session_id: id }]);
   expect(phone.registeredTasks.size).toBe(0);
 
   await ride({ lengthM: 1000 });

@@ -52,7 +52,15 @@ test("so are they if the backup is older than the session's first upload", async
   phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
   setOnline(false);
   app = await launchOnline(server);
+  const { sessionKey } = app.shown("openRecording");
   await app.record({ fromM: 5000, lengthM: 3000 });
   await app.reconnect();
   expect((await expectInStep(server, email)).tours[0].km).toBeCloseTo(5, 0);
+
+  // The summary may be on screen all the while.
+  const summary = await app.read(async (db) => {
+    const session = await require("@/data/sessions").getSessionByKey(db, app.currentUserId(), sessionKey);
+    return { ...session, ...(await require("@/data/awards").earnedBy(db, session)) };
+  });
+  expect([Math.round(summary.distanceM / 1000), summary.medalIds]).toEqual([4, ["velence-1"]]);
 });

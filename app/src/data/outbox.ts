@@ -2,6 +2,7 @@ import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@la
 import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
+import { putProfile } from "./profiles";
 import { discards, fixes, type Session, sessions, tours } from "./schema";
 
 export interface Outbox {
@@ -126,8 +127,9 @@ export async function markUploaded(db: Db, { key, revision }: Session, refusal: 
     .where(and(eq(sessions.key, key), eq(sessions.revision, revision)));
 }
 
-/** For a session that the server still holds, this costs one request without points. */
-export async function markAllUnsynced(db: Db, userId: string): Promise<void> {
+/** Has everything sent and pulled again. A session that the server still holds costs one request without points. */
+export async function syncAfresh(db: Db, userId: string): Promise<void> {
+  await putProfile(db, { userId, syncCursor: 0 });
   await db
     .update(sessions)
     .set({ syncState: "local", refusal: null })

@@ -2,7 +2,7 @@ import type { Language } from "@lake-trail/core/contracts";
 import { request } from "@/api/request";
 import { dropTokens, saveTokens, signInEnded } from "@/api/tokens";
 import { LOCAL_USER_ID } from "@/atoms/user";
-import { deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
+import { adoptLostAccount, deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
 import { type Db, read, write } from "@/data/database";
 import { getProfile } from "@/data/profiles";
 import { putSetting } from "@/data/settings";
@@ -20,10 +20,13 @@ export async function requestCode(email: string, language: Language): Promise<vo
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
+  // First, since a failure after the next call would cost the code.
+  await wipeDeletedAccounts();
   const { user, ...tokens } = await request("verifyCode", { body: { email, code } });
   await saveTokens(tokens);
   await setCurrentUser(user.id, async (db) => {
     await putSetting(db, "lapsedEmail", "");
+    await adoptLostAccount(db, user);
     await storeServerProfile(db, user);
   });
 }

@@ -5,6 +5,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import { certificates, coupons, discardedSessions, medals, mergedTours, sessions, tours, users } from "../db/schema";
 import { existing } from "./accounts";
 import type { Context } from "./context";
+import { cursorFor, revisionAt } from "./cursors";
 
 export const VERIFY_PATH = "/verify";
 
@@ -72,10 +73,9 @@ export function sessionRecords(
 /** A page is a range of revisions. A row that changes meanwhile gets a later one, and so comes with a later page. */
 export async function pull(context: Context, userId: string, cursor: number): Promise<PullReply> {
   const { db } = context;
+  const since = await revisionAt(context, userId, cursor);
   const [user] = await db.select({ revision: users.revision }).from(users).where(eq(users.id, userId));
   const newest = existing(user).revision;
-  // A cursor from the future means that the database was restored from a backup.
-  const since = cursor > newest ? 0 : cursor;
 
   const [lastOfPage] = await db
     .select({ revision: sessions.revision })
@@ -96,5 +96,5 @@ export async function pull(context: Context, userId: string, cursor: number): Pr
     certificates: onPage(certificates),
     coupons: onPage(coupons),
   });
-  return { records, cursor: until, more: until < newest };
+  return { records, cursor: until === since ? cursor : await cursorFor(context, userId, until), more: until < newest };
 }

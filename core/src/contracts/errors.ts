@@ -16,6 +16,7 @@ const ERROR_STATUS = {
   too_many_invitees: 409,
   too_many_plans: 409,
   coupon_expired: 410,
+  cursor_unknown: 410,
   too_large: 413,
   unsupported_media_type: 415,
   fix_in_future: 422,

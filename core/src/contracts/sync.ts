@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { syncedCertificateSchema, syncedMedalSchema } from "./awards";
-import { idSchema, queryIntSchema } from "./common";
+import { idSchema } from "./common";
 import { couponSchema } from "./coupons";
 import { syncedSessionSchema, syncedTourSchema } from "./sessions";
 
@@ -26,11 +26,11 @@ export const uploadReplySchema = z.object({
 });
 export type UploadReply = z.infer<typeof uploadReplySchema>;
 
-export const pullQuerySchema = z.object({ since: queryIntSchema.default(0) });
+export const pullQuerySchema = z.object({ since: z.coerce.number<number>().pipe(z.int().min(0)).default(0) });
 
 export const pullReplySchema = z.object({
   records: recordsSchema,
-  /** The next pull's `since`. */
+  /** The next pull's `since`. It is a name, not a count: a later one may be smaller. */
   cursor: z.int(),
   more: z.boolean(),
 });

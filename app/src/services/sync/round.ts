@@ -1,10 +1,10 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
-import type { ErrorCode, SyncRecords } from "@lake-trail/core/contracts";
+import type { ErrorCode, PullReply, SyncRecords } from "@lake-trail/core/contracts";
 import { isObjection, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, markAllUnsynced, overtakenTourOf, readOutbox } from "@/data/outbox";
+import { deleteDiscard, overtakenTourOf, readOutbox, syncAfresh } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
@@ -38,32 +38,37 @@ async function carryOut(
   }
 }
 
-async function pull(userId: string): Promise<void> {
-  const start = (await read((db) => getProfile(db, userId)))?.syncCursor ?? 0;
-  for (let page = { cursor: start, more: true }; page.more;) {
-    const { records, cursor, more } = await request("pull", { query: { since: page.cursor } }, userId);
-    if (cursor === page.cursor) break;
-    // The server's database was restored from a backup, and lacks what was sent since.
-    const wentBack = cursor < page.cursor;
-    const acknowledge = async (db: Db): Promise<void> => {
-      if (wentBack) await markAllUnsynced(db, userId);
-      await putProfile(db, { userId, syncCursor: cursor });
-    };
-    await storeRecords(userId, records, { acknowledge, complete: !more });
-    if (wentBack) syncTriggers.emit("resend");
-    page = { cursor, more };
-    if (!more) void refreshServerData("getLeaderboard");
+const storedCursor = async (userId: string): Promise<number> =>
+  (await read((db) => getProfile(db, userId)))?.syncCursor ?? 0;
+
+/** Null if the server was restored from a backup. It then lacks what was sent since, which waits to be sent again. */
+async function pullPage(userId: string, since: number): Promise<PullReply | null> {
+  try {
+    return await request("pull", { query: { since } }, userId);
+  } catch (error) {
+    if (!isRefusal(error, "cursor_unknown")) throw error;
+    await writeAs(userId, (db) => syncAfresh(db, userId));
+    return null;
   }
 }
 
-/** Call before sending anything: each change moves the server's cursor on, and would hide that it had gone back. */
+async function pull(userId: string): Promise<void> {
+  for (let since = await storedCursor(userId); ;) {
+    const page = await pullPage(userId, since);
+    if (!page) return syncTriggers.emit("resend");
+    const { records, cursor, more } = page;
+    if (cursor === since) return;
+    const acknowledge = (db: Db): Promise<void> => putProfile(db, { userId, syncCursor: cursor });
+    await storeRecords(userId, records, { acknowledge, complete: !more });
+    if (!more) return void refreshServerData("getLeaderboard");
+    since = cursor;
+  }
+}
+
+/** Call before sending anything: lost sessions must go first, or a later tour is merged into one that they completed. */
 async function checkForRestore(userId: string): Promise<void> {
-  const since = (await read((db) => getProfile(db, userId)))?.syncCursor ?? 0;
-  if (since === 0 || (await request("pull", { query: { since } }, userId)).cursor >= since) return;
-  await writeAs(userId, async (db) => {
-    await markAllUnsynced(db, userId);
-    await putProfile(db, { userId, syncCursor: 0 });
-  });
+  const since = await storedCursor(userId);
+  if (since !== 0) await pullPage(userId, since);
 }
 
 /** Sends what the phone has and takes what the server has. It can be cut off anywhere, and run again. */

@@ -201,6 +201,7 @@ describe.each(SERVER_KINDS)("the %s server", (kind) => {
       [2, 1, false],
     ]);
     expect(await pull(second.cursor)).toMatchObject({ cursor: second.cursor, more: false, records: { tours: [] } });
+    await expect(pull(1)).rejects.toMatchObject({ code: "cursor_unknown" });
   });
 
   test("the leaderboard filters by mode and period, and counts shared time once", async () => {

@@ -1,4 +1,5 @@
-import { SESSIONS_PER_PULL, type SyncRecords } from "@lake-trail/core/contracts";
+import { Refusal, SESSIONS_PER_PULL, type SyncRecords } from "@lake-trail/core/contracts";
+import { randomInt } from "node:crypto";
 import { withStatus } from "./coupons";
 import { type Handlers, ownedBy, type State } from "./state";
 
@@ -22,7 +23,8 @@ export function recordsOf(state: State, userId: string, wanted: (row: any) => bo
 export function recordHandlers(state: State): Handlers {
   return {
     pull({ user, query }) {
-      const since = query.since > state.revision ? 0 : query.since;
+      const since = query.since && state.cursors.get(query.since);
+      if (since === undefined) throw new Refusal("cursor_unknown", "Pull again from 0.");
       const revisionsIn = (...tables: any[][]) =>
         ownedBy(tables.flat(), user.id)
           .map((row) => row.revision)
@@ -30,9 +32,11 @@ export function recordHandlers(state: State): Handlers {
           .sort((a, b) => a - b);
       const { tours, sessions, discards, medals, certificates, coupons } = state;
       const newest = revisionsIn(tours, sessions, discards, medals, certificates, coupons).at(-1) ?? since;
-      const cursor = revisionsIn(sessions)[SESSIONS_PER_PULL - 1] ?? newest;
-      const records = recordsOf(state, user.id, ({ revision }) => revision > since && revision <= cursor);
-      return { records, cursor, more: cursor < newest };
+      const until = revisionsIn(sessions)[SESSIONS_PER_PULL - 1] ?? newest;
+      const records = recordsOf(state, user.id, ({ revision }) => revision > since && revision <= until);
+      const cursor = until === since ? query.since : randomInt(1, 2 ** 48);
+      state.cursors.set(cursor, until);
+      return { records, cursor, more: until < newest };
     },
   };
 }

@@ -25,6 +25,8 @@ export type FakeSession = Owned<SyncedSession> & { points: TrackPoint[]; nextSeq
 export function emptyState() {
   return {
     revision: 0,
+    /** The revision that each stands for. */
+    cursors: new Map<number, number>(),
     users: [] as User[],
     deletedUserIds: new Set<string>(),
     codes: new Map<string, { code: string; sentAtMs: number; tries: number; used: boolean }>(),

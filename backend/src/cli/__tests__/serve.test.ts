@@ -1,10 +1,11 @@
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { cpSync, rmSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
+import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { clientOf } from "../../../test/client";
 import { createTestDatabase, POSTGRES_URL, type TestDatabase } from "../../../test/database";
 import { type ServerProcess, spawnServer } from "../../../test/process";
@@ -45,6 +46,7 @@ function serve(env = {}): ServerProcess {
 }
 
 const mailedCode = () => mails.at(-1).text.match(/\d{8}/)[0];
+const printedCode = (server) => server.output().match(/anna@example.com\): (\d{8})/)[1];
 
 async function signIn(url: string, readCode: () => string, email = "anna@example.com") {
   await clientOf(url).call("requestCode", { body: { email } });
@@ -55,7 +57,7 @@ async function signIn(url: string, readCode: () => string, email = "anna@example
 
 test("killed in the middle of uploads, the demo starts again and has lost and doubled nothing", async () => {
   let server = serve();
-  const tokens = await signIn(await server.url, () => server.output().match(/anna@example.com\): (\d{8})/)![1]);
+  const tokens = await signIn(await server.url, () => printedCode(server));
   const laps = [
     ride({ start: START }),
     ride({ start: "2025-06-15T07:00:00Z", tour: newTour("velence", "run"), lengthM: 14_000 }),
@@ -93,6 +95,39 @@ test("killed in the middle of uploads, the demo starts again and has lost and do
   if (!POSTGRES_URL) await expect(serve().url).rejects.toThrow(/is in use by process \d+/);
   expect(await server.kill("SIGTERM")).toBe(0);
 }, 120_000);
+
+test.skipIf(POSTGRES_URL)(
+  "a server restored from a backup refuses the cursors given out since, however much it has taken meanwhile",
+  async () => {
+    const backup = await createTestDatabase();
+    onTestFinished(() => backup.remove());
+    let server = serve();
+    const tokens = await signIn(await server.url, () => printedCode(server));
+    const phone = async () => clientOf(await server.url, tokens);
+    const pull = async (since: number) => (await phone()).call("pull", { query: { since } });
+    const addRide = async (day: number) => {
+      await upload(await phone(), ride({ start: `2025-06-${day}T07:00:00Z`, lengthM: 500 }));
+      return (await pull(0)).cursor;
+    };
+    const copyAndRestart = async (from: string, to: string) => {
+      await server.kill("SIGTERM");
+      rmSync(to, { recursive: true });
+      cpSync(from, to, { recursive: true });
+      server = serve();
+    };
+
+    const before = await addRide(14);
+    await copyAndRestart(database.dataDir, backup.dataDir);
+    const after = await addRide(15);
+    await copyAndRestart(backup.dataDir, database.dataDir);
+    await addRide(16);
+    await addRide(17);
+
+    await expect(pull(after)).rejects.toMatchObject({ code: "cursor_unknown" });
+    expect((await pull(before)).records.sessions).toHaveLength(2);
+  },
+  120_000,
+);
 
 test("mail goes by SMTP, and the log holds nothing private, not even when the database or the mail server fails", async () => {
   const { db, close } = await openDatabase(database);

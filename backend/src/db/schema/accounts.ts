@@ -1,5 +1,15 @@
 import type { NotNull } from "drizzle-orm";
-import { doublePrecision, index, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 export const users = pgTable(
   "users",
@@ -11,7 +21,7 @@ export const users = pgTable(
     nameKey: text(),
     certificateName: text(),
     createdAtMs: doublePrecision().notNull(),
-    /** Rises with each change to the user's records, and each changed row takes the new value: a pull's cursor. */
+    /** Rises with each change to the user's records, and each changed row takes the new value, by which a pull finds it. */
     revision: integer().notNull().default(0),
   },
   (table) => [index().on(table.nameKey)],
@@ -34,6 +44,13 @@ export const devices = pgTable(
     expiresAtMs: doublePrecision().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** Revisions are used again after a restore from a backup. These random names for them are not. */
+export const pullCursors = pgTable(
+  "pull_cursors",
+  { userId: ownerId(), revision: integer().notNull(), cursor: bigint({ mode: "number" }).notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.revision] }), index().on(table.cursor)],
 );
 
 /** A user who is merely missing may have been lost with a restore, so phones wipe their copy only for one of these. */

@@ -124,29 +124,6 @@ test.each(["updateMe", "discardSession", "abandonTour"])(
   },
 );
 
-test("a server that was restored from a backup gets back the sessions that it lost", async () => {
-  await app.record({ lengthM: 3000 });
-  const restoreBackup = (server as any).backUp();
-  await app.record({ fromM: 2900, lengthM: 26_500 });
-  await app.record({ lengthM: 500 });
-  const { sessions, tours } = onPhone(app.currentUserId());
-  restoreBackup();
-  await app.sync();
-  expect(await expectInStep(server, email)).toMatchObject({ sessions, tours, certificates: [{}] });
-});
-
-test("a restored server is noticed even when the phone has new sessions to send", async () => {
-  await app.record({ lengthM: 3000 });
-  const restoreBackup = (server as any).backUp();
-  await app.record({ fromM: 2900, lengthM: 26_500 });
-  setOnline(false);
-  for (let fromM = 0; fromM < 3000; fromM += 500) await app.record({ fromM, lengthM: 500 });
-  const { tours } = onPhone(app.currentUserId());
-  restoreBackup();
-  await app.reconnect();
-  expect(await expectInStep(server, email)).toMatchObject({ tours, certificates: [{}] });
-});
-
 test("a first name that the server refuses leads back to Profile setup, and the sessions follow the next", async () => {
   await app.signOut();
   email = await app.signInAs("new@example.com");

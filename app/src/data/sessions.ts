@@ -61,12 +61,30 @@ export async function updateSession(db: Db, key: number, changes: Partial<Sessio
   await db.update(sessions).set(changes).where(eq(sessions.key, key));
 }
 
+const REVISED = { syncState: "local", refusal: null, revision: sql`${sessions.revision} + 1` } as const;
+
 /** A change that the server must hear of. */
 export async function reviseSession(db: Db, key: number, changes: Partial<Session>): Promise<void> {
   await db
     .update(sessions)
-    .set({ ...changes, syncState: "local", refusal: null, revision: sql`${sessions.revision} + 1` })
+    .set({ ...changes, ...REVISED })
     .where(eq(sessions.key, key));
+}
+
+let fixTotalsUpdate: { run(values: Record<string, unknown>): Promise<unknown> } | undefined;
+
+/** The same for each batch of fixes. Built once, since building it takes longer than measuring the batch. */
+export async function reviseFixTotals(
+  db: Db,
+  totals: Pick<Session, "key" | "pointCount" | "lastFixMs">,
+): Promise<void> {
+  const given = (name: keyof typeof totals): SQL => sql`${sql.placeholder(name)}`;
+  fixTotalsUpdate ??= db
+    .update(sessions)
+    .set({ pointCount: given("pointCount"), lastFixMs: given("lastFixMs"), ...REVISED })
+    .where(eq(sessions.key, given("key")))
+    .prepare();
+  await fixTotalsUpdate.run(totals);
 }
 
 /** To the server it is then a session that it has never seen. The awards that it earned stay its own. */

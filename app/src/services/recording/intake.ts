@@ -1,4 +1,5 @@
 import { MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
+import { AppState } from "react-native";
 import { sleep } from "@/utils/sleep";
 import type { ReportedFix } from "../location/fix-source";
 import { giveCues } from "./cues";
@@ -94,7 +95,8 @@ async function storeAndShow(): Promise<void> {
   const session = await recordingSession();
   if (session) await giveCues(session);
   await stopStrayTask();
-  await publish();
+  // Nobody sees a locked screen, and the return to the app brings it up to date.
+  if (AppState.currentState !== "background") await publish();
 }
 
 const succeeds = (work: () => Promise<void>): Promise<boolean> =>

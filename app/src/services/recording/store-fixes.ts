@@ -4,7 +4,7 @@ import type { RecordingNotice } from "@/atoms/recording";
 import { deleteCheckpointsFrom } from "@/data/checkpoints";
 import { write } from "@/data/database";
 import { fixTimesBetween, insertFixes } from "@/data/fixes";
-import { reviseSession } from "@/data/sessions";
+import { reviseFixTotals, updateSession } from "@/data/sessions";
 import { clock } from "../clock";
 import type { ReportedFix } from "../location/fix-source";
 import { findHoles } from "./holes";
@@ -51,13 +51,15 @@ export async function storeFixes(session: OpenSession, batch: readonly ReportedF
       row.key,
       fresh.map((fix, at) => ({ ...fix, seq: row.pointCount + at })),
     );
-    const changes = {
+    const totals = {
+      key: row.key,
       pointCount: row.pointCount + fresh.length,
       lastFixMs: Math.max(lastFixMs, times[times.length - 1]),
-      notice: noticeAfter(session, times),
     };
-    await reviseSession(db, row.key, changes);
-    return { fresh, changes };
+    await reviseFixTotals(db, totals);
+    const notice = noticeAfter(session, times);
+    if (notice !== row.notice) await updateSession(db, row.key, { notice });
+    return { fresh, changes: { ...totals, notice } };
   });
   if (!stored) return;
 

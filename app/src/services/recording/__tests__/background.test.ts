@@ -21,6 +21,10 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
     await travel(walk.slice(144), 5);
 
     expect(rows("select * from fixes")).toHaveLength(walk.length);
+    // The screen is left alone until it is seen again.
+    expect(app.shown("liveReading").distanceM).toBe(beforeM);
+    setAppState("active");
+    await wait(0);
     expect(Math.abs(app.shown("liveReading").distanceM - beforeM - 500)).toBeLessThan(25);
     await app.finish();
     expect(Math.abs(rows("select * from sessions")[0].distance_m - 700)).toBeLessThan(30);

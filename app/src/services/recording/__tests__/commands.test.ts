@@ -166,8 +166,10 @@ test("it vibrates once for a medal and once on leaving the route, also in a pock
 
   setAppState("background");
   await travel(alongRoute({ path: [ride.at(-1), offsetBy(ride.at(-1), -2500, 0)], speedKmh: 20 }), 10);
-  expect(app.shown("liveReading").status).toBe("offRoute");
   expect(phone.vibrations).toEqual(["success", "vibration"]);
+  setAppState("active");
+  await wait(0);
+  expect(app.shown("liveReading").status).toBe("offRoute");
 });
 
 describe("another user on the phone", () => {
@@ -182,7 +184,7 @@ describe("another user on the phone", () => {
     expect(app.shown("openRecording")).toBeNull();
     await app.pauseRecording();
     await app.discardRecording();
-    await app.finishRecording(rows("select id from sessions")[0].id);
+    await app.finishRecording(rows("select key from sessions")[0].key);
     await travel(alongRoute({ fromM: 200, lengthM: 200 }));
     expect([app.shown("liveReading"), app.shown("pathPieces")]).toEqual([null, null]);
 

@@ -40,7 +40,7 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
       {/* Notices take their room from the map, never from the figures and buttons. */}
       <View style={styles.top}>
         <LiveMap lake={lake} />
-        <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]}>
+        <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]} tabIndex={0}>
           <RecordingNotices recording={recording} problem={resume.problem} />
           <FarAtStart lake={lake} />
           <LiveAwards />

@@ -36,7 +36,7 @@ export function Loaded<Data>({ query, remote, children }: Props<Data>): ReactNod
 
 export function Skeleton(): ReactElement {
   const { t } = useTranslation();
-  const backgroundColor = useTrailTheme().colors.surfaceVariant;
+  const backgroundColor = useTrailTheme().colors.outlineVariant;
   return (
     <View role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
       {[1, 0.7, 0.4].map((opacity) => (

@@ -10,7 +10,7 @@ const HARMLESS_SKEW_MS = 10_000;
 const STEADY = { withinMs: 2000, forMs: 5000, batches: 3 };
 
 /** Another clock shows itself within a few batches. Once they stop coming, there is nothing more to wait for. */
-const DOUBT_MS = 30_000;
+export const DOUBT_MS = 30_000;
 
 export interface Skew {
   /** How far the fixes' clock is ahead of the phone's. */

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { isClockInDoubt } from "./fix-clock";
+import { DOUBT_MS, isClockInDoubt } from "./fix-clock";
 import { findHoles, idleSinceMs, QUEUED_BATCHES_WAIT_MS } from "./holes";
 import { looksInterrupted, storeWaitingFixes } from "./intake";
 import { inTurn, lastSignMs, markStale, type OpenSession, recordingSession } from "./open-sessions";
@@ -23,29 +23,33 @@ async function haltIfCutOff(session: OpenSession): Promise<boolean> {
   return obstacle !== null || lost;
 }
 
-/** Returns true if a hole cannot be judged until queued batches have had their chance, and they have not yet. */
-async function inspect(waited: boolean): Promise<boolean> {
-  if (!waited && (await looksInterrupted())) return true;
+/** Returns how long to wait and look again, if a hole cannot be judged after `waitedMs`, and otherwise 0. */
+async function inspect(waitedMs: number): Promise<number> {
+  if (waitedMs === 0 && (await looksInterrupted())) return QUEUED_BATCHES_WAIT_MS;
   await storeWaitingFixes();
   await stopStrayTask();
   const session = await recordingSession();
-  if (!session || (await haltIfCutOff(session))) return false;
+  if (!session || (await haltIfCutOff(session))) return 0;
 
   checkedAtMs = session.rig.clock.now();
-  const interrupted = findHoles(session, [checkedAtMs])[0]?.kind === "interrupted";
-  // A clock that has just been set forward only seems to have left the last movement hours behind.
-  const sinceMs = isClockInDoubt() ? null : await idleSinceMs(session, checkedAtMs);
-  if (!waited) return interrupted || sinceMs !== null;
-  if (interrupted) await haltSession(session, "interrupted");
-  else if (sinceMs !== null) await haltSession(session, "idle", sinceMs);
-  return false;
+  if (findHoles(session, [checkedAtMs])[0]?.kind === "interrupted") {
+    if (waitedMs === 0) return QUEUED_BATCHES_WAIT_MS;
+    await haltSession(session, "interrupted");
+    return 0;
+  }
+  const sinceMs = await idleSinceMs(session, checkedAtMs);
+  if (sinceMs === null) return 0;
+  // A clock that has just been set forward only seems to have left the last movement hours behind. Fixes will tell.
+  if (waitedMs < DOUBT_MS || isClockInDoubt()) return DOUBT_MS;
+  await haltSession(session, "idle", sinceMs);
+  return 0;
 }
 
-async function inspectAndShow(waited = false): Promise<void> {
+async function inspectAndShow(waitedMs = 0): Promise<void> {
   // A write that fails here must not keep the recording off the screen. The next check tries it again.
-  const undecided = await inspect(waited).catch(() => false);
+  const waitMs = await inspect(waitedMs).catch(() => 0);
   await publish();
-  if (undecided) setTimeout(() => inTurn(() => inspectAndShow(true)).catch(() => undefined), QUEUED_BATCHES_WAIT_MS);
+  if (waitMs > 0) setTimeout(() => inTurn(() => inspectAndShow(waitMs)).catch(() => undefined), waitMs);
 }
 
 function isSilent(session: OpenSession): boolean {

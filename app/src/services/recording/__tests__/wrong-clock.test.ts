@@ -68,20 +68,25 @@ test.each([-HOUR, HOUR])("a clock that is put right by %d ms in mid-walk loses n
   await expectFinishNear(600);
 });
 
-test("a clock that jumps five hours ahead while the screen is on does not pass for five idle hours", async () => {
-  await startWithError(-5 * HOUR);
-  await walk(0, 300, 1);
-  setClockError(0);
-  const { tickRecording } = require("@/services/recording/watch");
-  for (const fix of alongRoute({ fromM: 300, lengthM: 300 })) {
-    await finished(tickRecording());
-    await wait(fix.timeMs - Date.now());
-    await finished(deliver([fix]));
-  }
+test.each([1, 8, 28])(
+  "a clock set five hours forward on screen, %d s before a fix, is no idle time",
+  async (seconds) => {
+    await startWithError(-5 * HOUR);
+    await walk(0, 300, 1);
+    setClockError(0);
+    const { tickRecording } = require("@/services/recording/watch");
+    for (const fix of alongRoute({ fromM: 300, lengthM: 300, startMs: Date.now() + seconds * 1000 })) {
+      while (Date.now() < fix.timeMs) {
+        await finished(tickRecording());
+        await wait(1000);
+      }
+      await finished(deliver([fix]));
+    }
 
-  expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
-  await expectFinishNear(600);
-});
+    expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
+    await expectFinishNear(600);
+  },
+);
 
 test.each([-HOUR, HOUR])(
   "a clock that is off by %d ms, and is changed in a pause, loses nothing",

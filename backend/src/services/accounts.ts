@@ -1,7 +1,8 @@
 import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
 import { eq, sql } from "drizzle-orm";
+import { hash } from "node:crypto";
 import { deletedAccounts, users } from "../db/schema";
-import { type Context, inTransaction, keyedHash } from "./context";
+import { type Context, inTransaction } from "./context";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
 
@@ -35,10 +36,11 @@ export async function updateProfile({ db }: Context, userId: string, profile: Pr
   return existing(user);
 }
 
-const deletionKey = (context: Context, userId: string): string => keyedHash(context, "deleted", userId);
+/** Not keyed: the id is random, and a deletion must outlast a change of the secret. */
+const deletionKey = (userId: string): string => hash("sha256", userId, "base64url");
 
 export async function wasDeleted(context: Context, userId: string): Promise<boolean> {
-  return (await context.db.$count(deletedAccounts, eq(deletedAccounts.key, deletionKey(context, userId)))) > 0;
+  return (await context.db.$count(deletedAccounts, eq(deletedAccounts.key, deletionKey(userId)))) > 0;
 }
 
 /** Every table that holds something of a user refers to this row, and goes with it. */
@@ -47,7 +49,7 @@ export function eraseUser(context: Context, email: string): Promise<void> {
     // Deletions take turns: two friends would otherwise each wait for invitations that the other is deleting.
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);
     const [user] = await tx.db.delete(users).where(eq(users.email, email)).returning();
-    if (user) await tx.db.insert(deletedAccounts).values({ key: deletionKey(tx, user.id) });
+    if (user) await tx.db.insert(deletedAccounts).values({ key: deletionKey(user.id) });
     await forgetCodes(tx, email);
   });
 }

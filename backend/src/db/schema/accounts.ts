@@ -55,7 +55,7 @@ export const pullCursors = pgTable(
 
 /** A user who is merely missing may have been lost with a restore, so phones wipe their copy only for one of these. */
 export const deletedAccounts = pgTable("deleted_accounts", {
-  /** A keyed hash of the user's id. */
+  /** A hash of the user's id. */
   key: text().primaryKey(),
 });
 

@@ -2,6 +2,7 @@ import { decodeJwt } from "jose";
 import { describe, expect, test } from "vitest";
 import { clientOf } from "../../../test/client";
 import { testServer } from "../../../test/server";
+import { wasDeleted } from "../../services/accounts";
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -148,6 +149,12 @@ describe("tokens", () => {
     expect((await user.send("getMe")).status).toBe(401);
     expect((await refresh(user.refreshToken)).status).toBe(401);
   });
+});
+
+test("a deletion is still known after the server's secret has changed", async () => {
+  const user = await server.signIn();
+  await user.call("deleteMe");
+  expect(await wasDeleted({ ...server.context, secret: "another" }, user.id)).toBe(true);
 });
 
 describe("the profile", () => {

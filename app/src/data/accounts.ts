@@ -1,12 +1,11 @@
 import type { User } from "@lake-trail/core/contracts";
 import { eq, ne, sql } from "drizzle-orm";
 import { type Db, read, write } from "./database";
-import { syncAfresh } from "./outbox";
 import { getProfile, putProfile } from "./profiles";
 import { cachedAnswers, certificates, coupons, discards, medalAwards, profiles, sessions, tours } from "./schema";
 import { getSetting, putSetting } from "./settings";
 
-const RECORD_TABLES = [sessions, tours, discards, medalAwards, certificates, coupons];
+export const RECORD_TABLES = [sessions, tours, discards, medalAwards, certificates, coupons];
 
 /** Every table with a user id. The others' rows go with their session. */
 const OWNED_TABLES = [...RECORD_TABLES, cachedAnswers, profiles];
@@ -23,19 +22,6 @@ export async function deleteUser(db: Db, userId: string): Promise<void> {
   const profile = await getProfile(db, userId);
   if (profile?.email === (await getSetting(db, "lapsedEmail"))) await putSetting(db, "lapsedEmail", "");
   for (const table of OWNED_TABLES) await db.delete(table).where(eq(table.userId, userId));
-}
-
-/**
- * A server that was restored from a backup has lost the accounts made since, and gives their addresses new ids. This
- * moves what the phone holds for the address to its new id. Wipe deleted accounts first, which look the same.
- */
-export async function adoptLostAccount(db: Db, { id: userId, email, displayName }: User): Promise<void> {
-  const lost = await db.select().from(profiles).where(eq(profiles.email, email)).get();
-  if (!lost || (await getProfile(db, userId))) return;
-  for (const table of RECORD_TABLES) await db.update(table).set({ userId }).where(eq(table.userId, lost.userId));
-  await deleteUser(db, lost.userId);
-  await putProfile(db, { ...lost, userId, uploadPending: displayName === null && lost.displayName !== null });
-  await syncAfresh(db, userId);
 }
 
 /** SQLite leaves the bytes of deleted rows in the file and its log until they are rebuilt. */

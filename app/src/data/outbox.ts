@@ -1,8 +1,8 @@
 import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
 import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
+import { isCertified } from "./certificates";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
-import { putProfile } from "./profiles";
 import { discards, fixes, type Session, sessions, tours } from "./schema";
 
 export interface Outbox {
@@ -23,7 +23,7 @@ export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
   const abandoned = await db
     .select({ id: tours.id, circuit })
     .from(tours)
-    .where(and(eq(tours.userId, userId), eq(tours.status, "abandoned"), eq(tours.abandonPending, true)));
+    .where(and(eq(tours.userId, userId), eq(tours.abandonPending, true)));
   const unsynced = await db
     .select({ id: sessions.id, refusal: sessions.refusal, circuit })
     .from(sessions)
@@ -109,7 +109,9 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
   const { sessions: session, tours: tour } = found;
   const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, nextUploadSeq: fromSeq } = session;
   const { lakeId, mode } = tour;
-  const abandoned = tour.status === "abandoned" || (await overtakenTourOf(db, id)) !== null;
+  // A server that has lost a tour's completion would merge it with the next. Its sessions still complete it.
+  const abandoned =
+    tour.status === "abandoned" || (await isCertified(db, tour.id)) || (await overtakenTourOf(db, id)) !== null;
   const body = {
     ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, fromSeq },
     tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned },
@@ -125,15 +127,6 @@ export async function markUploaded(db: Db, { key, revision }: Session, refusal: 
     .update(sessions)
     .set({ syncState: refusal ? "refused" : "synced", refusal })
     .where(and(eq(sessions.key, key), eq(sessions.revision, revision)));
-}
-
-/** Has everything sent and pulled again. A session that the server still holds costs one request without points. */
-export async function syncAfresh(db: Db, userId: string): Promise<void> {
-  await putProfile(db, { userId, syncCursor: 0 });
-  await db
-    .update(sessions)
-    .set({ syncState: "local", refusal: null })
-    .where(and(eq(sessions.userId, userId), eq(sessions.restored, false)));
 }
 
 export async function deleteDiscard(db: Db, sessionId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { SyncedTour } from "@lake-trail/core/contracts";
 import { and, eq, inArray, notExists, sql } from "drizzle-orm";
+import { isCertified } from "./certificates";
 import type { Db } from "./database";
 import { hasUnsyncedFinish } from "./outbox";
 import { certificates, medalAwards, sessions, type Tour, tours } from "./schema";
@@ -8,15 +9,16 @@ import { updateTour } from "./tours";
 
 type Outcome = Pick<Tour, "status" | "completedAtMs" | "abandonPending">;
 
-/** The server's word holds, except over what it has yet to hear of. `held` are the phone's copies of the tour. */
+/** The server's word holds, except over what it has yet to hear of or has lost. `held` are the phone's copies of the tour. */
 async function outcomeOf(db: Db, userId: string, tour: SyncedTour, held: Tour[]): Promise<Outcome> {
   const servers = { status: tour.status, completedAtMs: tour.completedAtMs, abandonPending: false };
   if (tour.status === "completed") return servers;
-  if (held.some((copy) => copy.abandonPending)) return { ...servers, status: "abandoned", abandonPending: true };
+  const abandonPending = held.some((copy) => copy.abandonPending);
   const completed = held.find((copy) => copy.status === "completed");
-  return completed && (await hasUnsyncedFinish(db, userId, tour.id))
-    ? { ...servers, status: "completed", completedAtMs: completed.completedAtMs }
-    : servers;
+  if (completed && ((await hasUnsyncedFinish(db, userId, tour.id)) || (await isCertified(db, tour.id)))) {
+    return { status: "completed", completedAtMs: completed.completedAtMs, abandonPending };
+  }
+  return abandonPending ? { ...servers, status: "abandoned", abandonPending } : servers;
 }
 
 async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {

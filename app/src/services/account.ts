@@ -1,10 +1,11 @@
-import type { Language } from "@lake-trail/core/contracts";
+import { emailSchema, type Language } from "@lake-trail/core/contracts";
 import { request } from "@/api/request";
 import { dropTokens, saveTokens, signInEnded } from "@/api/tokens";
 import { LOCAL_USER_ID } from "@/atoms/user";
-import { adoptLostAccount, deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
+import { deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
 import { type Db, read, write } from "@/data/database";
-import { getProfile } from "@/data/profiles";
+import { getProfile, getProfileOf } from "@/data/profiles";
+import { adoptLostAccount } from "@/data/restored-server";
 import { putSetting } from "@/data/settings";
 import { deleteExportedFiles } from "./exported-files";
 import { queryClient } from "./query-client";
@@ -21,7 +22,8 @@ export async function requestCode(email: string, language: Language): Promise<vo
 
 export async function signIn(email: string, code: string): Promise<void> {
   // First, since a failure after the next call would cost the code.
-  await wipeDeletedAccounts();
+  const held = await read((db) => getProfileOf(db, emailSchema.parse(email)));
+  if (held) await wipeIfDeleted(held.userId);
   const { user, ...tokens } = await request("verifyCode", { body: { email, code } });
   await saveTokens(tokens);
   await setCurrentUser(user.id, async (db) => {
@@ -56,14 +58,16 @@ export async function eraseAccount(): Promise<void> {
   await eraseTraces().catch(ignore);
 }
 
+async function wipeIfDeleted(id: string): Promise<void> {
+  if (!(await request("checkDeletion", { params: { id } })).deleted) return;
+  await write((db) => deleteUser(db, id));
+  await refreshStoredData();
+  await eraseTraces();
+}
+
 /** Wipes the signed-out users whose account was deleted elsewhere, or here with the reply lost. */
 export async function wipeDeletedAccounts(): Promise<void> {
-  for (const id of await read((db) => listOtherUserIds(db, currentUserId()))) {
-    if (!(await request("checkDeletion", { params: { id } })).deleted) continue;
-    await write((db) => deleteUser(db, id));
-    await refreshStoredData();
-    await eraseTraces();
-  }
+  for (const id of await read((db) => listOtherUserIds(db, currentUserId()))) await wipeIfDeleted(id);
 }
 
 async function endSignIn(userId: string): Promise<void> {

@@ -12,7 +12,7 @@ export const tours = sqliteTable(
     status: text({ enum: ["active", "completed", "abandoned"] }).notNull(),
     startedAtMs: integer().notNull(),
     completedAtMs: integer(),
-    /** Abandoned here, and the server has yet to hear of it. */
+    /** The server has yet to hear that it is over. */
     abandonPending: integer({ mode: "boolean" }).notNull().default(false),
 
     // Settled from the finished sessions, so that no screen has to read them.

@@ -4,13 +4,14 @@ import { isObjection, isRefusal } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, overtakenTourOf, readOutbox, syncAfresh } from "@/data/outbox";
+import { deleteDiscard, overtakenTourOf, readOutbox } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
+import { syncAfresh } from "@/data/restored-server";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
 import { clock } from "../clock";
 import { refreshServerData } from "../server-data";
-import { syncTriggers } from "../stored-data";
+import { refreshStoredData, syncTriggers } from "../stored-data";
 import { updateLakes } from "./lakes";
 import { pullProfile, pushProfile } from "./profile";
 import { storeRecords } from "./records";
@@ -48,6 +49,7 @@ async function pullPage(userId: string, since: number): Promise<PullReply | null
   } catch (error) {
     if (!isRefusal(error, "cursor_unknown")) throw error;
     await writeAs(userId, (db) => syncAfresh(db, userId));
+    void refreshStoredData();
     return null;
   }
 }
@@ -91,7 +93,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   };
 
   const waiting = await read((db) => readOutbox(db, userId));
-  if (Object.values(waiting).some((list) => list.length > 0)) await attempt(checkForRestore(userId));
+  const mayUpload = Object.values(waiting).some((list) => list.length > 0) && (await attempt(checkForRestore(userId)));
   // Read at one moment, so that a tour started during the round cannot overtake the abandoning of the one before.
   const outbox = await read((db) => readOutbox(db, userId));
   await attempt(pushProfile(userId));
@@ -108,7 +110,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   };
   for (const { id, circuit } of outbox.abandonedTours) await abandon(id, circuit);
   await closeLeftOpen();
-  for (const { id, circuit, refusal } of outbox.sessions) {
+  for (const { id, circuit, refusal } of mayUpload ? outbox.sessions : []) {
     const isDue = !refusal || retryRefused || PASSING_REFUSALS.includes(refusal.code);
     if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
     const overtakenId = await read((db) => overtakenTourOf(db, id));

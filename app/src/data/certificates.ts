@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, type SQLWrapper } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Db } from "./database";
 import { certificates, type StoredCertificate } from "./schema";
 
@@ -11,13 +11,4 @@ export async function listCertificates(db: Db, userId: string): Promise<StoredCe
 export async function getCertificate(db: Db, userId: string, tourId: string): Promise<StoredCertificate | null> {
   const isIt = and(eq(certificates.userId, userId), eq(certificates.tourId, tourId));
   return (await db.select().from(certificates).where(isIt).get()) ?? null;
-}
-
-/** The tours whose completion the server has confirmed. */
-export function certifiedTourIds(db: Db): SQLWrapper {
-  return db.select({ id: certificates.tourId }).from(certificates).where(isNotNull(certificates.serial));
-}
-
-export async function isCertified(db: Db, tourId: string): Promise<boolean> {
-  return (await db.$count(certificates, and(eq(certificates.tourId, tourId), isNotNull(certificates.serial)))) > 0;
 }

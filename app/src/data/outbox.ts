@@ -1,9 +1,8 @@
 import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
 import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
-import { isCertified } from "./certificates";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
-import { discards, fixes, type Session, sessions, tours } from "./schema";
+import { certificates, discards, fixes, type Session, sessions, tours } from "./schema";
 
 export interface Outbox {
   discardIds: string[];
@@ -13,6 +12,14 @@ export interface Outbox {
 }
 
 const circuit = sql<string>`${tours.lakeId} || ' ' || ${tours.mode}`;
+
+/**
+ * Of a tour. A server that was restored from a backup may take it for active, and would merge the next into it. So it is
+ * reported as abandoned, and its sessions can still complete it.
+ */
+export const isOver = sql`(${tours.status} = 'abandoned' OR EXISTS (
+  SELECT 1 FROM ${certificates} WHERE ${certificates.tourId} = ${tours.id} AND ${certificates.serial} IS NOT NULL
+))`.mapWith(Boolean);
 
 const isUnsynced = (userId: string): ReturnType<typeof and> =>
   and(eq(sessions.userId, userId), inArray(sessions.syncState, ["local", "refused"]));
@@ -101,17 +108,15 @@ export interface NextUpload {
 /** Null once the session is synced or gone. */
 export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpload | null> {
   const [found] = await db
-    .select()
+    .select({ session: sessions, tour: tours, over: isOver })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(and(eq(sessions.id, sessionId), ne(sessions.syncState, "synced")));
   if (!found) return null;
-  const { sessions: session, tours: tour } = found;
+  const { session, tour, over } = found;
   const { id, key, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, nextUploadSeq: fromSeq } = session;
   const { lakeId, mode } = tour;
-  // A server that has lost a tour's completion would merge it with the next. Its sessions still complete it.
-  const abandoned =
-    tour.status === "abandoned" || (await isCertified(db, tour.id)) || (await overtakenTourOf(db, id)) !== null;
+  const abandoned = over || (await overtakenTourOf(db, id)) !== null;
   const body = {
     ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, fromSeq },
     tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned },

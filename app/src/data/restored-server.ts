@@ -1,9 +1,9 @@
 // What the phone does for a server that was restored from a backup, and so lacks all that came after it.
 import type { User } from "@lake-trail/core/contracts";
-import { and, eq, gte, inArray, isNotNull, or } from "drizzle-orm";
+import { and, eq, gte, isNotNull } from "drizzle-orm";
 import { deleteUser, RECORD_TABLES } from "./accounts";
-import { certifiedTourIds } from "./certificates";
 import type { Db } from "./database";
+import { isOver } from "./outbox";
 import { getProfile, getProfileOf, putProfile } from "./profiles";
 import { fixes, profiles, sessions, tours } from "./schema";
 import { deleteEmptyTours } from "./server-tours";
@@ -21,8 +21,6 @@ export async function syncAfresh(db: Db, userId: string): Promise<void> {
   await deleteEmptyTours(db, userId);
 
   await db.update(sessions).set({ syncState: "local", refusal: null }).where(eq(sessions.userId, userId));
-  // The server may take these for active, and would merge the next tour into them.
-  const isOver = or(eq(tours.status, "abandoned"), inArray(tours.id, certifiedTourIds(db)));
   await db
     .update(tours)
     .set({ abandonPending: true })

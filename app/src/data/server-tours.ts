@@ -1,6 +1,6 @@
 import type { SyncedTour } from "@lake-trail/core/contracts";
 import { and, eq, inArray, notExists, sql } from "drizzle-orm";
-import { isCertified } from "./certificates";
+import { getCertificate } from "./certificates";
 import type { Db } from "./database";
 import { hasUnsyncedFinish } from "./outbox";
 import { certificates, medalAwards, sessions, type Tour, tours } from "./schema";
@@ -15,7 +15,8 @@ async function outcomeOf(db: Db, userId: string, tour: SyncedTour, held: Tour[])
   if (tour.status === "completed") return servers;
   const abandonPending = held.some((copy) => copy.abandonPending);
   const completed = held.find((copy) => copy.status === "completed");
-  if (completed && ((await hasUnsyncedFinish(db, userId, tour.id)) || (await isCertified(db, tour.id)))) {
+  const isConfirmed = async (): Promise<boolean> => Boolean((await getCertificate(db, userId, tour.id))?.serial);
+  if (completed && ((await hasUnsyncedFinish(db, userId, tour.id)) || (await isConfirmed()))) {
     return { status: "completed", completedAtMs: completed.completedAtMs, abandonPending };
   }
   return abandonPending ? { ...servers, status: "abandoned", abandonPending } : servers;

@@ -38,7 +38,9 @@ export function foundSkew(): Skew | null {
 /** Whether the last batch disagreed with `fixClock`, and it is too early to say why. */
 export function isClockInDoubt(): boolean {
   const last = evidence.at(-1);
-  return last !== undefined && clock.now() + last.aheadMs - last.sinceMs < DOUBT_MS;
+  if (!last) return false;
+  const arrivedAtMs = last.sinceMs - last.aheadMs;
+  return clock.now() - arrivedAtMs < DOUBT_MS;
 }
 
 /** Call at Start and Resume, which earlier fixes must neither date nor join. */

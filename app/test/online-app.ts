@@ -2,7 +2,7 @@
 import { restore } from "../../backend/test/rides";
 import { network, type Server } from "./api/network";
 import { apiUser, mailedCode, newEmail } from "./api/users";
-import { alongRoute, idle, launchApp, rows, travel } from "./app";
+import { alongRoute, idle, launchApp, newPhone, rows, travel } from "./app";
 import { killApp, phone, resetPhone, setOnline } from "./fakes/phone";
 
 export const BIKE = { lakeId: "velence", mode: "bike" } as const;
@@ -63,6 +63,15 @@ export async function launchOnline(server: Server) {
       await app.quiet();
       return id;
     },
+    /** Goes offline, and leaves a discard and an abandoned tour that the server has yet to hear of. */
+    async discardAndAbandonOffline() {
+      await app.record({ lengthM: 500 });
+      await app.ride({ fromM: 500, lengthM: 500 });
+      await app.sync();
+      setOnline(false);
+      await app.discardRecording();
+      await app.abandonTour(rows("select id from tours")[0].id);
+    },
     async reconnect() {
       setOnline(true);
       await app.quiet();
@@ -70,6 +79,13 @@ export async function launchOnline(server: Server) {
   };
   await app.quiet();
   return app;
+}
+
+/** A new phone, with a new user signed in. */
+export async function launchAsNewUser(server: Server) {
+  newPhone();
+  const app = await launchOnline(server);
+  return { app, email: await app.signInAs() };
 }
 
 /** Puts the phone in hand away, with its app closed, and takes a new one or one that was put away before. */
@@ -80,6 +96,14 @@ export function switchPhone(to?: object): object {
   resetPhone();
   Object.assign(phone, to, { runtime: phone.runtime });
   return putAway;
+}
+
+/** Puts the phone in hand away, and signs in on a new one. */
+export async function signInOnAnotherPhone(server: Server, email: string) {
+  const putAway = switchPhone();
+  const app = await launchOnline(server);
+  await app.signInAs(email);
+  return { app, putAway };
 }
 
 const byId = (a: any, b: any) => a.id.localeCompare(b.id);

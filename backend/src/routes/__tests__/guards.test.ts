@@ -79,7 +79,7 @@ describe("a malformed request", () => {
     expect((await user.send("getLeaderboard", { query: { lake: "velence", period: "day" } })).body.message).toMatch(
       /^period: /,
     );
-    expect((await user.send("pull", { query: { since: 1e20 } })).body.message).toMatch(/^since: /);
+    expect((await user.send("pull", { query: { since: 2 ** 53 } })).body.message).toMatch(/^since: /);
     expect((await user.send("getLake", { params: { id: "tisza" }, query: { routeVersion: 9 } })).status).toBe(404);
     expect(await (await fetch(`${server.url}/lakes/%E0`)).json()).toMatchObject({ code: "invalid_request" });
     expect(await (await fetch(`${server.url}/nowhere`)).json()).toMatchObject({ code: "not_found" });

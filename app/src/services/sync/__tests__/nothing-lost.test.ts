@@ -3,9 +3,17 @@ import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { callsOf, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { skip } from "@test/api/users";
-import { newPhone, rows } from "@test/app";
+import { rows } from "@test/app";
 import { killApp, phone, setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline, onPhone, onServer, switchPhone } from "@test/online-app";
+import {
+  expectInStep,
+  launchAsNewUser,
+  launchOnline,
+  onPhone,
+  onServer,
+  signInOnAnotherPhone,
+  switchPhone,
+} from "@test/online-app";
 import fc from "fast-check";
 import { download } from "../../../../../backend/test/rides";
 
@@ -23,16 +31,13 @@ let server, app, email;
 
 async function begin(on) {
   server = on;
-  newPhone();
-  app = await launchOnline(server);
-  email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
 }
 
 async function takeNewPhone() {
-  const first = switchPhone();
-  app = await launchOnline(server);
-  await app.signInAs(email);
-  return first;
+  const taken = await signInOnAnotherPhone(server, email);
+  app = taken.app;
+  return taken.putAway;
 }
 
 const PROPERTY = "whatever is done, and wherever replies are lost or the app is killed, nothing is lost or doubled";
@@ -105,12 +110,7 @@ describe("against the real server", () => {
   beforeEach(() => begin(real));
 
   test("with the first reply to every step lost, phone and server end up with the phone's own figures", async () => {
-    await app.record({ lengthM: 500 });
-    await app.ride({ fromM: 500, lengthM: 500 });
-    await app.sync();
-    setOnline(false);
-    await app.discardRecording();
-    await app.abandonTour(rows("select id from tours")[0].id);
+    await app.discardAndAbandonOffline();
     await app.rename("Anna", "Kőszegi Anna");
     const lap = await app.record({ lengthM: 30_000, intervalSeconds: 1 }, (fixes) => fixes.at(-100).timeMs);
     const offline = onPhone(app.currentUserId());

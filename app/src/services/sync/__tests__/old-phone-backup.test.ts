@@ -1,19 +1,18 @@
 // A phone is set up from a backup that holds a paused session, with which the old phone has gone on since.
 import { serverForTests } from "@test/api/servers";
-import { newPhone, rows } from "@test/app";
+import { rows } from "@test/app";
 import { killApp, phone, setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline } from "@test/online-app";
+import { expectInStep, launchAsNewUser, launchOnline } from "@test/online-app";
 
 const server = serverForTests("real");
+let app, email;
 
 test.each([
   ["nothing", 0],
   ["less than the old phone did", 2000],
   ["more than the old phone did", 6000],
 ])("a phone set up from a backup adds %s, and both rides are kept", async (_, lengthM) => {
-  newPhone();
-  let app = await launchOnline(server);
-  const email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
   const rideAndPause = async (stretch) => {
     await app.ride(stretch);
     await app.pauseRecording();
@@ -38,9 +37,7 @@ test.each([
 });
 
 test("so are they if the backup is older than the session's first upload", async () => {
-  newPhone();
-  let app = await launchOnline(server);
-  const email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
   setOnline(false);
   await app.ride({ lengthM: 1000 });
   await app.pauseRecording();

@@ -1,8 +1,8 @@
 import { network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
-import { newPhone, rows } from "@test/app";
+import { rows } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
-import { launchOnline, syncStates } from "@test/online-app";
+import { launchAsNewUser, syncStates } from "@test/online-app";
 
 const server = serverForTests("real");
 const statuses = () => rows("select status from tours order by started_at_ms").map((tour) => tour.status);
@@ -12,9 +12,7 @@ test.each([
   ["its second session", 15_000, 5000, ["completed", "active"]],
   ["its only session", 0, 29_000, ["completed", "completed"]],
 ])("a tour stays apart from the next while %s is refused", async (_, syncedM, nextM, expected) => {
-  newPhone();
-  const app = await launchOnline(server);
-  await app.signInAs();
+  const { app } = await launchAsNewUser(server);
   if (syncedM) await app.record({ lengthM: syncedM + 100 });
   setOnline(false);
   const id = await app.record({ fromM: syncedM, lengthM: 29_100 - syncedM });

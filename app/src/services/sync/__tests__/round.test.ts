@@ -2,17 +2,15 @@ import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { callsOf, duringNext, failOnce, network } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
-import { alongRoute, launchHeadless, newPhone, rows, travel } from "@test/app";
+import { alongRoute, launchHeadless, rows, travel } from "@test/app";
 import { phone, setAppState, setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline, onPhone, switchPhone, syncStates } from "@test/online-app";
+import { expectInStep, launchAsNewUser, onPhone, signInOnAnotherPhone, syncStates } from "@test/online-app";
 
 const server = serverForTests();
 let app, email;
 
 beforeEach(async () => {
-  newPhone();
-  app = await launchOnline(server);
-  email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
 });
 
 test("a name edited during a round reaches the server before the Finish that prints it", async () => {
@@ -151,9 +149,7 @@ test("a new tour dated before the Finish that completed the last, as by the demo
 test("a track's download goes on where it was cut off, and mends a hole", async () => {
   const id = await app.record({ lengthM: 29_000, intervalSeconds: 1 });
   const fixes = rows("select * from fixes");
-  switchPhone();
-  app = await launchOnline(server);
-  await app.signInAs(email);
+  ({ app } = await signInOnAnotherPhone(server, email));
   const { downloadTrack } = require("../track");
   duringNext("getTrack", () => failOnce("getTrack", "down"));
   await expect(downloadTrack(id)).rejects.toMatchObject({ kind: "unreachable" });
@@ -190,8 +186,6 @@ test("a restored session's summary lists what it earned", async () => {
     "",
     "distance-100",
   ]);
-  switchPhone();
-  app = await launchOnline(server);
-  await app.signInAs(email);
+  ({ app } = await signInOnAnotherPhone(server, email));
   expect(await earned()).toEqual(atFinish);
 });

@@ -1,16 +1,14 @@
 import { callsOf, failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
-import { alongRoute, launchHeadless, newPhone, rows, travel, wait } from "@test/app";
+import { alongRoute, launchHeadless, rows, travel, wait } from "@test/app";
 import { setAppState, setOnline } from "@test/fakes/phone";
-import { launchOnline, syncStates } from "@test/online-app";
+import { launchAsNewUser, syncStates } from "@test/online-app";
 
 const server = serverForTests();
 let app;
 
 beforeEach(async () => {
-  newPhone();
-  app = await launchOnline(server);
-  await app.signInAs();
+  ({ app } = await launchAsNewUser(server));
   network.calls.length = 0;
 });
 

@@ -1,9 +1,9 @@
 import { failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
-import { newPhone, rows } from "@test/app";
+import { rows } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline, onPhone, switchPhone } from "@test/online-app";
+import { expectInStep, launchAsNewUser, launchOnline, onPhone, switchPhone } from "@test/online-app";
 import fc from "fast-check";
 
 const server = serverForTests();
@@ -22,10 +22,8 @@ async function takePhone(which?: object) {
 }
 
 beforeEach(async () => {
-  newPhone();
-  app = await launchOnline(server);
   restoreEmptyServer = backUp();
-  email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
 });
 
 test("a server that was restored from a backup gets back the sessions that it lost", async () => {
@@ -147,9 +145,7 @@ test(
       outings(2),
       faults,
       async (kept, lost, unsent, faults) => {
-        newPhone();
-        app = await launchOnline(server);
-        email = await app.signInAs();
+        ({ app, email } = await launchAsNewUser(server));
         await go(kept);
         const restoreBackup = backUp();
         await go(lost);

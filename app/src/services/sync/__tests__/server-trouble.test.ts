@@ -1,18 +1,16 @@
 import { failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
-import { newPhone, rows } from "@test/app";
+import { rows } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
-import { expectInStep, launchOnline, onPhone, onServer, switchPhone, syncStates } from "@test/online-app";
+import { expectInStep, launchAsNewUser, onPhone, onServer, signInOnAnotherPhone, syncStates } from "@test/online-app";
 import { randomUUID } from "node:crypto";
 
 const server = serverForTests();
 let app, email;
 
 beforeEach(async () => {
-  newPhone();
-  app = await launchOnline(server);
-  email = await app.signInAs();
+  ({ app, email } = await launchAsNewUser(server));
 });
 
 test("a name that the server refuses is reported, and holds up no session", async () => {
@@ -73,9 +71,7 @@ describe("a later server", () => {
       records.coupons.push({ ...records.coupons[0], challengeId: "distance-500", status: "reserved" });
     });
     rewrite("listLakes", ({ lakes }) => lakes.push({ ...lakes[0], id: "ferto" }));
-    switchPhone();
-    app = await launchOnline(server);
-    await app.signInAs(email);
+    ({ app } = await signInOnAnotherPhone(server, email));
     expect([app.failure(), onPhone(app.currentUserId())]).toEqual([null, known]);
   });
 
@@ -102,12 +98,7 @@ describe("a later server", () => {
 test.each(["updateMe", "discardSession", "abandonTour"])(
   "a server that keeps failing on %s still gets the other sessions, and loses nothing",
   async (failing) => {
-    await app.record({ lengthM: 500 });
-    await app.ride({ fromM: 500, lengthM: 500 });
-    await app.sync();
-    setOnline(false);
-    await app.discardRecording();
-    await app.abandonTour(rows("select id from tours")[0].id);
+    await app.discardAndAbandonOffline();
     await app.rename("Second");
     await app.record({ fromM: 9000, lengthM: 500 });
     await app.startRecording({ lakeId: "tisza", mode: "walk" });

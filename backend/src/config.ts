@@ -1,3 +1,4 @@
+import { BlockList, isIPv6 } from "node:net";
 import { z } from "zod";
 import { OperatorError } from "./operator-error";
 
@@ -17,6 +18,16 @@ const proxySchema = z.union([
   z.cidrv6(),
   z.enum(["loopback", "linklocal", "uniquelocal"]),
 ]);
+
+const LOOPBACK = new BlockList();
+LOOPBACK.addSubnet("127.0.0.0", 8);
+LOOPBACK.addAddress("::1", "ipv6");
+
+/** Whether a host, as a setting or a URL names it, is this machine only. Any other name may lead anywhere. */
+export function isLoopback(host: string): boolean {
+  const bare = host.replace(/^\[(.*)\]$/, "$1").toLowerCase();
+  return bare === "localhost" || LOOPBACK.check(bare, isIPv6(bare) ? "ipv6" : "ipv4");
+}
 
 const settingsSchema = z.object({
   NODE_ENV: z.string().optional(),
@@ -52,7 +63,10 @@ const settingsSchema = z.object({
 
 const NEEDED_IN_PRODUCTION = ["DATABASE_URL", "SMTP_URL", "SERVER_SECRET", "PUBLIC_URL", "OPERATOR_CONTACT"] as const;
 
+type Settings = z.infer<typeof settingsSchema>;
+
 export interface Config {
+  /** Real users and real coupons. Otherwise it is the demo, which has the simulator and takes mocked fixes. */
   production: boolean;
   host: string;
   port: number;
@@ -68,17 +82,51 @@ export interface Config {
   logLevel: string;
 }
 
-/** From the environment; `options` are the command line's, and win. A blank setting counts as unset. */
-export function readConfig(env: NodeJS.ProcessEnv, options: { port?: string; dataDir: string }): Config {
-  const given = Object.entries({ ...env, PORT: options.port ?? env.PORT }).filter(([, value]) => value?.trim());
-  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
-  if (!parsed.success) {
-    throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
+interface CommandLine {
+  port?: string;
+  dataDir: string;
+  demo?: boolean;
+}
+
+/** A blank setting counts as unset. */
+function parseSettings(env: NodeJS.ProcessEnv): Settings {
+  const parsed = settingsSchema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())));
+  if (parsed.success) return parsed.data;
+  throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
+}
+
+/** The setting that shows a server to be meant for real users, so that none of them meets the demo by an oversight. */
+function signOfProduction({ NODE_ENV, DATABASE_URL, SMTP_URL, HOST }: Settings): string | undefined {
+  if (NODE_ENV === "production") return "NODE_ENV is production";
+  if (DATABASE_URL) return "DATABASE_URL is set";
+  if (SMTP_URL) return "SMTP_URL is set";
+  return isLoopback(HOST) ? undefined : "HOST is beyond loopback";
+}
+
+function checkForProduction(settings: Settings, sign: string): void {
+  const missing = NEEDED_IN_PRODUCTION.filter((name) => !settings[name]);
+  if (missing.length) {
+    throw new OperatorError(
+      `Production mode needs these settings: ${missing.join(", ")}.\nIt is on because ${sign}. For a demo, add --demo.`,
+    );
   }
-  const settings = parsed.data;
-  const production = settings.NODE_ENV === "production";
-  const missing = production ? NEEDED_IN_PRODUCTION.filter((name) => !settings[name]) : [];
-  if (missing.length) throw new OperatorError(`Production mode needs these settings: ${missing.join(", ")}.`);
+  const { protocol, hostname } = new URL(settings.PUBLIC_URL!);
+  if (protocol !== "https:" && !isLoopback(hostname)) {
+    throw new OperatorError("PUBLIC_URL must start with https:// in production mode: codes and tokens travel there.");
+  }
+}
+
+/** For a command that needs none of the server's other settings. */
+export function readDatabaseUrl({ DATABASE_URL }: NodeJS.ProcessEnv): string | undefined {
+  return parseSettings({ DATABASE_URL }).DATABASE_URL;
+}
+
+/** From the environment and the command line, which wins. */
+export function readConfig(env: NodeJS.ProcessEnv, options: CommandLine): Config {
+  const settings = parseSettings({ ...env, PORT: options.port ?? env.PORT });
+  const sign = options.demo ? undefined : signOfProduction(settings);
+  if (sign) checkForProduction(settings, sign);
+  const production = sign !== undefined;
 
   const mailDomain = settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).hostname : "localhost";
   return {

@@ -13,12 +13,14 @@ export interface ServerProcess {
   kill(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the real `serve` command on a free port, with no settings but those given. */
+/** Runs the real `serve` command on a free port, with no settings but those given: the demo, unless told not to. */
 export function spawnServer(
   { dataDir, databaseUrl }: Omit<TestDatabase, "remove">,
   env: NodeJS.ProcessEnv = {},
+  { demo = true } = {},
 ): ServerProcess {
-  const child = spawn(process.execPath, ["--import", "tsx", MAIN, "serve", "--port", "0", "--data", dataDir], {
+  const command = ["serve", "--port", "0", "--data", dataDir, ...(demo ? ["--demo"] : [])];
+  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...command], {
     cwd: import.meta.dirname,
     env: { DATABASE_URL: databaseUrl, ...env },
   });

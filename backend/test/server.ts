@@ -17,7 +17,7 @@ export interface TestUser extends Client {
 }
 
 /** A server on a fresh database for the tests of one file, with a clock that they set and a mailbox that they read. */
-export function testServer() {
+export function testServer({ production = false } = {}) {
   let database: TestDatabase;
   let running: RunningServer;
   let visitors = 0;
@@ -65,7 +65,8 @@ export function testServer() {
       TRUST_PROXY: "loopback",
       LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
     };
-    running = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir }), {
+    running = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir, demo: true }), {
+      production,
       now: () => server.nowMs,
       mailer: async (mail) => {
         if (server.mailIsDown) throw new Error("The mail server is down.");

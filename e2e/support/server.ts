@@ -39,16 +39,20 @@ export async function startServer({ commandFirst }: { commandFirst?: string[] } 
     });
   }
   const loaders = ["--import", "tsx", "--import", "./e2e/support/server-clock.mjs"];
-  const child = spawn(process.execPath, [...loaders, COMMAND_LINE, "serve", "--port", "0", "--data", folder], {
-    cwd: ROOT,
-    stdio: ["ignore", "pipe", "inherit", "ipc"],
-    env: {
-      PATH: process.env.PATH,
-      SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-      TRUST_PROXY: "127.0.0.1",
-      CLOCK_SHIFT_MS: String(SERVER_START_MS - Date.now()),
+  const child = spawn(
+    process.execPath,
+    [...loaders, COMMAND_LINE, "serve", "--demo", "--port", "0", "--data", folder],
+    {
+      cwd: ROOT,
+      stdio: ["ignore", "pipe", "inherit", "ipc"],
+      env: {
+        PATH: process.env.PATH,
+        SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+        TRUST_PROXY: "127.0.0.1",
+        CLOCK_SHIFT_MS: String(SERVER_START_MS - Date.now()),
+      },
     },
-  });
+  );
   const exited = once(child, "exit");
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout!.on("data", (chunk) => {

@@ -10,7 +10,7 @@ async function serve() {
   const codes = new Map<string, string>();
   const database = await createTestDatabase();
   const env = { DATABASE_URL: database.databaseUrl, TRUST_PROXY: "loopback", LOG_LEVEL: "silent" };
-  const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir }), {
+  const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir, demo: true }), {
     now: () => nowMs,
     mailer: async ({ to, code }) => void codes.set(to, code),
   });

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { readConfig } from "../config";
 
 const read = (env, port?: string) => readConfig(env, { port, dataDir: "data" });
+const readDemo = (env) => readConfig(env, { dataDir: "data", demo: true });
 
 test("with no settings it is a demo on loopback that trusts no proxy", () => {
   expect(read({ SMTP_URL: " " })).toMatchObject({
@@ -22,9 +23,40 @@ test("production mode names all that is missing", () => {
   );
 });
 
+test.each([
+  ["DATABASE_URL", "postgres:///lakes"],
+  ["SMTP_URL", "smtp://localhost"],
+  ["NODE_ENV", "production"],
+  ["HOST", "0.0.0.0"],
+  ["HOST", "::"],
+  ["HOST", "192.0.2.7"],
+  ["HOST", "127.0.0.1.example"],
+])("%s=%s turns production mode on, and says so, unless --demo is given", (name, value) => {
+  expect(() => read({ [name]: value })).toThrow(new RegExp(`^Production mode needs .*because ${name} .*--demo`, "s"));
+  expect(readDemo({ [name]: value }).production).toBe(false);
+});
+
+test.each(["localhost", "127.0.0.2", "::1", "::ffff:127.0.0.1"])("HOST=%s is still a demo", (HOST) => {
+  expect(read({ HOST }).production).toBe(false);
+});
+
+test("in production, a public address beyond loopback needs https", () => {
+  const env = {
+    DATABASE_URL: "postgres:///lakes",
+    SMTP_URL: "smtps://mail.example",
+    SERVER_SECRET: "s".repeat(32),
+    OPERATOR_CONTACT: "Lakes Kft.",
+  };
+  expect(() => read({ ...env, PUBLIC_URL: "http://lakes.example" })).toThrow(/^PUBLIC_URL must start with https/);
+  for (const PUBLIC_URL of ["https://lakes.example", "http://[::1]:8080"]) {
+    expect(read({ ...env, NODE_ENV: "development", PUBLIC_URL })).toMatchObject({ production: true });
+  }
+  expect(readDemo({ PUBLIC_URL: "http://192.0.2.7:8080" }).publicUrl).toBe("http://192.0.2.7:8080");
+});
+
 test.each(["postgres://lakes:a%2Fb=@db/lakes?user=a@b", "postgres:///lakes?host=/var/run/postgresql"])(
   "takes DATABASE_URL=%s",
-  (DATABASE_URL) => expect(read({ DATABASE_URL }).databaseUrl).toBe(DATABASE_URL),
+  (DATABASE_URL) => expect(readDemo({ DATABASE_URL }).databaseUrl).toBe(DATABASE_URL),
 );
 
 test.each([

@@ -11,7 +11,7 @@ import {
   withOtherWay,
 } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES, type Lake, type LakeId, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
-import { readConfig } from "../config";
+import { readDatabaseUrl } from "../config";
 import type { Db } from "../db/database";
 import { FolderInUseError } from "../db/folder-lock";
 import { openDatabase } from "../db/open";
@@ -34,8 +34,7 @@ async function store<Result>(
   { data }: ImportOptions,
   work: (db: Db) => Promise<Result>,
 ): Promise<{ result: Result; storedIn: ReportRow }> {
-  // An import needs none of the server's other settings, even in production.
-  const config = readConfig({ DATABASE_URL: process.env.DATABASE_URL }, { dataDir: userPath(data) });
+  const config = { databaseUrl: readDatabaseUrl(process.env), dataDir: userPath(data) };
   if (process.env.NODE_ENV === "production" && !config.databaseUrl) {
     throw new OperatorError("Nothing was imported: production mode needs DATABASE_URL.");
   }

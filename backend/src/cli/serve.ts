@@ -2,8 +2,8 @@ import { readConfig } from "../config";
 import { startServer } from "./server";
 import { userPath } from "./user-path";
 
-export async function serve({ port, data }: { port?: string; data: string }): Promise<void> {
-  const config = readConfig(process.env, { port, dataDir: userPath(data) });
+export async function serve({ data, ...options }: { port?: string; data: string; demo?: boolean }): Promise<void> {
+  const config = readConfig(process.env, { ...options, dataDir: userPath(data) });
   const server = await startServer(config);
   const stopped = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 

@@ -29,10 +29,10 @@ async function refuseSamplePartners(db: Db): Promise<void> {
   );
 }
 
-/** Tests bring their own clock and mailbox as `standIns`. */
+/** Tests bring their own clock and mailbox as `standIns`, and can have production's rules without its settings. */
 export async function startServer(
   config: Config,
-  standIns: Partial<Pick<Context, "now" | "mailer">> = {},
+  standIns: Partial<Pick<Context, "now" | "mailer" | "production">> = {},
 ): Promise<RunningServer> {
   const { db, close } = await openDatabase(config);
   try {
@@ -40,6 +40,7 @@ export async function startServer(
     let url = "";
     const context: Context = {
       db,
+      production: config.production,
       mailer: createMailer(config),
       secret: config.secret ?? (await generatedSecret(db)),
       now: Date.now,

@@ -6,6 +6,8 @@ import type { Mailer } from "./mailer";
 /** All that a service needs of the world. */
 export interface Context {
   db: Db;
+  /** Awards are real, so mocked fixes earn none. */
+  production: boolean;
   mailer: Mailer;
   secret: string;
   now(): number;

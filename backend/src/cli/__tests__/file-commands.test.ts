@@ -95,7 +95,7 @@ describe("the imports", () => {
     database.databaseUrl ? cli(args, database.databaseUrl) : cli([...args, "--data", database.dataDir]);
   async function withServer(work: (call: ReturnType<typeof clientOf>["call"]) => Promise<void>) {
     const env = { DATABASE_URL: database.databaseUrl, LOG_LEVEL: "silent" };
-    const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir }));
+    const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir, demo: true }));
     await work(clientOf(server.url).call).finally(server.stop);
   }
   const VELENCE = { params: { id: "velence" }, query: {} } as const;

@@ -40,8 +40,8 @@ afterEach(async () => {
   await database.remove();
 });
 
-function serve(env = {}): ServerProcess {
-  started.push(spawnServer(database, env));
+function serve(env = {}, options = {}): ServerProcess {
+  started.push(spawnServer(database, env, options));
   return started.at(-1)!;
 }
 
@@ -200,17 +200,16 @@ test.runIf(POSTGRES_URL)(
   "production mode starts only with real partners, and outlives dropped connections",
   async () => {
     const env = {
-      NODE_ENV: "production",
       SMTP_URL,
       SERVER_SECRET: randomUUID(),
       PUBLIC_URL: "https://lakes.example/",
       OPERATOR_CONTACT: "Lakes Kft.",
     };
-    await expect(serve(env).url).rejects.toThrow(/samples: .*complete-tisza.*import-partners/);
+    await expect(serve(env, { demo: false }).url).rejects.toThrow(/samples: .*complete-tisza.*import-partners/);
 
     const { db, close } = await openDatabase(database);
     await db.update(partners).set({ sample: false });
-    const url = await serve(env).url;
+    const url = await serve(env, { demo: false }).url;
     const phone = clientOf(url, await signIn(url, mailedCode));
     await db.execute(
       sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()`,

@@ -1,3 +1,4 @@
+import { PGlite } from "@electric-sql/pglite";
 import { createHash, randomUUID } from "node:crypto";
 import { cpSync, existsSync, mkdtempSync, readFileSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -27,22 +28,32 @@ async function embeddedTemplate(): Promise<string> {
   return template;
 }
 
-async function administer(statement: string): Promise<void> {
-  const client = new pg.Client(POSTGRES_URL);
+async function administer(statement: string, url = POSTGRES_URL): Promise<void> {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** A fresh database: on the PostgreSQL server of TEST_DATABASE_URL if that is set, else an embedded one. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+async function restoreEmbedded(dump: string, dataDir: string): Promise<void> {
+  const client = await PGlite.create(join(dataDir, "pglite"));
+  await client.exec(dump).finally(() => client.close());
+}
+
+/**
+ * A fresh database, or one restored from the SQL of `dump`: on the PostgreSQL server of TEST_DATABASE_URL if that is set,
+ * else an embedded one.
+ */
+export async function createTestDatabase(dump?: string): Promise<TestDatabase> {
   const dataDir = mkdtempSync(join(tmpdir(), "lake-trail-"));
   const removeFolder = async () => rmSync(dataDir, { recursive: true, force: true });
   if (!POSTGRES_URL) {
-    cpSync(await embeddedTemplate(), dataDir, { recursive: true });
+    if (dump) await restoreEmbedded(dump, dataDir);
+    else cpSync(await embeddedTemplate(), dataDir, { recursive: true });
     return { dataDir, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await administer(`create database ${name}`);
   const databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+  if (dump) await administer(dump, databaseUrl);
   return { databaseUrl, dataDir, remove: () => administer(`drop database ${name} with (force)`).then(removeFolder) };
 }

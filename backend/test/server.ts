@@ -16,8 +16,11 @@ export interface TestUser extends Client {
   renew(): Promise<void>;
 }
 
-/** A server on a fresh database for the tests of one file, with a clock that they set and a mailbox that they read. */
-export function testServer({ production = false } = {}) {
+/**
+ * A server for the tests of one file, with a clock that they set and a mailbox that they read. Its database is fresh, or
+ * restored from the SQL of `dump`.
+ */
+export function testServer({ production = false, dump = "" } = {}) {
   let database: TestDatabase;
   let running: RunningServer;
   let visitors = 0;
@@ -59,7 +62,7 @@ export function testServer({ production = false } = {}) {
   };
 
   beforeAll(async () => {
-    database = await createTestDatabase();
+    database = await createTestDatabase(dump);
     const env = {
       DATABASE_URL: database.databaseUrl,
       TRUST_PROXY: "loopback",

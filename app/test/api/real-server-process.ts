@@ -1,4 +1,5 @@
-// The real server in a process of its own, on a fresh database, with the clock and the mailbox of the test that forked it.
+// The real server in a process of its own, with the clock and the mailbox of the test that forked it.
+import { readFileSync } from "node:fs";
 import { startServer } from "../../../backend/src/cli/server";
 import { readConfig } from "../../../backend/src/config";
 import { storeRoute } from "../../../backend/src/services/imports";
@@ -8,7 +9,8 @@ async function serve() {
   let nowMs = 0;
   let visitors = 0;
   const codes = new Map<string, string>();
-  const database = await createTestDatabase();
+  const dumpFile = process.argv[2];
+  const database = await createTestDatabase(dumpFile && readFileSync(dumpFile, "utf8"));
   const env = { DATABASE_URL: database.databaseUrl, TRUST_PROXY: "loopback", LOG_LEVEL: "silent" };
   const server = await startServer(readConfig(env, { port: "0", dataDir: database.dataDir, demo: true }), {
     now: () => nowMs,

@@ -2,8 +2,12 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 import type { Server } from "./network";
 
-export async function startRealServer(folder = __dirname): Promise<Server & { stop(): Promise<unknown> }> {
-  const child = fork(`${folder}/real-server-process.ts`, { execArgv: ["--import", "tsx"] });
+/** Its database is fresh, or restored from the SQL in `dumpFile`. */
+export async function startRealServer(
+  folder = __dirname,
+  dumpFile = "",
+): Promise<Server & { stop(): Promise<unknown> }> {
+  const child = fork(`${folder}/real-server-process.ts`, [dumpFile], { execArgv: ["--import", "tsx"] });
   const exited = once(child, "exit");
   await Promise.race([
     once(child, "message"),

@@ -1,6 +1,7 @@
 // What lies between the app's `fetch` and a server, with a switch for each way in which it can fail.
 import { type EndpointName, ENDPOINTS, type ErrorCode, Refusal } from "@lake-trail/core/contracts";
 import type { Lake } from "@lake-trail/core/lakes";
+import { gunzipSync } from "node:zlib";
 import { phone } from "../fakes/phone";
 
 export interface Call {
@@ -11,6 +12,8 @@ export interface Call {
   params: Record<string, string>;
   /** As JSON text. */
   body?: string;
+  /** The body as it was sent, if that was packed. */
+  gzipBase64?: string;
 }
 
 export interface Reply {
@@ -68,7 +71,9 @@ function callOf(url: string, { method, headers, body }: any): Call {
   for (const [name, endpoint] of Object.entries(ENDPOINTS)) {
     const match = url.match(`^${endpoint.path.replace(/:(\w+)/g, "(?<$1>[^/?]+)")}(\\?|$)`);
     if (match && endpoint.method === method) {
-      return { name: name as EndpointName, method, url, headers, body, params: { ...match.groups } };
+      const call = { name: name as EndpointName, method, url, headers, body, params: { ...match.groups } };
+      if (headers["content-encoding"] !== "gzip") return call;
+      return { ...call, body: gunzipSync(body).toString(), gzipBase64: Buffer.from(body).toString("base64") };
     }
   }
   throw new Error(`The API has no ${method} ${url}.`);

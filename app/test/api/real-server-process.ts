@@ -18,7 +18,8 @@ async function serve() {
   });
 
   const commands = {
-    async answer({ url, method, headers, body }) {
+    async answer({ url, method, headers, body: text, gzipBase64 }) {
+      const body = gzipBase64 ? Buffer.from(gzipBase64, "base64") : text;
       // Each from a network of its own, so that the tests do not share one limit on mail.
       const from = `10.0.${(++visitors >> 8) & 255}.${visitors & 255}`;
       const reply = await fetch(server.url + url, { method, body, headers: { ...headers, "x-forwarded-for": from } });

@@ -6,6 +6,7 @@ import type { Config } from "../config";
 import type { Context } from "../services/context";
 import { checkDatabase } from "../services/upkeep";
 import { accountRoutes } from "./accounts";
+import { handleBodies } from "./bodies";
 import { couponRoutes } from "./coupons";
 import { OK, routeOn } from "./endpoint";
 import { sendError } from "./errors";
@@ -15,6 +16,7 @@ import { pageRoutes } from "./pages";
 import { checkByContracts } from "./schemas";
 import { socialRoutes } from "./social";
 import { syncRoutes } from "./sync";
+import { takeTurns } from "./turns";
 import { serveWebApp } from "./web-app";
 
 const RESOURCES = [accountRoutes, lakeRoutes, syncRoutes, leaderboardRoutes, couponRoutes, socialRoutes];
@@ -35,7 +37,8 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
   app.addHook("onResponse", async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, "served");
   });
-  app.removeContentTypeParser("text/plain");
+  const waitForTurn = takeTurns(app);
+  await handleBodies(app, waitForTurn);
   checkByContracts(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => {
@@ -53,7 +56,7 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
   });
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
 
-  const route = routeOn(app, context);
+  const route = routeOn(app, context, waitForTurn);
   route("health", () => checkDatabase(context).then(() => OK));
   for (const addRoutes of RESOURCES) addRoutes(route, context);
   await app.register(async (scope) => pageRoutes(scope, context, config.operatorContact));

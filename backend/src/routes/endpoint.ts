@@ -11,6 +11,7 @@ import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Context } from "../services/context";
 import { authenticate } from "../services/tokens";
+import type { WaitForTurn } from "./turns";
 
 type Caller<Name extends EndpointName> = Endpoints[Name]["access"] extends "private"
   ? { userId: string }
@@ -28,7 +29,7 @@ export function networkOf(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-export function routeOn(app: FastifyInstance, context: Context): Route {
+export function routeOn(app: FastifyInstance, context: Context, waitForTurn: WaitForTurn): Route {
   app.decorateRequest("userId", "");
   const guard = async (request: FastifyRequest): Promise<void> => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
@@ -53,7 +54,8 @@ export function routeOn(app: FastifyInstance, context: Context): Route {
         ...(body && { body }),
         response: { 200: response, default: errorSchema },
       },
-      handler: (request, reply) => {
+      handler: async (request, reply) => {
+        await waitForTurn(request);
         reply.header("cache-control", "no-store");
         const caller = isPrivate ? { userId: request.getDecorator("userId") } : { network: networkOf(request) };
         const parts = { params: request.params, query: request.query, body: request.body };

@@ -4,6 +4,8 @@ import { OperatorError } from "./operator-error";
 
 const DEFAULT_PORT = 8080;
 const MIN_SECRET_LENGTH = 32;
+/** Far longer than any query of the server takes, and as long as a phone waits for most replies. */
+const DATABASE_TIMEOUT_MS = 15_000;
 
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 
@@ -72,6 +74,7 @@ export interface Config {
   port: number;
   dataDir: string;
   databaseUrl?: string;
+  databaseTimeoutMs: number;
   smtpUrl?: string;
   mailFrom: string;
   secret?: string;
@@ -135,6 +138,7 @@ export function readConfig(env: NodeJS.ProcessEnv, options: CommandLine): Config
     port: settings.PORT,
     dataDir: options.dataDir,
     databaseUrl: settings.DATABASE_URL,
+    databaseTimeoutMs: DATABASE_TIMEOUT_MS,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? `Lake Trail Tracker <no-reply@${mailDomain}>`,
     secret: settings.SERVER_SECRET,

@@ -8,8 +8,10 @@ const MAIN = join(import.meta.dirname, "../src/cli/main.ts");
 export interface ServerProcess {
   /** Rejected, with what the process printed, if it ends before it listens. */
   url: Promise<string>;
+  pid: number;
   output(): string;
   /** Resolves to the exit code. */
+  ended: Promise<number | null>;
   kill(signal: NodeJS.Signals): Promise<number | null>;
 }
 
@@ -34,5 +36,5 @@ export function spawnServer(
     for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", read);
     closed.then(() => reject(new Error(output)));
   });
-  return { url, output: () => output, kill: (signal) => (child.kill(signal), closed) };
+  return { url, pid: child.pid!, output: () => output, ended: closed, kill: (signal) => (child.kill(signal), closed) };
 }

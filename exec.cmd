@@ -1,0 +1,2 @@
+@rem The npm scripts start the server with "exec", so that it gets their signals. Windows has no such command.
+@%*

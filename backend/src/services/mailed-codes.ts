@@ -26,29 +26,29 @@ interface CodeRequest {
 
 /** Never looks whether the address has an account, so neither the answer nor its timing can tell. */
 export async function mailCode(context: Context, { purpose, email, language, network }: CodeRequest): Promise<void> {
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
-  const key = keyedHash(context, purpose, email);
-  const fresh = { codeHash: keyedHash(context, key, code), tries: 0, expiresAtMs: context.now() + CODE_LIFETIME_MS };
-  const daily = { ...MAILS_PER_ADDRESS, what: "codes for this address today", who: email };
-
   // In one transaction, so that a request which one limit refuses uses up none of the others.
-  await inTransaction(context, async (tx) => {
-    await spendAllowance(tx, daily);
-    await spendAllowance(tx, { ...MAILS_PER_IP, what: "codes from this network", who: network });
-    await spendAllowance(tx, { ...MAILS_PER_ADDRESS_BURST, what: "codes for this address in a minute", who: email });
-    await tx.db
-      .insert(mailedCodes)
-      .values({ key, ...fresh })
-      .onConflictDoUpdate({ target: mailedCodes.key, set: fresh });
-  });
+  const uses = await inTransaction(context, async (tx) => [
+    await spendAllowance(tx, { ...MAILS_PER_ADDRESS, what: "codes for this address today", who: email }),
+    await spendAllowance(tx, { ...MAILS_PER_IP, what: "codes from this network", who: network }),
+    await spendAllowance(tx, { ...MAILS_PER_ADDRESS_BURST, what: "codes for this address in a minute", who: email }),
+  ]);
 
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
   try {
     await context.mailer({ to: email, code, ...codeMail(purpose, language, code) });
   } catch (cause) {
-    // An outage of the mail server must not lock anyone out for a day.
-    await refundAllowance(context, daily);
+    // An outage of the mail server must not lock anyone out.
+    for (const use of uses) await refundAllowance(context, use);
     throw Object.assign(new Refusal("mail_failed", "The mail server did not take the message."), { cause });
   }
+
+  // Stored only now, since it replaces the code that the user may already hold.
+  const key = keyedHash(context, purpose, email);
+  const fresh = { codeHash: keyedHash(context, key, code), tries: 0, expiresAtMs: context.now() + CODE_LIFETIME_MS };
+  await context.db
+    .insert(mailedCodes)
+    .values({ key, ...fresh })
+    .onConflictDoUpdate({ target: mailedCodes.key, set: fresh });
 }
 
 /** Succeeds once for the right code, and refuses otherwise. */

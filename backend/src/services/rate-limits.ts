@@ -1,5 +1,5 @@
 import { type RateLimit, Refusal } from "@lake-trail/core/contracts";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { rateLimits } from "../db/schema";
 import { type Context, keyedHash } from "./context";
 
@@ -10,11 +10,15 @@ interface Allowance extends RateLimit {
   who: string;
 }
 
+/** One use of an allowance, with the end of the window in which it was counted. */
+type Use = Pick<typeof rateLimits.$inferSelect, "key" | "expiresAtMs">;
+
 /** Counts one use, or refuses. The count is in the database, so all processes share it. */
-export async function spendAllowance(context: Context, { what, who, max, windowMs }: Allowance): Promise<void> {
+export async function spendAllowance(context: Context, { what, who, max, windowMs }: Allowance): Promise<Use> {
   const nowMs = context.now();
-  const isOver = sql`${rateLimits.expiresAtMs} <= ${nowMs}`;
-  const [{ used, expiresAtMs }] = await context.db
+  // A window whose every use was refunded has not begun.
+  const isOver = sql`(${rateLimits.expiresAtMs} <= ${nowMs} or ${rateLimits.used} <= 0)`;
+  const [{ key, used, expiresAtMs }] = await context.db
     .insert(rateLimits)
     .values({ key: keyedHash(context, what, who), used: 1, expiresAtMs: nowMs + windowMs })
     .onConflictDoUpdate({
@@ -25,14 +29,14 @@ export async function spendAllowance(context: Context, { what, who, max, windowM
       },
     })
     .returning();
-  if (used <= max) return;
+  if (used <= max) return { key, expiresAtMs };
   const seconds = Math.ceil((expiresAtMs - nowMs) / 1000);
   throw new Refusal("rate_limited", `Too many ${what}. Try again in ${seconds} s.`, seconds);
 }
 
-export async function refundAllowance(context: Context, { what, who }: Allowance): Promise<void> {
-  await context.db
+export async function refundAllowance({ db }: Context, { key, expiresAtMs }: Use): Promise<void> {
+  await db
     .update(rateLimits)
     .set({ used: sql`${rateLimits.used} - 1` })
-    .where(eq(rateLimits.key, keyedHash(context, what, who)));
+    .where(and(eq(rateLimits.key, key), eq(rateLimits.expiresAtMs, expiresAtMs)));
 }

@@ -62,6 +62,7 @@ export class Refusal extends Error {
 export const FIELD_ERRORS = {
   nameTooShort: "The name is too short",
   nameTooLong: "The name is too long",
+  nameInvisible: "The name has no visible character",
   nameCharacters: "The name holds a control or text-direction character",
   emailInvalid: "This is not an e-mail address",
   codeInvalid: "The code must have 8 digits",

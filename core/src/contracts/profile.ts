@@ -5,18 +5,22 @@ import { CERTIFICATE_NAME_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, NAME_MIN_LENGTH }
 
 /** Control characters, line separators, direction marks and overrides, and halves of a surrogate pair. */
 export const FORBIDDEN_IN_NAMES = /[\x00-\x1f\x7f-\x9f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/u;
-/** Spaces, joiners and fillers are fine within a name, but do not make one. */
-const VISIBLE = /[^\s\u00ad\u200b-\u200d\u2060\u2800\u3164]/;
+/** What Unicode tells fonts to leave out (joiners, fillers, tags, selectors), and the signs that are drawn as a blank. */
+const BLANKS = /[\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{13441}\u{13442}\u{1d159}]/gu;
+
+/** Blanks, spaces and accents are fine within a name, as emoji and some scripts need them, but do not make one. */
+const isVisible = (name: string): boolean => /[\p{L}\p{N}\p{P}\p{S}]/u.test(name.replace(BLANKS, ""));
 
 export const codePoints = (text: string): number => [...text].length;
 
 function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }): z.ZodString {
-  const isLongEnough = (name: string): boolean => codePoints(name) >= NAME_MIN_LENGTH && VISIBLE.test(name);
+  const isLongEnough = (name: string): boolean => codePoints(name) >= NAME_MIN_LENGTH;
   return z
     .string()
     .trim()
     .normalize("NFC")
     .refine((name) => !FORBIDDEN_IN_NAMES.test(name), fieldError("nameCharacters"))
+    .refine((name) => name === "" || isVisible(name), fieldError("nameInvisible"))
     .refine((name) => (mayBeEmpty && name === "") || isLongEnough(name), fieldError("nameTooShort"))
     .refine((name) => codePoints(name) <= maxLength, fieldError("nameTooLong"));
 }

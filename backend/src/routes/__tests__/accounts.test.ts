@@ -1,7 +1,10 @@
+import { eq } from "drizzle-orm";
 import { decodeJwt } from "jose";
 import { describe, expect, test } from "vitest";
 import { clientOf } from "../../../test/client";
+import { ride, upload } from "../../../test/rides";
 import { testServer } from "../../../test/server";
+import { users } from "../../db/schema";
 import { wasDeleted } from "../../services/accounts";
 
 const MINUTE = 60_000;
@@ -90,13 +93,26 @@ describe("signing in", () => {
     expect((await ask("n61@example.com")).status).toBe(200);
   });
 
-  test("an outage of the mail server is reported, and does not use up the day's mails", async () => {
+  test("failed mails are reported, and use up none of the network's or the address's limits", async () => {
+    const [email, visitor] = ["outage@example.com", server.visitor()];
     server.mailIsDown = true;
-    for (let attempt = 0; attempt < 10; attempt++, server.nowMs += MINUTE) {
-      expect((await ask("outage@example.com")).body.code).toBe("mail_failed");
-    }
+    for (let attempt = 0; attempt < 61; attempt++) expect((await ask(email, visitor)).body.code).toBe("mail_failed");
     server.mailIsDown = false;
-    expect((await ask("outage@example.com")).status).toBe(200);
+    server.nowMs += 20_000;
+    expect((await ask(email, visitor)).status).toBe(200);
+    expect((await ask(email, visitor)).body.retryAfterSeconds).toBe(60);
+  });
+
+  test("a failed mail leaves the code that the user holds as it is, with its tries", async () => {
+    const [holder, guesser] = ["holder@example.com", "guesser@example.com"];
+    for (const email of [holder, guesser]) await ask(email);
+    for (let guess = 0; guess < 5; guess++) await verify(guesser, wrongCode(guesser));
+    server.nowMs += MINUTE;
+    server.mailIsDown = true;
+    for (const email of [holder, guesser]) expect((await ask(email)).body.code).toBe("mail_failed");
+    server.mailIsDown = false;
+    expect((await verify(holder)).status).toBe(200);
+    expect((await verify(guesser)).body.code).toBe("code_expired");
   });
 
   test.each([
@@ -170,8 +186,35 @@ describe("the profile", () => {
   });
 
   test.each([
+    ["zero-width spaces", "\u200b\u200b"],
+    ["Hangul fillers", "\u115f\u1160\u3164\uffa0"],
+    ["tags", "\u{e0041}\u{e006e}\u{e007f}"],
+    ["variation selectors", "\ufe0f\u{e0100}"],
+    ["blank signs round a space", "\u2800 \u{1d159}"],
+    ["joiners and bare accents", "\u034f\u2063\u180e\u0301"],
+  ])("%s make no name", async (_, name) => {
+    const user = await server.signIn();
+    for (const body of [{ displayName: name }, { displayName: "Anna", certificateName: name }]) {
+      expect((await user.send("updateMe", { body })).body.message).toMatch(/Name: The name has no visible character/);
+    }
+  });
+
+  test.each(["🚴\u200d♀\ufe0f", "🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}", "علی\u200cرضا", "민준"])(
+    "%s is a name",
+    async (displayName) =>
+      expect(await (await server.signIn(displayName)).call("getMe")).toMatchObject({ displayName }),
+  );
+
+  test("an invisible name that is stored already still opens", async () => {
+    const user = await server.signIn();
+    await server.context.db.update(users).set({ displayName: "\u115f\u115f" }).where(eq(users.id, user.id));
+    await upload(user, ride({ start: server.nowMs - DAY, lengthM: 500 }));
+    expect((await user.call("getMe")).displayName).toBe("\u115f\u115f");
+    expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).rows).toHaveLength(1);
+  });
+
+  test.each([
     ["🚲", "too short"],
-    ["\u200b\u200b", "too short"],
     ["x".repeat(41), "too long"],
     ["An\u202ena", "text-direction"],
     ["An\u0000na", "control"],

@@ -8,6 +8,11 @@ const apiUrl = process.env.API_URL || undefined;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
 
+// Expo sets NODE_ENV to "production" while it bundles the script of a release build, however that was started.
+if (process.env.NODE_ENV === "production" && apiUrl && !apiUrl.startsWith("https://")) {
+  throw new Error("API_URL must start with https:// in a release build: codes, tokens and tracks travel there.");
+}
+
 const BRAND_COLOR = "#0B5560";
 
 const PURPOSES = {

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { devNull } from "node:os";
 import { join } from "node:path";
 
 /** The manifest and plist as a native build would get them, with every plugin applied. */
@@ -84,4 +85,17 @@ test("map keys, the build number and the API's address come from the environment
   expect([build.plist.CFBundleVersion, build.config.android.versionCode]).toEqual(["7", 7]);
   expect(build.plist.GMSApiKey).toBe("i-key");
   expect(build.config.extra).toEqual({ apiUrl: "https://api.test", hasMapsKey: { android: true, ios: true } });
+});
+
+test("a development build may call the server in clear, and a release build may not", () => {
+  const API_URL = "http://192.0.2.7:8080";
+  expect(resolve({ API_URL }).config.extra.apiUrl).toBe(API_URL);
+
+  // The command by which a native release build bundles its script.
+  const bundle = ["export:embed", "--platform", "android", "--dev", "false", "--bundle-output", devNull];
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NODE_ENV: undefined, API_URL };
+  const args = [require.resolve("expo/bin/cli"), ...bundle];
+  expect(() => execFileSync(process.execPath, args, { cwd: join(__dirname, ".."), env, stdio: "pipe" })).toThrow(
+    "API_URL must start with https://",
+  );
 });

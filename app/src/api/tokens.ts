@@ -13,6 +13,8 @@ const EARLY_REFRESH_MS = 2 * 60_000;
 export const signInEnded = createSignal<string>();
 
 const inTurn = createQueue();
+/** Apart from the keychain's queue, so that no request waits for a slow revocation. */
+const revocationInTurn = createQueue();
 const refreshes = new Map<string, Promise<string>>();
 
 /** Each token names its user, so a request cannot pick up the token of someone who signed in meanwhile. */
@@ -26,18 +28,41 @@ async function store({ accessToken, refreshToken }: Tokens): Promise<void> {
   await keychain.set("accessToken", accessToken);
 }
 
-export function saveTokens(tokens: Tokens): Promise<void> {
-  return inTurn(() => store(tokens));
+/** The keychain's item for refresh tokens that were given up, and that the server has yet to revoke. */
+const TO_REVOKE = "tokensToRevoke";
+
+const tokensToRevoke = async (): Promise<string[]> => JSON.parse((await keychain.get(TO_REVOKE)) ?? "[]");
+
+const keepToRevoke = (tokens: string[]): Promise<void> =>
+  tokens.length ? keychain.set(TO_REVOKE, JSON.stringify(tokens)) : keychain.remove(TO_REVOKE);
+
+async function giveUpHeld(): Promise<void> {
+  const refreshToken = await keychain.get("refreshToken");
+  // First, so that a kill cannot lose the only means of revoking it.
+  if (refreshToken) await keepToRevoke([...(await tokensToRevoke()), refreshToken]);
+  await keychain.remove("accessToken");
+  await keychain.remove("refreshToken");
 }
 
-/** Empties the keychain and, if the server is in reach, revokes what it held. */
-export function dropTokens(): Promise<void> {
-  return inTurn(async () => {
-    const refreshToken = await keychain.get("refreshToken");
-    await keychain.remove("accessToken");
-    await keychain.remove("refreshToken");
-    if (refreshToken) exchange("signOut", { body: { refreshToken } }).catch(() => undefined);
+/** Any tokens that an unfinished sign-out left behind are given up. */
+export function saveTokens(tokens: Tokens): Promise<void> {
+  return inTurn(() => giveUpHeld().then(() => store(tokens)));
+}
+
+/** Tells the server of each sign-out that it has not heard of. If that fails, the next call tries again. */
+export function revokeDroppedTokens(): Promise<void> {
+  return revocationInTurn(async () => {
+    for (const refreshToken of await inTurn(tokensToRevoke)) {
+      await exchange("signOut", { body: { refreshToken } });
+      await inTurn(async () => keepToRevoke((await tokensToRevoke()).filter((token) => token !== refreshToken)));
+    }
   });
+}
+
+/** Stops using the held tokens, and has them revoked as soon as the server is in reach. */
+export async function dropTokens(): Promise<void> {
+  await inTurn(giveUpHeld);
+  revokeDroppedTokens().catch(() => undefined);
 }
 
 async function refresh(userId: string): Promise<string> {

@@ -33,7 +33,7 @@ test("a second user neither sees nor uploads the first one's sessions, which syn
   await app.ride({ lengthM: 3000 });
   await app.finish();
   await app.signOut();
-  expect(phone.keychain.size).toBe(0);
+  expect([...phone.keychain.keys()]).toEqual(["tokensToRevoke"]);
   setOnline(true);
 
   const bela = await app.signInAs();
@@ -72,6 +72,23 @@ test.each([
   await app.quiet();
   const { sessions } = await expectInStep(server, email);
   expect(sessions[0].measurement.distanceM / 1000).toBeCloseTo(1, 1);
+});
+
+test.each([
+  ["on reconnect", () => app.reconnect()],
+  ["at the next launch", async () => (switchPhone({ keychain: phone.keychain }), (app = await launchOnline(server)))],
+  ["after a failed try", async () => (failOnce("signOut", "down"), await app.reconnect(), app.sync())],
+  ["while someone else signs in", () => (setOnline(true), app.signInAs())],
+])("a sign-out made offline is revoked %s", async (_, connect) => {
+  await app.signInAs();
+  const body = heldRefreshToken();
+  setOnline(false);
+  await app.signOut();
+  await app.quiet();
+
+  await connect();
+  await expect(visitor.call("refreshTokens", { body })).rejects.toMatchObject({ code: "refresh_refused" });
+  expect(phone.keychain.has("tokensToRevoke")).toBe(false);
 });
 
 test("a token beside an empty database is revoked, and signing in brings everything back", async () => {

@@ -2,6 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
 import { AppState } from "react-native";
 import { CallFailure } from "@/api/call-failure";
+import { revokeDroppedTokens } from "@/api/tokens";
 import { syncStatusAtom } from "@/atoms/sync";
 import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
 import { watchSignIn, wipeDeletedAccounts } from "../account";
@@ -43,8 +44,8 @@ async function runRounds(): Promise<void> {
       () => null,
       (error: unknown) => (userId === currentUserId() ? error : null),
     );
-    // This is no concern of whoever holds the phone now, and the next round asks again.
-    await wipeDeletedAccounts().catch(() => undefined);
+    // These are no concern of whoever holds the phone now, and the next round tries again.
+    await Promise.allSettled([revokeDroppedTokens(), wipeDeletedAccounts()]);
   }
   running = null;
   if (failure) retryLater(failure);

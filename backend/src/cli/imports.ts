@@ -10,6 +10,7 @@ import {
   withImportedRoute,
   withOtherWay,
 } from "@lake-trail/core/imports";
+import type { LatLon } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type Lake, type LakeId, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
 import { readDatabaseUrl } from "../config";
 import type { Db } from "../db/database";
@@ -18,7 +19,7 @@ import { openDatabase } from "../db/open";
 import { OperatorError } from "../operator-error";
 import { storePartners, storePlaces, storeRoute } from "../services/imports";
 import { readUserFile } from "./read-file";
-import { printReport, type ReportRow } from "./report";
+import { noteRows, printReport, type ReportRow } from "./report";
 import { userPath } from "./user-path";
 
 interface ImportOptions {
@@ -50,16 +51,18 @@ async function store<Result>(
 }
 
 export async function importRoute(id: LakeId, file: string, options: ImportOptions): Promise<void> {
-  const imported = await readUserFile(file, (text) => withImportedRoute(BUNDLED_LAKES[id], readLines(text)));
+  const notes: string[] = [];
+  const linesOf = (name: string, text: string): LatLon[][] => readLines(text, (note) => notes.push(`${name}: ${note}`));
+  const imported = await readUserFile(file, (text) => withImportedRoute(BUNDLED_LAKES[id], linesOf(file, text)));
   let { lake } = imported;
   for (const other of options.also ?? [])
-    lake = await readUserFile(other, (text) => withOtherWay(lake, readLines(text)));
+    lake = await readUserFile(other, (text) => withOtherWay(lake, linesOf(other, text)));
 
   const { result, storedIn } = await store(options, (db) =>
     storeRoute(db, id, lake.waypoints, options.credit ?? DEFAULT_CREDIT),
   );
   const { before, after } = result;
-  if (after === before) return printReport(`${lake.name} has this route already.`, [storedIn]);
+  if (after === before) return printReport(`${lake.name} has this route already.`, [...noteRows(notes), storedIn]);
 
   const change = describeRouteChange(before, after);
   const metres = (value: number): string => `${Math.round(value)} m`;
@@ -74,6 +77,7 @@ export async function importRoute(id: LakeId, file: string, options: ImportOptio
     ],
     ["Corridor", metres(CORRIDOR_M) + widened],
     ["Credit", after.credits.route],
+    ...noteRows(notes),
     storedIn,
   ]);
 }
@@ -84,13 +88,14 @@ export async function importPlaces(id: LakeId, file: string, options: ImportOpti
     storePlaces(db, id, places, options.credit ?? credit ?? DEFAULT_CREDIT),
   );
   const { before, after } = result;
-  if (after === before) return printReport(`${after.name} has these places already.`, [storedIn]);
+  const leftOut: ReportRow = ["Left out", describeSkipped(skipped) || "none"];
+  if (after === before) return printReport(`${after.name} has these places already.`, [leftOut, storedIn]);
 
   const count = (lake: Lake, category: string): number =>
     lake.places.filter((place) => place.category === category).length;
   printReport(`Imported places version ${after.placesVersion} of ${after.name}.`, [
     ...PLACE_CATEGORIES.map((each): ReportRow => [each, `${count(after, each)} (before: ${count(before, each)})`]),
-    ["Left out", describeSkipped(skipped) || "none"],
+    leftOut,
     ["Credit", after.credits.places],
     storedIn,
   ]);

@@ -3,10 +3,10 @@ import { formatDuration } from "@lake-trail/core/calendar";
 import { readTrack } from "@lake-trail/core/files";
 import { BUNDLED_LAKES, type Lake, type LakeId, routeOf } from "@lake-trail/core/lakes";
 import { missingStretches, progressOf } from "@lake-trail/core/progress";
-import { createTracker, type Fix, type Measurement, type Mode } from "@lake-trail/core/tracking";
+import { createTracker, type Measurement, type Mode } from "@lake-trail/core/tracking";
 import { OperatorError } from "../operator-error";
 import { readUserFile } from "./read-file";
-import { printReport, type ReportRow } from "./report";
+import { noteRows, printReport, type ReportRow } from "./report";
 
 interface ReplayOptions {
   mode: Mode;
@@ -18,22 +18,26 @@ interface Replayed extends Measurement {
   file: string;
   fixCount: number;
   speedKmh: number;
+  /** What the reader assumed or left out. */
+  notes: string[];
 }
 
 const LISTED_MISSING_STRETCHES = 5;
 
-function measure(file: string, fixes: Fix[], mode: Mode, lake?: Lake): Replayed {
+async function measure(file: string, mode: Mode, lake?: Lake): Promise<Replayed> {
+  const notes: string[] = [];
+  const fixes = await readUserFile(file, (text) => readTrack(text, (note) => notes.push(note)));
   const tracker = createTracker({ mode, route: lake && routeOf(lake) });
   for (const fix of fixes) tracker.push(fix);
   const { speedKmh } = tracker.read(fixes[fixes.length - 1].timeMs);
-  return { ...tracker.measure(), file, fixCount: fixes.length, speedKmh };
+  return { ...tracker.measure(), file, fixCount: fixes.length, speedKmh, notes };
 }
 
 const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
 
-function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage }: Replayed, lake?: Lake): string {
+function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage, notes }: Replayed, lake?: Lake): string {
   const figures = { file, distanceM: rounded(distanceM, 1), movingSeconds, speedKmh: rounded(speedKmh, 2) };
-  if (!lake) return JSON.stringify(figures);
+  if (!lake) return JSON.stringify({ ...figures, notes });
   const progress = progressOf(lake, coverage);
   const medals = medalsReached(lake.id, progress).length;
   return JSON.stringify({
@@ -41,6 +45,7 @@ function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage }: Replay
     coveredKm: rounded(progress.coveredKm, 3),
     completed: progress.completed,
     medals,
+    notes,
   });
 }
 
@@ -67,6 +72,7 @@ function reportRows(replayed: Replayed, lake?: Lake): ReportRow[] {
     ["Average speed", `${(movingSeconds > 0 ? (distanceM / movingSeconds) * 3.6 : 0).toFixed(1)} km/h`],
     ["Last speed", `${speedKmh.toFixed(1)} km/h`],
     ...(lake ? tourRows(lake, replayed) : []),
+    ...noteRows(replayed.notes),
   ];
 }
 
@@ -77,7 +83,7 @@ export async function replay(files: string[], options: ReplayOptions): Promise<v
   const lake = options.lake && BUNDLED_LAKES[options.lake];
   for (const file of files) {
     try {
-      const replayed = measure(file, await readUserFile(file, readTrack), options.mode, lake);
+      const replayed = await measure(file, options.mode, lake);
       if (options.json) console.log(jsonLine(replayed, lake));
       else printReport(file, reportRows(replayed, lake));
     } catch (error) {

@@ -1,6 +1,3 @@
-/** For track and place files alike. */
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
-
 /** The kind of cause, for wording it in another language. */
 export type FileFault = "size" | "empty" | "format" | "number" | "time";
 
@@ -27,6 +24,12 @@ export function quoted(value: string): string {
 /** Adds where in the file it happened to a `FileError`, and leaves other errors as they are. */
 export function located(error: unknown, where: string): unknown {
   return error instanceof FileError ? new FileError(`${where}: ${error.message}`, error.fault) : error;
+}
+
+export function lineEndsIn(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf("\n"); at >= 0; at = text.indexOf("\n", at + 1)) count++;
+  return count;
 }
 
 export function refuseEmpty(text: string): void {

@@ -1,4 +1,5 @@
 export * from "./file-error";
+export * from "./limits";
 export * from "./read-gpx";
 export * from "./read-track";
 export * from "./table";

@@ -1,46 +1,50 @@
 import type { LatLon } from "../geo";
 import type { Fix } from "../tracking";
 import { FileError } from "./file-error";
+import { ACCURACY, SPEED, TIME } from "./labels";
+import { MAX_POINTS, MAX_SEGMENTS, refuseOver } from "./limits";
 import { isXml, readGpx } from "./read-gpx";
 import { type Column, POSITION_COLUMNS, readTable } from "./table";
 import { readTime } from "./times";
-import { isAbsent, readOptionalNumber, readPosition } from "./values";
+import { isAbsent, readOptionalPosition, readOptionalQuantity, unplacedNote } from "./values";
 
 /** Most files carry no accuracy; this is a phone's under open sky. */
 const ASSUMED_ACCURACY_M = 5;
+/** With latitude and longitude swapped, it is a stretch of the Arabian desert. */
+const HUNGARY = { south: 45.7, north: 48.6, west: 16.1, east: 22.9 };
 
 const COLUMNS = {
-  time: {
-    names: ["t_ms", "time_ms", "timestamp_ms", "timestamp", "date_time", "time", "time_utc", "t", "időpont", "idő"],
-    required: true,
-  },
-  milliseconds: { names: ["t_ms", "time_ms", "timestamp_ms"] },
+  time: { ...TIME, required: true },
   ...POSITION_COLUMNS,
-  accuracy: {
-    names: [
-      "accuracy_m",
-      "accuracy",
-      "horizontal_accuracy",
-      "horizontal_accuracy_m",
-      "h_acc",
-      "acc",
-      "pontosság",
-      "pontosság_m",
-    ],
-  },
-  speed: { names: ["speed_mps", "speed_m_s", "speed"] },
+  accuracy: ACCURACY,
+  speed: SPEED,
   segment: { names: ["segment", "segment_id", "szakasz"] },
 } satisfies Record<string, Column>;
 
-function fixAt({ lat, lon }: LatLon, timeMs: number, written: { accuracy: string; speed: string }): Fix {
-  const accuracyM = readOptionalNumber(written.accuracy, "accuracy") ?? ASSUMED_ACCURACY_M;
-  return { lat, lon, timeMs, accuracyM, speedMps: readOptionalNumber(written.speed, "speed"), segment: 0 };
+type Field = "time" | "accuracy" | "speed";
+
+interface WrittenTrack {
+  /** A missing time is NaN, and a missing accuracy null. */
+  fixes: Fix[];
+  /** How many points were left out for having no position. */
+  unplaced: number;
 }
 
-function readGpxFixes(text: string): Fix[] {
-  const segments = readGpx(text, (point) => fixAt(point, point.time === "" ? NaN : readTime(point.time), point));
-  segments.forEach((fixes, segment) => fixes.forEach((fix) => (fix.segment = segment)));
-  return segments.flat();
+function fixAt({ lat, lon }: LatLon, written: Record<Field, string>, scales: Partial<Record<Field, number>>): Fix {
+  return {
+    lat,
+    lon,
+    timeMs: isAbsent(written.time) ? NaN : readTime(written.time, scales.time),
+    accuracyM: readOptionalQuantity(written.accuracy, "accuracy", ACCURACY.units, scales.accuracy),
+    speedMps: readOptionalQuantity(written.speed, "speed", SPEED.units, scales.speed),
+    segment: 0,
+  };
+}
+
+function readGpxTrack(text: string): WrittenTrack {
+  const { lines, unplaced } = readGpx(text, (position, point) => fixAt(position, point, point.scales));
+  lines.forEach((fixes, segment) => fixes.forEach((fix) => (fix.segment = segment)));
+  return { fixes: lines.flat(), unplaced };
 }
 
 /** Beside latitudes with a decimal point, "1,250" could be a good fix or a useless one. */
@@ -54,21 +58,21 @@ function refuseDoubtfulAccuracy({ accuracy, lat }: { accuracy: string; lat: stri
   }
 }
 
-function readCsvFixes(text: string): Fix[] {
+function readCsvTrack(text: string): WrittenTrack {
   const fixes: Fix[] = [];
   const segments = new Map<string, number>();
-  let segment = 0;
-  readTable(text, COLUMNS, (row) => {
+  let [segment, unplaced] = [0, 0];
+  readTable(text, COLUMNS, (row, scales) => {
     if (!isAbsent(row.segment)) segments.set(row.segment, (segment = segments.get(row.segment) ?? segments.size));
-    // Loggers go on writing rows while they have no position.
-    if (isAbsent(row.lat) && isAbsent(row.lon) && row.time !== "") return;
+    refuseOver(MAX_SEGMENTS, segments.size, "segments");
+    const position = readOptionalPosition(row.lat, row.lon);
+    if (!position) return void unplaced++;
     refuseDoubtfulAccuracy(row);
-    const timeMs = isAbsent(row.time) ? NaN : readTime(row.time, row.milliseconds !== "");
-    const fix = fixAt(readPosition(row.lat, row.lon), timeMs, row);
+    const fix = fixAt(position, row, scales);
     fix.segment = segment;
-    fixes.push(fix);
+    refuseOver(MAX_POINTS, fixes.push(fix), "points");
   });
-  return fixes;
+  return { fixes, unplaced };
 }
 
 function refuseTimeless(fixes: Fix[]): void {
@@ -88,10 +92,33 @@ function refuseTimeless(fixes: Fix[]): void {
   }
 }
 
-/** The fixes of a GPX or CSV recording, in time order. Throws a `FileError` that names the cause. */
-export function readTrack(text: string): Fix[] {
-  const fixes = isXml(text) ? readGpxFixes(text) : readCsvFixes(text);
+/** Measured as they stand, swapped positions would give a distance that looks right and is not. */
+function refuseSwapped(fixes: Fix[]): void {
+  const { south, north, west, east } = HUNGARY;
+  const swapped = fixes.filter(({ lat, lon }) => lon >= south && lon <= north && lat >= west && lat <= east);
+  if (swapped.length <= fixes.length / 2) return;
+  throw new FileError(
+    `its latitudes and longitudes are swapped: latitude ${swapped[0].lat}, longitude ${swapped[0].lon} is in Arabia. ` +
+      "Exchange their names.",
+    "number",
+  );
+}
+
+/**
+ * The fixes of a GPX or CSV recording, in time order. `note` is told, in a sentence each, what was assumed or left out.
+ * Throws a `FileError` that names the cause.
+ */
+export function readTrack(text: string, note?: (sentence: string) => void): Fix[] {
+  const { fixes, unplaced } = isXml(text) ? readGpxTrack(text) : readCsvTrack(text);
   if (fixes.length === 0) throw new FileError("the file has a header but no positions.", "empty");
   refuseTimeless(fixes);
+  refuseSwapped(fixes);
+
+  const assumed = fixes.filter((fix) => fix.accuracyM === null);
+  for (const fix of assumed) fix.accuracyM = ASSUMED_ACCURACY_M;
+  if (assumed.length > 0) {
+    note?.(`No accuracy found for ${assumed.length} of ${fixes.length} fixes: ${ASSUMED_ACCURACY_M} m assumed.`);
+  }
+  if (unplaced > 0) note?.(unplacedNote(unplaced));
   return fixes.sort((a, b) => a.timeMs - b.timeMs);
 }

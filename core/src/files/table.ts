@@ -1,5 +1,7 @@
 import Papa from "papaparse";
-import { FileError, located, refuseEmpty } from "./file-error";
+import { readCsvRows } from "./csv-rows";
+import { FileError, refuseEmpty } from "./file-error";
+import { type Label, labelMatcher, LATITUDE, LONGITUDE } from "./labels";
 import { plainWord } from "./values";
 
 const SEPARATORS = [",", ";", "\t", "|"];
@@ -7,19 +9,17 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LINES = 50;
 const HEADER_SEARCH_CHARACTERS = 100_000;
 
-export interface Column {
-  /** The headers that mean it. Case, accents, spaces and punctuation do not matter. */
-  names: readonly string[];
+export interface Column extends Label {
   required?: boolean;
 }
 
 export const POSITION_COLUMNS = {
-  lat: { names: ["lat", "latitude", "lat_deg", "latitude_deg", "szélesség", "földrajzi szélesség"], required: true },
-  lon: {
-    names: ["lon", "lng", "long", "longitude", "lon_deg", "longitude_deg", "hosszúság", "földrajzi hosszúság"],
-    required: true,
-  },
+  lat: { ...LATITUDE, required: true },
+  lon: { ...LONGITUDE, required: true },
 } satisfies Record<string, Column>;
+
+/** For the columns whose header states a unit, what turns their values into our own. */
+type Scales<Key extends string> = Partial<Record<Key, number>>;
 
 interface Header<Key extends string> {
   separator: string;
@@ -28,6 +28,7 @@ interface Header<Key extends string> {
   cells: string[];
   /** -1 for a column that the file lacks. */
   indexes: [Key, number][];
+  scales: Scales<Key>;
   missing: Key[];
 }
 
@@ -38,13 +39,15 @@ function headerFrom<Key extends string>(
   columns: Record<Key, Column>,
 ): Header<Key> {
   const cells = Papa.parse<string[]>(line, { delimiter: separator }).data[0] ?? [];
-  const words = cells.map(plainWord);
+  const scales: Scales<Key> = {};
   const indexes = (Object.keys(columns) as Key[]).map((key): [Key, number] => {
-    const word = columns[key].names.map(plainWord).find((name) => words.includes(name));
-    return [key, word ? words.indexOf(word) : -1];
+    const matches = cells.map(labelMatcher(columns[key]));
+    const [best] = matches.filter((match) => match !== null).sort((a, b) => a.rank - b.rank);
+    scales[key] = best?.scale;
+    return [key, matches.indexOf(best)];
   });
   const missing = indexes.filter(([key, index]) => index < 0 && columns[key].required).map(([key]) => key);
-  return { separator, end, cells, indexes, missing };
+  return { separator, end, cells, indexes, scales, missing };
 }
 
 /** The first line that names every required column, under whichever separator makes it do so. */
@@ -77,37 +80,25 @@ function refuseRepeatedColumn({ cells, indexes }: Header<string>): void {
  * and repeats of the header are skipped. A `FileError` from `readRow` gets the row's line number.
  */
 export function readTable<Key extends string>(
-  fileText: string,
+  text: string,
   columns: Record<Key, Column>,
-  readRow: (row: Record<Key, string>) => void,
+  readRow: (row: Record<Key, string>, scales: Scales<Key>) => void,
 ): void {
-  refuseEmpty(fileText);
-  const text = fileText.replace(/\r+\n?/g, (ends) => (ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length)));
+  refuseEmpty(text);
   const header = findHeader(text, columns);
   refuseRepeatedColumn(header);
   const headerWidth = header.cells.reduce((width, cell, index) => (cell.trim() ? index + 1 : width), 0);
-  let rowStart = header.end;
 
-  const step = ({ data: cells, errors, meta }: Papa.ParseStepResult<string[]>): void => {
-    if (errors.length > 0) throw new FileError("a quotation mark is not closed, or stands alone in a quoted cell.");
+  readCsvRows(text, header.end, header.separator, (cells) => {
     const isBlank = cells.every((cell) => cell.trim() === "");
     const isComment = cells[0].startsWith("#") && cells.length < headerWidth;
     const isHeader = header.indexes.every(([, index]) => index < 0 || cells[index] === header.cells[index]);
-    if (!isBlank && !isComment && !isHeader) {
-      if (cells.length > header.cells.length && cells.slice(header.cells.length).some((cell) => cell.trim())) {
-        throw new FileError(
-          `the row has more cells than the header. Quote any value that holds "${header.separator}".`,
-        );
-      }
-      const row = {} as Record<Key, string>;
-      for (const [key, index] of header.indexes) row[key] = index < 0 ? "" : (cells[index] ?? "").trim();
-      readRow(row);
+    if (isBlank || isComment || isHeader) return;
+    if (cells.length > header.cells.length && cells.slice(header.cells.length).some((cell) => cell.trim())) {
+      throw new FileError(`the row has more cells than the header. Quote any value that holds "${header.separator}".`);
     }
-    rowStart = header.end + meta.cursor;
-  };
-  try {
-    Papa.parse<string[]>(text.slice(header.end), { delimiter: header.separator, newline: "\n", fastMode: false, step });
-  } catch (error) {
-    throw located(error, `line ${text.slice(0, rowStart).split("\n").length}`);
-  }
+    const row = {} as Record<Key, string>;
+    for (const [key, index] of header.indexes) row[key] = index < 0 ? "" : (cells[index] ?? "").trim();
+    readRow(row, header.scales);
+  });
 }

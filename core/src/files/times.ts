@@ -41,12 +41,13 @@ function readCount(text: string): number {
 
 /**
  * A date and time, in UTC unless it names a zone, or a count since 1970, whose size tells seconds from milliseconds.
- * Where the file says that it counts milliseconds, they may start anywhere.
+ * Where the file states the unit, which is `unitMs` long, the count may start anywhere.
  */
-export function readTime(text: string, countsMilliseconds = false): number {
+export function readTime(text: string, unitMs?: number): number {
   const count = readCount(text);
   let timeMs = Number.isNaN(count) ? readDateAndTime(text) : NaN;
-  if (countsMilliseconds ? count >= 0 : count >= MIN_EPOCH_MS) timeMs = count;
+  if (unitMs && count >= 0) timeMs = count * unitMs;
+  else if (count >= MIN_EPOCH_MS) timeMs = count;
   else if (count >= MIN_EPOCH_SECONDS) timeMs = count * 1000;
   if (timeMs < MAX_EPOCH_MS) return Math.round(timeMs);
   throw new FileError(

@@ -9,6 +9,13 @@ export const LOCATION_COLUMNS = {
   address: { names: ["address", "cím"] },
 } satisfies Record<string, Column>;
 
+export const PLACE_COLUMNS = {
+  ...LOCATION_COLUMNS,
+  category: { names: ["category", "kategória", "type", "típus"], required: true },
+  position: { names: ["position", "pozíció"] },
+  lake: { names: ["lake", "lake_id", "tó"] },
+} satisfies Record<string, Column>;
+
 /** One line of text, as it is shown in the app. */
 export function tidied(text: string): string {
   return text
@@ -25,23 +32,38 @@ export function readText(cell: string, what: string): string {
   return text;
 }
 
-/** Makes a reader for a cell that holds one of a few words. Case, accents and punctuation do not matter. */
-export function choiceReader<Choice extends string>(
+/** A value that is one of a few words. Case, accents and punctuation do not matter. */
+interface Choices<Choice> {
+  find(text: string): Choice | undefined;
+  /** Refuses any other word. */
+  read(cell: string): Choice;
+}
+
+export function choicesOf<Choice extends string>(
   what: string,
   otherWords: Record<Choice, readonly string[]>,
-): (cell: string) => Choice {
+): Choices<Choice> {
   const choices = Object.keys(otherWords) as Choice[];
   const byWord = new Map(
     choices.flatMap((choice) => [choice, ...otherWords[choice]].map((word) => [plainWord(word), choice] as const)),
   );
-  return (cell) => {
-    const choice = byWord.get(plainWord(cell));
+  const find = (text: string): Choice | undefined => byWord.get(plainWord(text));
+  const read = (cell: string): Choice => {
+    const choice = find(cell);
     if (choice) return choice;
     throw new FileError(
       `the ${what} ${cell === "" ? "is missing" : `${quoted(cell)} is not known`}. Use one of: ${choices.join(", ")}.`,
     );
   };
+  return { find, read };
 }
+
+export const CATEGORIES = choicesOf("category", {
+  restaurant: ["restaurants", "étterem", "vendéglő"],
+  beach: ["beaches", "strand"],
+  sight: ["sights", "látnivaló", "nevezetesség"],
+});
+export const EXACTNESS = choicesOf("position", { exact: ["pontos"], approximate: ["közelítő"], town: ["település"] });
 
 export const LAKE_WORDS = {
   balaton: ["Lake Balaton"],

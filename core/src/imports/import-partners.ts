@@ -2,7 +2,7 @@ import { CHALLENGES, type ChallengeId } from "../awards";
 import { type Column, FileError, readPosition, readTable } from "../files";
 import type { LatLon } from "../geo";
 import { BUNDLED_LAKES } from "../lakes";
-import { choiceReader, LAKE_WORDS, LOCATION_COLUMNS, readText } from "./cells";
+import { choicesOf, LAKE_WORDS, LOCATION_COLUMNS, readText } from "./cells";
 import { isNearLake, refuseFarFromLake } from "./near-lake";
 
 const COLUMNS = {
@@ -11,7 +11,7 @@ const COLUMNS = {
   challenge: { names: ["challenge", "challenge_id", "kihívás", "lake", "lake_id", "tó"] },
 } satisfies Record<string, Column>;
 
-const readChallenge = choiceReader<ChallengeId>("challenge", {
+const CHALLENGE_IDS = choicesOf<ChallengeId>("challenge", {
   "complete-balaton": ["balaton", ...LAKE_WORDS.balaton],
   "complete-tisza": ["tisza", ...LAKE_WORDS.tisza],
   "complete-velence": ["velence", ...LAKE_WORDS.velence],
@@ -48,7 +48,7 @@ export function readPartners(text: string): ImportedPartners {
     refuseFarFromLake(Object.values(BUNDLED_LAKES), shop);
     rows++;
     if (row.challenge !== "") {
-      const id = readChallenge(row.challenge);
+      const id = CHALLENGE_IDS.read(row.challenge);
       if (named.has(id)) throw new FileError(`${id} is given a second partner, and a challenge has only one.`);
       named.set(id, shop);
       return;

@@ -1,28 +1,15 @@
-import { type Column, FileError, isAbsent, plainWord, readPosition, readTable } from "../files";
+import { FileError, isAbsent, plainWord, readPosition, readTable } from "../files";
 import type { Lake, Place } from "../lakes";
-import { choiceReader, LAKE_WORDS, LOCATION_COLUMNS, readText } from "./cells";
+import { CATEGORIES, choicesOf, EXACTNESS, LAKE_WORDS, PLACE_COLUMNS, readText } from "./cells";
 import { isJson, readGeoJson } from "./geojson";
-import { isNearLake, NEAR_LAKE_M, refuseFarFromLake } from "./near-lake";
+import { isNearLake, isSwapped, NEAR_LAKE_M, refuseFarFromLake } from "./near-lake";
 import { placeOfFeature } from "./osm-places";
 
 /** Every phone downloads and clusters them all. */
 const MAX_PLACES = 10_000;
 const OSM_CREDIT = "© OpenStreetMap contributors, ODbL 1.0";
 
-const COLUMNS = {
-  ...LOCATION_COLUMNS,
-  category: { names: ["category", "kategória", "type", "típus"], required: true },
-  position: { names: ["position", "pozíció"] },
-  lake: { names: ["lake", "lake_id", "tó"] },
-} satisfies Record<string, Column>;
-
-const readCategory = choiceReader("category", {
-  restaurant: ["restaurants", "étterem", "vendéglő"],
-  beach: ["beaches", "strand"],
-  sight: ["sights", "látnivaló", "nevezetesség"],
-});
-const readExactness = choiceReader("position", { exact: ["pontos"], approximate: ["közelítő"], town: ["település"] });
-const readLake = choiceReader("lake", LAKE_WORDS);
+const LAKES = choicesOf("lake", LAKE_WORDS);
 
 interface ImportedPlaces {
   places: Place[];
@@ -38,26 +25,29 @@ interface Collector {
 }
 
 function readCsvPlaces(text: string, lake: Lake, { add, skip }: Collector): void {
-  readTable(text, COLUMNS, (row) => {
-    if (row.lake !== "" && readLake(row.lake) !== lake.id) return skip("of another lake");
+  readTable(text, PLACE_COLUMNS, (row) => {
+    if (row.lake !== "" && LAKES.read(row.lake) !== lake.id) return skip("of another lake");
     const point = readPosition(row.lat, row.lon);
     refuseFarFromLake([lake], point);
     add({
       name: row.name,
-      category: readCategory(row.category),
+      category: CATEGORIES.read(row.category),
       ...point,
       address: isAbsent(row.address) ? null : row.address,
-      position: row.position === "" ? "exact" : readExactness(row.position),
+      position: row.position === "" ? "exact" : EXACTNESS.read(row.position),
     });
   });
 }
 
 function readOsmPlaces(text: string, lake: Lake, { add, skip }: Collector): void {
-  for (const place of readGeoJson(text).map(placeOfFeature)) {
+  readGeoJson(text, (feature) => {
+    if (feature.points.length + feature.lines.length === 0) return skip("without a position");
+    const place = placeOfFeature(feature);
     if (!place) skip("unnamed, or not a restaurant, beach or sight");
     else if (isNearLake([lake], place)) add(place);
+    else if (isSwapped([lake], place)) skip("with latitude and longitude swapped");
     else skip(`more than ${NEAR_LAKE_M / 1000} km from the route`);
-  }
+  });
 }
 
 /** As "12 of another lake; 1 repeated". */

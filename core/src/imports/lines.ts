@@ -1,9 +1,11 @@
-import { FileError, isXml, readGpx, refuseEmpty } from "../files";
+import { FileError, isXml, readGpx, refuseEmpty, refuseOver, unplacedNote } from "../files";
 import { type LatLon, metresBetween, pointBetween } from "../geo";
 import { isJson, readGeoJson } from "./geojson";
 
 /** Closer points add only a recording's jitter to a line. */
 const MIN_SPACING_M = 5;
+/** At that spacing these are over 2,500 km, which no route with all its other ways comes near. */
+const MAX_SPACED_POINTS = 500_000;
 
 function thinned(line: LatLon[]): LatLon[] {
   const kept = [line[0]];
@@ -11,18 +13,24 @@ function thinned(line: LatLon[]): LatLon[] {
   return kept;
 }
 
-function linesIn(text: string): LatLon[][] {
-  if (isXml(text)) return readGpx(text, ({ lat, lon }) => ({ lat, lon }));
-  if (isJson(text)) return readGeoJson(text).flatMap((feature) => feature.lines);
-  throw new FileError("it is neither GPX nor GeoJSON.");
-}
-
-/** The lines of a GPX or GeoJSON file, in its order. Times play no part. */
-export function readLines(text: string): LatLon[][] {
+/** The lines of a GPX or GeoJSON file, in its order. Times play no part. `note` is told what was left out. */
+export function readLines(text: string, note?: (sentence: string) => void): LatLon[][] {
   refuseEmpty(text);
-  const lines = linesIn(text)
-    .map(thinned)
-    .filter((line) => line.length > 1);
+  const lines: LatLon[][] = [];
+  let [pointCount, unplaced] = [0, 0];
+  const add = (part: { lines: LatLon[][]; unplaced: number }): void => {
+    unplaced += part.unplaced;
+    for (const line of part.lines) {
+      const spaced = thinned(line);
+      if (spaced.length < 2) continue;
+      refuseOver(MAX_SPACED_POINTS, (pointCount += spaced.length), `points over ${MIN_SPACING_M} m apart`);
+      lines.push(spaced);
+    }
+  };
+  if (isXml(text)) add(readGpx(text, (position) => position));
+  else if (isJson(text)) readGeoJson(text, add);
+  else throw new FileError("it is neither GPX nor GeoJSON.");
+  if (unplaced > 0) note?.(unplacedNote(unplaced));
   if (lines.length === 0) throw new FileError("it holds no line, only single points or nothing.");
   return lines;
 }

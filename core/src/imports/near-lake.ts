@@ -14,12 +14,15 @@ export function isNearLake(lakes: readonly Lake[], point: LatLon): boolean {
   return lakes.some((lake) => distanceToRoute(routeOf(lake), point) <= NEAR_LAKE_M);
 }
 
+export function isSwapped(lakes: readonly Lake[], { lat, lon }: LatLon): boolean {
+  return isNearLake(lakes, { lat: lon, lon: lat });
+}
+
 export function refuseFarFromLake(lakes: readonly Lake[], point: LatLon): void {
   if (isNearLake(lakes, point)) return;
-  const isSwapped = isNearLake(lakes, { lat: point.lon, lon: point.lat });
   throw new FileError(
     `${coordinates(point)} is ${kilometres(distanceToAny(lakes, point))} from ` +
       `${lakes.length === 1 ? lakes[0].name : "the nearest lake"}. ` +
-      (isSwapped ? "Its latitude and longitude are swapped." : `The limit is ${NEAR_LAKE_M / 1000} km.`),
+      (isSwapped(lakes, point) ? "Its latitude and longitude are swapped." : `The limit is ${NEAR_LAKE_M / 1000} km.`),
   );
 }

@@ -1,6 +1,7 @@
+import { plainWord } from "../files";
 import { boundsOf, type LatLon, metresBetween, pointBetween } from "../geo";
 import { type Place, PLACE_CATEGORIES, type PlaceCategory } from "../lakes";
-import { tidied } from "./cells";
+import { CATEGORIES, EXACTNESS, PLACE_COLUMNS, tidied } from "./cells";
 import type { Feature } from "./geojson";
 
 /** The OpenStreetMap tags of each category. The first that fits wins: a restaurant in a castle is a restaurant. */
@@ -23,6 +24,12 @@ const CATEGORY_TAGS: Record<PlaceCategory, Record<string, string[]>> = {
   },
 };
 
+/** A feature may also have the columns of a CSV file as its properties. In OpenStreetMap, `place` is not a name. */
+const NAME_KEYS = [...PLACE_COLUMNS.name.names.filter((name) => name !== "place"), "name:hu"].map(plainWord);
+const [CATEGORY_KEYS, ADDRESS_KEYS, POSITION_KEYS] = (["category", "address", "position"] as const).map((column) =>
+  PLACE_COLUMNS[column].names.map(plainWord),
+);
+
 /** An area is pinned at its middle, which in one wider than this may be far from its entrance. */
 const MAX_EXACT_EXTENT_M = 300;
 
@@ -36,26 +43,42 @@ function pinOf(points: LatLon[]): LatLon & Pick<Place, "position"> {
   return { ...pointBetween(...corners, 0.5), position: isExact ? "exact" : "approximate" };
 }
 
-/** Null for a feature with no name or position, or of another kind: an export holds many. */
-export function placeOfFeature({ properties, points, lines }: Feature): Omit<Place, "id"> | null {
+/** By plain key, so that "Category" and "KATEGÓRIA" are found. */
+function tagsOf({ properties }: Feature): Map<string, string> {
   // Some exporters put the tags one level down.
-  const tags = (properties.tags ?? properties) as Record<string, unknown>;
-  const tag = (key: string): string =>
-    ["string", "number"].includes(typeof tags[key]) ? tidied(String(tags[key])) : "";
-  const category = PLACE_CATEGORIES.find(
-    (each) =>
-      tag("category") === each ||
-      Object.entries(CATEGORY_TAGS[each]).some(([key, values]) => values.includes(tag(key))),
-  );
-  const name = tag("name") || tag("name:hu");
-  if (!category || !name || points.length + lines.length === 0) return null;
+  const nested = typeof properties.tags === "object" ? properties.tags : null;
+  const tags = new Map<string, string>();
+  for (const [key, value] of [...Object.entries(properties), ...Object.entries(nested ?? {})]) {
+    if (typeof value === "string" || typeof value === "number") tags.set(plainWord(key), String(value));
+  }
+  return tags;
+}
+
+/** Null for a feature with no name, or of another kind: an export holds many. It must have a position. */
+export function placeOfFeature(feature: Feature): Omit<Place, "id"> | null {
+  const tags = tagsOf(feature);
+  const valuesOf = (keys: string[]): string[] =>
+    keys
+      .filter((key) => tags.has(key))
+      .map((key) => tidied(tags.get(key)!))
+      .filter((value) => value !== "");
+  const hasTag = ([key, values]: [string, string[]]): boolean =>
+    values.includes(tags.get(key)?.trim().toLowerCase() ?? "");
+  const category =
+    valuesOf(CATEGORY_KEYS).map(CATEGORIES.find).find(Boolean) ??
+    PLACE_CATEGORIES.find((each) => Object.entries(CATEGORY_TAGS[each]).some(hasTag));
+  if (!category) return null;
+  const [name] = valuesOf(NAME_KEYS);
+  if (!name) return null;
 
   const address = [
-    ["addr:postcode", "addr:city"],
-    ["addr:street", "addr:housenumber"],
+    ["addrpostcode", "addrcity"],
+    ["addrstreet", "addrhousenumber"],
   ]
-    .map((keys) => keys.map(tag).join(" ").trim())
+    .map((keys) => valuesOf(keys).join(" "))
     .filter((part) => part !== "")
     .join(", ");
-  return { name, category, address: address || tag("address") || null, ...pinOf([...points, ...lines.flat()]) };
+  const pin = pinOf([...feature.points, ...feature.lines.flat()]);
+  const position = valuesOf(POSITION_KEYS).map(EXACTNESS.find).find(Boolean) ?? pin.position;
+  return { name, category, address: address || valuesOf(ADDRESS_KEYS)[0] || null, ...pin, position };
 }

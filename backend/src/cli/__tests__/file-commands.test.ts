@@ -23,8 +23,12 @@ function cli(
   const env = { ...process.env, INIT_CWD: folder, DATABASE_URL: databaseUrl, NODE_ENV };
   const main = join(import.meta.dirname, "../main.ts");
   return new Promise((resolve) => {
-    execFile(process.execPath, ["--import", "tsx", main, ...args], { env }, (error, out, stderr) =>
-      resolve({ status: Number(error?.code ?? 0), out, errors: stderr.split("\n").filter(Boolean) }),
+    execFile(
+      process.execPath,
+      ["--max-old-space-size=512", "--import", "tsx", main, ...args],
+      { env },
+      (error, out, stderr) =>
+        resolve({ status: Number(error?.code ?? 0), out, errors: stderr.split("\n").filter(Boolean) }),
     );
   });
 }
@@ -59,6 +63,22 @@ describe("replay", () => {
         completed: false,
         medals: 1,
       },
+    ]);
+  });
+
+  it("tells in both forms what it assumed and skipped", async () => {
+    const args = ["replay", file("gaps.csv", "t_ms,lat,lon\n0,47,18\n1000,,\n2000,47,18"), "--mode", "walk"];
+    const notes = ["No accuracy found for 2 of 2 fixes: 5 m assumed.", "Skipped 1 point without a position."];
+    expect(JSON.parse((await cli([...args, "--json"])).out)).toMatchObject({ distanceM: 0, notes });
+    expect((await cli(args)).out.match(/(?<=Note +)\S.*/g)).toEqual(notes);
+  });
+
+  it("refuses files that would unfold into gigabytes, under a small heap", async () => {
+    const nested = file("nested.gpx", "<gpx>".padEnd(MAX_FILE_BYTES, "<a>"));
+    const wide = file("wide.csv", "t_ms,lat,lon\n".padEnd(MAX_FILE_BYTES, ","));
+    expect((await cli(["replay", nested, wide, "--mode", "walk"])).errors).toEqual([
+      "nested.gpx: line 1: it has more than 100 levels of nesting.",
+      expect.stringMatching(/^wide.csv: line 2: it has more than [\d,]+ characters in one row/),
     ]);
   });
 

@@ -4,6 +4,7 @@ import { FileError, readTrack, writeGpx } from "..";
 import { BUNDLED_LAKES } from "../../lakes";
 import { pathAlongRoute, RECEPTION, simulateFixes } from "../../simulation";
 import { measureFixes } from "../../tracking";
+import { PIECE_LENGTH } from "../csv-rows";
 
 const START_MS = Date.parse("2027-06-30T08:15:00Z");
 const FIXES = [
@@ -109,10 +110,123 @@ it.each([
   ["<kml></kml>", "not GPX"],
   ["<gpx><trk/></gpx>", "no track points"],
   [GPX.slice(0, -30), "line 8: the XML is damaged or cut short"],
-  [GPX.replace(' lon="18.54"', ""), "line 6: the longitude is missing"],
+  [GPX.replace("18.54", "east"), 'line 6: the longitude "east" is not a number'],
+  [GPX.replace(/lon=".*?"/g, 'lon=""'), "no track points with a position"],
+  [CSV.replace("lat,lon", "lon,lat"), "its latitudes and longitudes are swapped"],
+  [GPX.replace(/lat=(".*?") lon=/g, "lon=$1 lat="), "its latitudes and longitudes are swapped"],
+  ["t_ms,lat,lon\n1,-122.4,37.8", "They may be swapped"],
+  [CSV.replace("4.5", "4.5 %"), 'the accuracy "4.5 %" is not a number'],
+  [CSV.replace("4.5", "4.5 rods"), 'the unit of the accuracy "4.5 rods" is not known'],
   [GPX.replace(/<time>.*?<\/time>/g, ""), "its points have no times"],
   [GPX.replace("<time>2027-06-30T08:15:01Z</time>", ""), "missing at 1 of its 3 points, first at point 2"],
 ])("a bad track names its cause (%#)", (text, cause) => expect(causeOf(text)).toContain(cause));
+
+describe("a label", () => {
+  const csvFix = (headers, cells) => readTrack(`t_ms;lat;lon;${headers}\n1;47;18;${cells}`)[0];
+  const gpxFix = (xml) =>
+    readTrack(`<gpx><trkpt lat="47" lon="18"><time>2027-06-30T08:15:00Z</time>${xml}</trkpt></gpx>`)[0];
+
+  it.each([
+    ["Accuracy (meters)", "12"],
+    ["hAcc (m)", "12"],
+    ["GPS accuracy", "12"],
+    ["locationHorizontalAccuracy(m)", "12"],
+    ["Accuracy in metres", "12"],
+    ["Vízszintes pontosság [méter]", "12"],
+    ["Accuracy (ft)", "39,37"],
+    ["accuracy_cm", "1200"],
+    ["accuracy_mm", "12000"],
+    ["Accuracy", "±12 m"],
+    ["Accuracy (m)", "39.37ft"],
+    ["Vertical accuracy (m);Speed accuracy;Accuracy (meters);vAcc", "1;2;12;3"],
+    ["acc;hAcc", "1;12"],
+    ["acc;GPS accuracy (ft)", "1;39.37"],
+  ])("gives a CSV track's accuracy as %s: %s", (headers, cells) => {
+    expect(csvFix(headers, cells).accuracyM).toBeCloseTo(12, 3);
+  });
+
+  it.each([
+    "Vertical accuracy (m)",
+    "Accuracy (vertical)",
+    "GPS altitude accuracy",
+    "SpeedAccuracyMps",
+    "Bearing accuracy",
+    "vAcc",
+    "sAcc (m/s)",
+    "Accuracy (m/s)",
+    "Accuracy (%)",
+    "Acc (m/s²)",
+    "hdop",
+  ])("%s is neither the accuracy nor the speed", (header) => {
+    expect(csvFix(header, "99")).toMatchObject({ accuracyM: 5, speedMps: null });
+  });
+
+  it.each([
+    "<x:gps_accuracy>12</x:gps_accuracy>",
+    "<x:AccuracyMeters>12</x:AccuracyMeters>",
+    "<x:accuracy_horizontal>12</x:accuracy_horizontal>",
+    '<x:hAcc unit="mm">12000</x:hAcc>',
+    "<x:accuracy_ft>39.37</x:accuracy_ft>",
+    "<vAcc>1</vAcc><speedAccuracy>2</speedAccuracy><acc>3</acc><hAcc>12</hAcc>",
+    '<altitude><accuracy>1</accuracy></altitude><accuracy type="vertical">2</accuracy><accuracy>12</accuracy>',
+  ])("gives a GPX track's accuracy as %s", (xml) => {
+    expect(gpxFix(`<extensions>${xml}</extensions>`).accuracyM).toBeCloseTo(12, 3);
+  });
+
+  it("gives the unit of a speed", () => {
+    expect(csvFix("GPS Speed (km/h)", "18").speedMps).toBeCloseTo(5);
+    expect(csvFix("speed_mph", "10").speedMps).toBeCloseTo(4.4704);
+    expect(gpxFix('<speed units="km/h">18</speed>').speedMps).toBeCloseTo(5);
+  });
+
+  it.each([
+    ["Time (s),Latitude (°),Longitude (°)\n1.5,47,18", 1500],
+    ["UnixTimeMillis,LatitudeDegrees,LongitudeDegrees\n1500,47,18", 1500],
+    ["GPS time (UTC),GPS Lat (WGS 84),GPS Lon (WGS 84)\n2027-06-30 08:15:00,47,18", START_MS],
+    ["time,t_ms,lat,lon\n08:15,1500,47,18", 1500],
+    ["gps_time_ms,time,lat,lon\n,1814343300,47,18", START_MS],
+  ])("of a time or a position may say more: %j", (text, timeMs) => {
+    expect(readTrack(text)).toMatchObject([{ timeMs, lat: 47, lon: 18 }]);
+  });
+});
+
+describe("notes", () => {
+  const ASSUMED = "No accuracy found for 1 of 3 fixes: 5 m assumed.";
+  const read = (text) => {
+    const notes = [];
+    return { fixes: readTrack(text, (note) => notes.push(note)), notes };
+  };
+
+  it("are not given for a complete file", () => expect(read(CSV.replace(",,,", ",5,,")).notes).toEqual([]));
+
+  it.each([
+    `${CSV}1814343310000,,,,,1\n1814343311000,47.2,,5,,1\n,NaN,#DIV/0!,99,,1`,
+    GPX.replace("<trkpt", '<trkpt lat="" lon=""><time/></trkpt><trkpt lat="47.2"/><trkpt lat="NaN" lon="NaN"/>$&'),
+  ])("count assumed accuracies and empty positions (%#)", (text) => {
+    expect(read(text)).toEqual({ fixes: FIXES, notes: [ASSUMED, "Skipped 3 points without a position."] });
+  });
+});
+
+it("a long CSV track reads the same wherever the parser's pieces end", () => {
+  const rows = '1,47.2,18.5,"a\r\n""b""" \r\n2,47.3,18.6,\r\n';
+  for (let shift = 0; shift < rows.length + 20; shift++) {
+    const text = `t_ms,lat,lon,note\r\n0,47,18,${"x".repeat(PIECE_LENGTH - shift)}\r\n${rows}`;
+    expect(readTrack(text).map(({ timeMs, lon }) => `${timeMs} ${lon}`)).toEqual(["0 18", "1 18.5", "2 18.6"]);
+    expect(causeOf(`${text}5,north,18`)).toContain("line 6:");
+  }
+});
+
+it.each([
+  ["levels of nesting", "<gpx>", "<a>"],
+  ["attributes in one tag", "<gpx", ' a=""'],
+  ["characters in one tag or text", "<gpx>", "&lt;"],
+  ["characters in one tag or text", "<gpx><!--", "-a"],
+  ["segments", "<gpx>", '<trk><trkpt lat="1" lon="1"/></trk>'],
+  ["characters in one row", "t_ms,lat,lon\n", ","],
+  ["characters in one row", "t_ms,lat,lon\n", '"\n",'],
+])("a track with too many %s is refused: %j, then %j without end", (what, head, item) => {
+  expect(causeOf(head + item.repeat(5e6 / item.length))).toMatch(new RegExp(`more than [\\d,]+ ${what}`));
+});
 
 it("a damaged track is read or refused, and nothing else", () => {
   fc.assert(

@@ -43,6 +43,10 @@ describe("places from CSV", () => {
     expect(placesOf(rows.join("\r\n").normalize("NFD"))).toEqual(placesOf(CSV));
   });
 
+  it("are the same under longer headers", () => {
+    expect(placesOf(CSV.replace("lat,lon", "GPS latitude (degrees),Hosszúság (WGS 84)"))).toEqual(placesOf(CSV));
+  });
+
   it("leave out repeats and another lake's rows, and count them", () => {
     const rows = [
       "lake,name,category,lat,lon",
@@ -101,6 +105,36 @@ it("places from OpenStreetMap are sorted into categories, with areas pinned at t
   ]);
   expect(Object.values(skipped)).toEqual([2, 1]);
   expect(credit).toContain("OpenStreetMap");
+});
+
+describe("places from GeoJSON", () => {
+  const collection = (...entries) =>
+    JSON.stringify({
+      type: "FeatureCollection",
+      features: entries.map(([properties, coordinates = [18.6, 47.2]]) => ({
+        type: "Feature",
+        properties,
+        geometry: { type: "Point", coordinates },
+      })),
+    });
+
+  it.each([
+    { name: "A", category: "Beach", address: "Agárd", position: "town" },
+    { name: "A", category: "strand", address: "Agárd", position: "Town", amenity: "cafe" },
+    { Név: "A", KATEGÓRIA: " Strand ", Cím: "Agárd", Pozíció: "település" },
+    { Name: "A", type: "node", tags: { natural: "Beach" }, Address: "Agárd", position: "town" },
+  ])("take the words of a CSV file: %j", (properties) => {
+    const csv = "name,category,lat,lon,address,position\nA,beach,47.2,18.6,Agárd,town";
+    expect(placesOf(collection([properties])).places).toEqual(placesOf(csv).places);
+  });
+
+  it("are left out with the reason if their position is empty or swapped", () => {
+    const beach = { name: "A", category: "beach" };
+    expect(placesOf(collection([beach], [beach, []], [beach, [47.2, 18.6]])).skipped).toEqual({
+      "without a position": 1,
+      "with latitude and longitude swapped": 1,
+    });
+  });
 });
 
 describe("partners", () => {

@@ -48,6 +48,38 @@ describe("a route file", () => {
     ['{"type":"Point","coordinates":[18,47]}', "holds no line"],
     ['{"type":"LineString","coordinates":[[612000,208000]]}', "is not a position"],
   ])("names what is wrong with %j", (text, cause) => expect(() => readLines(text)).toThrow(cause));
+
+  it.each([
+    `<gpx><rte><rtept lat="" lon=""/>${tags("rtept")}</rte></gpx>`,
+    JSON.stringify({ type: "LineString", coordinates: [[null, null], ...pairs(line)] }),
+  ])("may have an empty position, which is noted (%#)", (text) => {
+    const notes = [];
+    expect(readLines(text, (note) => notes.push(note))).toEqual([line]);
+    expect(notes).toEqual(["Skipped 1 point without a position."]);
+  });
+
+  it("is parsed feature by feature, whatever its texts hold", () => {
+    const text = fc.string({ unit: fc.constantFrom(...'[]{},:\\"a', '"features"') });
+    fc.assert(
+      fc.property(text, fc.jsonValue(), fc.nat(2), (name, extra, indent) => {
+        const one = { ...feature(lineString), properties: { name, features: [extra] } };
+        const collection = { name, other: [extra], features: [one, one], bbox: [1, 2], type: "FeatureCollection" };
+        expect(readLines(JSON.stringify(collection, null, indent))).toEqual([line, line]);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it.each([
+    ["levels of nesting", "", "["],
+    ["lists or coordinates", "[", "[],"],
+    ["values", "[", "1,"],
+    ["objects and keys", "[", "{},"],
+    ["features", '{"features":[', "{},"],
+    ["characters in one text", '["', "a"],
+  ])("is refused before it is parsed if it has too many %s", (what, head, item) => {
+    expect(() => readLines(head + item.repeat(8_000_001))).toThrow(new RegExp(`more than [\\d,]+ ${what}`));
+  });
 });
 
 describe("an imported route", () => {

@@ -1,5 +1,11 @@
-import "@/services/recording/install";
+import "@/services/recording";
 import { registerRootComponent } from "expo";
-import { AppRoot } from "@/app-root";
+import { createElement, type ReactElement } from "react";
 
-registerRootComponent(AppRoot);
+/** Loads the UI at its first render, since the OS often starts the app for the location task alone. */
+function App(): ReactElement {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return createElement(require("@/app-root").AppRoot);
+}
+
+registerRootComponent(App);

@@ -38,36 +38,79 @@ export async function wait(milliseconds: number) {
   await idle();
 }
 
-/** Kills any running app and starts a new runtime, as the OS does for the task: no screen, and nothing opened. */
-export function launchHeadless() {
+/** Kills any running app, and leaves the phone as the OS has it when it starts one for the task. */
+function killRunningApp() {
   killApp();
   const nowMs = Date.now();
   jest.clearAllTimers();
   // Clearing the timers also winds the clock back.
   jest.setSystemTime(nowMs);
-  jest.resetModules();
-  delete (globalThis as any).__JOTAI_DEFAULT_STORE__;
-  require("react-native").Platform.OS = phone.os;
   phone.appState = "background";
-  require("@/services/recording/install");
+}
 
+function controlsOf(recorder) {
+  require("react-native").Platform.OS = phone.os;
   const store = require("jotai").getDefaultStore();
   const atoms = require("@/atoms/recording");
   return {
-    ...require("@/services/recording/commands"),
     ...require("@/services/stored-data"),
     ...require("@/data/database"),
+    recorder,
     store,
+    startRecording: (options) => recorder.start(options),
+    pauseRecording: () => recorder.pause(),
+    resumeRecording: () => recorder.resume(),
+    finishRecording: (sessionKey: number) => recorder.finish(sessionKey),
+    discardRecording: () => recorder.discard(),
     /** Finishes the open session, and gives its id. */
     async finish(cutAtMs?: number) {
       const { sessionKey } = store.get(atoms.openRecordingAtom);
       const [{ id }] = rows(`select id from sessions where key = ${sessionKey}`);
-      await finished(this.finishRecording(sessionKey, cutAtMs));
+      await finished(recorder.finish(sessionKey, cutAtMs));
       return id;
     },
     /** What the screens would show, by the start of its atom's name: "openRecording", "liveReading" and so on. */
     shown: (part: string) => store.get(atoms[`${part}Atom`]),
   };
+}
+
+/** Kills the app and builds a new recorder, as a launch for the task does. `errors` lists where it reported one. */
+export function headlessRecorder() {
+  killRunningApp();
+  const databaseModule = require("@/data/database");
+  const database = databaseModule.createDatabase();
+  // The services around the recorder must share its connection.
+  Object.assign(databaseModule, database);
+  const errors: string[] = [];
+  jest.spyOn(require("@/services/log"), "reportError").mockImplementation((where: any) => void errors.push(where));
+  const { Recorder } = require("@/services/recording/recorder");
+  const { deviceSource } = require("@/services/location/device-source");
+  return { ...controlsOf(new Recorder(deviceSource, require("@/services/clock").clock, database)), errors };
+}
+
+/** The same, as a launch by the user does: with a view for the screens. */
+export async function launchRecorder() {
+  const app = headlessRecorder();
+  phone.appState = "active";
+  const userId = await app.read((db) => require("@/data/settings").getSetting(db, "currentUserId"));
+  app.store.set(require("@/atoms/user").currentUserIdAtom, userId ?? "local");
+  app.store.set(require("@/atoms/recording").recordingViewAtom, null);
+  await require("@/services/lakes").keepBundledLakes();
+  await require("@/services/recording/view").connectRecorder(app.recorder);
+  return app;
+}
+
+/** Kills the app and forgets all of its modules, with the state of sync, sign-in and queries. */
+export function newRuntime() {
+  killRunningApp();
+  jest.resetModules();
+  delete (globalThis as any).__JOTAI_DEFAULT_STORE__;
+}
+
+/** The whole app as the OS starts it for the task: no screen, and nothing opened. */
+export function launchHeadless() {
+  newRuntime();
+  return controlsOf(require("@/services/recording").recorder);
 }
 
 /** The same, by the user. Afterwards, `require` gives the modules of this runtime. */

@@ -1,5 +1,5 @@
 import initSqlJs from "sql.js";
-import { phone } from "./fakes/phone";
+import { resetPhone } from "./fakes/phone";
 
 jest.mock("expo-sqlite", () => require("./fakes/expo-sqlite"));
 jest.mock("expo-location", () => require("./fakes/expo-location"));
@@ -14,4 +14,4 @@ beforeAll(async () => {
   (globalThis as any).sqlJs = await initSqlJs();
 });
 
-afterAll(() => phone.sqlite.file?.close());
+afterAll(resetPhone);

@@ -8,22 +8,22 @@ export class DatabaseInUseError extends Error {
   }
 }
 
-// Never closed or opened twice: on Android, two handles share one native object, and losing either closes both.
-let handle: SQLiteDatabase | undefined;
-let prepared = false;
-
-/** Opens and migrates the database on first use. After a failure, the next call tries again. */
-export async function connect(): Promise<SQLiteDatabase> {
-  if (!handle && !(await claimFile())) throw new DatabaseInUseError();
-  handle ??= await openDatabaseAsync("lake-trail.db");
-  if (!prepared) {
-    await handle.execAsync("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = OFF;");
-    await migrate(handle);
-    // Only now, since a migration that rebuilds a table would otherwise delete the rows that refer to it.
-    await handle.execAsync("PRAGMA foreign_keys = ON");
-    prepared = true;
-  }
-  return handle;
+/** Gives the function that opens and migrates the database on first use. After a failure, its next call tries again. */
+export function createConnector(): () => Promise<SQLiteDatabase> {
+  let handle: SQLiteDatabase | undefined;
+  let prepared = false;
+  return async () => {
+    if (!handle && !(await claimFile())) throw new DatabaseInUseError();
+    handle ??= await openDatabaseAsync("lake-trail.db");
+    if (!prepared) {
+      await handle.execAsync("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = OFF;");
+      await migrate(handle);
+      // Only now, since a migration that rebuilds a table would otherwise delete the rows that refer to it.
+      await handle.execAsync("PRAGMA foreign_keys = ON");
+      prepared = true;
+    }
+    return handle;
+  };
 }
 
 export async function rowsOf(connection: SQLiteDatabase, sql: string, params: SQLiteBindValue[]): Promise<unknown[][]> {

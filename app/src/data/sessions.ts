@@ -71,7 +71,7 @@ export async function reviseSession(db: Db, key: number, changes: Partial<Sessio
     .where(eq(sessions.key, key));
 }
 
-let fixTotalsUpdate: { run(values: Record<string, unknown>): Promise<unknown> } | undefined;
+const fixTotalsUpdates = new WeakMap<Db, { run(values: Record<string, unknown>): Promise<unknown> }>();
 
 /** The same for each batch of fixes. Built once, since building it takes longer than measuring the batch. */
 export async function reviseFixTotals(
@@ -79,12 +79,15 @@ export async function reviseFixTotals(
   totals: Pick<Session, "key" | "pointCount" | "lastFixMs">,
 ): Promise<void> {
   const given = (name: keyof typeof totals): SQL => sql`${sql.placeholder(name)}`;
-  fixTotalsUpdate ??= db
-    .update(sessions)
-    .set({ pointCount: given("pointCount"), lastFixMs: given("lastFixMs"), ...REVISED })
-    .where(eq(sessions.key, given("key")))
-    .prepare();
-  await fixTotalsUpdate.run(totals);
+  const update =
+    fixTotalsUpdates.get(db) ??
+    db
+      .update(sessions)
+      .set({ pointCount: given("pointCount"), lastFixMs: given("lastFixMs"), ...REVISED })
+      .where(eq(sessions.key, given("key")))
+      .prepare();
+  fixTotalsUpdates.set(db, update);
+  await update.run(totals);
 }
 
 /** To the server it is then a session that it has never seen. The awards that it earned stay its own. */

@@ -25,7 +25,7 @@ import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
 import { useTours } from "@/hooks/tours/useTours";
-import { resumeRecording, startRecording } from "@/services/recording/commands";
+import { recorder } from "@/services/recording";
 
 export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">): ReactElement {
   const { lakeId } = route.params;
@@ -43,8 +43,8 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const openHere = open?.lakeId === lakeId && open.mode === mode;
 
   const showRecording = (): void => navigation.replace("Recording");
-  const gate = useLocationGate(() => startRecording({ lakeId, mode }).then(showRecording));
-  const resumeOpen = useCommand(() => resumeRecording().finally(showRecording));
+  const gate = useLocationGate(() => recorder.start({ lakeId, mode }).then(showRecording));
+  const resumeOpen = useCommand(() => recorder.resume().finally(showRecording));
   const { access, problem } = gate;
 
   const action = open ? (

@@ -3,5 +3,5 @@ export interface Clock {
   now(): number;
 }
 
-/** The app's one source of time. A recording can be given another, through `startRecording`. */
+/** The app's one source of time. A source of fixes can bring its own. */
 export const clock: Clock = { now: () => Date.now() };

@@ -3,14 +3,16 @@ import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
 import { read } from "@/data/database";
 import { getSetting } from "@/data/settings";
 import { keepBundledLakes, loadLakes } from "./lakes";
-import { checkRecording } from "./recording/watch";
+import { reportError } from "./log";
+import { recorder } from "./recording";
+import { connectRecorder } from "./recording/view";
 
 /** Loads what the first screen needs: the user, the lakes and any open recording. It can be tried again. */
 export async function openStorage(): Promise<void> {
   const userId = await read((db) => getSetting(db, "currentUserId"));
   getDefaultStore().set(currentUserIdAtom, userId ?? LOCAL_USER_ID);
   // A full disk must not keep the app from opening. The next launch tries again.
-  await keepBundledLakes().catch(() => undefined);
+  await keepBundledLakes().catch((error) => reportError("keepBundledLakes", error));
   await loadLakes();
-  await checkRecording();
+  await connectRecorder(recorder);
 }

@@ -1,6 +1,10 @@
 import { nativeCalls, phone } from "./phone";
 
-const native = nativeCalls();
+/** Bound at each call, since a test can build a new recorder without loading this module again. */
+const native =
+  (work: (...args: any[]) => any) =>
+  (...args: any[]) =>
+    nativeCalls()(work)(...args);
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
 export const ActivityType = { Other: 1, AutomotiveNavigation: 2, Fitness: 3, OtherNavigation: 4, Airborne: 5 };

@@ -1,15 +1,17 @@
 // The app's real SQL on sql.js. Only the calls that are safe on both phones and in a browser exist.
 import { nativeCalls, phone } from "./phone";
 
-const native = nativeCalls();
-
 function execute(sql: string, params?: unknown[]) {
   const runtime = phone.runtime;
   phone.sqlite.before?.(sql, params ?? []);
   return phone.runtime === runtime ? (phone.sqlite.file.exec(sql, params)[0]?.values ?? []) : [];
 }
 
-export const openDatabaseAsync = native(() => {
+export const openDatabaseAsync = () => nativeCalls()(open)();
+
+/** The handle dies with the runtime that opened it. */
+function open() {
+  const native = nativeCalls();
   if (phone.sqlite.failOpen) throw new Error("unable to open database file");
   if (++phone.sqlite.opens > 1) throw new Error("NullPointerException: the file was opened twice in one runtime");
   phone.sqlite.file ??= new (globalThis as any).sqlJs.Database();
@@ -29,4 +31,4 @@ export const openDatabaseAsync = native(() => {
       };
     }),
   };
-});
+}

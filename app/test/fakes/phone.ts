@@ -4,7 +4,7 @@
 function createPhone() {
   return {
     os: "ios",
-    /** Rises at each kill. A fake that was loaded under an older number belongs to a dead runtime. */
+    /** Rises at each kill. A fake that was bound under an older number belongs to a dead runtime. */
     runtime: 0,
     appState: "active",
     appStateListeners: new Set<(state: string) => void>(),
@@ -75,13 +75,13 @@ export function setOnline(online: boolean) {
   for (const listener of [...phone.networkListeners]) listener({ isConnected: online });
 }
 
-/** Makes a native module's calls asynchronous, and silent for ever once the runtime that loaded it has died. */
+/** Makes a native module's calls asynchronous, and silent for ever once the present runtime has died. */
 export function nativeCalls() {
-  const loadedIn = phone.runtime;
+  const boundIn = phone.runtime;
   return (work: (...args: any[]) => any) =>
     async (...args: any[]): Promise<any> => {
       await null;
-      const result = phone.runtime === loadedIn ? work(...args) : undefined;
-      return phone.runtime === loadedIn ? result : new Promise(() => {});
+      const result = phone.runtime === boundIn ? work(...args) : undefined;
+      return phone.runtime === boundIn ? result : new Promise(() => {});
     };
 }

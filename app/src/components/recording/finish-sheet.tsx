@@ -7,7 +7,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useDiscard, useFinish } from "@/hooks/recording/useFinish";
 import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
-import { pauseRecording } from "@/services/recording/commands";
+import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
 import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
@@ -53,7 +53,7 @@ function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard:
   const finish = useFinish(sessionKey);
   const endEarlier = useCommand(async () => {
     onDismiss();
-    await pauseRecording();
+    await recorder.pause();
     navigate("EndEarlier");
   });
 

@@ -5,7 +5,7 @@ import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import type { LocationGate } from "@/hooks/location/useLocationGate";
 import { useCommand } from "@/hooks/recording/useCommand";
-import { pauseRecording } from "@/services/recording/commands";
+import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
 import { TapGuard } from "../common/tap-guard";
 import { LocationQuestions } from "../location/location-questions";
@@ -19,7 +19,7 @@ interface Props {
 export function RecordingButtons({ recording, resume }: Props): ReactElement {
   const { t } = useTranslation();
   const [finishing, setFinishing] = useState(false);
-  const pause = useCommand(pauseRecording);
+  const pause = useCommand(() => recorder.pause());
   const look = { large: true, maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: styles.button };
   const toggle =
     recording.state === "paused"

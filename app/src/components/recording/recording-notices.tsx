@@ -6,7 +6,7 @@ import { useFormats } from "@/hooks/common/useFormats";
 import { useLocationAccess } from "@/hooks/location/useLocationAccess";
 import type { LocationGate } from "@/hooks/location/useLocationGate";
 import { useCommand } from "@/hooks/recording/useCommand";
-import { dismissNotice } from "@/services/recording/commands";
+import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 import { LocationProblem, type LocationProblemProps } from "../location/location-notices";
@@ -32,7 +32,7 @@ export function RecordingNotices({ recording: { notice, saveFailed }, problem }:
 function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const dismiss = useCommand(dismissNotice);
+  const dismiss = useCommand(() => recorder.dismissNotice());
   const { kind } = notice;
   const times = { time: formats.time(notice.atMs), until: "untilMs" in notice ? formats.time(notice.untilMs) : "" };
 

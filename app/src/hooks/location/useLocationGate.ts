@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { LocationAccess } from "@/services/location/access";
 import type { LocationObstacle } from "@/services/location/fix-source";
-import { RecordingError } from "@/services/recording/recording-error";
+import { RecordingError } from "@/services/recording/recorder";
 import { useCommand } from "../recording/useCommand";
 import { useLocationAccess, useRequestLocationAccess } from "./useLocationAccess";
 

@@ -1,6 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import { useEffect, useState } from "react";
-import { watchPosition } from "@/services/location/position-watch";
+import { watchPosition } from "@/services/location/device-source";
 import { useLocationAccess } from "./useLocationAccess";
 
 /** Where the phone is, if the user has allowed location. It shows no prompt. Disable it while its screen is hidden. */

@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { showMessage } from "@/atoms/message";
-import { RecordingError } from "@/services/recording/recording-error";
+import { RecordingError } from "@/services/recording/recorder";
 
 const mutationKey = ["recordingCommand"];
 

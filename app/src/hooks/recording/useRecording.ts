@@ -14,8 +14,8 @@ import {
   pathTailAtom,
   type RecordingView,
 } from "@/atoms/recording";
-import { type EndOptions, loadEndOptions } from "@/services/recording/end-options";
-import { tickRecording } from "@/services/recording/watch";
+import { recorder } from "@/services/recording";
+import { type EndOptions, endOptionsOf } from "@/services/recording/end-options";
 
 // One hook for each part of the open recording, so that a fix redraws only what it changed. Null when none is open.
 
@@ -37,7 +37,7 @@ export function useLiveReading(): Part<"reading"> {
   useEffect(() => {
     if (!recording) return;
     const timer = setInterval(() => {
-      if (AppState.currentState === "active") tickRecording().catch(() => undefined);
+      if (AppState.currentState === "active") void recorder.tick();
     }, TICK_MS);
     return () => clearInterval(timer);
   }, [recording]);
@@ -48,7 +48,7 @@ export function useLiveReading(): Part<"reading"> {
 export function useEndOptions(): UseQueryResult<EndOptions | null> {
   return useQuery({
     queryKey: ["endOptions"],
-    queryFn: loadEndOptions,
+    queryFn: () => recorder.withOwnSession(endOptionsOf),
     staleTime: Infinity,
     gcTime: 0,
     structuralSharing: false,

@@ -1,7 +1,9 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 import { i18n } from "@/i18n";
+import { reportError } from "../log";
 import { type FixSource, toReportedFix } from "./fix-source";
 import { findObstacle } from "./permissions";
 
@@ -71,3 +73,12 @@ export const deviceSource: FixSource = {
     if (await isStarted()) await Location.stopLocationUpdatesAsync(TASK_NAME);
   },
 };
+
+/** Follows the phone for a map, on screen only and never for a recording. Returns the function that stops it. */
+export function watchPosition(onPosition: (position: LatLon) => void): () => void {
+  const subscription = Location.watchPositionAsync(
+    { accuracy: Location.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
+    ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude }),
+  ).catch((error) => reportError("watchPosition", error));
+  return () => void subscription.then((started) => started?.remove());
+}

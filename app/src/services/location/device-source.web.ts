@@ -1,3 +1,4 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import { type FixReceiver, type FixSource, toReportedFix } from "./fix-source";
 import { findObstacle } from "./permissions";
 
@@ -30,3 +31,10 @@ export const deviceSource: FixSource = {
     );
   },
 };
+
+export function watchPosition(onPosition: (position: LatLon) => void): () => void {
+  const id = navigator.geolocation.watchPosition(({ coords }) =>
+    onPosition({ lat: coords.latitude, lon: coords.longitude }),
+  );
+  return () => navigator.geolocation.clearWatch(id);
+}

@@ -1,4 +1,5 @@
 import type { Fix } from "@lake-trail/core/tracking";
+import type { Clock } from "../clock";
 
 /** A fix as it arrives: the recording works out its segment. */
 export interface ReportedFix extends Omit<Fix, "segment"> {
@@ -11,7 +12,10 @@ export type FixReceiver = (fixes: ReportedFix[]) => Promise<void>;
 /** Why location cannot be recorded. `undecided` means that the user has yet to be asked. */
 export type LocationObstacle = "undecided" | "denied" | "approximate" | "servicesOff";
 
+/** Where fixes come from: the phone, a browser or a playback. */
 export interface FixSource {
+  /** Only for a source that runs in a time of its own. */
+  clock?: Clock;
   /** Whether fixes keep coming after the JavaScript runtime has been restarted. */
   outlivesRuntime: boolean;
   /** How long to wait for batches that are still on their way. */

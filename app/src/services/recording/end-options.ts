@@ -9,11 +9,8 @@ import {
   suggestEnd,
   totalsAt,
 } from "@lake-trail/core/tracking";
-import { read } from "@/data/database";
-import { listFixes } from "@/data/fixes";
 import { drawnLines } from "./drawn-path";
-import { newMedals } from "./live-progress";
-import { inTurn, ownSession, trackOf } from "./open-sessions";
+import type { OpenSession } from "./open-session";
 
 export interface EndPreview {
   distanceM: number;
@@ -63,36 +60,33 @@ function withDrive(path: readonly PathPoint[], fixes: readonly Fix[], boardedMs:
 }
 
 /** What "End earlier" needs for the open session. Null if there is none, or nothing in it to cut. */
-export function loadEndOptions(): Promise<EndOptions | null> {
-  return inTurn(async () => {
-    const session = await ownSession();
-    if (!session) return null;
-    const { row, pauses, before } = session;
-    const track = await trackOf(session);
-    const fixes = await read((db) => listFixes(db, row.key, pauses));
-    if (fixes.length < 2) return null;
+export async function endOptionsOf(session?: OpenSession): Promise<EndOptions | null> {
+  if (!session) return null;
+  const { row, pauses, before } = session;
+  const track = await session.track();
+  const fixes = await track.storedFixes(pauses);
+  if (fixes.length < 2) return null;
 
-    const { timeline, coverage, path } = track.tracker.measure();
-    const { route } = track.options;
-    const stepTimes = carryTimes(firstCoveredTimes(route, coverage), route.lake, before.lake);
-    for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
-    stepTimes.sort();
-    const suggestion = suggestEnd(fixes, timeline, row.mode);
-    const lines = drawnLines(suggestion?.reason === "vehicle" ? withDrive(path, fixes, suggestion.timeMs) : path);
+  const { timeline, coverage, path } = track.tracker.measure();
+  const { route } = track.options;
+  const stepTimes = carryTimes(firstCoveredTimes(route, coverage), route.lake, before.lake);
+  for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
+  stepTimes.sort();
+  const suggestion = suggestEnd(fixes, timeline, row.mode);
+  const lines = drawnLines(suggestion?.reason === "vehicle" ? withDrive(path, fixes, suggestion.timeMs) : path);
 
-    return {
-      fromMs: fixes[0].timeMs,
-      toMs: fixes[fixes.length - 1].timeMs,
-      suggestion,
-      lines,
-      previewAt(timeMs) {
-        const { distanceM, movingSeconds } = totalsAt(timeline, timeMs);
-        const steps = countUntil(stepTimes.length, (at) => stepTimes[at], timeMs);
-        const progress = progressOf(before.lake, [{ fromIndex: 0, toIndex: steps }]);
-        const position = fixes[Math.max(0, countUntil(fixes.length, (at) => fixes[at].timeMs, timeMs) - 1)];
-        const medals = newMedals(session, progress);
-        return { distanceM, movingSeconds, progress, medals, position, lines: linesUntil(lines, timeMs, position) };
-      },
-    };
-  });
+  return {
+    fromMs: fixes[0].timeMs,
+    toMs: fixes[fixes.length - 1].timeMs,
+    suggestion,
+    lines,
+    previewAt(timeMs) {
+      const { distanceM, movingSeconds } = totalsAt(timeline, timeMs);
+      const steps = countUntil(stepTimes.length, (at) => stepTimes[at], timeMs);
+      const progress = progressOf(before.lake, [{ fromIndex: 0, toIndex: steps }]);
+      const position = fixes[Math.max(0, countUntil(fixes.length, (at) => fixes[at].timeMs, timeMs) - 1)];
+      const medals = session.newMedals(progress);
+      return { distanceM, movingSeconds, progress, medals, position, lines: linesUntil(lines, timeMs, position) };
+    },
+  };
 }

@@ -8,13 +8,14 @@ import {
   type TrackerOptions,
 } from "@lake-trail/core/tracking";
 import { deleteCheckpointsFrom, listCheckpoints, putCheckpoints } from "@/data/checkpoints";
-import { read, write } from "@/data/database";
+import type { Database } from "@/data/database";
 import { listFixes } from "@/data/fixes";
 import { getLake, getLakeVersion } from "@/data/lakes";
 import type { SessionOnLake } from "@/data/sessions";
+import { reportError } from "../log";
 import { GrowingPath } from "./drawn-path";
 
-/** The most that reopening a session or a late fix has to replay. */
+/** A checkpoint is the tracker's saved state. This is the most that a relaunch or a late fix has to replay. */
 const CHECKPOINT_INTERVAL_MS = 3 * 60_000;
 
 /** An open session's tracker. It always holds what one clean replay of the stored fixes would give. */
@@ -26,6 +27,7 @@ export class LiveTrack {
   private savedCount: number;
 
   private constructor(
+    private readonly database: Database,
     private readonly sessionKey: number,
     readonly options: Required<TrackerOptions>,
     private checkpoints: TrackerCheckpoint[],
@@ -34,17 +36,32 @@ export class LiveTrack {
     this.savedCount = checkpoints.length;
   }
 
-  static async load(session: SessionOnLake, pauses: readonly Pause[]): Promise<LiveTrack> {
+  static async load(database: Database, session: SessionOnLake, pauses: readonly Pause[]): Promise<LiveTrack> {
     const { key, lakeId, mode, routeVersion } = session;
+    const { read, write } = database;
     const lake = await read(async (db) => (await getLakeVersion(db, lakeId, routeVersion ?? 0)) ?? getLake(db, lakeId));
     const resume = async (): Promise<LiveTrack> => {
-      const track = new LiveTrack(key, { mode, route: routeOf(lake) }, await read((db) => listCheckpoints(db, key)));
+      const track = new LiveTrack(
+        database,
+        key,
+        { mode, route: routeOf(lake) },
+        await read((db) => listCheckpoints(db, key)),
+      );
       await track.replayFrom(Infinity, pauses);
       return track;
     };
     const startOver = (): Promise<LiveTrack> => write((db) => deleteCheckpointsFrom(db, key, 0)).then(resume);
     // An update of the app can bring a tracker that refuses the checkpoints, or drop the route that they refer to.
-    return lake.routeVersion === routeVersion ? resume().catch(startOver) : startOver();
+    if (lake.routeVersion !== routeVersion) return startOver();
+    return resume().catch((error) => {
+      reportError("recorder.loadCheckpoints", error);
+      return startOver();
+    });
+  }
+
+  /** The stored fixes after `afterMs`, in time order and without those in a pause. */
+  storedFixes(pauses: readonly Pause[], afterMs?: number): Promise<Fix[]> {
+    return this.database.read((db) => listFixes(db, this.sessionKey, pauses, afterMs));
   }
 
   /** Takes fixes that have just been stored, in time order. */
@@ -57,7 +74,7 @@ export class LiveTrack {
   async replayFrom(timeMs: number, pauses: readonly Pause[]): Promise<void> {
     const kept = this.checkpoints.filter((checkpoint) => checkpoint.timeMs < timeMs);
     const keptUntilMs = kept.at(-1)?.timeMs ?? -1;
-    const fixes = await read((db) => listFixes(db, this.sessionKey, pauses, keptUntilMs));
+    const fixes = await this.storedFixes(pauses, keptUntilMs);
     this.checkpoints = kept;
     this.savedCount = Math.min(this.savedCount, kept.length);
     this.tracker = createTracker(this.options, kept);
@@ -71,7 +88,7 @@ export class LiveTrack {
     if (timeMs >= this.newestMs) return this.tracker.measure();
     const kept = this.checkpoints.filter((checkpoint) => checkpoint.timeMs <= timeMs);
     const tracker = createTracker(this.options, kept);
-    for (const fix of await read((db) => listFixes(db, this.sessionKey, pauses, kept.at(-1)?.timeMs))) {
+    for (const fix of await this.storedFixes(pauses, kept.at(-1)?.timeMs)) {
       if (fix.timeMs <= timeMs) tracker.push(fix);
     }
     return tracker.measure();
@@ -88,10 +105,11 @@ export class LiveTrack {
     const unsaved = this.checkpoints.slice(this.savedCount);
     if (unsaved.length === 0) return;
     try {
-      await write((db) => putCheckpoints(db, this.sessionKey, unsaved));
+      await this.database.write((db) => putCheckpoints(db, this.sessionKey, unsaved));
       this.savedCount = this.checkpoints.length;
-    } catch {
-      // The fixes are safe, and these are tried again with the next batch.
+    } catch (error) {
+      // The fixes are safe, and the checkpoints are tried again with the next batch.
+      reportError("recorder.saveCheckpoints", error);
     }
   }
 }

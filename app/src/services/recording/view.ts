@@ -4,22 +4,20 @@ import type { LiveReading } from "@lake-trail/core/tracking";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
 import { type OpenRecording, type RecordingView, recordingViewAtom } from "@/atoms/recording";
-import { liveProgress } from "./live-progress";
+import { refreshStoredData, storedDataChanged, syncTriggers } from "../stored-data";
 import type { LiveTrack } from "./live-track";
-import { type OpenSession, ownSession, resumedAtMs, trackOf } from "./open-sessions";
+import type { OpenSession } from "./open-session";
+import type { Recorder, RecorderListener } from "./recorder";
 
-/** About 100 m. The path's tail covers the lag. */
+/** The covered route is redrawn once it has grown by about 100 m. The path's tail hides the lag. */
 const COVERED_REDRAW_STEPS = 10;
 
-/** The tracker settles points a little behind the position. Further apart than this, a gap may lie between them. */
+/** The tracker's path ends a little behind the position. Further apart than this, a gap may lie between them. */
 const TAIL_REACH_M = 150;
 
-const store = getDefaultStore();
-let saveFailed = false;
-
 function readingOf(session: OpenSession, { tracker, newestMs }: LiveTrack): LiveReading {
-  const receiving = session.row.state === "recording" && newestMs >= resumedAtMs(session);
-  if (receiving) return tracker.read(Math.max(newestMs, session.rig.clock.now()));
+  const receiving = session.isRecording && newestMs >= session.resumedAtMs;
+  if (receiving) return tracker.read(Math.max(newestMs, session.now()));
   // The tracker learns of a pause only from the next fix, so until then its clock is held at the last.
   return { ...tracker.read(newestMs), status: "waiting", speedKmh: 0, offRouteM: null };
 }
@@ -32,16 +30,21 @@ function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[
   return tail.length > 1 ? tail : [];
 }
 
-function viewOf(session: OpenSession, track: LiveTrack, shown: RecordingView | null): RecordingView {
+function viewOf(
+  session: OpenSession,
+  track: LiveTrack,
+  saveFailed: boolean,
+  shown: RecordingView | null,
+): RecordingView {
   const { key: sessionKey, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
-  const state = session.row.state === "recording" ? "recording" : "paused";
+  const state = session.isRecording ? "recording" : "paused";
   const recording: OpenRecording = { sessionKey, tourId, lakeId, mode, state, startedAtMs, notice, saveFailed };
   const last = shown?.recording.sessionKey === sessionKey ? shown : null;
 
   const fresh = readingOf(session, track);
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.
   const reading = { ...fresh, distanceM: Math.max(fresh.distanceM, last?.reading.distanceM ?? 0) };
-  const { progress, covered, medals } = liveProgress(session, track, reading.covered);
+  const { progress, covered, medals } = session.tourProgress(track, reading.covered);
   const gainedSteps = last ? stepsIn(covered) - stepsIn(last.covered) : 0;
   const redrawLater = state === "recording" && gainedSteps > 0 && gainedSteps < COVERED_REDRAW_STEPS;
   track.path.extend(track.tracker.log.path);
@@ -58,16 +61,28 @@ function viewOf(session: OpenSession, track: LiveTrack, shown: RecordingView | n
   };
 }
 
-/** Shows the current user's open session, if there is one. Call in turn. */
-export async function publish(): Promise<void> {
-  const session = await ownSession();
-  const view = session ? viewOf(session, await trackOf(session), store.get(recordingViewAtom)) : null;
-  store.set(recordingViewAtom, view);
-}
+/** Passes what the recorder does on to the screens' atoms, their queries and sync. */
+const listener: RecorderListener = {
+  async show(session, saveFailed) {
+    const store = getDefaultStore();
+    const view = session ? viewOf(session, await session.track(), saveFailed, store.get(recordingViewAtom)) : null;
+    store.set(recordingViewAtom, view);
+  },
+  showSaveFailed() {
+    getDefaultStore().set(
+      recordingViewAtom,
+      (view) => view && { ...view, recording: { ...view.recording, saveFailed: true } },
+    );
+  },
+  async changed(change) {
+    if (change !== "start") syncTriggers.emit(change);
+    if (change !== "pause") await refreshStoredData();
+  },
+};
 
-/** Needs no database, which may be what is failing. */
-export function showSaveFailed(failed: boolean): void {
-  if (failed === saveFailed) return;
-  saveFailed = failed;
-  store.set(recordingViewAtom, (view) => view && { ...view, recording: { ...view.recording, saveFailed } });
+/** Connects a recorder with the rest of the app, and shows its open session. It can be tried again. */
+export function connectRecorder(recorder: Recorder): Promise<void> {
+  recorder.listener = listener;
+  storedDataChanged.subscribe(recorder.reload);
+  return recorder.check();
 }

@@ -1,4 +1,4 @@
-import { alongRoute, launchApp, launchHeadless, newPhone, rows, travel, wait } from "@test/app";
+import { alongRoute, headlessRecorder, launchRecorder, newPhone, rows, travel, wait } from "@test/app";
 import { runTask } from "@test/fakes/gps";
 import { phone, setAppState } from "@test/fakes/phone";
 
@@ -8,7 +8,7 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
   let app;
   beforeEach(async () => {
     newPhone(os);
-    app = await launchApp();
+    app = await launchRecorder();
     await app.startRecording(WALK);
   });
 
@@ -34,10 +34,10 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
   test("check 4: it counts when the OS restarts the app with no screen, again and again", async () => {
     const walk = alongRoute({ lengthM: 500 });
     for (let from = 0; from < walk.length; from += 90) {
-      launchHeadless();
+      headlessRecorder();
       await travel(walk.slice(from, from + 90), 5);
     }
-    app = await launchApp();
+    app = await launchRecorder();
     await wait(5000);
 
     expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
@@ -74,7 +74,7 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
 
   test("a task that fires with no recording stops itself", async () => {
     phone.sqlite.file.exec("delete from sessions");
-    launchHeadless();
+    headlessRecorder();
     await travel(alongRoute({ lengthM: 10 }));
 
     expect(phone.registeredTasks.size).toBe(0);

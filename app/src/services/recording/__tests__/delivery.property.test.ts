@@ -1,6 +1,6 @@
 import { RECEPTION } from "@lake-trail/core/simulation";
 import { segmentAt } from "@lake-trail/core/tracking";
-import { alongRoute, finished, idle, launchApp, newPhone, rows, wait } from "@test/app";
+import { alongRoute, finished, idle, launchRecorder, newPhone, rows, wait } from "@test/app";
 import { deliver } from "@test/fakes/gps";
 import { killApp, phone } from "@test/fakes/phone";
 import { cleanReplay, storedMeasurement } from "@test/stored-session";
@@ -33,7 +33,7 @@ const storedTimes = () => rows("select time_ms from fixes order by seq").map((ro
 
 async function record(seed, plans) {
   newPhone(seed % 2 ? "android" : "ios");
-  let app = await launchApp();
+  let app = await launchRecorder();
   await app.startRecording({ lakeId: "velence", mode: "walk" });
   const stops = [{ atM: 300, seconds: 90 }];
   const fixes = alongRoute({ lengthM: 900, seed, stops, reception: RECEPTION.pocket }).map((fix, at) =>
@@ -54,7 +54,7 @@ async function record(seed, plans) {
       void deliver(batch);
       await idle();
       phone.sqlite.before = null;
-      app = await launchApp();
+      app = await launchRecorder();
     } else {
       await finished(deliver(batch));
       phone.sqlite.before = null;

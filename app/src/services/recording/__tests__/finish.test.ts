@@ -1,9 +1,10 @@
 import { readTrack } from "@lake-trail/core/files";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { measureFixes } from "@lake-trail/core/tracking";
-import { alongRoute, finished, idle, launchApp, newPhone, rows, travel, wait } from "@test/app";
+import { alongRoute, finished, idle, launchRecorder, newPhone, rows, travel, wait } from "@test/app";
 import { killApp, phone } from "@test/fakes/phone";
 import { cleanReplay, storedMeasurement } from "@test/stored-session";
+import { endOptionsOf } from "../end-options";
 
 const RIDE = { lakeId: "velence", mode: "bike" };
 const { velence } = BUNDLED_LAKES;
@@ -24,7 +25,7 @@ const earned = (id) =>
 
 beforeEach(async () => {
   newPhone();
-  app = await launchApp();
+  app = await launchRecorder();
 });
 
 test("a tour over two sessions earns each award once, and each session knows its own", async () => {
@@ -73,7 +74,7 @@ test("a kill at any statement of Finish leaves all of its awards or none", async
     void app.finishRecording(sessionKey);
     await idle();
     phone.sqlite.before = null;
-    app = await launchApp();
+    app = await launchRecorder();
   }
   await app.finishRecording(sessionKey);
 
@@ -89,7 +90,7 @@ test("End earlier suggests where the drive home began, previews the figures, and
   await travel(alongRoute({ fromM: 1500, lengthM: 12_000, speedKmh: 60 }), 500);
   await app.pauseRecording();
 
-  const { suggestion, previewAt } = await require("../end-options").loadEndOptions();
+  const { suggestion, previewAt } = await app.recorder.withOwnSession(endOptionsOf);
   expect(Math.abs(suggestion.timeMs - walk.at(-1).timeMs)).toBeLessThan(60_000);
   const cutAtMs = walk[700].timeMs;
   const preview = previewAt(cutAtMs);
@@ -108,7 +109,7 @@ test("End earlier suggests where the drive home began, previews the figures, and
 test("End earlier undoes what the removed part earned", async () => {
   const fixes = await ride({ lengthM: 8000 });
   const cutAtMs = fixes[Math.floor(fixes.length / 2)].timeMs;
-  const { previewAt } = await require("../end-options").loadEndOptions();
+  const { previewAt } = await app.recorder.withOwnSession(endOptionsOf);
   expect(previewAt(cutAtMs).medals.map((medal) => medal.id)).toEqual(["velence-1"]);
 
   expect((await earned(await app.finish(cutAtMs))).medalIds).toEqual(["velence-1"]);
@@ -192,7 +193,7 @@ describe("a new route, drawn the other way round from another start", () => {
     expect(app.shown("liveProgress").coveredKm).toBeCloseTo(before.km, 1);
     expect(app.shown("liveCovered")).not.toEqual(before.spans);
 
-    app = await launchApp();
+    app = await launchRecorder();
     await travel(alongRoute({ fromM: 5000, lengthM: 1000, speedKmh: 25 }));
     await app.finish();
     expect(Math.abs(rows("select * from tours")[0].covered_km - (before.km * 6) / 5)).toBeLessThan(0.1);

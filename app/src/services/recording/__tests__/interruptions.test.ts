@@ -1,4 +1,4 @@
-import { alongRoute, finished, launchApp, launchHeadless, newPhone, rows, travel, wait } from "@test/app";
+import { alongRoute, finished, headlessRecorder, launchRecorder, newPhone, rows, travel, wait } from "@test/app";
 import { deliver } from "@test/fakes/gps";
 import { phone, setAppState } from "@test/fakes/phone";
 import { cleanReplay, storedMeasurement } from "@test/stored-session";
@@ -12,7 +12,7 @@ const recording = () => app.shown("openRecording");
 
 beforeEach(async () => {
   newPhone();
-  app = await launchApp();
+  app = await launchRecorder();
   await app.startRecording({ lakeId: "velence", mode: "walk" });
   await travel(alongRoute({ lengthM: 500 }));
   lastFixMs = Date.now();
@@ -23,7 +23,7 @@ describe("after a kill", () => {
   test("a task that still reads as started is found out, and the session reopens paused at its last fix", async () => {
     phone.gpsRunning = false;
     later(20 * MINUTE);
-    app = await launchApp();
+    app = await launchRecorder();
     await wait(3000);
 
     expect(recording()).toMatchObject({ state: "paused", notice: { kind: "interrupted", atMs: lastFixMs } });
@@ -39,7 +39,7 @@ describe("after a kill", () => {
 
   test("fixes that resume unasked somewhere else count for nothing", async () => {
     later(4 * MINUTE);
-    launchHeadless();
+    headlessRecorder();
     await travel(alongRoute({ fromM: 800, lengthM: 100 }));
 
     expect(rows("select state, last_fix_ms from sessions")).toEqual([{ state: "paused", last_fix_ms: lastFixMs }]);
@@ -49,7 +49,7 @@ describe("after a kill", () => {
   test("a batch from before the kill does not hide the hole after it", async () => {
     const queued = alongRoute({ fromM: 500, lengthM: 10 });
     later(10 * MINUTE);
-    launchHeadless();
+    headlessRecorder();
     await travel(queued);
     await travel(alongRoute({ fromM: 800, lengthM: 10 }));
 
@@ -59,7 +59,7 @@ describe("after a kill", () => {
   test("batches that were only queued, in any order, are no interruption", async () => {
     const walk = alongRoute({ fromM: 500, lengthM: 400 });
     jest.setSystemTime(walk.at(-1).timeMs);
-    app = await launchApp();
+    app = await launchRecorder();
     const newest = deliver(walk.slice(200));
     await wait(1000);
     await finished(Promise.all([newest, deliver(walk.slice(0, 200))]));
@@ -71,7 +71,7 @@ describe("after a kill", () => {
 
   test("an unregistered task is an interruption at once", async () => {
     phone.registeredTasks.clear();
-    app = await launchApp();
+    app = await launchRecorder();
 
     expect(recording()).toMatchObject({ state: "paused", notice: { kind: "interrupted" } });
   });
@@ -79,7 +79,7 @@ describe("after a kill", () => {
   test("a quick relaunch asks for fixes again and goes on", async () => {
     phone.gpsRunning = false;
     later(20_000);
-    app = await launchApp();
+    app = await launchRecorder();
 
     expect(recording().state).toBe("recording");
     expect(phone.gpsRunning).toBe(true);
@@ -87,7 +87,7 @@ describe("after a kill", () => {
 
   test("checkpoints of another tracker version are replaced by a replay", async () => {
     phone.sqlite.file.exec(`update checkpoints set checkpoint = '{"trackerVersion":-1}'`);
-    app = await launchApp();
+    app = await launchRecorder();
 
     expect(app.shown("liveReading").distanceM).toBe(distanceM);
   });
@@ -98,7 +98,7 @@ test("a hole with no restart is told of, and recording goes on", async () => {
   await travel(alongRoute({ fromM: 600, lengthM: 100 }));
   expect(recording()).toMatchObject({ state: "recording", notice: { kind: "signalGap", atMs: lastFixMs } });
 
-  await app.dismissNotice();
+  await app.recorder.dismissNotice();
   expect(recording().notice).toBeNull();
 });
 
@@ -131,7 +131,7 @@ test.each([
 test("location switched off with the app on screen is noticed within seconds", async () => {
   phone.servicesOn = false;
   later(11_000);
-  await require("../watch").tickRecording();
+  await app.recorder.tick();
 
   expect(recording().notice.kind).toBe("servicesOff");
 });
@@ -183,6 +183,7 @@ describe("a failed write", () => {
 
     expect(held()).toBe(before + walk.length);
     expect(recording().saveFailed).toBe(false);
+    expect(app.errors).toEqual(["recorder.save", "recorder.save"]);
   });
 
   test("is shown while it lasts, holds up Finish, and loses nothing", async () => {
@@ -220,7 +221,7 @@ describe("a failed write", () => {
       if (sql.startsWith('insert into "checkpoints"') && failures-- > 0) throw new Error("disk I/O error");
     };
     await travel(alongRoute({ fromM: 500, lengthM: 900 }));
-    app = await launchApp();
+    app = await launchRecorder();
     await app.finish();
 
     expect(failures).toBeLessThan(0);
@@ -230,7 +231,7 @@ describe("a failed write", () => {
   test("keeps the fixes of a runtime that cannot open the database yet", async () => {
     const [before, walk] = [held(), alongRoute({ fromM: 500, lengthM: 50 })];
     phone.sqlite.failOpen = true;
-    launchHeadless();
+    headlessRecorder();
     await travel(walk);
     phone.sqlite.failOpen = false;
     await wait(5000);

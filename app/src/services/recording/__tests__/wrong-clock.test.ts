@@ -1,4 +1,4 @@
-import { alongRoute, finished, launchApp, launchHeadless, newPhone, rows, START_MS, wait } from "@test/app";
+import { alongRoute, finished, headlessRecorder, launchRecorder, newPhone, rows, START_MS, wait } from "@test/app";
 import { deliver } from "@test/fakes/gps";
 import { cleanReplay, storedMeasurement } from "@test/stored-session";
 
@@ -26,7 +26,7 @@ async function startWithError(milliseconds) {
   newPhone();
   errorMs = 0;
   setClockError(milliseconds);
-  app = await launchApp();
+  app = await launchRecorder();
   await app.startRecording({ lakeId: "velence", mode: "walk" });
 }
 
@@ -74,10 +74,9 @@ test.each([1, 8, 28])(
     await startWithError(-5 * HOUR);
     await walk(0, 300, 1);
     setClockError(0);
-    const { tickRecording } = require("@/services/recording/watch");
     for (const fix of alongRoute({ fromM: 300, lengthM: 300, startMs: Date.now() + seconds * 1000 })) {
       while (Date.now() < fix.timeMs) {
-        await finished(tickRecording());
+        await finished(app.recorder.tick());
         await wait(1000);
       }
       await finished(deliver([fix]));
@@ -133,7 +132,7 @@ test("a runtime that lives for one batch knows the clock's error already", async
   await startWithError(-HOUR);
   await walk(0, 300);
   const [before] = rows("select point_count from sessions");
-  launchHeadless();
+  headlessRecorder();
   await walk(300, 5, 10);
 
   expect(rows("select point_count from sessions")[0].point_count).toBeGreaterThan(before.point_count);

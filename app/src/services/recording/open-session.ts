@@ -1,0 +1,229 @@
+import { type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
+import { MS_PER_HOUR } from "@lake-trail/core/calendar";
+import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
+import { type Lake, mergeSpans, type RouteSpan } from "@lake-trail/core/lakes";
+import { carrySpans, type Progress, progressOf } from "@lake-trail/core/progress";
+import { type Pause, segmentAt } from "@lake-trail/core/tracking";
+import type { PauseCause, RecordingNotice } from "@/atoms/recording";
+import type { Database } from "@/data/database";
+import type { SessionOnLake } from "@/data/sessions";
+import { CLOCK_CHECK_MS, type FixClock } from "../location/fix-clock";
+import type { FixSource, ReportedFix } from "../location/fix-source";
+import { reportError } from "../log";
+import type { AlertState } from "./alerts";
+import { LiveTrack } from "./live-track";
+
+/** On screen, this long without a fix is a reason to see whether location is still on and allowed. */
+const SILENCE_MS = 10_000;
+/** Fixes come every second or so, also at rest. This long without one is a hole, and needs explaining. */
+const HOLE_MS = 2 * 60_000;
+/** Longer than any lunch: whoever has not moved for so long forgot to finish. */
+const IDLE_MS = 3 * MS_PER_HOUR;
+/** After a restart of the app, the batches that would fill a hole may still be queued. */
+export const QUEUED_BATCHES_WAIT_MS = 3000;
+
+/** What a session adds to: the newest route, the coverage of the tour's finished sessions, and the user's medals. */
+interface TourBefore {
+  lake: Lake;
+  covered: RouteSpan[];
+  medalIds: MedalId[];
+}
+
+/** A pause that the user did not ask for. It is dated back, so that nothing counts for the time since. */
+export interface AutoPause {
+  cause: PauseCause;
+  atMs: number;
+}
+
+interface Hole {
+  fromMs: number;
+  toMs: number;
+}
+
+interface TourProgress {
+  progress: Progress;
+  covered: RouteSpan[];
+  /** Reached, and not yet held. */
+  medals: Medal[];
+}
+
+/** A session that is recording or paused: a copy of what is stored, its tracker, and the rules that judge it. */
+export class OpenSession {
+  /** Started or resumed since the app was launched, so no kill can lie in its last segment. */
+  startedHere = false;
+  /** When the user last paused it. */
+  drainingSinceMs = -Infinity;
+  alerted?: AlertState;
+  private loadedTrack: LiveTrack | null = null;
+  private inspectedAtMs = 0;
+  private lastProgress?: { spans: readonly RouteSpan[]; result: TourProgress };
+
+  constructor(
+    public row: SessionOnLake,
+    public pauses: Pause[],
+    public before: TourBefore,
+    public source: FixSource,
+    private readonly fixClock: FixClock,
+    private readonly database: Database,
+  ) {}
+
+  /** Takes a new copy from the database. */
+  update(row: SessionOnLake, pauses: Pause[], before: TourBefore): this {
+    // A write can report failure and still have gone through, and then the tracker lacks its fixes.
+    if (row.pointCount !== this.row.pointCount) this.loadedTrack = null;
+    return Object.assign(this, { row, pauses, before, lastProgress: undefined });
+  }
+
+  get isRecording(): boolean {
+    return this.row.state === "recording";
+  }
+
+  /** The last Start or Resume. */
+  get resumedAtMs(): number {
+    return this.pauses.reduce((latest, pause) => Math.max(latest, pause.toMs ?? 0), this.row.startedAtMs);
+  }
+
+  /** The last moment at which it is known to have been recording. */
+  get lastAliveMs(): number {
+    return Math.max(this.resumedAtMs, this.row.lastFixMs ?? 0);
+  }
+
+  get hasFixSinceResume(): boolean {
+    return (this.row.lastFixMs ?? 0) >= this.resumedAtMs;
+  }
+
+  now(): number {
+    return (this.source.clock ?? this.fixClock).now();
+  }
+
+  /** Stopping the source drops the batches that are on their way, so after a pause it runs on for this much longer. */
+  drainLeftMs(): number {
+    return Math.max(0, this.source.drainMs - Math.abs(this.now() - this.drainingSinceMs));
+  }
+
+  needsFixes(): boolean {
+    return this.isRecording || this.drainLeftMs() > 0;
+  }
+
+  // Figures
+
+  async track(): Promise<LiveTrack> {
+    return (this.loadedTrack ??= await LiveTrack.load(this.database, this.row, this.pauses));
+  }
+
+  /** Brings a loaded track in line with a write. If that fails, the track is dropped, to be loaded afresh. */
+  async updateTrack(update: (track: LiveTrack) => Promise<void>): Promise<void> {
+    try {
+      if (this.loadedTrack) await update(this.loadedTrack);
+    } catch (error) {
+      reportError("recorder.updateTrack", error);
+      this.loadedTrack = null;
+    }
+  }
+
+  /** The tour with this session's coverage. It is worked out again only when either has changed. */
+  tourProgress(track: LiveTrack, spans: readonly RouteSpan[]): TourProgress {
+    if (this.lastProgress?.spans !== spans) {
+      const { lake } = this.before;
+      // A session stays on the route that it was started on.
+      const covered = mergeSpans([...this.before.covered, ...carrySpans(spans, track.options.route.lake, lake)]);
+      const progress = progressOf(lake, covered);
+      this.lastProgress = { spans, result: { progress, covered, medals: this.newMedals(progress) } };
+    }
+    return this.lastProgress.result;
+  }
+
+  newMedals(progress: Progress): Medal[] {
+    return medalsReached(this.before.lake.id, progress).filter((medal) => !this.before.medalIds.includes(medal.id));
+  }
+
+  // Fixes, and the holes between them
+
+  /** The fixes that were taken while it was recording, in time order and one for each moment. */
+  ownFixes(batch: readonly ReportedFix[]): ReportedFix[] {
+    // The server refuses a whole session for one fix off the globe or in the future. Either clock may be the wrong one.
+    const latestMs = Math.max(this.fixClock.phoneClock.now(), this.now()) + MAX_FIX_AHEAD_MS;
+    return batch
+      .filter(({ lat, lon, timeMs }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && timeMs <= latestMs)
+      .filter(({ timeMs }) => timeMs >= this.row.startedAtMs && segmentAt(timeMs, this.pauses) !== null)
+      .sort((a, b) => a.timeMs - b.timeMs)
+      .filter((fix, at, sorted) => fix.timeMs !== sorted[at - 1]?.timeMs);
+  }
+
+  /** The notice once fixes with these times are stored: a new hole is told of, and a late batch takes that back. */
+  noticeAfter(times: readonly number[]): RecordingNotice | null {
+    const { notice } = this.row;
+    const hole = this.holesBefore(times).at(-1);
+    if (hole) return { kind: "signalGap", atMs: hole.fromMs, untilMs: hole.toMs };
+    const wasOnlyLate = notice?.kind === "signalGap" && times.some((ms) => ms > notice.atMs && ms < notice.untilMs);
+    return wasOnlyLate ? null : notice;
+  }
+
+  /** The first hole that pauses the recording, so that the fixes after it do not count. */
+  endingHole(fixes: readonly ReportedFix[]): Hole | undefined {
+    const holes = this.holesBefore(fixes.map((fix) => fix.timeMs));
+    return holes.find((hole) => this.isInterruption(hole) || hole.toMs - hole.fromMs >= IDLE_MS);
+  }
+
+  looksInterrupted(unsaved: readonly ReportedFix[]): boolean {
+    return !this.startedHere && this.isInterruption(this.endingHole(this.ownFixes(unsaved)));
+  }
+
+  private holesBefore(times: readonly number[]): Hole[] {
+    const holes: Hole[] = [];
+    let fromMs = this.lastAliveMs;
+    for (const toMs of this.isRecording ? times : []) {
+      if (toMs - fromMs > HOLE_MS) holes.push({ fromMs, toMs });
+      fromMs = Math.max(fromMs, toMs);
+    }
+    return holes;
+  }
+
+  /** A hole alone proves nothing, and nor does a restart of the app. Together they mean that the OS stopped it. */
+  private isInterruption(hole?: Hole): boolean {
+    return hole !== undefined && !this.startedHere && hole.fromMs < this.fixClock.launchedAtMs;
+  }
+
+  // When it pauses by itself
+
+  /** For a batch that has just been stored, up to its `endingHole`. */
+  async autoPauseAfterFixes(hole?: Hole): Promise<AutoPause | null> {
+    if (!this.isRecording) return null;
+    if (this.isInterruption(hole)) return { cause: "interrupted", atMs: this.lastAliveMs };
+    // If the phone's clock is wrong, Start looks hours old. Wait for the clock check before pausing as idle.
+    if (hole && !this.hasFixSinceResume && this.fixClock.isChecking()) return null;
+    return this.idlePause(hole?.toMs ?? this.lastAliveMs);
+  }
+
+  /** For a check between fixes. If it is too early to tell after `waitedMs`, it gives the time to wait for more. */
+  async autoPauseWithoutFixes(waitedMs: number): Promise<AutoPause | { waitMs: number } | null> {
+    const atMs = this.lastAliveMs;
+    const obstacle = await this.source.findObstacle();
+    const stopped = !(await this.source.isStarted()) || !(this.startedHere || this.source.outlivesRuntime);
+    // A browser forgets a one-time permission at a reload, and then the reload is the cause to name.
+    if (obstacle === "undecided") return { cause: stopped ? "interrupted" : "denied", atMs };
+    if (obstacle || stopped) return { cause: obstacle ?? "interrupted", atMs };
+
+    this.inspectedAtMs = this.now();
+    if (this.isInterruption(this.holesBefore([this.inspectedAtMs])[0])) {
+      return waitedMs === 0 ? { waitMs: QUEUED_BATCHES_WAIT_MS } : { cause: "interrupted", atMs };
+    }
+    const idle = await this.idlePause(this.inspectedAtMs);
+    // If the phone's clock has just been set forward, the last movement looks hours old. The next fixes will tell.
+    return idle && (waitedMs < CLOCK_CHECK_MS || this.fixClock.isChecking()) ? { waitMs: CLOCK_CHECK_MS } : idle;
+  }
+
+  isSilent(): boolean {
+    return this.now() - this.lastAliveMs > SILENCE_MS;
+  }
+
+  isDueForInspection(): boolean {
+    return this.isSilent() && Math.abs(this.now() - this.inspectedAtMs) > SILENCE_MS;
+  }
+
+  private async idlePause(nowMs: number): Promise<AutoPause | null> {
+    const { tracker, newestMs } = await this.track();
+    const atMs = Math.max(tracker.read(newestMs).lastMovementMs ?? 0, this.resumedAtMs);
+    return nowMs - atMs >= IDLE_MS ? { cause: "idle", atMs } : null;
+  }
+}

@@ -1,0 +1,252 @@
+import type { Lake, LakeId } from "@lake-trail/core/lakes";
+import { progressOf } from "@lake-trail/core/progress";
+import { type Mode, segmentAt, type Tracker } from "@lake-trail/core/tracking";
+import uuid from "react-native-uuid";
+import type { PauseCause } from "@/atoms/recording";
+import { LOCAL_USER_ID } from "@/atoms/user";
+import { listMedalAwards } from "@/data/awards";
+import { deleteCheckpointsFrom } from "@/data/checkpoints";
+import type { Database, Db } from "@/data/database";
+import { countFixes, deleteFixesAfter, fixTimesBetween, insertFixes } from "@/data/fixes";
+import { getLake } from "@/data/lakes";
+import { putMeasurement, putPath } from "@/data/measurements";
+import { beginPause, deletePausesAfter, endLastPause, listPauses } from "@/data/pauses";
+import {
+  discardSession,
+  getSession,
+  insertSession,
+  listOpenSessions,
+  reviseFixTotals,
+  reviseSession,
+  updateSession,
+} from "@/data/sessions";
+import { getSetting, putSetting } from "@/data/settings";
+import { deleteTourIfEmpty, getTour, insertTour, listActiveTours, updateTour } from "@/data/tours";
+import type { FixClock } from "../location/fix-clock";
+import type { FixSource, ReportedFix } from "../location/fix-source";
+import { settleStoredTour } from "../tours/settle";
+import { storedLines } from "./drawn-path";
+import { OpenSession } from "./open-session";
+
+/** The recorder's side of the database: a copy of the open sessions, and one transaction for each change to them. */
+export class SessionStore {
+  private sessions: OpenSession[] = [];
+  private userId = "";
+  private stale = true;
+
+  constructor(
+    private readonly database: Database,
+    private readonly deviceSource: FixSource,
+    private readonly fixClock: FixClock,
+  ) {}
+
+  async openSessions(): Promise<OpenSession[]> {
+    if (!this.stale) return this.sessions;
+    this.stale = false;
+    try {
+      return (this.sessions = await this.database.read((db) => this.readSessions(db)));
+    } catch (error) {
+      this.markStale();
+      throw error;
+    }
+  }
+
+  async ownSession(): Promise<OpenSession | undefined> {
+    return (await this.openSessions()).find((session) => session.row.userId === this.userId);
+  }
+
+  async recordingSession(): Promise<OpenSession | undefined> {
+    return (await this.openSessions()).find((session) => session.isRecording);
+  }
+
+  /** The session that is recording, or else the last that was, since its late batches still count. */
+  async receivingSession(): Promise<OpenSession | undefined> {
+    return (await this.recordingSession()) ?? [...this.sessions].sort((a, b) => b.resumedAtMs - a.resumedAtMs)[0];
+  }
+
+  /** Has the copy read again before its next use. */
+  markStale(): void {
+    this.stale = true;
+  }
+
+  start(lakeId: LakeId, mode: Mode, startedAtMs: number): Promise<void> {
+    return this.change(async (db) => {
+      const lake = await getLake(db, lakeId);
+      const tourId = await activeTourId(db, this.userId, lake, mode, startedAtMs);
+      await insertRecording(db, lake, { userId: this.userId, tourId, startedAtMs });
+    });
+  }
+
+  /** Gives the session that has just begun recording what the database does not know. */
+  async markStarted(source: FixSource, startedHere = true): Promise<OpenSession> {
+    const session = await this.recordingSession();
+    if (!session) throw new Error("The session was deleted as it began.");
+    return Object.assign(session, { source, startedHere });
+  }
+
+  /** `atMs` may lie before fixes that are already stored: they stay, and no longer count. */
+  async pause(session: OpenSession, atMs: number, cause?: PauseCause): Promise<void> {
+    const { key } = session.row;
+    await this.change(async (db) => {
+      await beginPause(db, key, atMs);
+      await deleteCheckpointsFrom(db, key, atMs + 1);
+      await reviseSession(db, key, { state: "paused", notice: cause ? { kind: cause, atMs } : null });
+    });
+    await session.updateTrack(async (track) => {
+      if (atMs < track.newestMs) await track.replayFrom(atMs + 1, [...session.pauses, { fromMs: atMs, toMs: null }]);
+    });
+    await this.openSessions();
+  }
+
+  resume(session: OpenSession, atMs: number): Promise<void> {
+    return this.change((db) => storeResume(db, session, atMs));
+  }
+
+  /** Finishes a paused session, where it was paused or at `cutAtMs` if that is earlier. */
+  async finish(session: OpenSession, cutAtMs = Infinity): Promise<void> {
+    const { row, pauses } = session;
+    const pausedAtMs = pauses[pauses.length - 1].fromMs;
+    const endedAtMs = Math.max(row.startedAtMs, Math.min(pausedAtMs, Math.floor(cutAtMs)));
+    const result = await (await session.track()).measureUntil(endedAtMs, pauses);
+    await this.change(async (db) => {
+      if (endedAtMs < pausedAtMs) {
+        await deleteFixesAfter(db, row.key, endedAtMs);
+        await deletePausesAfter(db, row.key, endedAtMs);
+        await reviseSession(db, row.key, { cutAtMs: endedAtMs, pointCount: await countFixes(db, row.key) });
+      }
+      await storeFinish(db, session, endedAtMs, result);
+    });
+  }
+
+  /** Deletes the session, and its tour if that has no other. */
+  discard({ row }: OpenSession): Promise<void> {
+    return this.change(async (db) => {
+      await discardSession(db, row);
+      await deleteTourIfEmpty(db, row.tourId);
+    });
+  }
+
+  clearNotice({ row }: OpenSession): Promise<void> {
+    return this.change((db) => updateSession(db, row.key, { notice: null }));
+  }
+
+  /** Stores a clock skew that the fixes have shown. A Start or Resume with no fix yet is dated anew by the right clock. */
+  async correctClock(session: OpenSession): Promise<void> {
+    const skew = this.fixClock.newSkew;
+    if (!skew || !session.isRecording || session.source.clock) return;
+    const { key, tourId, startedAtMs, lastFixMs } = session.row;
+    await this.change(async (db) => {
+      await putSetting(db, "fixClockAheadMs", skew.aheadMs);
+      if (lastFixMs === null) {
+        await deletePausesAfter(db, key, -1);
+        await reviseSession(db, key, { startedAtMs: skew.sinceMs });
+        const beganTour = (await getTour(db, tourId))?.startedAtMs === startedAtMs;
+        if (beganTour) await updateTour(db, tourId, { startedAtMs: skew.sinceMs });
+      } else if (!session.hasFixSinceResume) await storeResume(db, session, skew.sinceMs);
+    });
+    await this.openSessions();
+  }
+
+  /** Finishes a session that is nearly full, and goes on recording in a new one. */
+  async continueInNewSession(session: OpenSession): Promise<OpenSession> {
+    const { userId, lakeId } = session.row;
+    const atMs = session.lastAliveMs;
+    const result = (await session.track()).tracker.measure();
+    await this.change(async (db) => {
+      const tourId = await storeFinish(db, session, atMs, result);
+      const next = { userId, tourId, startedAtMs: atMs + 1, notice: { kind: "continued", atMs } } as const;
+      await insertRecording(db, await getLake(db, lakeId), next);
+    });
+    return this.markStarted(session.source, session.startedHere);
+  }
+
+  /** Stores those of the session's `ownFixes` that are new, and only then measures them. */
+  async addFixes(session: OpenSession, batch: readonly ReportedFix[]): Promise<void> {
+    if (batch.length === 0) return;
+    const { row, pauses } = session;
+    const lastFixMs = row.lastFixMs ?? -1;
+
+    const stored = await this.database.write(async (db) => {
+      const held = batch[0].timeMs <= lastFixMs && (await fixTimesBetween(db, row.key, batch[0].timeMs, lastFixMs));
+      const fresh = held ? batch.filter((fix) => !held.has(fix.timeMs)) : batch;
+      if (fresh.length === 0) return null;
+      const times = fresh.map((fix) => fix.timeMs);
+      // A late fix outdates the checkpoints after it. They go in this transaction, so that no kill can leave one.
+      if (times[0] < lastFixMs) await deleteCheckpointsFrom(db, row.key, times[0]);
+      const points = fresh.map((fix, at) => ({ ...fix, seq: row.pointCount + at }));
+      await insertFixes(db, row.key, points);
+      const totals = { pointCount: row.pointCount + fresh.length, lastFixMs: Math.max(lastFixMs, ...times) };
+      await reviseFixTotals(db, { key: row.key, ...totals });
+      const notice = session.noticeAfter(times);
+      if (notice !== row.notice) await updateSession(db, row.key, { notice });
+      return { fresh, changes: { ...totals, notice } };
+    });
+    if (!stored) return;
+
+    // The copy follows by hand here, since reading it again would cost more than the batch.
+    Object.assign(row, stored.changes);
+    const fixes = stored.fresh.map(({ timeMs, lat, lon, accuracyM, speedMps }) => {
+      return { timeMs, lat, lon, accuracyM, speedMps, segment: segmentAt(timeMs, pauses) as number };
+    });
+    await session.updateTrack((track) => track.add(fixes, pauses));
+  }
+
+  private change(work: (db: Db) => Promise<void>): Promise<void> {
+    return this.database.write(work).finally(() => this.markStale());
+  }
+
+  private async readSessions(db: Db): Promise<OpenSession[]> {
+    this.userId = (await getSetting(db, "currentUserId")) ?? LOCAL_USER_ID;
+    this.fixClock.set((await getSetting(db, "fixClockAheadMs")) ?? 0);
+    const found: OpenSession[] = [];
+    for (const row of await listOpenSessions(db)) {
+      const pauses = await listPauses(db, row.key);
+      const before = {
+        lake: await getLake(db, row.lakeId),
+        covered: (await getTour(db, row.tourId))?.covered ?? [],
+        medalIds: (await listMedalAwards(db, row.userId)).map((award) => award.medalId),
+      };
+      const known = this.sessions.find((session) => session.row.id === row.id)?.update(row, pauses, before);
+      found.push(known ?? new OpenSession(row, pauses, before, this.deviceSource, this.fixClock, this.database));
+    }
+    return found;
+  }
+}
+
+/** The id of the user's active tour of that lake and mode, which is started if there is none. */
+async function activeTourId(db: Db, userId: string, lake: Lake, mode: Mode, nowMs: number): Promise<string> {
+  const active = (await listActiveTours(db, userId)).find((tour) => tour.lakeId === lake.id && tour.mode === mode);
+  if (active) return active.id;
+  const id = uuid.v4();
+  const { neededKm } = progressOf(lake, []);
+  await insertTour(db, { id, userId, lakeId: lake.id, mode, status: "active", startedAtMs: nowMs, neededKm });
+  return id;
+}
+
+type NewSession = Pick<Parameters<typeof insertSession>[1], "userId" | "tourId" | "startedAtMs" | "notice">;
+
+function insertRecording(db: Db, { routeVersion }: Lake, session: NewSession): Promise<void> {
+  return insertSession(db, { ...session, id: uuid.v4(), state: "recording", routeVersion });
+}
+
+async function storeResume(db: Db, { row, pauses }: OpenSession, atMs: number): Promise<void> {
+  await endLastPause(db, row.key, Math.max(atMs, pauses[pauses.length - 1].fromMs, (row.lastFixMs ?? 0) + 1));
+  await reviseSession(db, row.key, { state: "recording", notice: null });
+}
+
+/** Stores session, tour, medals, certificate and coupons together, so that a kill can neither lose nor double one. */
+async function storeFinish(
+  db: Db,
+  { row }: OpenSession,
+  endedAtMs: number,
+  { path, ...measurement }: ReturnType<Tracker["measure"]>,
+): Promise<string> {
+  await deleteCheckpointsFrom(db, row.key, 0);
+  await putMeasurement(db, row.key, measurement);
+  await putPath(db, row.key, storedLines(path));
+  await reviseSession(db, row.key, { state: "finished", endedAtMs, notice: null });
+  // The tour is read again, since a sync may have merged it into another.
+  const { tourId } = (await getSession(db, row.userId, row.id)) ?? row;
+  await settleStoredTour(db, tourId, row.id);
+  return tourId;
+}

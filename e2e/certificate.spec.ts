@@ -1,3 +1,4 @@
+import { BUNDLED_LAKES, routeOf } from "@lake-trail/core/lakes";
 import type { PNG } from "pngjs";
 import { faultsOf, inkedLines, inkSpanIn, openCertificate, picture, qrCodeIn, saveImage } from "./support/certificates";
 import { FINISHERS, finishOnServer } from "./support/finishers";
@@ -27,11 +28,17 @@ async function expectWellSet(phone: Phone, png: PNG, name: string) {
   }
 }
 
+/** The metres of Velence's drawn line that count as so many kilometres of its stated length. */
+function onLine(coveredKm: number) {
+  const { lake, stepCount, stepM } = routeOf(BUNDLED_LAKES.velence);
+  return (coveredKm / lake.routeLengthKm) * stepCount * stepM;
+}
+
 test("check 7: 0.1 km more at 2.8 km earns Velence's first medal, dated today", async ({ phone }) => {
   const { page } = phone;
   const medal = page.getByRole("listitem").filter({ hasText: "Reed Bed" });
   await startTour(phone);
-  await travel(phone, { lengthM: 2800, intervalSeconds: 15 });
+  await travel(phone, { lengthM: onLine(2.8), intervalSeconds: 15 });
   await finishSession(phone);
   await expect(page.getByText(/^2\.(79|8[0-4])\skm of/).filter({ visible: true })).toBeVisible();
   await expect(page.getByText("New medals")).toBeHidden();
@@ -41,7 +48,7 @@ test("check 7: 0.1 km more at 2.8 km earns Velence's first medal, dated today", 
 
   await openTab(phone, "Home");
   await startTour(phone);
-  await travel(phone, { fromM: 2800, lengthM: 100 });
+  await travel(phone, { fromM: onLine(2.8), lengthM: onLine(0.1) });
   await finishSession(phone);
   await expect(page.getByText("New medals")).toBeVisible();
   await backToHome(phone);
@@ -61,7 +68,7 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await openTab(phone, "Home");
 
   await startTour(phone, { mode: "bike" });
-  await travel(phone, { ...RIDE, lengthM: 28_000 });
+  await travel(phone, { ...RIDE, lengthM: onLine(28) });
   await finishSession(phone);
   await expect(button(phone, "View certificate")).toBeHidden();
   await backToHome(phone);
@@ -80,7 +87,7 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await expect(page.getByRole("status").filter({ hasText: "Kőszegi Anna" })).toBeVisible();
   await button(phone, "Resume").click();
   await expect(button(phone, "Pause")).toBeVisible();
-  await travel(phone, { ...RIDE, fromM: 28_000, lengthM: 900 });
+  await travel(phone, { ...RIDE, fromM: onLine(28), lengthM: onLine(0.9) });
   await finishSession(phone);
   await button(phone, /^New ice-cream coupon/).click();
   await says(phone, /^Your code arrives once/);

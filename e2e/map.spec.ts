@@ -9,7 +9,7 @@ const { velence } = BUNDLED_LAKES;
 
 test("the Map tab clusters places, filters them and opens a place's sheet, offline too", async ({ phone }) => {
   const { page } = phone;
-  await phone.standAt(velence.waypoints[6]);
+  await phone.standAt(velence.waypoints[22]);
   await page.context().setOffline(true);
   await openTab(phone, "Map");
   const clusters = page.getByRole("button", { name: /^\d+ places$/ });
@@ -53,7 +53,7 @@ test("the Map tab clusters places, filters them and opens a place's sheet, offli
 
 test("the map pans, zooms and follows the position", async ({ phone }) => {
   const { page } = phone;
-  await phone.standAt(velence.waypoints[6]);
+  await phone.standAt(velence.waypoints[22]);
   await openTab(phone, "Map");
   await page.getByRole("radio", { name: "Velence" }).click();
   const map = (await page.getByRole("group", { name: "Map: Lake Velence" }).boundingBox())!;
@@ -68,7 +68,7 @@ test("the map pans, zooms and follows the position", async ({ phone }) => {
 
   await page.getByRole("button", { name: "Follow my position" }).click();
   await expect.poll(async () => Math.hypot(...Object.values(await fromMiddle()))).toBeLessThan(1);
-  await phone.standAt(velence.waypoints[9]);
+  await phone.standAt(velence.waypoints[30]);
   await page.waitForTimeout(1500);
   expect(Math.hypot(...Object.values(await fromMiddle()))).toBeLessThan(1);
 

@@ -11,13 +11,15 @@ const FOLDER = join(__dirname, "../../fixtures/0.1.0");
 
 export const EMAIL = "anna@example.com";
 
-/** Offline, with the app not yet launched. */
-export async function phoneOfRelease(server: Server) {
+/** Offline, with the app not yet launched. It holds tokens if a server is given. */
+export async function phoneOfRelease(server?: Server) {
   newPhone();
   jest.setSystemTime(Date.parse("2026-06-08T08:00:00Z"));
   // An update keeps the keychain, which is no part of the database.
-  const user = await apiUser(server, undefined, EMAIL);
-  for (const key of ["accessToken", "refreshToken"]) phone.keychain.set(key, { value: user[key], accessible: 1 });
+  if (server) {
+    const user = await apiUser(server, undefined, EMAIL);
+    for (const key of ["accessToken", "refreshToken"]) phone.keychain.set(key, { value: user[key], accessible: 1 });
+  }
   phone.online = false;
   phone.sqlite.file = new (globalThis as any).sqlJs.Database();
   phone.sqlite.file.exec(readFileSync(join(FOLDER, "phone.sql"), "utf8"));

@@ -1,5 +1,5 @@
-import { BUNDLED_LAKES, type Lake, type LakeId } from "@lake-trail/core/lakes";
-import { and, eq, max, sql } from "drizzle-orm";
+import { BUNDLED_LAKE_VERSIONS, BUNDLED_LAKES, type Lake, type LakeId, routeInForce } from "@lake-trail/core/lakes";
+import { and, eq, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { lakeVersions } from "./schema";
 
@@ -7,7 +7,7 @@ import { lakeVersions } from "./schema";
 const loaded = new Map<string, Lake>();
 const nameOf = (lakeId: LakeId, routeVersion: number): string => `${lakeId} ${routeVersion}`;
 
-/** Null for a version that has not been fetched. */
+/** Null for a version that is neither bundled nor fetched. */
 export async function getLakeVersion(db: Db, lakeId: LakeId, routeVersion: number): Promise<Lake | null> {
   const known = loaded.get(nameOf(lakeId, routeVersion));
   if (known) return known;
@@ -16,19 +16,21 @@ export async function getLakeVersion(db: Db, lakeId: LakeId, routeVersion: numbe
     .from(lakeVersions)
     .where(and(eq(lakeVersions.lakeId, lakeId), eq(lakeVersions.routeVersion, routeVersion)))
     .get();
-  const bundled = BUNDLED_LAKES[lakeId];
-  const lake = row?.lake ?? (bundled.routeVersion === routeVersion ? bundled : null);
+  const bundled = BUNDLED_LAKE_VERSIONS.find((lake) => lake.id === lakeId && lake.routeVersion === routeVersion);
+  const lake = row?.lake ?? bundled ?? null;
   if (lake) loaded.set(nameOf(lakeId, routeVersion), lake);
   return lake;
 }
 
+/** With the route in force. One that an update brings takes over only once it is stored, and the tours carried over. */
 export async function getLake(db: Db, lakeId: LakeId): Promise<Lake> {
-  const [{ newest }] = await db
-    .select({ newest: max(lakeVersions.routeVersion) })
+  const stored = await db
+    .select({ routeVersion: lakeVersions.routeVersion })
     .from(lakeVersions)
     .where(eq(lakeVersions.lakeId, lakeId));
   const bundled = BUNDLED_LAKES[lakeId];
-  return (await getLakeVersion(db, lakeId, Math.max(newest ?? 0, bundled.routeVersion))) ?? bundled;
+  if (stored.length === 0) return bundled;
+  return (await getLakeVersion(db, lakeId, routeInForce(stored.map((row) => row.routeVersion)))) ?? bundled;
 }
 
 /** Whether that route is stored, with these places or newer ones. */

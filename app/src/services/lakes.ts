@@ -1,4 +1,4 @@
-import { BUNDLED_LAKES, type Lake, LAKE_IDS } from "@lake-trail/core/lakes";
+import { BUNDLED_LAKES, type Lake, LAKE_IDS, withNewerPlaces } from "@lake-trail/core/lakes";
 import { getDefaultStore } from "jotai";
 import { lakesAtom } from "@/atoms/lakes";
 import { read, write } from "@/data/database";
@@ -16,24 +16,29 @@ export async function loadLakes(): Promise<void> {
 
 function storeLake(lake: Lake): Promise<void> {
   return write(async (db) => {
+    const before = await getLake(db, lake.id);
     try {
       const onlyPlacesChanged = await isLakeStored(db, { ...lake, placesVersion: 0 });
       await putLake(db, lake);
+      // The newest places may have come with another route than the one in force.
+      const inForce = await getLake(db, lake.id);
+      const withPlaces = [before, lake].reduce(withNewerPlaces, inForce);
+      if (withPlaces !== inForce) await putLake(db, withPlaces);
       if (!onlyPlacesChanged) for (const tourId of await listTourIdsOn(db, lake.id)) await updateStanding(db, tourId);
     } finally {
-      forgetLoadedLake(lake);
+      for (const version of [before, lake]) forgetLoadedLake(version);
     }
   });
 }
 
-/** An update of the app may bundle a new route, and what was measured on this one will then need it. */
+/** Stores the routes that came with the app or its update, and carries every tour's coverage over. */
 export async function keepBundledLakes(): Promise<void> {
   for (const lake of Object.values(BUNDLED_LAKES)) {
     if (!(await read((db) => isLakeStored(db, lake)))) await storeLake(lake);
   }
 }
 
-/** Stores a version of a lake from the server, new or old, and carries every tour's coverage over to the newest. */
+/** Stores a version of a lake from the server, new or old, and carries every tour's coverage over to the one in force. */
 export async function saveLake(lake: Lake): Promise<void> {
   await storeLake(lake);
   await loadLakes();

@@ -5,6 +5,7 @@ import { lakeVersions } from "./schema";
 
 type LakeVersion = Pick<Lake, "id" | "routeVersion" | "placesVersion">;
 
+/** The server keeps the route in force as the newest, which is the one that every phone takes. */
 export function currentLakeVersions(db: Db): Promise<LakeVersion[]> {
   const { lakeId, routeVersion, placesVersion } = lakeVersions;
   return db
@@ -23,4 +24,35 @@ export async function readLake(db: Db, id: LakeId, routeVersion?: number): Promi
     .orderBy(desc(lakeVersions.routeVersion))
     .limit(1);
   return row?.lake;
+}
+
+/** Changes to one lake take turns, so that none builds on a version that another is replacing. */
+export function changeLake<Result>(
+  db: Db,
+  id: LakeId,
+  change: (db: Db, newest: Lake) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (db) => {
+    const { lakeId, routeVersion } = lakeVersions;
+    await db
+      .select({ lakeId })
+      .from(lakeVersions)
+      .where(and(eq(lakeId, id), eq(routeVersion, 1)))
+      .for("no key update");
+    const newest = await readLake(db, id);
+    if (!newest) throw new Error(`The database has no route for ${id}.`);
+    return change(db, newest);
+  });
+}
+
+export function lakeRow(lake: Lake): typeof lakeVersions.$inferInsert {
+  return { lakeId: lake.id, routeVersion: lake.routeVersion, placesVersion: lake.placesVersion, lake };
+}
+
+export async function putLake(db: Db, lake: Lake): Promise<void> {
+  const { lakeId, routeVersion } = lakeVersions;
+  await db
+    .insert(lakeVersions)
+    .values(lakeRow(lake))
+    .onConflictDoUpdate({ target: [lakeId, routeVersion], set: { placesVersion: lake.placesVersion, lake } });
 }

@@ -1,11 +1,18 @@
 import type { ChallengeId } from "@lake-trail/core/awards";
 import type { ImportedPartners } from "@lake-trail/core/imports";
-import type { Lake, LakeId, Place, Waypoint } from "@lake-trail/core/lakes";
-import { and, eq } from "drizzle-orm";
+import {
+  type Lake,
+  type LakeId,
+  nextImportedRoute,
+  type Place,
+  type Waypoint,
+  withRoute,
+} from "@lake-trail/core/lakes";
+import { eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Db } from "../db/database";
-import { readLake } from "../db/lakes";
-import { lakeVersions, partners } from "../db/schema";
+import { changeLake, putLake } from "../db/lakes";
+import { partners } from "../db/schema";
 
 /** They are the same object when the import held nothing new, so that phones download nothing. */
 interface LakeUpdate {
@@ -13,23 +20,10 @@ interface LakeUpdate {
   after: Lake;
 }
 
-/** Imports for one lake take turns, so that neither builds on a version that the other is replacing. */
 function updateLake(db: Db, id: LakeId, change: (lake: Lake) => Lake): Promise<LakeUpdate> {
-  return db.transaction(async (db) => {
-    const { lakeId, routeVersion } = lakeVersions;
-    await db
-      .select({ lakeId })
-      .from(lakeVersions)
-      .where(and(eq(lakeId, id), eq(routeVersion, 1)))
-      .for("no key update");
-    const before = await readLake(db, id);
-    if (!before) throw new Error(`The database has no route for ${id}.`);
+  return changeLake(db, id, async (db, before) => {
     const after = change(before);
-    const content = { placesVersion: after.placesVersion, lake: after };
-    await db
-      .insert(lakeVersions)
-      .values({ lakeId: id, routeVersion: after.routeVersion, ...content })
-      .onConflictDoUpdate({ target: [lakeId, routeVersion], set: content });
+    await putLake(db, after);
     return { before, after };
   });
 }
@@ -39,7 +33,7 @@ export function storeRoute(db: Db, id: LakeId, waypoints: Waypoint[], credit: st
   return updateLake(db, id, (lake) =>
     isDeepStrictEqual([lake.waypoints, lake.credits.route], [waypoints, credit])
       ? lake
-      : { ...lake, routeVersion: lake.routeVersion + 1, waypoints, credits: { ...lake.credits, route: credit } },
+      : withRoute(lake, { routeVersion: nextImportedRoute(lake.routeVersion), waypoints, credit }),
   );
 }
 

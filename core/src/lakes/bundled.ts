@@ -1,7 +1,14 @@
 import balaton from "./data/balaton.json" with { type: "json" };
 import tisza from "./data/tisza.json" with { type: "json" };
+import velenceRoute1 from "./data/velence-route-1.json" with { type: "json" };
 import velence from "./data/velence.json" with { type: "json" };
-import type { Lake, LakeId } from "./lake";
+import { type Lake, type LakeId, withRoute } from "./lake";
 
-/** Version 1 of each lake. An operator's import makes later versions, which phones fetch from the server. */
+/** Each lake with the best route that this release has. An operator's import outranks it. */
 export const BUNDLED_LAKES = { balaton, tisza, velence } as Record<LakeId, Lake>;
+
+/** Every route that a release has bundled, oldest first. None is ever changed or dropped, since sessions name them. */
+export const BUNDLED_LAKE_VERSIONS: readonly Lake[] = [
+  withRoute(BUNDLED_LAKES.velence, velenceRoute1),
+  ...Object.values(BUNDLED_LAKES),
+];

@@ -35,6 +35,7 @@ export interface Lake {
   name: string;
   /** The stated length, which no drawn line has exactly. */
   routeLengthKm: number;
+  /** Names one line for good. See `isImportedRoute`. */
   routeVersion: number;
   placesVersion: number;
   credits: { route: string; towns: string; places: string };
@@ -43,4 +44,36 @@ export interface Lake {
   /** The main ones first: where not all fit, the first are shown. */
   towns: Town[];
   places: Place[];
+}
+
+/** Leaves room for the imports that a server numbers on from a bundled route. */
+const BUNDLED_ROUTE_SPACING = 1000;
+
+/**
+ * Releases and servers number routes without knowing of each other, so each has its own numbers: a lake's bundled routes
+ * are 1, 2000, 3000 and so on, and all others are imports.
+ */
+export function isImportedRoute(routeVersion: number): boolean {
+  return routeVersion !== 1 && routeVersion % BUNDLED_ROUTE_SPACING !== 0;
+}
+
+export function nextImportedRoute(routeVersion: number): number {
+  return routeVersion + (isImportedRoute(routeVersion + 1) ? 1 : 2);
+}
+
+/** Of one lake's routes, the newest import, or else the newest that was bundled. */
+export function routeInForce(routeVersions: readonly number[]): number {
+  const imported = routeVersions.filter(isImportedRoute);
+  return Math.max(...(imported.length > 0 ? imported : routeVersions));
+}
+
+export function withRoute(lake: Lake, route: { routeVersion: number; waypoints: Waypoint[]; credit: string }): Lake {
+  const { routeVersion, waypoints, credit } = route;
+  return { ...lake, routeVersion, waypoints, credits: { ...lake.credits, route: credit } };
+}
+
+/** Places outlast routes. This is `lake` itself unless `other` has newer ones. */
+export function withNewerPlaces(lake: Lake, { placesVersion, places, credits }: Lake): Lake {
+  if (placesVersion <= lake.placesVersion) return lake;
+  return { ...lake, placesVersion, places, credits: { ...lake.credits, places: credits.places } };
 }

@@ -16,7 +16,7 @@ export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: (
       {(["route", "towns", "places"] as const).map((part) => (
         <Text key={part} variant="bodyLarge">
           {t(`map.credits.${part}`, {
-            source: [...new Set(lakes.map((lake) => translated(lake.credits[part])))].join("; "),
+            source: [...new Set(lakes.flatMap((lake) => translated(lake.credits[part]).split("; ")))].join("; "),
           })}
         </Text>
       ))}

@@ -59,7 +59,7 @@ describe("replay", () => {
         distanceM: expect.closeTo(3000, -2),
         movingSeconds: expect.closeTo(600, -2),
         speedKmh: expect.closeTo(18, -1),
-        coveredKm: expect.closeTo(3, 1),
+        coveredKm: expect.closeTo(2.96, 1),
         completed: false,
         medals: 1,
       },
@@ -125,7 +125,7 @@ describe("the imports", () => {
   it("store a route, places and partners, which the server then serves", async () => {
     const route = await run("import-route", "velence", recording("ring.gpx"), "--credit", "County survey");
     expect(route.out).toMatch(
-      /route version 2 of Velence\.\n +Length +29\.\d km.*\n.*\n +Line moved +\d+ m on average/,
+      /route version 2001 of Velence\.\n +Length +29\.\d km.*\n.*\n +Line moved +\d+ m on average/,
     );
     expect((await run("import-places", "velence", placesFile("Őzike"))).out).toMatch(/restaurant +1 \(before: 2\)/);
     const partners = await run("import-partners", file("p.csv", "name,address,lat,lon\nFagyizó,Agárd,47.19,18.59"));
@@ -133,7 +133,7 @@ describe("the imports", () => {
 
     await withServer(async (call) => {
       expect(await call("getLake", VELENCE)).toMatchObject({
-        routeVersion: 2,
+        routeVersion: 2001,
         placesVersion: 2,
         credits: { route: "County survey" },
         places: [{ name: "Őzike", category: "restaurant", lat: 47.2, lon: 18.6 }],

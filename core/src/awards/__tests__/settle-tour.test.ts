@@ -37,7 +37,11 @@ it("a tour without sessions has nothing", () => {
 
 it("a lap stays whole when a new route adds a loop that it never went round", () => {
   const loop = [offsetBy(lake.waypoints[0], 0, 4000), offsetBy(lake.waypoints[0], 300, 4000)];
-  const longer = { ...lake, routeVersion: 2, waypoints: [...lake.waypoints, lake.waypoints[0], ...loop] };
+  const longer = {
+    ...lake,
+    routeVersion: lake.routeVersion + 1,
+    waypoints: [...lake.waypoints, lake.waypoints[0], ...loop],
+  };
   const lap = ride(along(200, LAP_M - 400));
   const tour = settle([lap], { lake: longer, earlierLakes: [lake] });
   expect(progressOf(longer, tour.covered).completed).toBe(false);
@@ -82,7 +86,7 @@ it("names each day's ends in the direction travelled, also across the seam", () 
 it("splits a night ride at Budapest's midnight", () => {
   const { days } = settle([ride(along(0, LAP_M), Date.parse("2027-12-31T23:30+01:00"))]).certificate!;
   expect(days.map(({ date }) => date)).toEqual(["2027-12-31", "2028-01-01"]);
-  expectNear(days[0].coveredKm, 9, 0.1);
+  expectNear(days[0].coveredKm, (9000 / LAP_M) * lake.routeLengthKm, 0.1);
 });
 
 it("gives forty days of scattered pieces a line each, and a repeat none", () => {
@@ -117,7 +121,7 @@ it("counts a lap recorded on two phones once", () => {
 });
 
 describe("after a route update", () => {
-  const updated = { ...lake, routeVersion: 2, waypoints: lake.waypoints.toReversed() };
+  const updated = { ...lake, routeVersion: lake.routeVersion + 1, waypoints: lake.waypoints.toReversed() };
   const half = ride(along(1000, LAP_M / 2 + 100));
 
   it("carries the sessions of the old one over", () => {
@@ -128,7 +132,7 @@ describe("after a route update", () => {
   });
 
   it("refuses to read old indices as new ones", () => {
-    expect(() => settle([half], { lake: updated })).toThrow("Route version 1 of velence is needed");
+    expect(() => settle([half], { lake: updated })).toThrow(`Route version ${lake.routeVersion} of velence is needed`);
   });
 });
 
@@ -145,7 +149,7 @@ describe("whatever the sessions", () => {
       const seconds = toIndex - fromIndex;
       const [startMs, endMs] = [0, seconds * 1000].map((ms) => MORNING_MS + day * MS_PER_DAY + ms);
       return {
-        routeVersion: 1,
+        routeVersion: lake.routeVersion,
         coverage: [{ fromIndex, toIndex, fromMs: backwards ? endMs : startMs, toMs: backwards ? startMs : endMs }],
         timeline: [
           { timeMs: startMs, distanceM: 0, movingSeconds: 0 },

@@ -2,12 +2,14 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { describeRouteChange, readLines, withImportedRoute, withOtherWay } from "..";
 import { offsetBy } from "../../geo";
-import { BUNDLED_LAKES, routeOf, snapToRoute } from "../../lakes";
+import { BUNDLED_LAKE_VERSIONS, BUNDLED_LAKES, routeOf, snapToRoute } from "../../lakes";
 import { progressOf } from "../../progress";
 import { pathAlongRoute, simulateFixes } from "../../simulation";
 import { measureFixes } from "../../tracking";
 
-const { velence, tisza } = BUNDLED_LAKES;
+const { tisza } = BUNDLED_LAKES;
+/** Its first route, which no release changes: the cases below are cut to the metre from that line. */
+const velence = BUNDLED_LAKE_VERSIONS.find(({ id }) => id === "velence")!;
 const LAP_M = routeOf(velence).stepCount * routeOf(velence).stepM;
 const along = (fromM, lengthM, backwards = false) => pathAlongRoute(velence, { fromM, lengthM, backwards });
 const lap = along(0, LAP_M);

@@ -7,7 +7,7 @@ export const START_MS = Date.UTC(2026, 5, 6, 7, 55, 20);
 export const { velence } = BUNDLED_LAKES;
 export const route = routeOf(velence);
 /** Where Velence's north shore begins: nearly straight, with a corridor of 150 m. */
-const SHORE_M = 5200;
+const SHORE_M = 5640;
 
 type Change = (fix: Fix, index: number) => Partial<Fix> | null;
 

@@ -54,7 +54,7 @@ test("with a key, Google's map gets the route with its approximate legs dashed, 
     .UNSAFE_getAllByType("Polyline")
     .map(({ props }) => [props.coordinates.length, Boolean(props.lineDashPattern)]);
   expect(lines).toEqual([
-    [16, false],
+    [38, false],
     [11, true],
   ]);
 });

@@ -12,7 +12,7 @@ import { useCoveredLines } from "@/components/tours/tour-lines";
 import { PLACE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useLakes } from "@/hooks/lakes/useLakes";
-import { usePosition } from "@/hooks/location/usePosition";
+import { usePosition } from "@/hooks/location/useLocationAccess";
 import { useChosenLake } from "@/hooks/lakes/useChosenLake";
 import { useCoveredSpans } from "@/hooks/tours/useTours";
 

@@ -16,7 +16,7 @@ import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
 import { useOnline } from "@/hooks/common/useOnline";
 import { useLakes } from "@/hooks/lakes/useLakes";
-import { useResume } from "@/hooks/recording/useResume";
+import { useResume } from "@/hooks/location/usePermissionFlow";
 import { useTourName } from "@/hooks/tours/useTourName";
 
 export function RecordingScreen(): ReactElement {

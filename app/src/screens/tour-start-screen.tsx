@@ -19,8 +19,8 @@ import { TourOverview } from "@/components/tours/tour-overview";
 import type { ScreenProps } from "@/constants/routes";
 import { DemoPanel } from "@/demo";
 import { useLakes } from "@/hooks/lakes/useLakes";
-import { useLocationGate } from "@/hooks/location/useLocationGate";
-import { usePosition } from "@/hooks/location/usePosition";
+import { usePermissionFlow } from "@/hooks/location/usePermissionFlow";
+import { usePosition } from "@/hooks/location/useLocationAccess";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTourName";
@@ -43,9 +43,9 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const openHere = open?.lakeId === lakeId && open.mode === mode;
 
   const showRecording = (): void => navigation.replace("Recording");
-  const gate = useLocationGate(() => recorder.start({ lakeId, mode }).then(showRecording));
+  const flow = usePermissionFlow(() => recorder.start({ lakeId, mode }).then(showRecording));
   const resumeOpen = useCommand(() => recorder.resume().finally(showRecording));
-  const { access, problem } = gate;
+  const { access, problem } = flow;
 
   const action = open ? (
     <ActionButton
@@ -60,8 +60,8 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       icon="play"
       label={t(tour ? "home.start.resume" : "home.start.new")}
       disabled={problem !== null}
-      busy={gate.busy}
-      onPress={gate.enter}
+      busy={flow.busy}
+      onPress={flow.begin}
     />
   );
 
@@ -70,7 +70,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       {open && !openHere && (
         <Notice title={t("home.start.otherOpenTitle")} message={t("home.start.otherOpen", { tour: nameOf(open) })} />
       )}
-      {problem && <LocationProblem problem={problem} onRetry={open ? undefined : gate.enter} />}
+      {problem && <LocationProblem problem={problem} onRetry={open ? undefined : flow.begin} />}
       {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
       <FarWarning lake={lake} position={position} />
       <Loaded query={tours}>
@@ -92,7 +92,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
           </>
         )}
       </Loaded>
-      <LocationQuestions gate={gate} />
+      <LocationQuestions flow={flow} />
     </Page>
   );
 }

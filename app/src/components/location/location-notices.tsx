@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import type { LocationGate } from "@/hooks/location/useLocationGate";
+import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
 import { openLocationSwitch, openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 
 export interface LocationProblemProps {
-  problem: NonNullable<LocationGate["problem"]>;
+  problem: NonNullable<PermissionFlow["problem"]>;
   /** What the problem has already done. */
   consequence?: string;
   onRetry?: () => void;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import type { LocationGate } from "@/hooks/location/useLocationGate";
+import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 import { openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
@@ -17,13 +17,13 @@ const DISCLOSED = [
   { point: "sharing", icon: "shield-account-outline" },
 ] as const;
 
-/** The sheets of a `LocationGate`. */
-export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElement {
+/** The sheets of a `PermissionFlow`. */
+export function LocationQuestions({ flow }: { flow: PermissionFlow }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   return (
     <>
-      <Sheet visible={gate.question === "disclosure"} title={t("location.disclosure.title")} onDismiss={gate.decline}>
+      <Sheet visible={flow.question === "disclosure"} title={t("location.disclosure.title")} onDismiss={flow.decline}>
         {DISCLOSED.map(({ point, icon }) => (
           <View key={point} style={styles.point}>
             <Glyph name={icon} color={colors.primary} />
@@ -39,15 +39,15 @@ export function LocationQuestions({ gate }: { gate: LocationGate }): ReactElemen
             label={t("account.settings.privacy")}
             onPress={openPrivacyNotice}
           />
-          <ActionButton label={t("location.disclosure.accept")} onPress={gate.agree} />
-          <ActionButton kind="text" label={t("location.disclosure.decline")} onPress={gate.decline} />
+          <ActionButton label={t("location.disclosure.accept")} onPress={flow.agree} />
+          <ActionButton kind="text" label={t("location.disclosure.decline")} onPress={flow.decline} />
         </View>
       </Sheet>
-      <Sheet visible={gate.question === "notAlways"} title={t("location.notAlways.title")} onDismiss={gate.decline}>
+      <Sheet visible={flow.question === "notAlways"} title={t("location.notAlways.title")} onDismiss={flow.decline}>
         <Text variant="bodyLarge">{t("location.notAlways.message")}</Text>
-        <ActionButton label={t("location.notAlways.anyway")} onPress={gate.agree} />
+        <ActionButton label={t("location.notAlways.anyway")} onPress={flow.agree} />
         <ActionButton kind="secondary" label={t("common.settings")} onPress={openSystemSettings} />
-        <ActionButton kind="text" label={t("common.cancel")} onPress={gate.decline} />
+        <ActionButton kind="text" label={t("common.cancel")} onPress={flow.decline} />
       </Sheet>
     </>
   );

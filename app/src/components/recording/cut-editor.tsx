@@ -8,7 +8,7 @@ import { COMPACT_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLakes } from "@/hooks/lakes/useLakes";
-import { useFinish } from "@/hooks/recording/useFinish";
+import { useFinish } from "@/hooks/recording/useCommand";
 import type { EndOptions } from "@/services/recording/end-options";
 import { ActionButton } from "../common/action-button";
 import { Figures } from "../common/figures";

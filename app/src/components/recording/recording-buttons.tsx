@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
-import type { LocationGate } from "@/hooks/location/useLocationGate";
+import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
@@ -13,7 +13,7 @@ import { FinishSheet } from "./finish-sheet";
 
 interface Props {
   recording: OpenRecording;
-  resume: LocationGate;
+  resume: PermissionFlow;
 }
 
 export function RecordingButtons({ recording, resume }: Props): ReactElement {
@@ -23,7 +23,7 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
   const look = { large: true, maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: styles.button };
   const toggle =
     recording.state === "paused"
-      ? ({ icon: "play", label: t("recording.resume"), busy: resume.busy, onPress: resume.enter } as const)
+      ? ({ icon: "play", label: t("recording.resume"), busy: resume.busy, onPress: resume.begin } as const)
       : ({ icon: "pause", label: t("recording.pause"), busy: pause.isPending, onPress: () => pause.mutate() } as const);
 
   return (
@@ -33,7 +33,7 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
         <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => setFinishing(true)} />
       </TapGuard>
       {finishing && <FinishSheet sessionKey={recording.sessionKey} onDismiss={() => setFinishing(false)} />}
-      <LocationQuestions gate={resume} />
+      <LocationQuestions flow={resume} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { OpenRecording, RecordingNotice } from "@/atoms/recording";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLocationAccess } from "@/hooks/location/useLocationAccess";
-import type { LocationGate } from "@/hooks/location/useLocationGate";
+import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
@@ -15,7 +15,7 @@ import { BatteryHelp } from "./battery-help";
 interface Props {
   recording: OpenRecording;
   /** What stood in the way of the last attempt to resume. */
-  problem: LocationGate["problem"];
+  problem: PermissionFlow["problem"];
 }
 
 /** What has gone wrong, and the way out. */

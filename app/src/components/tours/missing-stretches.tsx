@@ -7,7 +7,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useFormats";
-import { usePosition } from "@/hooks/location/usePosition";
+import { usePosition } from "@/hooks/location/useLocationAccess";
 import { BlankState } from "../common/blank-state";
 import { LinkRow } from "../common/link-row";
 import { PAGE_CONTENT } from "../common/page";

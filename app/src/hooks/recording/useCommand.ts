@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useIsMutating, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { showMessage } from "@/atoms/message";
+import { recorder } from "@/services/recording";
 import { RecordingError } from "@/services/recording/recorder";
 
 const mutationKey = ["recordingCommand"];
@@ -21,4 +23,21 @@ export function useCommand<Input = void>(
 
 export function useCommandRunning(): boolean {
   return useIsMutating({ mutationKey }) > 0;
+}
+
+/** Leads to the summary, with only Home behind it: there is no recording to go back to. */
+export function useFinish(sessionKey: number): UseMutationResult<void, Error, { cutAtMs?: number }> {
+  const navigation = useNavigation();
+  return useCommand(async ({ cutAtMs }) => {
+    await recorder.finish(sessionKey, cutAtMs);
+    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] });
+  });
+}
+
+export function useDiscard(): UseMutationResult<void, Error, void> {
+  const navigation = useNavigation();
+  return useCommand(async () => {
+    await recorder.discard();
+    navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+  });
 }

@@ -107,7 +107,7 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await expectWellSet(phone, pending.png, "Kőszegi Anna");
 
   await page.context().setOffline(false);
-  await expect(picture(phone).getByText(/^VEL-2027-\d{4}$/)).toBeVisible();
+  await expect(picture(phone).getByText(/^VEL-2027-\d{4}-\w{4}$/)).toBeVisible();
   await expect(picture(phone).getByText("Kőszegi Anna")).toBeVisible();
   const { coupons } = await phone.account.call("listCoupons");
   expect(coupons.map((coupon) => coupon.challengeId)).toEqual(["complete-velence"]);

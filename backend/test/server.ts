@@ -20,7 +20,7 @@ export interface TestUser extends Client {
  * A server for the tests of one file, with a clock that they set and a mailbox that they read. Its database is fresh, or
  * restored from the SQL of `dump`.
  */
-export function testServer({ production = false, dump = "" } = {}) {
+export function testServer({ production = false, dump = "", secret = "" } = {}) {
   let database: TestDatabase;
   let running: RunningServer;
   let visitors = 0;
@@ -65,6 +65,7 @@ export function testServer({ production = false, dump = "" } = {}) {
     database = await createTestDatabase(dump);
     const env = {
       DATABASE_URL: database.databaseUrl,
+      SERVER_SECRET: secret,
       TRUST_PROXY: "loopback",
       LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
     };

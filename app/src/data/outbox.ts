@@ -1,4 +1,10 @@
-import { MAX_POINTS_PER_REQUEST, type SessionUpload, type TrackPoint } from "@lake-trail/core/contracts";
+import {
+  MAX_POINTS_PER_REQUEST,
+  type PrintedCertificate,
+  printedCertificateSchema,
+  type SessionUpload,
+  type TrackPoint,
+} from "@lake-trail/core/contracts";
 import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
@@ -99,6 +105,15 @@ async function listPoints(db: Db, sessionKey: number, fromSeq: number): Promise<
   });
 }
 
+/** A server that has lost a confirmed certificate needs these, to issue it again as it was printed. */
+async function printedOf(db: Db, tourId: string): Promise<PrintedCertificate | undefined> {
+  const [held] = await db
+    .select({ serial: certificates.serial, verifyUrl: certificates.verifyUrl })
+    .from(certificates)
+    .where(eq(certificates.tourId, tourId));
+  return printedCertificateSchema.safeParse(held).data;
+}
+
 export interface NextUpload {
   body: SessionUpload;
   /** The session as it was when the body was read. */
@@ -119,7 +134,14 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
   const abandoned = over || (await overtakenTourOf(db, id)) !== null;
   const body = {
     ...{ id, state, startedAtMs, endedAtMs, pointCount, cutAtMs, routeVersion, fromSeq },
-    tour: { id: tour.id, lakeId, mode, startedAtMs: tour.startedAtMs, abandoned },
+    tour: {
+      id: tour.id,
+      lakeId,
+      mode,
+      startedAtMs: tour.startedAtMs,
+      abandoned,
+      certificate: await printedOf(db, tour.id),
+    },
     pauses: await listPauses(db, key),
     points: await listPoints(db, key, fromSeq),
   };

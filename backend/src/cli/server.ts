@@ -8,6 +8,7 @@ import { OperatorError } from "../operator-error";
 import { buildApp } from "../routes/app";
 import { logFailure } from "../routes/errors";
 import type { Context } from "../services/context";
+import { fillInMailboxes } from "../services/mailboxes";
 import { createMailer } from "../services/mailer";
 import { deleteExpired, generatedSecret } from "../services/upkeep";
 
@@ -48,6 +49,7 @@ export async function startServer(
       routes: new Map(),
       ...standIns,
     };
+    await fillInMailboxes(context);
     await deleteExpired(context);
 
     const app = await buildApp(context, config);

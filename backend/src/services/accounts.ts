@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import { hash } from "node:crypto";
 import { deletedAccounts, users } from "../db/schema";
 import { type Context, inTransaction } from "./context";
+import { mailboxOf, rememberCoupons } from "./mailboxes";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
 
@@ -16,7 +17,7 @@ export async function signIn(context: Context, email: string, code: string): Pro
   await spendCode(context, "signIn", email, code);
   const [user] = await context.db
     .insert(users)
-    .values({ email, createdAtMs: context.now() })
+    .values({ email, mailbox: mailboxOf(email), createdAtMs: context.now() })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning();
   return { ...(await addDevice(context, user.id)), user };
@@ -48,8 +49,12 @@ export function eraseUser(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (tx) => {
     // Deletions take turns: two friends would otherwise each wait for invitations that the other is deleting.
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);
-    const [user] = await tx.db.delete(users).where(eq(users.email, email)).returning();
-    if (user) await tx.db.insert(deletedAccounts).values({ key: deletionKey(user.id) });
+    const [user] = await tx.db.select().from(users).where(eq(users.email, email)).for("update");
+    if (user) {
+      await rememberCoupons(tx, user);
+      await tx.db.delete(users).where(eq(users.id, user.id));
+      await tx.db.insert(deletedAccounts).values({ key: deletionKey(user.id) });
+    }
     await forgetCodes(tx, email);
   });
 }

@@ -1,17 +1,34 @@
 import type { CertificateFacts } from "@lake-trail/core/awards";
 import { toBudapestClock } from "@lake-trail/core/calendar";
+import type { PrintedCertificate } from "@lake-trail/core/contracts";
 import { and, eq, ne, sql } from "drizzle-orm";
-import { randomBytes } from "node:crypto";
-import { certificates, finisherCounts, tours } from "../db/schema";
+import { certificates, finisherCounts, printedCertificates, tours } from "../db/schema";
 import type { Change } from "./change";
-import type { Context } from "./context";
+import { type Context, keyedHash } from "./context";
+import { readableCode } from "./coupons";
 
-const TOKEN_BYTES = 16;
 const LAKE_LETTERS = 3;
-const SERIAL_DIGITS = 4;
+const NUMBER_DIGITS = 4;
+const CHECK_LETTERS = 4;
+const TOKEN_LENGTH = 24;
+/** Release 0.1.0 made tokens up at random. They are shorter, so a phone cannot pass off a derived one as such. */
+const RANDOM_TOKEN = /^[\w-]{22}$/;
 
-/** Counted in the issuing transaction, so that the numbers have no gaps. */
-async function nextSerial({ db }: Change, { lakeId, completedAtMs }: CertificateFacts): Promise<string> {
+/** Derived and not drawn, so that a certificate which is issued again after a restore has the address that was printed. */
+const tokenFor = (change: Change, tourId: string): string =>
+  keyedHash(change, "certificate", change.user.email, tourId).slice(0, TOKEN_LENGTH);
+
+/**
+ * A restore sets the count of finishers back, and nothing in the database shows it. The check letters keep two people
+ * with one number apart, and prove to the server that it gave a serial which it has lost.
+ */
+function withCheckLetters(change: Change, tourId: string, number: string): string {
+  const hash = Buffer.from(keyedHash(change, "serial", change.user.email, tourId, number), "base64url");
+  return `${number}-${readableCode(hash.subarray(0, CHECK_LETTERS))}`;
+}
+
+/** As VEL-2027-0042. Counted in the issuing transaction, so that the numbers have no gaps. */
+async function nextNumber({ db }: Change, { lakeId, completedAtMs }: CertificateFacts): Promise<string> {
   const { year } = toBudapestClock(completedAtMs);
   const [{ finishers }] = await db
     .insert(finisherCounts)
@@ -21,7 +38,7 @@ async function nextSerial({ db }: Change, { lakeId, completedAtMs }: Certificate
       set: { finishers: sql`${finisherCounts.finishers} + 1` },
     })
     .returning();
-  return `${lakeId.slice(0, LAKE_LETTERS).toUpperCase()}-${year}-${String(finishers).padStart(SERIAL_DIGITS, "0")}`;
+  return `${lakeId.slice(0, LAKE_LETTERS).toUpperCase()}-${year}-${String(finishers).padStart(NUMBER_DIGITS, "0")}`;
 }
 
 /** Completes the tour and issues its certificate, unless that has been done. */
@@ -33,22 +50,61 @@ export async function issueCertificate(change: Change, tourId: string, facts: Ce
     .where(and(eq(tours.id, tourId), ne(tours.status, "completed")))
     .returning();
   if (!completed.length) return;
+  const [printed] = await db.select().from(printedCertificates).where(eq(printedCertificates.tourId, tourId));
+  // Also for a serial that comes back, since a restored count lacks this finisher.
+  const number = await nextNumber(change, facts);
   await db.insert(certificates).values({
     userId: user.id,
     tourId,
-    serial: await nextSerial(change, facts),
-    token: randomBytes(TOKEN_BYTES).toString("base64url"),
+    serial: printed?.serial ?? withCheckLetters(change, tourId, number),
+    token: printed?.token ?? tokenFor(change, tourId),
     issuedAtMs: change.now(),
     facts,
     revision,
   });
 }
 
-export async function findCertificate(
-  { db }: Context,
-  token: string,
-): Promise<typeof certificates.$inferSelect | undefined> {
+/**
+ * Notes the serial and address that a phone holds for a tour, in case a restore has lost them. That earns nothing: the
+ * tour's sessions must complete it again. The phone's `sentTourId` differs from `tourId` if the tour has been merged.
+ */
+export async function notePrintedCertificate(
+  change: Change,
+  tourId: string,
+  sentTourId: string,
+  { serial, verifyUrl }: PrintedCertificate,
+): Promise<void> {
+  const { db, revision } = change;
+  const token = verifyUrl.slice(verifyUrl.lastIndexOf("/") + 1);
+  const isOwnToken = RANDOM_TOKEN.test(token) || token === tokenFor(change, sentTourId);
+  if (!isOwnToken) return;
+  const [holder] = await db.select().from(certificates).where(eq(certificates.token, token));
+  if (holder && (holder.tourId !== tourId || holder.serial === serial)) return;
+
+  const isOwnSerial = serial === withCheckLetters(change, sentTourId, serial.slice(0, -CHECK_LETTERS - 1));
+  // One note a tour, so that check letters cannot be found by trying them all.
+  const noted = await db
+    .insert(printedCertificates)
+    .values({ tourId, token, serial: isOwnSerial ? serial : null })
+    .onConflictDoNothing()
+    .returning();
+  // Another phone may have sent the lap first.
+  if (noted.length && isOwnSerial) {
+    await db.update(certificates).set({ serial, revision }).where(eq(certificates.tourId, tourId));
+  }
+}
+
+export type FoundCertificate = typeof certificates.$inferSelect & {
+  /** The print that bears this address may show a serial which could not be given back. */
+  hasNewSerial: boolean;
+};
+
+export async function findCertificate({ db }: Context, token: string): Promise<FoundCertificate | undefined> {
   if (!/^[\w-]+$/.test(token)) return undefined;
-  const [certificate] = await db.select().from(certificates).where(eq(certificates.token, token));
-  return certificate;
+  const [printed] = await db.select().from(printedCertificates).where(eq(printedCertificates.token, token));
+  const [certificate] = await db
+    .select()
+    .from(certificates)
+    .where(printed ? eq(certificates.tourId, printed.tourId) : eq(certificates.token, token));
+  return certificate && { ...certificate, hasNewSerial: printed?.serial === null };
 }

@@ -1,18 +1,20 @@
 import { type ChallengeId, challengesMet, couponExpiresAtMs } from "@lake-trail/core/awards";
 import { type Coupon, partnerSchema, Refusal, type ResponseOf } from "@lake-trail/core/contracts";
 import { and, desc, eq, gt, isNull, ne, notInArray, sum } from "drizzle-orm";
-import { randomInt } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { coupons, partners, sessionDays, sessions, tours } from "../db/schema";
 import { type Change, changeRecords } from "./change";
 import type { Context } from "./context";
+import { mailboxHadCoupon } from "./mailboxes";
 import { couponAt } from "./records";
 
 /** Without 0, O, 1 and I, which staff would misread. */
 const CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ";
 const CODE_LENGTH = 8;
 
-const newCode = (): string =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+/** One character for each byte, for people to read out. */
+export const readableCode = (bytes: Uint8Array): string =>
+  Array.from(bytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join("");
 
 async function issueCoupon({ db, user, revision, now }: Change, challengeId: ChallengeId): Promise<void> {
   const [partner] = await db.select().from(partners).where(eq(partners.challengeId, challengeId));
@@ -22,13 +24,13 @@ async function issueCoupon({ db, user, revision, now }: Change, challengeId: Cha
   do {
     issued = await db
       .insert(coupons)
-      .values({ ...coupon, code: newCode(), expiresAtMs: couponExpiresAtMs(issuedAtMs) })
+      .values({ ...coupon, code: readableCode(randomBytes(CODE_LENGTH)), expiresAtMs: couponExpiresAtMs(issuedAtMs) })
       .onConflictDoNothing({ target: coupons.code })
       .returning();
   } while (!issued.length);
 }
 
-/** One for each challenge that the user's finished sessions meet and that has not had one. */
+/** One for each challenge that the user's finished sessions meet and whose coupon the user's mailbox has not had. */
 export async function issueCoupons(change: Change): Promise<void> {
   const { db, user } = change;
   const completed = await db
@@ -47,7 +49,8 @@ export async function issueCoupons(change: Change): Promise<void> {
 
   const met = challengesMet({ completedLakeIds: completed.map(({ lakeId }) => lakeId), distanceM: Number(distanceM) });
   for (const { id } of met) {
-    if (!held.some(({ challengeId }) => challengeId === id)) await issueCoupon(change, id);
+    const isHeld = held.some(({ challengeId }) => challengeId === id);
+    if (!isHeld && !(await mailboxHadCoupon(change, user.email, id))) await issueCoupon(change, id);
   }
 }
 

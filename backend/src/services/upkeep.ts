@@ -1,7 +1,7 @@
 import { eq, lt, sql } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import type { Db } from "../db/database";
-import { devices, generatedSettings, mailedCodes, rateLimits } from "../db/schema";
+import { deletedCoupons, devices, generatedSettings, mailedCodes, rateLimits } from "../db/schema";
 import type { Context } from "./context";
 
 /** The demo's secret. It lives in the database, so that restarts and further processes accept the same tokens. */
@@ -20,5 +20,6 @@ export async function checkDatabase({ db }: Context): Promise<void> {
 }
 
 export async function deleteExpired({ db, now }: Context): Promise<void> {
-  for (const table of [devices, mailedCodes, rateLimits]) await db.delete(table).where(lt(table.expiresAtMs, now()));
+  for (const table of [deletedCoupons, devices, mailedCodes, rateLimits])
+    await db.delete(table).where(lt(table.expiresAtMs, now()));
 }

@@ -3,6 +3,7 @@ import { measureFixes } from "@lake-trail/core/tracking";
 import { and, eq } from "drizzle-orm";
 import { discardedSessions, sessions, tours } from "../db/schema";
 import { appendPoints, deletePointsAfter, readPoints } from "../db/tracks";
+import { notePrintedCertificate } from "./certificates";
 import { type Change, changeRecords } from "./change";
 import type { Context } from "./context";
 import { loadRecords, sessionRecords } from "./records";
@@ -52,6 +53,7 @@ async function receive(change: Change, upload: SessionUpload): Promise<{ session
     throw new Refusal("session_conflict", `The session belongs to a ${tour.mode} tour of ${tour.lakeId}.`);
   }
   if (upload.tour.abandoned) await markAbandoned(change, tour);
+  if (upload.tour.certificate) await notePrintedCertificate(change, tour.id, upload.tour.id, upload.tour.certificate);
 
   const session = known ?? (await addSession(change, upload, tour));
   return { tour, session: isOutdated(upload, session) ? session : await storePoints(change, session, upload) };

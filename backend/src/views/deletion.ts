@@ -5,7 +5,7 @@ import { DELETION_PATH, notice, page } from "./page";
 const TEXTS = {
   en: {
     title: "Delete your account",
-    what: "This deletes your account with its tracks, tours, medals, certificates, coupons, friends and plans, and takes you off the leaderboard. The QR codes on your certificates stop working. It cannot be undone.",
+    what: "This deletes your account with its tracks, tours, medals, certificates, coupons, friends and plans, and takes you off the leaderboard. The QR codes on your certificates stop working. For a year, a new account with this address does not get the same coupons again. It cannot be undone.",
     how: "You need no app for it: we mail you a code. To remove what is stored on your phone, uninstall the app.",
     email: "E-mail address",
     send: "Mail me a code",
@@ -21,12 +21,12 @@ const TEXTS = {
     failed: "That did not work. Try again in a minute.",
     done: {
       title: "Your account is deleted",
-      message: "If this address had an account, it is gone with all its data.",
+      message: "If this address had an account, it is gone with its data.",
     },
   },
   hu: {
     title: "Fiók törlése",
-    what: "Ezzel törlöd a fiókodat a nyomvonalakkal, túrákkal, érmekkel, oklevelekkel, kuponokkal, barátokkal és tervekkel együtt, és lekerülsz a ranglistáról. Az okleveleid QR-kódja nem működik tovább. A törlés nem vonható vissza.",
+    what: "Ezzel törlöd a fiókodat a nyomvonalakkal, túrákkal, érmekkel, oklevelekkel, kuponokkal, barátokkal és tervekkel együtt, és lekerülsz a ranglistáról. Az okleveleid QR-kódja nem működik tovább. Ezzel a címmel egy évig új fiókban sem kapod meg újra ugyanazokat a kuponokat. A törlés nem vonható vissza.",
     how: "Nem kell hozzá az alkalmazás: e-mailben küldünk egy kódot. A telefonodon tárolt adatokat az alkalmazás eltávolításával törölheted.",
     email: "E-mail-cím",
     send: "Kérem a kódot",
@@ -42,7 +42,7 @@ const TEXTS = {
     failed: "Nem sikerült. Próbáld újra egy perc múlva.",
     done: {
       title: "A fiókodat töröltük",
-      message: "Ha ehhez a címhez tartozott fiók, minden adatával együtt megszűnt.",
+      message: "Ha ehhez a címhez tartozott fiók, az adataival együtt megszűnt.",
     },
   },
 };

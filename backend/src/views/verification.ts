@@ -19,6 +19,7 @@ const TEXTS = {
     speed: "Average speed",
     issued: "Issued",
     days: "Day by day",
+    newSerial: "This certificate was issued again after a fault of the server. A print may show an earlier serial.",
     missing: {
       title: "No such certificate",
       message: "Check that the address is complete. A certificate also goes when its holder deletes their account.",
@@ -37,6 +38,7 @@ const TEXTS = {
     speed: "Átlagsebesség",
     issued: "Kiállítva",
     days: "Napról napra",
+    newSerial: "Ezt az oklevelet szerverhiba miatt újra kiállítottuk. A nyomtatott példányon korábbi sorszám állhat.",
     missing: {
       title: "Nincs ilyen oklevél",
       message: "Ellenőrizd, hogy teljes-e a cím. Az oklevél akkor is megszűnik, ha a tulajdonosa törli a fiókját.",
@@ -70,7 +72,12 @@ function list(rows: (string | Html)[][]): Html {
 
 export function verificationPage(
   language: Language,
-  { serial, issuedAtMs, facts }: { serial: string; issuedAtMs: number; facts: CertificateFacts },
+  {
+    serial,
+    issuedAtMs,
+    facts,
+    hasNewSerial,
+  }: { serial: string; issuedAtMs: number; facts: CertificateFacts; hasNewSerial: boolean },
 ): Html {
   const texts = TEXTS[language];
   const { format: date } = new Intl.DateTimeFormat(texts.locale, { dateStyle: "long", timeZone: "Europe/Budapest" });
@@ -98,7 +105,7 @@ export function verificationPage(
         <h1 dir="auto">${facts.name}</h1>
         <p>${texts.deeds[facts.mode]} ${texts.lakes[facts.lakeId]}</p>
       </div>
-      ${circuit(facts.outline)} ${list(figures)}
+      ${circuit(facts.outline)} ${list(figures)} ${hasNewSerial ? html`<p>${texts.newSerial}</p>` : ""}
       <h2>${texts.days}</h2>
       ${list(days)}`,
   );

@@ -34,10 +34,14 @@ const certificateFactsSchema = z.object({
 export const syncedCertificateSchema = z.object({
   id: idSchema,
   tourId: idSchema,
-  /** Lake, year and finisher number, as VEL-2027-0042. */
+  /** Lake, year, finisher number and check letters, as VEL-2027-0042-K7QX. Those of release 0.1.0 have no letters. */
   serial: z.string(),
   verifyUrl: z.string(),
   issuedAtMs: timeMsSchema,
   facts: certificateFactsSchema,
 });
 export type SyncedCertificate = z.infer<typeof syncedCertificateSchema>;
+
+/** What may be on paper of a confirmed certificate. A server that was restored from a backup gives it back. */
+export const printedCertificateSchema = syncedCertificateSchema.pick({ serial: true, verifyUrl: true });
+export type PrintedCertificate = z.infer<typeof printedCertificateSchema>;

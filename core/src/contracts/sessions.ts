@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Measurement } from "../tracking";
+import { printedCertificateSchema } from "./awards";
 import { idSchema, lakeIdSchema, latLonSchema, modeSchema, queryIntSchema, timeMsSchema } from "./common";
 import { MAX_PAUSES_PER_SESSION, MAX_POINTS_PER_REQUEST } from "./limits";
 
@@ -40,6 +41,8 @@ export const sessionUploadSchema = z
       mode: modeSchema,
       startedAtMs: timeMsSchema,
       abandoned: z.boolean().default(false),
+      /** If the phone holds a confirmed one for this tour. */
+      certificate: printedCertificateSchema.optional(),
     }),
     /** The route that the phone showed, if it may be older than the newest. */
     routeVersion: z.int32().min(0).nullish(),

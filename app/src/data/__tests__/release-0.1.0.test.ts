@@ -53,7 +53,10 @@ test("the open session completes the tour offline, and the updated server confir
 
   await app.reconnect();
   const { certificates } = await expectInStep(server, EMAIL);
-  expect(certificates.map(({ serial }) => serial)).toEqual(["VEL-2026-0002", "VEL-2026-0001"]);
+  expect(certificates.map(({ serial }) => serial)).toEqual([
+    expect.stringMatching(/^VEL-2026-0002-\w{4}$/),
+    "VEL-2026-0001",
+  ]);
   expect(statuses()).toEqual(["completed", "completed"]);
   expect(finalRecords()).toEqual(stored);
 });

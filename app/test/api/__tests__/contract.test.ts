@@ -132,7 +132,7 @@ describe.each(SERVER_KINDS)("the %s server", (kind) => {
     expect(records.medals).toHaveLength(5);
     expect(records).toMatchObject({
       tours: [{ status: "completed" }],
-      certificates: [{ serial: expect.stringMatching(/^VEL-2026-\d{4}$/), facts: { name: "Kőszegi Anna" } }],
+      certificates: [{ serial: expect.stringMatching(/^VEL-2026-\d{4}-\w{4}$/), facts: { name: "Kőszegi Anna" } }],
       coupons: [{ challengeId: "complete-velence", status: "issued", code: expect.stringMatching(/^\w{8}$/) }],
     });
     expect((await upload(anna, lap)).records).toEqual(records);

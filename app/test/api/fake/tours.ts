@@ -62,7 +62,7 @@ export function settleAwards(state: State, user: User, tourId: string) {
   if (facts && tour.status !== "completed") {
     Object.assign(tour, { status: "completed", completedAtMs: facts.completedAtMs });
     const series = `${lakeId.slice(0, 3).toUpperCase()}-${toBudapestClock(facts.completedAtMs).year}-`;
-    const serial = series + String(state.certificates.length + 1).padStart(4, "0");
+    const serial = `${series}${String(state.certificates.length + 1).padStart(4, "0")}-FAKE`;
     const verifyUrl = `https://example.com/verify/${randomUUID()}`;
     state.certificates.push({ id: randomUUID(), tourId, serial, verifyUrl, issuedAtMs: Date.now(), facts, ...stamp });
   }

@@ -88,7 +88,11 @@ test("killed in the middle of uploads, the demo starts again and has lost and do
   const phone = clientOf(await server.url, tokens);
   for (const lap of laps) expect((await upload(phone, lap)).records.sessions[0].measurement).toEqual(measured(lap));
   const { medals, certificates, coupons } = await restore(phone);
-  expect([medals.length, coupons.length, certificates.map(({ serial }) => serial)]).toEqual([5, 1, ["VEL-2025-0001"]]);
+  expect([medals.length, coupons.length, certificates.map(({ serial }) => serial)]).toEqual([
+    5,
+    1,
+    [expect.stringMatching(/^VEL-2025-0001-/)],
+  ]);
   const { me } = await phone.call("getLeaderboard", { query: { lake: "velence" } });
   expect(me!.totalKm).toBe(Math.round((measured(laps[0]).distanceM + measured(laps[1]).distanceM) / 10) / 100);
 
@@ -156,7 +160,7 @@ test("mail goes by SMTP, and the log holds nothing private, not even when the da
   const secrets = [tokens.accessToken, tokens.refreshToken, tokens.user.id, mailedCode(), coupons[0].code];
   for (const secret of [
     ...secrets,
-    certificates[0].verifyUrl.slice(-22),
+    certificates[0].verifyUrl.split("/").at(-1),
     "example.com",
     "Rejected",
     "127.0.0.1",

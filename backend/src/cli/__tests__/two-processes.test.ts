@@ -94,7 +94,7 @@ describe.runIf(POSTGRES_URL)("calls that reach two processes at once", () => {
       phones.map(async (phone, index) => {
         const { certificates } = (await upload(phone(index), lap(index % 3))).records;
         if (index % 4 < 2) await phone(index).call("deleteMe");
-        return Number(certificates[0].serial.slice(-4));
+        return Number(certificates[0].serial.split("-")[2]);
       }),
     );
     expect(serials.sort((a, b) => a - b)).toEqual(phones.map((_, index) => index + 1));

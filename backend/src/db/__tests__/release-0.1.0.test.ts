@@ -74,6 +74,9 @@ test("the open session is finished and completes the tour, and what was final st
   expect(after.sessions[2].state).toBe("finished");
   expect(after.sessions[2].measurement.distanceM / 1000).toBeCloseTo(14.5, 0);
   expect(after.tours).toMatchObject([{ status: "completed" }, { status: "completed" }]);
-  expect(after.certificates).toMatchObject([before.certificates[0], { tourId: id, serial: "VEL-2026-0002" }]);
+  expect(after.certificates).toMatchObject([
+    before.certificates[0],
+    { tourId: id, serial: expect.stringMatching(/^VEL-2026-0002-\w{4}$/) },
+  ]);
   expect([after.medals, after.coupons]).toEqual([before.medals, before.coupons]);
 });

@@ -16,6 +16,8 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
+    /** What the address has in common with its aliases. Null only until the first start after an upgrade. */
+    mailbox: text(),
     displayName: text(),
     /** What a search compares the display name by. */
     nameKey: text(),
@@ -24,7 +26,7 @@ export const users = pgTable(
     /** Rises with each change to the user's records, and each changed row takes the new value, by which a pull finds it. */
     revision: integer().notNull().default(0),
   },
-  (table) => [index().on(table.nameKey)],
+  (table) => [index().on(table.nameKey), index().on(table.mailbox)],
 );
 
 /** A column for a user's id. Deleting the account deletes the row. */

@@ -39,6 +39,16 @@ export const certificates = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** What a phone has shown of a certificate that a restore lost. It applies once the tour is complete again. */
+export const printedCertificates = pgTable("printed_certificates", {
+  tourId: uuid()
+    .primaryKey()
+    .references(() => tours.id, { onDelete: "cascade" }),
+  token: text().notNull().unique(),
+  /** Null unless its check letters prove it to be this user's. */
+  serial: text(),
+});
+
 /** Never goes down, so that a deleted account's serial is not given out again. */
 export const finisherCounts = pgTable(
   "finisher_counts",
@@ -63,3 +73,10 @@ export const coupons = pgTable(
   },
   (table) => [unique("one_coupon_per_challenge").on(table.userId, table.challengeId)],
 );
+
+/** The coupons of deleted accounts, so that signing in again does not earn them anew. */
+export const deletedCoupons = pgTable("deleted_coupons", {
+  /** A keyed hash of mailbox and challenge. */
+  key: text().primaryKey(),
+  expiresAtMs: doublePrecision().notNull(),
+});

@@ -28,7 +28,9 @@ describe("completing a tour", () => {
     expect(medals.map(({ medalId, awardedAtMs }) => [medalId, awardedAtMs]).sort()).toEqual(
       onPhone.medals.map(({ medal, reachedAtMs }) => [medal.id, reachedAtMs]),
     );
-    expect(certificates).toMatchObject([{ serial: "VEL-2027-0001", facts: onPhone.certificate }]);
+    expect(certificates).toMatchObject([
+      { serial: expect.stringMatching(/^VEL-2027-0001-[2-9A-Z]{4}$/), facts: onPhone.certificate },
+    ]);
     expect(coupons).toMatchObject([
       {
         challengeId: "complete-velence",
@@ -44,7 +46,7 @@ describe("completing a tour", () => {
 
   test("finishers at the same moment get consecutive numbers, counted by lake and Budapest year", async () => {
     const users = await Promise.all(Array.from({ length: 4 }, () => server.signIn()));
-    const serialOf = async (user, session) => (await upload(user, session)).records.certificates[0].serial;
+    const serialOf = async (user, session) => (await upload(user, session)).records.certificates[0].serial.slice(0, -5);
     const serials = await Promise.all(users.map((user) => serialOf(user, lap("2025-12-31T22:00:00Z"))));
     expect(serials.sort()).toEqual(["VEL-2026-0001", "VEL-2026-0002", "VEL-2026-0003", "VEL-2026-0004"]);
     expect(await serialOf(users[0], lap("2026-05-01T07:00:00Z", newTour("tisza")))).toBe("TIS-2026-0001");

@@ -47,12 +47,13 @@ describe("deleting an account", () => {
     expect((await user.send("refreshTokens", { body: { refreshToken: user.refreshToken } })).status).toBe(401);
     expect((await open(verifyUrl)).status).toBe(404);
     const impersonal = ["deleted_accounts", "finisher_counts", "generated_settings", "lake_versions", "partners"];
-    expect(await tablesWithRows()).toEqual([...impersonal, "rate_limits"]);
+    expect(await tablesWithRows()).toEqual([...impersonal, "deleted_coupons", "rate_limits"].sort());
     server.nowMs += 25 * 3_600_000;
     await deleteExpired(server.context);
-    expect(await tablesWithRows()).toEqual(impersonal);
+    expect(await tablesWithRows()).toEqual([...impersonal, "deleted_coupons"].sort());
+    expect((await open("/privacy")).text).toContain("a keyed hash of your e-mail address stays for a year");
 
-    expect((await finishLap(await server.signIn("Anna", user.email))).serial).toBe("VEL-2027-0002");
+    expect((await finishLap(await server.signIn("Anna", user.email))).serial).toMatch(/^VEL-2027-0002-\w{4}$/);
   });
 
   test("works without the app, by a code that does nothing else", async () => {
@@ -104,7 +105,7 @@ describe("the verification page", () => {
 
   test("is found only by its whole address, never by the serial", async () => {
     const { verifyUrl, serial } = await finishLap(await server.signIn());
-    expect(verifyUrl).toMatch(/\/verify\/[\w-]{22}$/);
+    expect(verifyUrl).toMatch(/\/verify\/[\w-]{24}$/);
     for (const url of [verifyUrl.slice(0, -1), `/verify/${serial}`, "/verify/%00"]) {
       expect(await open(url)).toMatchObject({ status: 404, text: expect.stringContaining("No such certificate") });
     }

@@ -1,4 +1,4 @@
-import { failOnce, network, refusal } from "@test/api/network";
+import { callsOf, failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
 import { rows } from "@test/app";
@@ -71,6 +71,16 @@ test("a certificate that is issued again has the name chosen after the backup", 
   restoreBackup();
   await app.sync();
   expect((await expectInStep(server, email)).certificates).toMatchObject([{ facts: { name: "Kovács Anna" } }]);
+});
+
+test("the lap is sent again with the serial and address that may have been printed", async () => {
+  await app.record({ lengthM: 500 });
+  const restoreBackup = backUp();
+  await app.record({ fromM: 400, lengthM: 29_000 });
+  const [printed] = rows("select serial, verify_url verifyUrl from certificates");
+  restoreBackup();
+  await app.sync();
+  expect(JSON.parse(callsOf("uploadSession").at(-1)!.body!).tour.certificate).toEqual(printed);
 });
 
 describe("the next tour does not merge into one that ended after the backup", () => {

@@ -1,6 +1,6 @@
 import { KMH_PER_MPS, SPEED_CAP_KMH, VEHICLE_KMH } from "./limits";
 import type { Fix, Mode } from "./model";
-import { isUsable } from "./stages/gate";
+import { isUsable } from "./stages/outlier-filter";
 import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
 
 /** From getting in to the last fast stretch. */

@@ -2,8 +2,8 @@ import { distanceToRoute } from "../lakes";
 import { KMH_PER_MPS } from "./limits";
 import type { LiveReading, Mode, TrackerOptions, TrackerStatus } from "./model";
 import type { PipelineState } from "./pipeline";
-import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/halt";
-import { leadOverCapM } from "./stages/pace";
+import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/standstill";
+import { leadOverCapM } from "./stages/speed-cap";
 import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
 
 /** The signal counts as lost after a few of its usual intervals, which differ between phones, within these limits. */
@@ -34,10 +34,10 @@ export function newLive(): LiveState {
 /** Moves the readout on after each fix, so that it does not depend on when it is read. */
 export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, timeMs: number): void {
   live.heardMs = timeMs;
-  if (stages.gate.trusted?.timeMs !== timeMs) return;
+  if (stages.outlierFilter.trusted?.timeMs !== timeMs) return;
   const elapsedMs = timeMs - (live.trustedMs ?? timeMs);
   live.trustedMs = timeMs;
-  if (stages.gate.trusted.link === "step") {
+  if (stages.outlierFilter.trusted.link === "step") {
     live.intervalMs = Math.max(Math.min(elapsedMs, PATIENCE.maxMs), live.intervalMs * INTERVAL_MEMORY);
   }
   live.mps = steadied(live.mps, stages, elapsedMs);
@@ -47,21 +47,21 @@ export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, t
 }
 
 /** The speed of the last ten seconds, held still against changes that the measured jitter explains. */
-function steadied(shownMps: number, { smooth, speedometer }: PipelineState, elapsedMs: number): number {
-  const noiseMps = Math.min((smooth.jitterM ?? 0) * STEADY.mpsPerJitterM, speedometer.mps);
+function steadied(shownMps: number, { smoothing, speedometer }: PipelineState, elapsedMs: number): number {
+  const noiseMps = Math.min((smoothing.jitterM ?? 0) * STEADY.mpsPerJitterM, speedometer.mps);
   const kept = Math.max(0, 1 - elapsedMs / STEADY.memoryMs);
   return speedometer.mps + kept * Math.max(-noiseMps, Math.min(noiseMps, shownMps - speedometer.mps));
 }
 
 /** The settled distance, and as much of the undecided as will very likely follow. */
-function expectedDistanceM({ gate, ledger, pace, speedometer, stops }: PipelineState, mode: Mode): number {
+function expectedDistanceM({ outlierFilter, totals, speedCap, speedometer, stops }: PipelineState, mode: Mode): number {
   const arrival = stops.arrival!;
-  const newest = gate.trusted!;
-  const sureM = ledger.distanceM + apartM(ledger.last!, arrival);
-  if (pace.speeding || stops.stopped || speedometer.mps < CLEARLY_MOVING_MPS) return sureM;
-  if (leadOverCapM(pace.held[0], newest, mode) > newest.errorM / 2) return sureM;
+  const newest = outlierFilter.trusted!;
+  const sureM = totals.distanceM + apartM(totals.last!, arrival);
+  if (speedCap.speeding || stops.stopped || speedometer.mps < CLEARLY_MOVING_MPS) return sureM;
+  if (leadOverCapM(speedCap.held[0], newest, mode) > newest.errorM / 2) return sureM;
   const aheadM = apartM(arrival, newest);
-  const mayBeDrift = (stops.halt || !stops.heading) && aheadM < strideRadiusM(arrival.errorM, newest.readsStill);
+  const mayBeDrift = (stops.standstill || !stops.heading) && aheadM < strideRadiusM(arrival.errorM, newest.readsStill);
   return mayBeDrift ? sureM : sureM + aheadM;
 }
 
@@ -71,16 +71,16 @@ export function readLive(
   { route }: TrackerOptions,
   nowMs: number,
 ): Omit<LiveReading, "covered"> {
-  const { gate, ledger, pace, stops } = stages;
+  const { outlierFilter, totals, speedCap, stops } = stages;
   const patienceMs = Math.min(PATIENCE.maxMs, Math.max(PATIENCE.minMs, PATIENCE.intervals * live.intervalMs));
   const isRecent = (timeMs: number | null): boolean => timeMs !== null && nowMs - timeMs <= patienceMs;
   const status = isRecent(live.trustedMs) ? statusOf(stages) : isRecent(live.heardMs) ? "weakSignal" : "waiting";
-  const position = gate.trusted && { lat: gate.trusted.lat, lon: gate.trusted.lon };
+  const position = outlierFilter.trusted && { lat: outlierFilter.trusted.lat, lon: outlierFilter.trusted.lon };
 
-  let movingMs = ledger.movingMs;
+  let movingMs = totals.movingMs;
   if (stops.arrival) {
     const tickedToMs = Math.max(live.trustedMs!, Math.min(nowMs, live.trustedMs! + patienceMs));
-    movingMs += (stops.stopped || pace.speeding ? stops.arrival.timeMs : tickedToMs) - ledger.last!.timeMs;
+    movingMs += (stops.stopped || speedCap.speeding ? stops.arrival.timeMs : tickedToMs) - totals.last!.timeMs;
   }
   const showsSpeed = status === "counting" || status === "offRoute" || status === "tooFast";
   return {
@@ -90,16 +90,16 @@ export function readLive(
     movingSeconds: Math.round(movingMs / 1000),
     position,
     offRouteM: status === "offRoute" ? Math.round(distanceToRoute(route!, position!)) : null,
-    lastMovementMs: stops.heading ? stops.arrival!.timeMs : ledger.movedMs,
+    lastMovementMs: stops.heading ? stops.arrival!.timeMs : totals.movedMs,
   };
 }
 
-function statusOf({ coverage, pace, stops }: PipelineState): TrackerStatus {
-  if (pace.speeding) {
-    const [slowed, newest] = [pace.held[0], pace.held[pace.held.length - 1]];
+function statusOf({ coverage, speedCap, stops }: PipelineState): TrackerStatus {
+  if (speedCap.speeding) {
+    const [slowed, newest] = [speedCap.held[0], speedCap.held[speedCap.held.length - 1]];
     if (
       secondsBetween(slowed, newest) < GOT_OFF.seconds ||
-      mpsBetween(slowed, pace.speeding.gainingSince) < GOT_OFF.mps
+      mpsBetween(slowed, speedCap.speeding.gainingSince) < GOT_OFF.mps
     )
       return "tooFast";
   } else if (stops.stopped) return "stopped";

@@ -1,40 +1,40 @@
 import type { Fix, TrackerOptions, TrackLog } from "./model";
 import { cornersStage, type CornersState, newCorners } from "./stages/corners";
 import { coverageStage, type CoverageState, type Covered, newCoverage } from "./stages/coverage";
-import { gateStage, type GateState, newGate } from "./stages/gate";
-import { ledgerStage, type LedgerState, newLedger } from "./stages/ledger";
-import { newPace, paceStage, type PaceState } from "./stages/pace";
+import { outlierFilterStage, type OutlierFilterState, newOutlierFilter } from "./stages/outlier-filter";
+import { totalsStage, type TotalsState, newTotals } from "./stages/totals";
+import { newSpeedCap, speedCapStage, type SpeedCapState } from "./stages/speed-cap";
 import type { Stage } from "./stages/sample";
-import { newSmooth, smoothStage, type SmoothState } from "./stages/smooth";
+import { newSmoothing, smoothingStage, type SmoothingState } from "./stages/smoothing";
 import { newSpeedometer, speedometerStage, type SpeedometerState } from "./stages/speedometer";
 import { newStops, stopsStage, type StopsState } from "./stages/stops";
 
 export interface PipelineState {
-  gate: GateState;
+  outlierFilter: OutlierFilterState;
   speedometer: SpeedometerState;
-  smooth: SmoothState;
-  pace: PaceState;
+  smoothing: SmoothingState;
+  speedCap: SpeedCapState;
   stops: StopsState;
   corners: CornersState;
-  ledger: LedgerState;
+  totals: TotalsState;
   coverage: CoverageState;
 }
 
 export function newPipeline(): PipelineState {
   return {
-    gate: newGate(),
+    outlierFilter: newOutlierFilter(),
     speedometer: newSpeedometer(),
-    smooth: newSmooth(),
-    pace: newPace(),
+    smoothing: newSmoothing(),
+    speedCap: newSpeedCap(),
     stops: newStops(),
     corners: newCorners(),
-    ledger: newLedger(),
+    totals: newTotals(),
     coverage: newCoverage(),
   };
 }
 
 /**
- *     gate ─┬─ smooth ── pace ── stops ─┬─ corners ── ledger
+ *     outlierFilter ─┬─ smoothing ── speedCap ── stops ─┬─ corners ── totals
  *           └─ speedometer              └─ coverage
  */
 export function pipeline(
@@ -43,10 +43,14 @@ export function pipeline(
   log: TrackLog,
   covered: Covered,
 ): Stage<Fix> {
-  const distance = cornersStage(state.corners, ledgerStage(state.ledger, log));
+  const distance = cornersStage(state.corners, totalsStage(state.totals, log));
   const results = route ? both(distance, coverageStage(state.coverage, route, covered, log.coverage)) : distance;
-  const filters = smoothStage(state.smooth, mode, paceStage(state.pace, mode, stopsStage(state.stops, results)));
-  return gateStage(state.gate, mode, both(filters, speedometerStage(state.speedometer)));
+  const filters = smoothingStage(
+    state.smoothing,
+    mode,
+    speedCapStage(state.speedCap, mode, stopsStage(state.stops, results)),
+  );
+  return outlierFilterStage(state.outlierFilter, mode, both(filters, speedometerStage(state.speedometer)));
 }
 
 function both(first: Stage, second: Stage): Stage {

@@ -3,8 +3,8 @@ import { TRACKER_VERSION } from "./limits";
 import { type LiveState, newLive, readLive, updateLive } from "./live";
 import type { Fix, Tracker, TrackerCheckpoint, TrackerOptions, TrackLog } from "./model";
 import { newPipeline, pipeline, type PipelineState } from "./pipeline";
-import { totalsOf } from "./stages/ledger";
-import { spanOf } from "./stages/stretches";
+import { totalsOf } from "./stages/totals";
+import { spanOf } from "./stages/covered-stretches";
 
 interface TrackerState {
   stages: PipelineState;
@@ -48,7 +48,7 @@ export function createTracker(options: TrackerOptions, checkpoints: readonly Tra
       const whole = joined([log]);
       pipeline(ending, options, whole, { ...covered }).finish();
       const routeVersion = options.route?.lake.routeVersion ?? null;
-      return { trackerVersion: TRACKER_VERSION, routeVersion, ...totalsOf(ending.ledger), ...whole };
+      return { trackerVersion: TRACKER_VERSION, routeVersion, ...totalsOf(ending.totals), ...whole };
     },
   };
 }

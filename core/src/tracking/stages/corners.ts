@@ -47,7 +47,7 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
     }
   }
 
-  function settle(): void {
+  function flush(): void {
     if (!state.held.length) return;
     acceptCorners();
     accept(state.held[state.held.length - 1], state.held.length);
@@ -56,7 +56,7 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
   return {
     push(sample) {
       if (sample.link !== "step") {
-        settle();
+        flush();
         return accept(sample, 0);
       }
       state.held.push(sample);
@@ -71,7 +71,7 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
       if (state.accepted === accepted) accept(state.held[count - 1], count);
     },
     finish() {
-      settle();
+      flush();
       next.finish();
     },
   };

@@ -1,7 +1,7 @@
 import { type Route, type RouteSpan, type Snap, snapToRoute, subtractSpans, twinOf, withSpan } from "../../lakes";
 import type { CoveredStretch } from "../model";
 import { apartM, type Sample, type Stage } from "./sample";
-import { closed, grown, type OpenStretch } from "./stretches";
+import { closed, grown, type OpenStretch } from "./covered-stretches";
 
 const SNAP_EVERY_M = 20;
 /** How much longer than the straight line the route between two fixes may be, before the corridor's allowance. */

@@ -2,17 +2,17 @@ import { MAX_HOLE_S } from "../limits";
 import {
   CLEARLY_MOVING_MPS,
   departureIndex,
-  type Halt,
+  type Standstill,
   leaves,
   leavingMps,
   standingBelowMps,
   strideRadiusM,
-} from "./halt";
+} from "./standstill";
 import { apartM, mpsBetween, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** A stop up to this long is moving time; a longer one is left out whole. */
 const SHORT_STOP_S = 60;
-/** A briefer halt is a turn, and its shape is kept. */
+/** A briefer standstill is a turn, and its shape is kept. */
 const TURN_S = 10;
 /** Someone seen moving off as the minute ends is not told "stopped", unless it then drags on. */
 const MOVING_OFF_FIXES = 5;
@@ -31,22 +31,22 @@ export interface StopsState {
   arrival: Sample | null;
   /** Null until the user has moved since a gap. */
   heading: Heading | null;
-  halt: Halt | null;
-  /** The halt has turned out to be a long stop. */
+  standstill: Standstill | null;
+  /** The standstill has turned out to be a long stop. */
   stopped: boolean;
-  /** The last halt's edge was crossed too slowly to count as moving, so its stop goes on. */
+  /** The last standstill's edge was crossed too slowly to count as moving, so its stop goes on. */
   creeping: boolean;
 }
 
 export function newStops(): StopsState {
-  return { arrival: null, heading: null, halt: null, stopped: false, creeping: false };
+  return { arrival: null, heading: null, standstill: null, stopped: false, creeping: false };
 }
 
 /** Finds when each stop began and ended, and replaces its drift with one link. */
 export function stopsStage(state: StopsState, next: Stage): Stage {
   function arrive(sample: Sample, creeping = false): void {
     state.arrival = sample;
-    state.halt = null;
+    state.standstill = null;
     state.stopped = state.creeping = creeping;
     if (creeping) state.heading = null;
   }
@@ -57,54 +57,55 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
 
   function progresses({ from, standingMps }: Heading, arrival: Sample, sample: Sample): boolean {
     const seconds = secondsBetween(arrival, sample);
-    if (state.halt && seconds > SHORT_STOP_S) return false;
+    if (state.standstill && seconds > SHORT_STOP_S) return false;
     return apartM(from, sample) - apartM(from, arrival) >= standingMps * seconds;
   }
 
   function advance({ mark }: Heading, arrival: Sample, sample: Sample): void {
-    if (state.halt) {
-      state.halt.samples.push(sample);
-      depart(state.halt, arrival);
+    if (state.standstill) {
+      state.standstill.samples.push(sample);
+      depart(state.standstill, arrival);
     } else next.push(sample);
     arrive(sample);
     if (apartM(mark, sample) >= strideRadiusM(sample.errorM)) headFrom(mark, sample, mpsBetween(mark, sample));
   }
 
-  /** Passes the halt on, and says whether it was a long stop right up to its end. */
-  function depart(halt: Halt, arrival: Sample): boolean {
-    const index = departureIndex(halt, arrival);
-    const departure = halt.samples[index] ?? arrival;
+  /** Passes the standstill on, and says whether it was a long stop right up to its end. */
+  function depart(standstill: Standstill, arrival: Sample): boolean {
+    const index = departureIndex(standstill, arrival);
+    const departure = standstill.samples[index] ?? arrival;
     const seconds = secondsBetween(arrival, departure);
     const metres = apartM(arrival, departure);
     const isLong =
       (seconds > SHORT_STOP_S || state.creeping) && metres < seconds * standingBelowMps(0, departure.errorM);
     if (isLong) next.push({ ...departure, link: metres > strideRadiusM(departure.errorM) ? "creep" : "rest" });
     const first = isLong ? index + 1 : seconds < TURN_S ? 0 : index;
-    for (const sample of halt.samples.slice(first)) next.push(sample);
-    return isLong && secondsBetween(departure, halt.samples[halt.samples.length - 1]) < TURN_S / 2;
+    for (const sample of standstill.samples.slice(first)) next.push(sample);
+    return isLong && secondsBetween(departure, standstill.samples[standstill.samples.length - 1]) < TURN_S / 2;
   }
 
   function linger(arrival: Sample, sample: Sample): void {
-    const halt = (state.halt ??= { centre: arrival, samples: [], outside: false });
-    if (leaves(halt, arrival, sample)) {
-      headFrom(arrival, sample, leavingMps(halt, arrival));
-      return arrive(sample, depart(halt, arrival));
+    const standstill = (state.standstill ??= { centre: arrival, samples: [], outside: false });
+    if (leaves(standstill, arrival, sample)) {
+      headFrom(arrival, sample, leavingMps(standstill, arrival));
+      return arrive(sample, depart(standstill, arrival));
     }
     const overS = secondsBetween(arrival, sample) - SHORT_STOP_S;
     if (state.stopped || overS <= 0 || mpsBetween(arrival, sample) >= standingBelowMps(0, sample.errorM)) return;
-    const recent = halt.samples[Math.max(0, halt.samples.length - 1 - MOVING_OFF_FIXES)];
+    const recent = standstill.samples[Math.max(0, standstill.samples.length - 1 - MOVING_OFF_FIXES)];
     state.stopped = overS > MOVING_OFF_GRACE_S || mpsBetween(recent, sample) < CLEARLY_MOVING_MPS;
   }
 
-  /** The line ends in a halt. `after` starts the next one, if there is any. */
-  function settle(after?: Sample): void {
-    const { arrival, halt, heading } = state;
-    if (!arrival || !halt) return;
-    const last = halt.samples[halt.samples.length - 1];
+  /** The line ends in a standstill. `after` starts the next one, if there is any. */
+  function flush(after?: Sample): void {
+    const { arrival, standstill, heading } = state;
+    if (!arrival || !standstill) return;
+    const last = standstill.samples[standstill.samples.length - 1];
     const isShort =
       secondsBetween(arrival, last) <= SHORT_STOP_S && !(after && secondsBetween(last, after) > MAX_HOLE_S);
-    const cleared = apartM(halt.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM), last.readsStill);
-    if (cleared && leavingMps(halt, arrival) > CLEARLY_MOVING_MPS) depart(halt, arrival);
+    const cleared =
+      apartM(standstill.centre, last) > strideRadiusM(Math.max(arrival.errorM, last.errorM), last.readsStill);
+    if (cleared && leavingMps(standstill, arrival) > CLEARLY_MOVING_MPS) depart(standstill, arrival);
     else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "step" });
   }
 
@@ -112,7 +113,7 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
     push(sample) {
       const { arrival, heading } = state;
       if (sample.link !== "step") {
-        settle(sample);
+        flush(sample);
         arrive(sample);
         state.heading = null;
         next.push(sample);
@@ -120,7 +121,7 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
       else linger(arrival!, sample);
     },
     finish() {
-      settle();
+      flush();
       next.finish();
     },
   };

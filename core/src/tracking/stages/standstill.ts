@@ -9,7 +9,7 @@ export const CLEARLY_MOVING_MPS = 0.7;
 const OPEN_SKY_ERROR_M = 5;
 const BLUR_ERROR_M = 15;
 
-/** A halt ends this far from its centre: soon for someone who strides off, later for what may be drift. */
+/** A standstill ends this far from its centre: soon for someone who strides off, later for what may be drift. */
 const STRIDE_OFF = { errors: 2.3, minM: 12 };
 const DRIFT_OFF = { errors: 3.5, minM: 25 };
 const READS_STILL_MIN_M = 45;
@@ -22,11 +22,11 @@ const CENTRE_MEMORY_S = 600;
 const MAX_SAMPLES = 120;
 
 /** The time since the last progress: a corner, a red light or lunch. */
-export interface Halt {
+export interface Standstill {
   centre: LatLon;
   /** The newest samples. */
   samples: Sample[];
-  /** The newest lies outside the halt's radius. It takes two in a row to leave. */
+  /** The newest lies outside the standstill's radius. It takes two in a row to leave. */
   outside: boolean;
 }
 
@@ -41,29 +41,29 @@ export function strideRadiusM(errorM: number, readsStill = false): number {
 }
 
 /** Adds a sample, and says whether the user has left. */
-export function leaves(halt: Halt, arrival: Sample, sample: Sample): boolean {
-  const { samples } = halt;
+export function leaves(standstill: Standstill, arrival: Sample, sample: Sample): boolean {
+  const { samples } = standstill;
   const previous = samples[samples.length - 1] ?? arrival;
   if (samples.push(sample) > MAX_SAMPLES) samples.shift();
 
-  const wasOutside = halt.outside;
-  halt.outside = isOutside(halt, arrival, sample);
-  if (halt.outside) return wasOutside;
+  const wasOutside = standstill.outside;
+  standstill.outside = isOutside(standstill, arrival, sample);
+  if (standstill.outside) return wasOutside;
   const memoryS = Math.min(CENTRE_MEMORY_S, CENTRE_PRIOR_S + secondsBetween(arrival, sample));
-  halt.centre = pointBetween(halt.centre, sample, secondsBetween(previous, sample) / memoryS);
+  standstill.centre = pointBetween(standstill.centre, sample, secondsBetween(previous, sample) / memoryS);
   return false;
 }
 
-function isOutside(halt: Halt, arrival: Sample, sample: Sample): boolean {
-  const awayM = apartM(halt.centre, sample);
+function isOutside(standstill: Standstill, arrival: Sample, sample: Sample): boolean {
+  const awayM = apartM(standstill.centre, sample);
   const errorM = Math.max(sample.errorM, arrival.errorM);
   if (awayM < strideRadiusM(errorM, sample.readsStill)) return false;
   if (awayM > Math.min(MAX_RADIUS_M, Math.max(DRIFT_OFF.minM, errorM * DRIFT_OFF.errors))) return true;
-  return leavingMps(halt, arrival) > CLEARLY_MOVING_MPS;
+  return leavingMps(standstill, arrival) > CLEARLY_MOVING_MPS;
 }
 
 /** The speed over the last stretch that is long enough to clear the noise. */
-export function leavingMps({ samples }: Halt, arrival: Sample): number {
+export function leavingMps({ samples }: Standstill, arrival: Sample): number {
   const exit = samples[samples.length - 1];
   const clearM = strideRadiusM(exit.errorM) * 0.75;
   let index = samples.length - 2;
@@ -72,10 +72,10 @@ export function leavingMps({ samples }: Halt, arrival: Sample): number {
 }
 
 /** The index of the sample from which the user made for the newest one, or -1 if that began at the arrival. */
-export function departureIndex(halt: Halt, arrival: Sample): number {
-  const exit = halt.samples[halt.samples.length - 1];
-  const standingMps = standingBelowMps(leavingMps(halt, arrival), exit.errorM);
+export function departureIndex(standstill: Standstill, arrival: Sample): number {
+  const exit = standstill.samples[standstill.samples.length - 1];
+  const standingMps = standingBelowMps(leavingMps(standstill, arrival), exit.errorM);
   const gainM = (from: Sample): number => apartM(from, exit) - standingMps * secondsBetween(from, exit);
-  const gains = [arrival, ...halt.samples].map(gainM);
+  const gains = [arrival, ...standstill.samples].map(gainM);
   return gains.indexOf(Math.max(...gains)) - 1;
 }

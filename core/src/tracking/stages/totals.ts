@@ -6,7 +6,7 @@ import type { Sample, Stage } from "./sample";
 /** Six decimals of a degree are about 10 cm. */
 const DEGREE_PARTS = 1e6;
 
-export interface LedgerState {
+export interface TotalsState {
   last: Sample | null;
   /** `last` is in the path. A line's first point waits for its second, so that strays leave no dots. */
   drawn: boolean;
@@ -16,16 +16,16 @@ export interface LedgerState {
   movedMs: number | null;
 }
 
-export function newLedger(): LedgerState {
+export function newTotals(): TotalsState {
   return { last: null, drawn: false, distanceM: 0, movingMs: 0, movedMs: null };
 }
 
-export function totalsOf({ distanceM, movingMs }: LedgerState): Omit<Totals, "timeMs"> {
+export function totalsOf({ distanceM, movingMs }: TotalsState): Omit<Totals, "timeMs"> {
   return { distanceM: Math.round(distanceM * 10) / 10, movingSeconds: Math.round(movingMs / 1000) };
 }
 
 /** Sums the accepted points, and writes the path and the timeline. */
-export function ledgerStage(state: LedgerState, log: TrackLog): Stage {
+export function totalsStage(state: TotalsState, log: TrackLog): Stage {
   function draw({ lat, lon, timeMs }: Sample, startsLine: boolean): void {
     const round = (degrees: number): number => Math.round(degrees * DEGREE_PARTS) / DEGREE_PARTS + 0;
     log.path.push({ lat: round(lat), lon: round(lon), timeMs, startsLine });

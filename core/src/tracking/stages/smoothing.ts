@@ -19,19 +19,19 @@ const AVERAGED_SPAN_S = 2.5;
 /** Averaging three about halves the jitter. */
 const AVERAGED_JITTER = 0.5;
 
-export interface SmoothState {
+export interface SmoothingState {
   before: Sample | null;
   /** Waits for the fix after it. */
   middle: Sample | null;
   jitterM: number | null;
 }
 
-export function newSmooth(): SmoothState {
+export function newSmoothing(): SmoothingState {
   return { before: null, middle: null, jitterM: null };
 }
 
 /** Measures the noise, drops spikes too small to be jumps, and averages out the sway of an arm or a pocket. */
-export function smoothStage(state: SmoothState, mode: Mode, next: Stage): Stage {
+export function smoothingStage(state: SmoothingState, mode: Mode, next: Stage): Stage {
   function pass(sample: Sample, lat: number, lon: number, jitterM: number, left: number): void {
     const { timeMs, readsStill, link } = sample;
     const errorM = Math.max(sample.errorM, jitterM / JITTER_SHARE);

@@ -7,7 +7,7 @@ const HELD_S = 8;
 /** A speed that stays too close to the cap to tell for this long gets the benefit of the doubt. */
 const MAX_UNDECIDED_S = 120;
 /** In a vehicle, slowness that ends sooner is a red light or a bus stop. */
-const HALT_S = 75;
+const HOLD_UP_S = 75;
 const MAX_DESCENT_S = 180;
 const MARK_EVERY_S = 5;
 
@@ -22,13 +22,13 @@ interface Speeding {
   mayBeDescent: boolean;
 }
 
-export interface PaceState {
+export interface SpeedCapState {
   /** The last decided sample, then those that speak for a change between slow enough and too fast. */
   held: Sample[];
   speeding: Speeding | null;
 }
 
-export function newPace(): PaceState {
+export function newSpeedCap(): SpeedCapState {
   return { held: [], speeding: null };
 }
 
@@ -41,7 +41,7 @@ export function leadOverCapM(from: Sample, to: Sample, mode: Mode): number {
  * Takes out what was travelled above the mode's cap. It races the user against a pacer that goes at the cap, and
  * changes its mind only when the lead is more than GPS error can explain; the verdict then holds from the race's start.
  */
-export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
+export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): Stage {
   const capMps = SPEED_CAP_KMH[mode] / KMH_PER_MPS;
   const vehicleMps = VEHICLE_KMH[mode] / KMH_PER_MPS;
 
@@ -53,7 +53,7 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
 
   function whileSlow(sample: Sample): void {
     if (sample.link === "gap") {
-      settle();
+      flush();
       state.held = [sample];
       return next.push(sample);
     }
@@ -98,7 +98,7 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
     state.held.push(sample);
     if (leadOverCapM(speeding.gainingSince, sample, mode) <= 0) speeding.gainingSince = sample;
     if (lead >= 0 || outruns(speeding.gainingSince, sample, capMps)) return speedOn(speeding);
-    if (seconds >= HALT_S || (!speeding.inVehicle && -lead > start.errorM + sample.errorM)) slowDown(speeding);
+    if (seconds >= HOLD_UP_S || (!speeding.inVehicle && -lead > start.errorM + sample.errorM)) slowDown(speeding);
   }
 
   function slowDown({ mayBeDescent, marks }: Speeding): void {
@@ -112,7 +112,7 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
     since.forEach(push);
   }
 
-  function settle(): void {
+  function flush(): void {
     while (state.speeding) slowDown(state.speeding);
     const { held } = state;
     if (held.length > 1 && outruns(held[0], held[held.length - 1], capMps)) state.held = [];
@@ -127,7 +127,7 @@ export function paceStage(state: PaceState, mode: Mode, next: Stage): Stage {
   return {
     push,
     finish() {
-      settle();
+      flush();
       next.finish();
     },
   };

@@ -22,7 +22,7 @@ const WARM_UP = { seconds: 10, aboveM: 10, betterShare: 0.75 };
 /** A phone whose speed stays zero over this distance has no speed to report. */
 const ZERO_SPEED_WITHIN_M = 100;
 
-export interface GateState {
+export interface OutlierFilterState {
   segment: number;
   /** Where the reported speed became zero. */
   zeroSince: LatLon | null;
@@ -38,7 +38,7 @@ export interface GateState {
   suspects: Sample[];
 }
 
-export function newGate(): GateState {
+export function newOutlierFilter(): OutlierFilterState {
   return {
     segment: 0,
     zeroSince: null,
@@ -58,7 +58,7 @@ export function isUsable({ lat, lon, accuracyM }: Fix): boolean {
 }
 
 /** Drops poor fixes and outliers, and marks a gap at each pause, long hole and jump that stays. */
-export function gateStage(state: GateState, mode: Mode, next: Stage): Stage<Fix> {
+export function outlierFilterStage(state: OutlierFilterState, mode: Mode, next: Stage): Stage<Fix> {
   const reachMps = (mode === "bike" ? VEHICLE_KMH.bike : SPEED_CAP_KMH[mode]) / KMH_PER_MPS;
 
   function trust(sample: Sample): void {

@@ -1,9 +1,16 @@
-import { medalsReached } from "@lake-trail/core/awards";
+import { medalsReached, tourStanding } from "@lake-trail/core/awards";
 import { formatDuration } from "@lake-trail/core/calendar";
 import { readTrack } from "@lake-trail/core/files";
 import { BUNDLED_LAKES, type Lake, type LakeId, routeOf } from "@lake-trail/core/lakes";
-import { missingStretches, progressOf } from "@lake-trail/core/progress";
-import { createTracker, type Measurement, type Mode } from "@lake-trail/core/tracking";
+import { missingStretches } from "@lake-trail/core/progress";
+import {
+  createTracker,
+  type HoleCause,
+  type HoleOutcome,
+  type Measurement,
+  type Mode,
+  type TrackLog,
+} from "@lake-trail/core/tracking";
 import { OperatorError } from "../operator-error";
 import { readUserFile } from "./read-file";
 import { noteRows, printReport, type ReportRow } from "./report";
@@ -14,7 +21,7 @@ interface ReplayOptions {
   json?: boolean;
 }
 
-interface Replayed extends Measurement {
+interface Replayed extends Omit<Measurement, keyof TrackLog>, TrackLog {
   file: string;
   fixCount: number;
   speedKmh: number;
@@ -23,6 +30,19 @@ interface Replayed extends Measurement {
 }
 
 const LISTED_MISSING_STRETCHES = 5;
+const CAUSES: Record<HoleCause, string> = {
+  silence: "no fixes",
+  weak: "weak fixes",
+  wild: "wild fixes",
+  frozen: "a frozen position",
+};
+const OUTCOMES: Record<HoleOutcome, string> = {
+  bridged: "bridged",
+  tooLong: "lost, too long to bridge",
+  tooFast: "lost, too fast to bridge",
+  offRoute: "lost, not on the route",
+  openEnded: "at a start or an end",
+};
 
 async function measure(file: string, mode: Mode, lake?: Lake): Promise<Replayed> {
   const notes: string[] = [];
@@ -35,10 +55,20 @@ async function measure(file: string, mode: Mode, lake?: Lake): Promise<Replayed>
 
 const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
 
-function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage, notes }: Replayed, lake?: Lake): string {
-  const figures = { file, distanceM: rounded(distanceM, 1), movingSeconds, speedKmh: rounded(speedKmh, 2) };
+const km = (metres: number): string => `${(metres / 1000).toFixed(2)} km`;
+
+function jsonLine(replayed: Replayed, lake?: Lake): string {
+  const { file, distanceM, movingSeconds, speedKmh, holes, drives, notes } = replayed;
+  const figures = {
+    file,
+    distanceM: rounded(distanceM, 1),
+    movingSeconds,
+    speedKmh: rounded(speedKmh, 2),
+    holes,
+    drives,
+  };
   if (!lake) return JSON.stringify({ ...figures, notes });
-  const progress = progressOf(lake, coverage);
+  const progress = tourStanding({ lake, measurements: [replayed] });
   const medals = medalsReached(lake.id, progress).length;
   return JSON.stringify({
     ...figures,
@@ -49,16 +79,31 @@ function jsonLine({ file, distanceM, movingSeconds, speedKmh, coverage, notes }:
   });
 }
 
-function tourRows(lake: Lake, { coverage }: Replayed): ReportRow[] {
-  const progress = progressOf(lake, coverage);
-  const missing = progress.completed ? [] : missingStretches(lake, coverage).slice(0, LISTED_MISSING_STRETCHES);
+function tourRows(lake: Lake, replayed: Replayed): ReportRow[] {
+  const progress = tourStanding({ lake, measurements: [replayed] });
+  const missing = progress.completed ? [] : missingStretches(lake, progress.covered).slice(0, LISTED_MISSING_STRETCHES);
   return [
     [lake.name, `${progress.coveredKm.toFixed(2)} of ${lake.routeLengthKm} km, ${progress.percent} %`],
     ["Completed", progress.completed ? "yes" : `no, ${progress.neededKm.toFixed(2)} km to go`],
     ["Medals", String(medalsReached(lake.id, progress).length)],
-    ...missing.map(({ fromTown, toTown, km }, index): ReportRow => [
+    ...missing.map(({ fromTown, toTown, km: missingKm }, index): ReportRow => [
       index === 0 ? "Missing" : "",
-      `${fromTown === toTown ? fromTown : `${fromTown} – ${toTown}`}, ${km.toFixed(2)} km`,
+      `${fromTown === toTown ? fromTown : `${fromTown} – ${toTown}`}, ${missingKm.toFixed(2)} km`,
+    ]),
+  ];
+}
+
+function leftOutRows({ holes, drives }: Replayed): ReportRow[] {
+  const lasted = ({ fromMs, toMs }: { fromMs: number; toMs: number }): string =>
+    formatDuration(Math.round((toMs - fromMs) / 1000));
+  return [
+    ...holes.map((hole): ReportRow => {
+      const length = hole.outcome === "openEnded" ? "" : `${km(hole.distanceM)} `;
+      return ["Hole", `${lasted(hole)} of ${CAUSES[hole.cause]}, ${length}${OUTCOMES[hole.outcome]}`];
+    }),
+    ...drives.map((drive): ReportRow => [
+      "Drive",
+      `${lasted(drive)}, ${km(drive.distanceM)} ${drive.certain ? "left out" : "kept, in doubt"}`,
     ]),
   ];
 }
@@ -67,10 +112,11 @@ function reportRows(replayed: Replayed, lake?: Lake): ReportRow[] {
   const { fixCount, distanceM, movingSeconds, speedKmh } = replayed;
   return [
     ["Fixes", String(fixCount)],
-    ["Distance", `${(distanceM / 1000).toFixed(2)} km`],
+    ["Distance", km(distanceM)],
     ["Moving time", formatDuration(movingSeconds)],
     ["Average speed", `${(movingSeconds > 0 ? (distanceM / movingSeconds) * 3.6 : 0).toFixed(1)} km/h`],
     ["Last speed", `${speedKmh.toFixed(1)} km/h`],
+    ...leftOutRows(replayed),
     ...(lake ? tourRows(lake, replayed) : []),
     ...noteRows(replayed.notes),
   ];

@@ -6,10 +6,10 @@ import type { CertificateFacts } from "./certificate-facts";
 import { certificateMap } from "./certificate-map";
 import { type Medal, medalsReached, reachesMedal } from "./medals";
 import {
-  type CoverageByRoute,
-  coverageByRoute,
   type MeasuredTour,
   spansOn,
+  type TourCoverage,
+  tourCoverage,
   type TourStanding,
   tourStanding,
 } from "./tour-standing";
@@ -31,8 +31,8 @@ export interface SettledTour extends TourStanding {
   certificate: CertificateFacts | null;
 }
 
-function timesOn(lake: Lake, coverage: CoverageByRoute): StepTimes {
-  const [first = new Float64Array(), ...others] = coverage.map(({ measuredOn, stretches }) =>
+function timesOn(lake: Lake, { byRoute }: TourCoverage): StepTimes {
+  const [first = new Float64Array(), ...others] = byRoute.map(({ measuredOn, stretches }) =>
     carryTimes(firstCoveredTimes(routeOf(measuredOn), stretches), measuredOn, lake),
   );
   return others.reduce((earliest, times) => earliest.map((timeMs, step) => Math.min(timeMs, times[step])), first);
@@ -57,9 +57,12 @@ function cutAt(timeline: Totals[], timeMs: number): Totals[] {
  */
 export function settleTour(tour: TourToSettle): SettledTour {
   const standing = tourStanding(tour);
-  const coverage = coverageByRoute(tour);
+  const coverage = tourCoverage(tour);
   // A lap that was whole on the route it was made on stays whole, whatever an update has added since.
-  const routes = [tour.lake, ...coverage.map(({ measuredOn }) => measuredOn).filter((other) => other !== tour.lake)];
+  const routes = [
+    tour.lake,
+    ...coverage.byRoute.map(({ measuredOn }) => measuredOn).filter((other) => other !== tour.lake),
+  ];
   const laps = routes.map((lake) => ({ lake, ...progressOf(lake, spansOn(lake, coverage)) }));
   const { lake, ...progress } = laps.find((lap) => lap.completed) ?? laps[0];
   const route = routeOf(lake);

@@ -1,6 +1,6 @@
 import { totalsCountedOnce } from "../calendar";
-import { type Lake, mergeSpans, type RouteSpan } from "../lakes";
-import { carrySpans, type Progress, progressOf } from "../progress";
+import { type Lake, mergeSpans, routeOf, type RouteSpan } from "../lakes";
+import { carrySpans, countedBridges, MAX_BRIDGED_SHARE, type Progress, progressOf } from "../progress";
 import type { CoveredStretch, Measurement } from "../tracking";
 
 export interface MeasuredTour {
@@ -15,34 +15,46 @@ export interface MeasuredTour {
 export interface TourStanding extends Progress {
   /** On the newest route, merged and in order. */
   covered: RouteSpan[];
+  /** The share of the route that long holes may still give. */
+  bridgeShareLeft: number;
   distanceM: number;
   movingSeconds: number;
 }
 
-export type CoverageByRoute = { measuredOn: Lake; stretches: CoveredStretch[] }[];
-
-/** Newest route first. */
-export function coverageByRoute({ lake, measurements, earlierLakes = [] }: MeasuredTour): CoverageByRoute {
-  const covering = measurements.filter((session) => session.coverage.length > 0);
-  return [...new Set(covering.map((session) => session.routeVersion))]
-    .map((version) => {
-      const measuredOn = [lake, ...earlierLakes].find(
-        ({ id, routeVersion }) => id === lake.id && routeVersion === version,
-      );
-      if (!measuredOn) throw new Error(`Route version ${version} of ${lake.id} is needed and was not given.`);
-      const sessions = covering.filter((session) => session.routeVersion === version);
-      return { measuredOn, stretches: sessions.flatMap((session) => session.coverage) };
-    })
-    .sort((a, b) => b.measuredOn.routeVersion - a.measuredOn.routeVersion);
+export interface TourCoverage {
+  /** The stretches that count, by the route that they were measured on, newest first. */
+  byRoute: { measuredOn: Lake; stretches: CoveredStretch[] }[];
+  bridgeShareLeft: number;
 }
 
-export function spansOn(lake: Lake, coverage: CoverageByRoute): RouteSpan[] {
-  return mergeSpans(coverage.flatMap(({ measuredOn, stretches }) => carrySpans(stretches, measuredOn, lake)));
+export function tourCoverage({ lake, measurements, earlierLakes = [] }: MeasuredTour): TourCoverage {
+  const covering = measurements.filter((session) => session.coverage.length > 0);
+  const versions = [...new Set(covering.map((session) => session.routeVersion))].sort((a, b) => Number(a) - Number(b));
+  let bridgeShareLeft = MAX_BRIDGED_SHARE;
+  const byRoute = versions.map((version) => {
+    const measuredOn = [lake, ...earlierLakes].find(
+      ({ id, routeVersion }) => id === lake.id && routeVersion === version,
+    );
+    if (!measuredOn) throw new Error(`Route version ${version} of ${lake.id} is needed and was not given.`);
+    const all = covering.filter((session) => session.routeVersion === version).flatMap((session) => session.coverage);
+    const seen = all.filter((stretch) => !stretch.bridged);
+    if (seen.length === all.length) return { measuredOn, stretches: seen };
+    const bridged = all.filter((stretch) => stretch.bridged);
+    const counted = countedBridges(routeOf(measuredOn), bridged, mergeSpans(seen), bridgeShareLeft);
+    bridgeShareLeft = counted.shareLeft;
+    return { measuredOn, stretches: [...seen, ...counted.stretches] };
+  });
+  return { byRoute: byRoute.reverse(), bridgeShareLeft };
+}
+
+export function spansOn(lake: Lake, { byRoute }: TourCoverage): RouteSpan[] {
+  return mergeSpans(byRoute.flatMap(({ measuredOn, stretches }) => carrySpans(stretches, measuredOn, lake)));
 }
 
 /** The part of `settleTour` that screens show. It is much quicker, since it dates nothing. */
 export function tourStanding(tour: MeasuredTour): TourStanding {
-  const covered = spansOn(tour.lake, coverageByRoute(tour));
+  const coverage = tourCoverage(tour);
+  const covered = spansOn(tour.lake, coverage);
   const totals = totalsCountedOnce(tour.measurements.map((session) => session.timeline));
-  return { ...progressOf(tour.lake, covered), ...totals, covered };
+  return { ...progressOf(tour.lake, covered), ...totals, covered, bridgeShareLeft: coverage.bridgeShareLeft };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Measurement } from "../tracking";
+import { HOLE_CAUSES, HOLE_OUTCOMES, type Measurement } from "../tracking";
 import { printedCertificateSchema } from "./awards";
 import { idSchema, lakeIdSchema, latLonSchema, modeSchema, queryIntSchema, timeMsSchema } from "./common";
 import { MAX_PAUSES_PER_SESSION, MAX_POINTS_PER_REQUEST } from "./limits";
@@ -66,13 +66,21 @@ export const sessionUploadSchema = z
   });
 export type SessionUpload = z.infer<typeof sessionUploadSchema>;
 
+const timeSpanSchema = z.object({ fromMs: z.number(), toMs: z.number() });
+
 const measurementSchema = z.object({
   trackerVersion: z.int(),
   routeVersion: z.int().nullable(),
   distanceM: z.number(),
   movingSeconds: z.number(),
-  coverage: z.array(z.object({ fromIndex: z.int(), toIndex: z.int(), fromMs: z.number(), toMs: z.number() })),
+  coverage: z.array(
+    timeSpanSchema.extend({ fromIndex: z.int(), toIndex: z.int(), bridged: z.literal(true).optional() }),
+  ),
   timeline: z.array(z.object({ timeMs: z.number(), distanceM: z.number(), movingSeconds: z.number() })),
+  holes: z
+    .array(timeSpanSchema.extend({ cause: z.enum(HOLE_CAUSES), outcome: z.enum(HOLE_OUTCOMES), distanceM: z.number() }))
+    .optional(),
+  drives: z.array(timeSpanSchema.extend({ distanceM: z.number(), certain: z.boolean() })).optional(),
 }) satisfies z.ZodType<Measurement>;
 
 /** A session as the server holds it. It is `finished` only once all its points are there. */

@@ -57,3 +57,9 @@ function resample(lake: Lake): Route {
   }
   return { lake, stepCount, stepM, lats, lons, legs };
 }
+
+/** The steps from one vertex to another by the shorter way round: negative against the route's direction. */
+export function shorterArc({ stepCount }: Route, fromIndex: number, toIndex: number): number {
+  const ahead = (toIndex - fromIndex + stepCount) % stepCount;
+  return ahead > stepCount / 2 ? ahead - stepCount : ahead;
+}

@@ -1,3 +1,4 @@
+import { firstIndexWhere } from "../lists";
 import type { RouteSpan } from "./route";
 
 /** The union, in order, with no two spans overlapping or touching. */
@@ -43,11 +44,5 @@ export function stepsIn(spans: readonly RouteSpan[]): number {
 }
 
 function firstReaching(merged: readonly RouteSpan[], index: number): number {
-  let low = 0;
-  for (let high = merged.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (merged[middle].toIndex < index) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return firstIndexWhere(merged, (span) => span.toIndex >= index);
 }

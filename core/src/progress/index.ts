@@ -1,3 +1,4 @@
+export * from "./bridge-limit";
 export * from "./carry-over";
 export * from "./first-covered";
 export * from "./lines";

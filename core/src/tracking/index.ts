@@ -2,6 +2,7 @@ export { KMH_PER_MPS } from "./limits";
 export * from "./model";
 export * from "./pauses";
 export { isUsable } from "./stages/outlier-filter";
+export { firstSteps } from "./stages/covered-stretches";
 export * from "./suggest-end";
-export { totalsAt } from "./timeline";
+export { countUntil, totalsAt } from "./timeline";
 export * from "./tracker";

@@ -2,6 +2,7 @@ import { distanceToRoute } from "../lakes";
 import { KMH_PER_MPS } from "./limits";
 import type { LiveReading, Mode, TrackerOptions, TrackerStatus } from "./model";
 import type { PipelineState } from "./pipeline";
+import { driveStatus } from "./stages/drives";
 import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/standstill";
 import { leadOverCapM } from "./stages/speed-cap";
 import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
@@ -34,10 +35,10 @@ export function newLive(): LiveState {
 /** Moves the readout on after each fix, so that it does not depend on when it is read. */
 export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, timeMs: number): void {
   live.heardMs = timeMs;
-  if (stages.outlierFilter.trusted?.timeMs !== timeMs) return;
+  if (stages.holes.last?.timeMs !== timeMs) return;
   const elapsedMs = timeMs - (live.trustedMs ?? timeMs);
   live.trustedMs = timeMs;
-  if (stages.outlierFilter.trusted.link === "step") {
+  if (stages.holes.last.link === "step") {
     live.intervalMs = Math.max(Math.min(elapsedMs, PATIENCE.maxMs), live.intervalMs * INTERVAL_MEMORY);
   }
   live.mps = steadied(live.mps, stages, elapsedMs);
@@ -54,10 +55,13 @@ function steadied(shownMps: number, { smoothing, speedometer }: PipelineState, e
 }
 
 /** The settled distance, and as much of the undecided as will very likely follow. */
-function expectedDistanceM({ outlierFilter, totals, speedCap, speedometer, stops }: PipelineState, mode: Mode): number {
+function expectedDistanceM(stages: PipelineState, mode: Mode): number {
+  const { drives, holes, totals, speedCap, speedometer, stops } = stages;
+  // The readout cannot step back, so it waits while a drive may yet be taken back.
+  if (driveStatus(drives)) return 0;
   const arrival = stops.arrival!;
-  const newest = outlierFilter.trusted!;
-  const sureM = totals.distanceM + apartM(totals.last!, arrival);
+  const newest = holes.last!;
+  const sureM = totals.distanceM + apartM(totals.last ?? arrival, arrival);
   if (speedCap.speeding || stops.stopped || speedometer.mps < CLEARLY_MOVING_MPS) return sureM;
   if (leadOverCapM(speedCap.held[0], newest, mode) > newest.errorM / 2) return sureM;
   const aheadM = apartM(arrival, newest);
@@ -70,19 +74,21 @@ export function readLive(
   stages: PipelineState,
   { route }: TrackerOptions,
   nowMs: number,
-): Omit<LiveReading, "covered"> {
-  const { outlierFilter, totals, speedCap, stops } = stages;
+): Omit<LiveReading, "covered" | "bridged"> {
+  const { coverage, holes, totals, speedCap, stops } = stages;
   const patienceMs = Math.min(PATIENCE.maxMs, Math.max(PATIENCE.minMs, PATIENCE.intervals * live.intervalMs));
   const isRecent = (timeMs: number | null): boolean => timeMs !== null && nowMs - timeMs <= patienceMs;
   const status = isRecent(live.trustedMs) ? statusOf(stages) : isRecent(live.heardMs) ? "weakSignal" : "waiting";
-  const position = outlierFilter.trusted && { lat: outlierFilter.trusted.lat, lon: outlierFilter.trusted.lon };
+  const position = holes.last && { lat: holes.last.lat, lon: holes.last.lon };
 
   let movingMs = totals.movingMs;
-  if (stops.arrival) {
+  if (stops.arrival && totals.last) {
     const tickedToMs = Math.max(live.trustedMs!, Math.min(nowMs, live.trustedMs! + patienceMs));
-    movingMs += (stops.stopped || speedCap.speeding ? stops.arrival.timeMs : tickedToMs) - totals.last!.timeMs;
+    movingMs +=
+      (stops.stopped || speedCap.speeding || status === "driving" ? stops.arrival.timeMs : tickedToMs) -
+      totals.last.timeMs;
   }
-  const showsSpeed = status === "counting" || status === "offRoute" || status === "tooFast";
+  const showsSpeed = status !== "waiting" && status !== "weakSignal" && status !== "stopped";
   return {
     status,
     distanceM: live.distanceM,
@@ -90,11 +96,12 @@ export function readLive(
     movingSeconds: Math.round(movingMs / 1000),
     position,
     offRouteM: status === "offRoute" ? Math.round(distanceToRoute(route!, position!)) : null,
+    sideWay: coverage.offRoute ? (coverage.way?.outlook ?? null) : null,
     lastMovementMs: stops.heading ? stops.arrival!.timeMs : totals.movedMs,
   };
 }
 
-function statusOf({ coverage, speedCap, stops }: PipelineState): TrackerStatus {
+function statusOf({ coverage, drives, speedCap, stops }: PipelineState): TrackerStatus {
   if (speedCap.speeding) {
     const [slowed, newest] = [speedCap.held[0], speedCap.held[speedCap.held.length - 1]];
     if (
@@ -103,5 +110,5 @@ function statusOf({ coverage, speedCap, stops }: PipelineState): TrackerStatus {
     )
       return "tooFast";
   } else if (stops.stopped) return "stopped";
-  return coverage.offRoute ? "offRoute" : "counting";
+  return driveStatus(drives) ?? (coverage.offRoute ? "offRoute" : "counting");
 }

@@ -18,6 +18,35 @@ export interface CoveredStretch extends RouteSpan {
   /** When `fromIndex` was passed: later than `toMs` for someone going against the route's direction. */
   fromMs: number;
   toMs: number;
+  /** Not seen, but bridged across a long hole. A tour takes only so much of that: see `countedBridges`. */
+  bridged?: true;
+}
+
+/** Why there was no trusted fix: none came, they were too inaccurate, they jumped about, or the position stuck. */
+export const HOLE_CAUSES = ["silence", "weak", "wild", "frozen"] as const;
+export type HoleCause = (typeof HOLE_CAUSES)[number];
+
+/** `bridged`, or why not. An `openEnded` hole reaches the start, a pause or the end, so nobody knows where it led. */
+export const HOLE_OUTCOMES = ["bridged", "tooLong", "tooFast", "offRoute", "openEnded"] as const;
+export type HoleOutcome = (typeof HOLE_OUTCOMES)[number];
+
+/** Time without a trusted fix, in which the user moved or may have. */
+export interface Hole {
+  fromMs: number;
+  toMs: number;
+  cause: HoleCause;
+  outcome: HoleOutcome;
+  /** What the bridge earned, or else the straight line between the ends. 0 if open-ended. */
+  distanceM: number;
+}
+
+/** A ride in a vehicle, from getting in to getting out. */
+export interface Drive {
+  fromMs: number;
+  toMs: number;
+  distanceM: number;
+  /** A certain drive is left out. One in doubt counts, and "End earlier" offers to cut it. */
+  certain: boolean;
 }
 
 /** A session's running totals at a moment. */
@@ -31,20 +60,25 @@ export interface PathPoint extends LatLon {
   timeMs: number;
   /** The first point after a pause or a gap: no line leads to it. */
   startsLine: boolean;
+  /** The line that leads to this point crosses a hole, and is drawn dashed. */
+  bridged?: true;
 }
 
-/** What the tracker has settled. It only ever appends to these lists. */
+/** What the tracker has decided. The lists grow, except that a drive or wrong fixes can take back their last entries. */
 export interface TrackLog {
   /** The accepted points. */
   path: PathPoint[];
-  /** No two overlap. */
+  /** No two overlap, except that a bridged stretch can be seen later. */
   coverage: CoveredStretch[];
-  /** Zero totals at the first accepted point, then the totals at the last one of each clock minute with movement. */
+  /** Zero totals at the first accepted point, then the totals at the last one of each clock minute and before a spurt. */
   timeline: Totals[];
+  holes: Hole[];
+  drives: Drive[];
 }
 
-/** A session's result: the same on phone and server. */
-export interface Measurement extends Pick<TrackLog, "coverage" | "timeline"> {
+/** A session's result: the same on phone and server. Those stored by tracker 2 have no holes or drives. */
+export interface Measurement
+  extends Pick<TrackLog, "coverage" | "timeline">, Partial<Pick<TrackLog, "holes" | "drives">> {
   trackerVersion: number;
   /** Null when measured without a lake. */
   routeVersion: number | null;
@@ -53,7 +87,11 @@ export interface Measurement extends Pick<TrackLog, "coverage" | "timeline"> {
 }
 
 /** `counting`, or why not. Off the route, distance still counts and progress does not. */
-export type TrackerStatus = "counting" | "waiting" | "weakSignal" | "stopped" | "tooFast" | "offRoute";
+export type TrackerStatus =
+  "counting" | "waiting" | "weakSignal" | "stopped" | "tooFast" | "driving" | "mayBeDriving" | "offRoute";
+
+/** Whether the way since leaving the route will cover it on rejoining. */
+export type SideWayOutlook = "willCount" | "tooFar";
 
 export interface LiveReading {
   status: TrackerStatus;
@@ -65,9 +103,13 @@ export interface LiveReading {
   position: LatLon | null;
   /** How far the route is, while the status is `offRoute`. */
   offRouteM: number | null;
+  /** Null on the route, and off it when no unbroken track leads there from the route. */
+  sideWay: SideWayOutlook | null;
   lastMovementMs: number | null;
-  /** This session's coverage so far, merged and in order. The same array until it changes. */
+  /** The route that this session has seen, merged and in order. The same array until it changes. */
   covered: readonly RouteSpan[];
+  /** The route that it has bridged across long holes. The same array until it changes. */
+  bridged: readonly CoveredStretch[];
 }
 
 export interface TrackerOptions {
@@ -82,9 +124,13 @@ export interface TrackerCheckpoint {
   timeMs: number;
   /** Opaque outside the tracker. Only the newest checkpoint's state is needed to resume. */
   state: unknown;
-  /** Settled since the checkpoint before. */
+  /** Decided since the checkpoint before. */
   log: TrackLog;
+  /** How many entries of each list come before `log`. Any further ones of earlier checkpoints were taken back. */
+  logFrom: LogLengths;
 }
+
+export type LogLengths = Record<keyof TrackLog, number>;
 
 export interface Tracker {
   readonly log: TrackLog;
@@ -94,5 +140,5 @@ export interface Tracker {
   read(nowMs: number): LiveReading;
   checkpoint(): TrackerCheckpoint;
   /** The result if the session ended now. Changes nothing. */
-  measure(): Measurement & Pick<TrackLog, "path">;
+  measure(): Measurement & TrackLog;
 }

@@ -1,16 +1,22 @@
-import type { Fix, TrackerOptions, TrackLog } from "./model";
+import { copyOf, type Log } from "./log";
+import type { LogLengths, TrackerOptions } from "./model";
 import { cornersStage, type CornersState, newCorners } from "./stages/corners";
-import { coverageStage, type CoverageState, type Covered, newCoverage } from "./stages/coverage";
-import { outlierFilterStage, type OutlierFilterState, newOutlierFilter } from "./stages/outlier-filter";
-import { totalsStage, type TotalsState, newTotals } from "./stages/totals";
-import { newSpeedCap, speedCapStage, type SpeedCapState } from "./stages/speed-cap";
+import { coverageStage, type CoverageState, newCoverage } from "./stages/coverage";
+import { CoveredStretches } from "./stages/covered-stretches";
+import { type DriveContext, drivesStage, type DrivesState, isLeftOut, newDrives } from "./stages/drives";
+import { holesStage, type HolesState, newHoles } from "./stages/holes";
+import type { FilterOutput } from "./stages/outlier-filter";
 import type { Stage } from "./stages/sample";
 import { newSmoothing, smoothingStage, type SmoothingState } from "./stages/smoothing";
+import { newSpeedCap, speedCapStage, type SpeedCapState } from "./stages/speed-cap";
 import { newSpeedometer, speedometerStage, type SpeedometerState } from "./stages/speedometer";
 import { newStops, stopsStage, type StopsState } from "./stages/stops";
+import { newTotals, ownKmhOf, takeBackTotals, totalsStage, type TotalsState } from "./stages/totals";
 
+/** The state of each stage after the outlier filter. */
 export interface PipelineState {
-  outlierFilter: OutlierFilterState;
+  drives: DrivesState;
+  holes: HolesState;
   speedometer: SpeedometerState;
   smoothing: SmoothingState;
   speedCap: SpeedCapState;
@@ -20,9 +26,19 @@ export interface PipelineState {
   coverage: CoverageState;
 }
 
+interface Snapshot {
+  state: PipelineState;
+  lengths: LogLengths;
+}
+
+export interface Pipeline extends FilterOutput {
+  stretches: CoveredStretches;
+}
+
 export function newPipeline(): PipelineState {
   return {
-    outlierFilter: newOutlierFilter(),
+    drives: newDrives(),
+    holes: newHoles(),
     speedometer: newSpeedometer(),
     smoothing: newSmoothing(),
     speedCap: newSpeedCap(),
@@ -34,23 +50,75 @@ export function newPipeline(): PipelineState {
 }
 
 /**
- *     outlierFilter ─┬─ smoothing ── speedCap ── stops ─┬─ corners ── totals
- *           └─ speedometer              └─ coverage
+ * Joins the stages that follow the outlier filter:
+ *
+ *     ─┬─ holes ── smoothing ── speed cap ── stops ─┬─ corners ── totals
+ *      ├─ speedometer                               └─ coverage
+ *      └─ drives, which it leaves out of the totals and the coverage
  */
 export function pipeline(
   state: PipelineState,
-  { mode, route }: TrackerOptions,
-  log: TrackLog,
-  covered: Covered,
-): Stage<Fix> {
+  options: TrackerOptions,
+  log: Log,
+  onTakeBack: (timeMs: number) => void,
+): Pipeline {
+  const { mode, route } = options;
+  const stretches = new CoveredStretches(state.coverage, log);
   const distance = cornersStage(state.corners, totalsStage(state.totals, log));
-  const results = route ? both(distance, coverageStage(state.coverage, route, covered, log.coverage)) : distance;
-  const filters = smoothingStage(
+  const results = route ? both(distance, coverageStage(state.coverage, route, stretches)) : distance;
+  const withoutDrives: Stage = {
+    push(sample) {
+      const counts = state.corners.accepted !== null && !isLeftOut(state.drives, sample.timeMs);
+      results.push(counts ? sample : { ...sample, link: "gap" });
+    },
+    finish: results.finish,
+  };
+
+  const context: DriveContext = {
+    ownKmh: () => ownKmhOf(state.totals),
+    stoppedSinceMs: () => (state.stops.stopped && !state.speedCap.speeding ? state.stops.arrival!.timeMs : null),
+    takeBack(timeMs) {
+      onTakeBack(timeMs);
+      results.finish();
+      stretches.takeBack(timeMs);
+      takeBackTotals(state.totals, log, timeMs);
+      Object.assign(state.corners, newCorners());
+      Object.assign(state.coverage, newCoverage());
+    },
+  };
+  const cleaning = smoothingStage(
     state.smoothing,
     mode,
-    speedCapStage(state.speedCap, mode, stopsStage(state.stops, results)),
+    speedCapStage(state.speedCap, mode, stopsStage(state.stops, withoutDrives)),
   );
-  return outlierFilterStage(state.outlierFilter, mode, both(filters, speedometerStage(state.speedometer)));
+  const holes = holesStage(state.holes, options, context.ownKmh, log.lists.holes, cleaning);
+  const drives = drivesStage(state.drives, mode, context, log.lists.drives);
+  const speedometer = speedometerStage(state.speedometer);
+
+  return {
+    stretches,
+    push(sample, after) {
+      drives.push(sample, after);
+      holes.push(sample, after);
+      speedometer.push(sample);
+    },
+    finish() {
+      drives.finish();
+      holes.finish();
+    },
+    openEndedHole(hole) {
+      log.lists.holes.push({ ...hole, outcome: "openEnded", distanceM: 0 });
+    },
+    snapshot: (): Snapshot => ({ state: copyOf(state), lengths: log.lengths() }),
+    restore(snapshot) {
+      const earlier = snapshot as Snapshot;
+      // The stages hold on to their state objects, so these are refilled and not replaced.
+      for (const stage of Object.keys(state) as (keyof PipelineState)[])
+        Object.assign(state[stage], earlier.state[stage]);
+      log.shortenTo(earlier.lengths);
+      stretches.reread();
+    },
+  };
 }
 
 function both(first: Stage, second: Stage): Stage {

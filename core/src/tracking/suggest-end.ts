@@ -1,6 +1,5 @@
-import { type Drive, drivesIn } from "./drives";
 import { MINUTE_MS } from "./limits";
-import type { Fix, Mode, Totals } from "./model";
+import type { Drive, Totals, TrackLog } from "./model";
 import { totalsAt } from "./timeline";
 
 export interface EndSuggestion {
@@ -15,25 +14,27 @@ const LONG_STANDSTILL_MS = 10 * MINUTE_MS;
 /** Moving about the house does not end a standstill. */
 const INDOORS_M = 150;
 
-/** Where a session probably ended, if its tail is a drive or a long standstill. `fixes` are in time order. */
-export function suggestEnd(fixes: readonly Fix[], timeline: readonly Totals[], mode: Mode): EndSuggestion | null {
-  if (!fixes.length || !timeline.length) return null;
-  const endMs = fixes[fixes.length - 1].timeMs;
-  const boardedMs = boardingBefore(endMs, drivesIn(fixes, mode), timeline);
+/** Where a session probably ended, if its tail is a drive or a long standstill. `endMs` is its last fix's time. */
+export function suggestEnd(
+  { timeline, drives }: Pick<TrackLog, "timeline" | "drives">,
+  endMs: number,
+): EndSuggestion | null {
+  if (!timeline.length) return null;
+  const boardedMs = boardingBefore(endMs, drives, timeline);
   if (boardedMs !== null) return { timeMs: boardedMs, reason: "vehicle" };
 
   const totalM = timeline[timeline.length - 1].distanceM;
-  const settled = timeline.find(({ timeMs, distanceM }, index) => {
+  const arrival = timeline.find(({ timeMs, distanceM }, index) => {
     const restMs = (timeline[index + 1]?.timeMs ?? endMs) - timeMs;
     return index > 0 && restMs >= LONG_STANDSTILL_MS && totalM - distanceM <= INDOORS_M;
   });
-  return settled ? { timeMs: settled.timeMs, reason: "standstill" } : null;
+  return arrival ? { timeMs: arrival.timeMs, reason: "standstill" } : null;
 }
 
 /** The start of the drives that end the session, with at most an errand between them. */
-function boardingBefore(endMs: number, drives: Drive[], timeline: readonly Totals[]): number | null {
+function boardingBefore(endMs: number, drives: readonly Drive[], timeline: readonly Totals[]): number | null {
   let boardedMs: number | null = null;
-  for (const { fromMs, toMs } of drives.reverse()) {
+  for (const { fromMs, toMs } of [...drives].reverse()) {
     const left = totalsAt(timeline, toMs);
     const until = totalsAt(timeline, boardedMs ?? endMs);
     if (until.movingSeconds - left.movingSeconds > TO_THE_DOOR.seconds) break;

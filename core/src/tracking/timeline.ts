@@ -1,13 +1,14 @@
+import { firstIndexWhere } from "../lists";
 import type { Totals } from "./model";
+
+/** How many of the entries, which are in time order, are at or before `timeMs`. */
+export function countUntil(entries: readonly { timeMs: number }[], timeMs: number): number {
+  return firstIndexWhere(entries, (entry) => entry.timeMs > timeMs);
+}
 
 /** A session's totals at any moment: zero before it, and final after it. */
 export function totalsAt(timeline: readonly Totals[], timeMs: number): Totals {
-  let next = 0;
-  for (let high = timeline.length; next < high;) {
-    const middle = (next + high) >> 1;
-    if (timeline[middle].timeMs <= timeMs) next = middle + 1;
-    else high = middle;
-  }
+  const next = countUntil(timeline, timeMs);
   if (next === 0) return { timeMs, distanceM: 0, movingSeconds: 0 };
   const before = timeline[next - 1];
   const after = timeline[next];

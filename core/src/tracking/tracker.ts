@@ -1,12 +1,14 @@
-import { mergeSpans } from "../lakes";
 import { TRACKER_VERSION } from "./limits";
 import { type LiveState, newLive, readLive, updateLive } from "./live";
-import type { Fix, Tracker, TrackerCheckpoint, TrackerOptions, TrackLog } from "./model";
-import { newPipeline, pipeline, type PipelineState } from "./pipeline";
+import { copyOf, Log } from "./log";
+import type { Drive, Fix, Hole, Mode, Tracker, TrackerCheckpoint, TrackerOptions } from "./model";
+import { newPipeline, type Pipeline, pipeline, type PipelineState } from "./pipeline";
+import { newOutlierFilter, outlierFilterStage, type OutlierFilterState } from "./stages/outlier-filter";
+import type { Stage } from "./stages/sample";
 import { totalsOf } from "./stages/totals";
-import { spanOf } from "./stages/covered-stretches";
 
 interface TrackerState {
+  filter: OutlierFilterState;
   stages: PipelineState;
   live: LiveState;
 }
@@ -18,61 +20,98 @@ export function createTracker(options: TrackerOptions, checkpoints: readonly Tra
     throw new Error(`Tracker ${TRACKER_VERSION} cannot resume a checkpoint of tracker ${foreign.trackerVersion}.`);
 
   const newest = checkpoints[checkpoints.length - 1];
-  const state = newest ? copyOf(newest.state as TrackerState) : { stages: newPipeline(), live: newLive() };
-  const { stages, live } = state;
-  const log = joined(checkpoints.map((checkpoint) => checkpoint.log));
-  const { open } = stages.coverage;
-  const covered = { spans: mergeSpans(open ? [...log.coverage, spanOf(open)] : log.coverage) };
-  const input = pipeline(stages, options, log, covered);
-  let saved = lengthsOf(log);
+  const state: TrackerState = newest
+    ? copyOf(newest.state as TrackerState)
+    : { filter: newOutlierFilter(), stages: newPipeline(), live: newLive() };
+  const { filter, stages, live } = state;
+  const log = new Log(checkpoints);
+  const { input, stretches } = connect(state, options, log);
 
   return {
-    log,
+    log: log.lists,
     push(fix) {
       if (!(fix.timeMs > (live.heardMs ?? -Infinity))) return;
       input.push(fix);
       updateLive(live, stages, options.mode, fix.timeMs);
     },
-    read: (nowMs) => ({ ...readLive(live, stages, options, nowMs), covered: covered.spans }),
-    checkpoint() {
-      const part = {
-        path: log.path.slice(saved.path),
-        coverage: log.coverage.slice(saved.coverage),
-        timeline: log.timeline.slice(saved.timeline),
-      };
-      saved = lengthsOf(log);
-      return { trackerVersion: TRACKER_VERSION, timeMs: live.heardMs ?? 0, state: copyOf(state), log: part };
-    },
+    read: (nowMs) => ({
+      ...readLive(live, stages, options, nowMs),
+      covered: stretches.seen,
+      bridged: stretches.bridged,
+    }),
+    checkpoint: () => ({
+      trackerVersion: TRACKER_VERSION,
+      timeMs: live.heardMs ?? 0,
+      state: copyOf(state),
+      ...log.nextPart(),
+    }),
     measure() {
-      const ending = copyOf(stages);
-      const whole = joined([log]);
-      pipeline(ending, options, whole, { ...covered }).finish();
-      const routeVersion = options.route?.lake.routeVersion ?? null;
-      return { trackerVersion: TRACKER_VERSION, routeVersion, ...totalsOf(ending.totals), ...whole };
+      const ending = copyOf({ filter, stages });
+      const whole = log.copy();
+      connect(ending, options, whole).input.finish();
+      const { holes, drives } = whole.lists;
+      return {
+        trackerVersion: TRACKER_VERSION,
+        routeVersion: options.route?.lake.routeVersion ?? null,
+        ...totalsOf(ending.stages.totals),
+        ...whole.lists,
+        holes: outside(drives, holes),
+      };
     },
   };
+}
+
+function connect(
+  { filter, stages }: Pick<TrackerState, "filter" | "stages">,
+  options: TrackerOptions,
+  log: Log,
+): { input: Stage<Fix> } & Pick<Pipeline, "stretches"> {
+  const output = pipeline(stages, options, log, (timeMs) => {
+    // A snapshot from after this time would bring back what a drive has just taken.
+    filter.doubts = filter.doubts.filter(({ line }) => line.last.timeMs <= timeMs);
+  });
+  return { input: outlierFilterStage(filter, options.mode, output), stretches: output.stretches };
+}
+
+/** A hole within a drive that was left out has neither earned nor cost anything. */
+function outside(drives: Drive[], holes: Hole[]): Hole[] {
+  return holes.filter(
+    (hole) => !drives.some(({ certain, fromMs, toMs }) => certain && hole.toMs > fromMs && hole.toMs <= toMs),
+  );
+}
+
+function inTimeOrder(fixes: readonly Fix[]): Fix[] {
+  return [...fixes].sort((a, b) => a.timeMs - b.timeMs);
 }
 
 /** Measures a whole session. Of fixes with the same time, the first counts. */
 export function measureFixes(fixes: readonly Fix[], options: TrackerOptions): ReturnType<Tracker["measure"]> {
   const tracker = createTracker(options);
-  for (const fix of [...fixes].sort((a, b) => a.timeMs - b.timeMs)) tracker.push(fix);
+  for (const fix of inTimeOrder(fixes)) tracker.push(fix);
   return tracker.measure();
 }
 
-function joined(logs: TrackLog[]): TrackLog {
-  const all = <Entry>(lists: Entry[][]): Entry[] => ([] as Entry[]).concat(...lists);
-  return {
-    path: all(logs.map((log) => log.path)),
-    coverage: all(logs.map((log) => log.coverage)),
-    timeline: all(logs.map((log) => log.timeline)),
-  };
-}
-
-function lengthsOf({ path, coverage, timeline }: TrackLog): Record<keyof TrackLog, number> {
-  return { path: path.length, coverage: coverage.length, timeline: timeline.length };
-}
-
-function copyOf<Json>(value: Json): Json {
-  return JSON.parse(JSON.stringify(value));
+/** The fixes that the tracker trusts, in time order. Their `segment` also rises at each jump that stayed. */
+export function trustedFixes(fixes: readonly Fix[], mode: Mode): Fix[] {
+  const byTime = new Map(
+    inTimeOrder(fixes)
+      .reverse()
+      .map((fix) => [fix.timeMs, fix]),
+  );
+  const trusted: Fix[] = [];
+  const filter = outlierFilterStage(newOutlierFilter(), mode, {
+    push({ timeMs, lat, lon, errorM, link }) {
+      // A receiver that warms up moves its first position, which replaces those since.
+      while (trusted.length && trusted[trusted.length - 1].timeMs >= timeMs) trusted.pop();
+      const segment = (trusted.at(-1)?.segment ?? -1) + (link === "gap" ? 1 : 0);
+      trusted.push({ timeMs, lat, lon, accuracyM: errorM, speedMps: byTime.get(timeMs)!.speedMps, segment });
+    },
+    finish() {},
+    openEndedHole() {},
+    snapshot: () => trusted.length,
+    restore: (length) => void trusted.splice(length as number),
+  });
+  for (const fix of [...byTime.values()].reverse()) filter.push(fix);
+  filter.finish();
+  return trusted;
 }

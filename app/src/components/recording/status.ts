@@ -27,6 +27,8 @@ const LOOKS = {
   waiting: { icon: "crosshairs-question", tone: "trouble" },
   weakSignal: { icon: "signal-cellular-1", tone: "trouble" },
   tooFast: { icon: "speedometer", tone: "trouble" },
+  driving: { icon: "car", tone: "trouble" },
+  mayBeDriving: { icon: "speedometer", tone: "neutral" },
   offRoute: { icon: "sign-direction", tone: "trouble" },
 } as const;
 

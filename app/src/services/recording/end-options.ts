@@ -62,17 +62,18 @@ function withDrive(path: readonly PathPoint[], fixes: readonly Fix[], boardedMs:
 /** What "End earlier" needs for the open session. Null if there is none, or nothing in it to cut. */
 export async function endOptionsOf(session?: OpenSession): Promise<EndOptions | null> {
   if (!session) return null;
-  const { row, pauses, before } = session;
+  const { pauses, before } = session;
   const track = await session.track();
   const fixes = await track.storedFixes(pauses);
   if (fixes.length < 2) return null;
 
-  const { timeline, coverage, path } = track.tracker.measure();
+  const measurement = track.tracker.measure();
+  const { timeline, coverage, path } = measurement;
   const { route } = track.options;
   const stepTimes = carryTimes(firstCoveredTimes(route, coverage), route.lake, before.lake);
   for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
   stepTimes.sort();
-  const suggestion = suggestEnd(fixes, timeline, row.mode);
+  const suggestion = suggestEnd(measurement, fixes[fixes.length - 1].timeMs);
   const lines = drawnLines(suggestion?.reason === "vehicle" ? withDrive(path, fixes, suggestion.timeMs) : path);
 
   return {

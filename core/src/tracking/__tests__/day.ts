@@ -92,3 +92,25 @@ export class Day {
 export const silent = () => null;
 export const weak = () => ({ accuracyM: 60 });
 export const shifted = (northM: number, eastM: number) => (fix: Fix) => offsetBy(fix, northM, eastM);
+
+let frozenAt: LatLon;
+let frozenFromMs: number;
+/** Repeats the leg's first position to the digit. */
+export function frozen({ lat, lon, timeMs }: Fix, index: number) {
+  if (timeMs - index * 1000 !== frozenFromMs || index === 0)
+    [frozenAt, frozenFromMs] = [{ lat, lon }, timeMs - index * 1000];
+  return frozenAt;
+}
+
+/** A lake whose route has these corners, as metres north and east of one place. */
+export const at = ([north, east]: number[]) => offsetBy({ lat: 47, lon: 18 }, north, east);
+export const lakeOf = (corners: number[][], corridorM = 150): Lake => ({
+  ...velence,
+  waypoints: corners.map((corner) => ({ ...at(corner), corridorM, approximate: false })),
+});
+export const squareOf = (sideM: number) => [
+  [0, 0],
+  [0, sideM],
+  [sideM, sideM],
+  [sideM, 0],
+];

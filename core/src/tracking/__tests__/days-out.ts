@@ -147,8 +147,9 @@ export const DAYS_OUT: DayOut[] = [
     covered: [1400, 30],
   }),
   out("a tunnel of 5 min 10 s", "walk", (s) => interrupted(s, (d) => d.go(430, 5, silent)), {
-    ...kilometre,
-    covered: [1000, 40],
+    m: [1430, 30],
+    s: [1030, 15],
+    covered: [1430, 30],
   }),
   out("a hole while standing", "walk", (s) => interrupted(s, (d) => d.stand(200, silent)), kilometre),
   out("a hole spent on a bus", "walk", (s) => interrupted(s, (d) => d.go(1500, 30, silent)), {

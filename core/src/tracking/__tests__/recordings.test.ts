@@ -1,6 +1,9 @@
 import { existsSync, readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { readTrack } from "../../files";
+import { BUNDLED_LAKES, routeOf } from "../../lakes";
+import { progressOf } from "../../progress";
+import { simulateFixes } from "../../simulation";
 import { createTracker, measureFixes, type Mode, suggestEnd } from "..";
 
 const folder = new URL("../../../../../shared/traces/", import.meta.url);
@@ -31,11 +34,22 @@ describe.skipIf(!existsSync(folder))("real recordings, where they lie beside the
     const reason = (name: string, mode: Mode, share: number) => {
       const all = readTrack(text(`${name}.csv`));
       const fixes = all.slice(0, all.length * share);
-      return suggestEnd(fixes, measureFixes(fixes, { mode }).timeline, mode)?.reason;
+      return suggestEnd(measureFixes(fixes, { mode }), fixes.at(-1)!.timeMs)?.reason;
     };
     expect(reason("fault_car_then_bike", "bike", 0.4)).toBe("vehicle");
     for (const { name, mode } of recordings().filter(({ group }) => group)) {
+      expect(measureFixes(readTrack(text(`${name}.csv`)), { mode }).drives, name).toEqual([]);
       for (const share of [0.25, 0.5, 0.75, 1]) expect(reason(name, mode, share), name).not.toBe("vehicle");
     }
   }, 30_000);
+
+  it.each(["balaton-ride", "balaton-race"])("completes %s by side ways alone, with every corridor at 150 m", (name) => {
+    const { balaton } = BUNDLED_LAKES;
+    const lake = { ...balaton, waypoints: balaton.waypoints.map((waypoint) => ({ ...waypoint, corridorM: 150 })) };
+    const rows = text(`../lakes/rides/${name}.csv`).trim().split("\n").slice(1);
+    const ring = rows.map((row) => row.split(",").map(Number)).map(([lat, lon]) => ({ lat, lon }));
+    const fixes = simulateFixes({ path: [...ring, ring[0]], speedKmh: 22, startMs: 0 });
+    const { coverage } = measureFixes(fixes, { mode: "bike", route: routeOf(lake) });
+    expect(progressOf(lake, coverage).completed).toBe(true);
+  });
 });

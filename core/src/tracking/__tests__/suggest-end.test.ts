@@ -9,7 +9,7 @@ const TRIP_S = 1800;
 /** Half an hour under one's own power, and then `tail`. */
 function suggestion(mode: Mode, tail: (day: Day) => Day, seed = 1, reception = RECEPTION.openSky) {
   const fixes = tail(new Day(seed, reception).go((OWN_KMH[mode] * TRIP_S) / 3.6, OWN_KMH[mode])).fixes();
-  const end = suggestEnd(fixes, measureFixes(fixes, { mode }).timeline, mode);
+  const end = suggestEnd(measureFixes(fixes, { mode }), fixes.at(-1)!.timeMs);
   return end && { reason: end.reason, offS: Math.abs((end.timeMs - START_MS) / 1000 - TRIP_S) };
 }
 
@@ -61,5 +61,5 @@ it("does not take a last descent for a drive", () => {
 });
 
 it("suggests nothing for an empty session", () => {
-  expect(suggestEnd([], [], "walk")).toBeNull();
+  expect(suggestEnd(measureFixes([], { mode: "walk" }), 0)).toBeNull();
 });

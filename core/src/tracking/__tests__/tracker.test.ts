@@ -4,7 +4,7 @@ import { offsetBy } from "../../geo";
 import { mergeSpans, stepsIn } from "../../lakes";
 import { RECEPTION } from "../../simulation";
 import { createTracker, type Fix, measureFixes, MODES, type TrackerCheckpoint } from "..";
-import { Day, route, shifted, silent, weak } from "./day";
+import { Day, frozen, route, shifted, silent, weak } from "./day";
 
 const RUNS = { seed: 20_260_606, numRuns: 60 };
 const HOUR_MS = 3_600_000;
@@ -18,6 +18,7 @@ const fault = fc.constantFrom(
   weak,
   shifted(90, 0),
   shifted(3000, 500),
+  frozen,
   () => ({ speedMps: 0 }),
   (fix: Fix, index: number) => ({
     ...offsetBy(fix, 25 * Math.sin(index * index), 0),
@@ -25,8 +26,8 @@ const fault = fc.constantFrom(
   }),
 );
 const leg = fc.record({
-  kmh: fc.constantFrom(0, 0, 0.7, 2, 5, 5, 9.8, 12, 22, 64, 90),
-  seconds: fc.constantFrom(3, 10, 40, 61, 130, 320),
+  kmh: fc.constantFrom(0, 0, 0.7, 2, 5, 5, 9.8, 12, 22, 52, 64, 90),
+  seconds: fc.constantFrom(3, 10, 40, 61, 130, 320, 420),
   direction: fc.constantFrom(1, 1, -1),
   resumes: fc.constantFrom(false, false, false, true),
   fault,
@@ -88,7 +89,10 @@ describe("whatever the day", () => {
       }
       expect(timeline.at(-1) ?? { distanceM: 0, movingSeconds: 0 }).toMatchObject({ distanceM, movingSeconds });
       expect(movingSeconds * 1000).toBeLessThanOrEqual(fixes.length && fixes.at(-1)!.timeMs - fixes[0].timeMs);
-      expect(stepsIn(coverage)).toBe(stepsIn(mergeSpans(coverage)));
+      for (const bridged of [true, undefined]) {
+        const stretches = coverage.filter((stretch) => stretch.bridged === bridged);
+        expect(stepsIn(stretches)).toBe(stepsIn(mergeSpans(stretches)));
+      }
       const isSound = ({ fromIndex, toIndex, fromMs, toMs }: (typeof coverage)[0]) =>
         fromIndex >= 0 &&
         fromIndex < toIndex &&

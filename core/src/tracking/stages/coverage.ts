@@ -1,80 +1,99 @@
-import { type Route, type RouteSpan, type Snap, snapToRoute, subtractSpans, twinOf, withSpan } from "../../lakes";
-import type { CoveredStretch } from "../model";
+import { type Route, shorterArc, type Snap, snapToRoute, twinOf } from "../../lakes";
+import type { SideWayOutlook } from "../model";
+import type { CoveredStretches, Passage } from "./covered-stretches";
 import { apartM, type Sample, type Stage } from "./sample";
-import { closed, grown, type OpenStretch } from "./covered-stretches";
 
 const SNAP_EVERY_M = 20;
-/** How much longer than the straight line the route between two fixes may be, before the corridor's allowance. */
+/** How much longer than the way taken the route between two snaps may be, before any allowance. */
 const WINDING = 1.5;
+/** The limits of a side way: its distance from the corridor, the route that it covers, and that arc's allowance. */
+const SIDE_WAY = { maxOffM: 1000, maxArcM: 10_000, allowanceM: 1000 };
+/** Snaps further apart than this have a hole between them, which gets a side way's allowance. */
+const UNSEEN_M = 100;
+/** A pause or another gap that ends this near to where it began does not break a side way. */
+const RESUMES_WITHIN_M = 200;
+/** A side way is covered on rejoining, within this time. Its steps keep their order. */
+const REJOIN_MS = 1000;
 /** Only this far outside the corridor is the user told so, or walking along its edge would buzz without end. */
 const OFF_ROUTE_MARGIN_M = 15;
 
+/** The unbroken way since the user was last on the route. */
+interface Way {
+  /** Where it left the route: twice where the route goes out and back along one street. */
+  snaps: Snap[];
+  startMs: number;
+  /** The last sample that it counted. */
+  end: Sample;
+  lengthM: number;
+  /** Null while it is on the route. */
+  outlook: SideWayOutlook | null;
+  /** It has been too far from the corridor, and can cover nothing any more. */
+  strayed: boolean;
+}
+
 export interface CoverageState {
   snapped: Sample | null;
-  /** Where it snapped: nowhere off the route, and twice where the route goes out and back along one street. */
-  snaps: Snap[];
   /** The newest sample, while it is too close to `snapped` to be worth snapping. */
   waiting: Sample | null;
-  open: OpenStretch | null;
+  way: Way | null;
+  open: Passage | null;
   offRoute: boolean;
 }
 
-export interface Covered {
-  /** The log's stretches and the open one, merged. Replaced, never changed. */
-  spans: readonly RouteSpan[];
-}
-
 export function newCoverage(): CoverageState {
-  return { snapped: null, snaps: [], waiting: null, open: null, offRoute: false };
+  return { snapped: null, waiting: null, way: null, open: null, offRoute: false };
 }
 
-/** Marks the route between consecutive snapped samples as covered. */
-export function coverageStage(state: CoverageState, route: Route, covered: Covered, log: CoveredStretch[]): Stage {
-  const { stepCount, stepM } = route;
+/** Covers the route between consecutive snapped samples, also where a side way lies between them. */
+export function coverageStage(state: CoverageState, route: Route, stretches: CoveredStretches): Stage {
+  /** The steps from `from` to `to`, if the way can have stood for them. */
+  function plausibleSteps({ lengthM, outlook }: Way, from: Snap, to: Snap): number | null {
+    const steps = shorterArc(route, from.index, to.index);
+    // Inside a corner the nearest vertex leaps from one leg to the next, by more the further off one is.
+    const cornerM = 2 * (Math.max(from.corridorM, to.corridorM) + from.offsetM + to.offsetM);
+    const allowanceM = outlook ? SIDE_WAY.allowanceM : Math.max(cornerM, lengthM > UNSEEN_M ? SIDE_WAY.allowanceM : 0);
+    return Math.abs(steps) * route.stepM <= Math.min(SIDE_WAY.maxArcM, WINDING * lengthM + allowanceM) ? steps : null;
+  }
 
-  /** `start` and `end` may lie a lap outside the route's indices, so that the way between them has no seam. */
-  function cover(start: number, end: number, startMs: number, endMs: number): void {
-    const forwards = end > start;
-    const laps = Math.min(start, end) < 0 ? [0, -stepCount] : Math.max(start, end) > stepCount ? [0, stepCount] : [0];
-    for (const lap of laps) {
-      const fromIndex = Math.max(0, Math.min(start, end) - lap);
-      const toIndex = Math.min(stepCount, Math.max(start, end) - lap);
-      const fresh = subtractSpans({ fromIndex, toIndex }, covered.spans);
-      if (!fresh.length) continue;
-      covered.spans = withSpan(covered.spans, { fromIndex, toIndex });
-      const passedMs = (index: number): number =>
-        Math.round(startMs + ((endMs - startMs) * (index + lap - start)) / (end - start));
-      for (const span of forwards ? fresh : fresh.reverse()) {
-        for (let count = 0; count < span.toIndex - span.fromIndex; count++) {
-          const startIndex = forwards ? span.fromIndex + count : span.toIndex - count;
-          const endIndex = startIndex + (forwards ? 1 : -1);
-          state.open = grown(
-            state.open,
-            { startIndex, startMs: passedMs(startIndex), endIndex, endMs: passedMs(endIndex) },
-            log,
-          );
-        }
+  function arrive(way: Way | null, sample: Sample, nearest: Snap): void {
+    const twin = twinOf(route, nearest);
+    const snaps = twin ? [nearest, twin] : [nearest];
+    const endMs = sample.timeMs;
+    state.way = { snaps, startMs: endMs, end: sample, lengthM: 0, outlook: null, strayed: false };
+    state.offRoute = false;
+    if (!way || way.strayed || (sample.link === "gap" && !way.outlook)) return;
+
+    const startMs = way.outlook ? Math.max(way.startMs, endMs - REJOIN_MS) : way.startMs;
+    const bridged = sample.link === "bridge";
+    for (const from of way.snaps) {
+      for (const to of snaps) {
+        const steps = plausibleSteps(way, from, to);
+        if (steps)
+          stretches.cover(route, { startIndex: from.index, startMs, endIndex: from.index + steps, endMs, bridged });
       }
     }
   }
 
-  function join(from: Sample, to: Sample, a: Snap, b: Snap): void {
-    const ahead = (b.index - a.index + stepCount) % stepCount;
-    const steps = ahead > stepCount / 2 ? ahead - stepCount : ahead;
-    // Inside a corner the nearest vertex leaps from one leg to the next, by more the further off one is.
-    const allowanceM = 2 * (Math.max(a.corridorM, b.corridorM) + a.offsetM + b.offsetM);
-    if (steps === 0 || Math.abs(steps) * stepM > WINDING * apartM(from, to) + allowanceM) return;
-    cover(a.index, a.index + steps, from.timeMs, to.timeMs);
+  function stayOff(way: Way | null, sample: Sample): void {
+    state.offRoute ||= !snapToRoute(route, sample, OFF_ROUTE_MARGIN_M);
+    state.way = way;
+    if (!way) return;
+    if (sample.link !== "gap") way.end = sample;
+    const beside = way.strayed ? null : snapToRoute(route, sample, SIDE_WAY.maxOffM);
+    way.strayed = !beside;
+    const isNear = (from: Snap): boolean =>
+      Math.abs(shorterArc(route, from.index, beside!.index)) * route.stepM <= SIDE_WAY.maxArcM;
+    way.outlook = beside && way.snaps.some(isNear) ? "willCount" : "tooFar";
   }
 
   function snap(sample: Sample): void {
+    let { way } = state;
+    if (way && sample.link !== "gap") way.lengthM += apartM(state.snapped!, sample);
+    else if (way && apartM(way.end, sample) > RESUMES_WITHIN_M) way = null;
     const nearest = snapToRoute(route, sample);
-    const twin = nearest && twinOf(route, nearest);
-    const snaps = twin ? [nearest, twin] : nearest ? [nearest] : [];
-    if (sample.link !== "gap") for (const a of state.snaps) for (const b of snaps) join(state.snapped!, sample, a, b);
-    state.offRoute = !nearest && (state.offRoute || !snapToRoute(route, sample, OFF_ROUTE_MARGIN_M));
+    if (nearest) arrive(way, sample, nearest);
+    else stayOff(way, sample);
     state.snapped = sample;
-    state.snaps = snaps;
     state.waiting = null;
   }
 
@@ -86,7 +105,7 @@ export function coverageStage(state: CoverageState, route: Route, covered: Cover
     },
     finish() {
       if (state.waiting) snap(state.waiting);
-      if (state.open) log.push(closed(state.open));
+      stretches.close();
     },
   };
 }

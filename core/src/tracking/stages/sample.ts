@@ -1,4 +1,5 @@
 import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import type { HoleCause } from "../model";
 
 /**
  * How a sample follows the one before it:
@@ -6,12 +7,13 @@ import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
  * | link    | distance | moving time | coverage |
  * | ------- | -------- | ----------- | -------- |
  * | step    | yes      | yes         | yes      |
+ * | bridge  | yes      | yes         | yes      |
  * | creep   | yes      | no          | yes      |
  * | rest    | no       | no          | yes      |
  * | descent | no       | no          | yes      |
  * | gap     | no       | no          | no       |
  */
-export type Link = "step" | "creep" | "rest" | "descent" | "gap";
+export type Link = "step" | "bridge" | "creep" | "rest" | "descent" | "gap";
 
 /** A usable fix on its way through the stages. Never changed once made. */
 export interface Sample extends LatLon {
@@ -29,6 +31,15 @@ export interface Sample extends LatLon {
 export interface Stage<Input = Sample> {
   push(input: Input): void;
   /** Decides what is still open, as at the end of a session. */
+  finish(): void;
+}
+
+/** What lies before a trusted sample: the start of a recording or the end of a pause, a hole, or nothing unusual. */
+export type Break = "start" | HoleCause | null;
+
+/** The stages that take the outlier filter's trusted samples. */
+export interface TrustedStage {
+  push(sample: Sample, after: Break): void;
   finish(): void;
 }
 

@@ -1,4 +1,4 @@
-import { KMH_PER_MPS, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
+import { KMH_PER_MPS, MAX_DESCENT_S, SPEED_CAP_KMH, VEHICLE_KMH } from "../limits";
 import type { Mode } from "../model";
 import { apartM, mpsBetween, outruns, type Sample, secondsBetween, type Stage } from "./sample";
 
@@ -8,7 +8,6 @@ const HELD_S = 8;
 const MAX_UNDECIDED_S = 120;
 /** In a vehicle, slowness that ends sooner is a red light or a bus stop. */
 const HOLD_UP_S = 75;
-const MAX_DESCENT_S = 180;
 const MARK_EVERY_S = 5;
 
 interface Speeding {
@@ -52,7 +51,7 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
   }
 
   function whileSlow(sample: Sample): void {
-    if (sample.link === "gap") {
+    if (sample.link !== "step") {
       flush();
       state.held = [sample];
       return next.push(sample);
@@ -120,7 +119,8 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
   }
 
   function push(sample: Sample): void {
-    if (state.speeding) whileSpeeding(state.speeding, sample);
+    // A vehicle's speed goes on across a gap, since its fixes look like jumps. A bridge is never that fast.
+    if (state.speeding && (sample.link === "step" || sample.link === "gap")) whileSpeeding(state.speeding, sample);
     else whileSlow(sample);
   }
 

@@ -25,7 +25,7 @@ export function MapLegend({ lake }: { lake: Lake }): ReactElement {
           </Text>
         </View>
       )}
-      <Text {...words} numberOfLines={1} style={[plate, styles.credit, { color: colors.onSurfaceVariant }]}>
+      <Text {...words} numberOfLines={2} style={[plate, styles.credit, { color: colors.onSurfaceVariant }]}>
         {lake.credits.route}
       </Text>
     </>
@@ -35,5 +35,5 @@ export function MapLegend({ lake }: { lake: Lake }): ReactElement {
 const styles = StyleSheet.create({
   plate: { position: "absolute", paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, pointerEvents: "none" },
   key: { top: SPACE.xs, left: SPACE.xs, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  credit: { right: 0, bottom: 0, maxWidth: "75%", fontSize: 10 },
+  credit: { right: 0, bottom: 0, maxWidth: "75%", fontSize: 10, lineHeight: 11, textAlign: "right" },
 });

@@ -66,11 +66,11 @@ export function measured({ points, pauses, tour }: SessionUpload) {
     const segment = segmentAt(point.timeMs, pauses);
     return segment === null ? [] : [{ ...point, segment }];
   });
-  const { trackerVersion, routeVersion, distanceM, movingSeconds, coverage, timeline } = measureFixes(fixes, {
+  const { path: _, ...measurement } = measureFixes(fixes, {
     mode: tour.mode,
     route: routeOf(BUNDLED_LAKES[tour.lakeId]),
   });
-  return { trackerVersion, routeVersion, distanceM, movingSeconds, coverage, timeline };
+  return measurement;
 }
 
 export function batchOf(session: SessionUpload, fromSeq: number, size = MAX_POINTS_PER_REQUEST): SessionUpload {

@@ -1,11 +1,12 @@
 import {
+  type ErrorCode,
   MAX_POINTS_PER_REQUEST,
   type PrintedCertificate,
   printedCertificateSchema,
   type SessionUpload,
   type TrackPoint,
 } from "@lake-trail/core/contracts";
-import { and, count, eq, gt, gte, inArray, ne, sql } from "drizzle-orm";
+import { and, count, eq, gt, gte, inArray, ne, not, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
 import { certificates, discards, fixes, type Session, sessions, tours } from "./schema";
@@ -56,13 +57,20 @@ export async function countUnsynced(db: Db, userId: string): Promise<{ waiting: 
   return { waiting: amountOf("local"), refused: amountOf("refused") };
 }
 
-/** Whether the user, or one tour of theirs, has a Finish that the server has not counted. */
+/** No retry gets past these, so such a session will never earn anything. */
+export const LASTING_REFUSALS: ErrorCode[] = ["session_too_old", "too_many_days"];
+
+/** Of a session: the server has refused it for good, or has taken it and counts none or only a part of it. */
+export const isUncounted = sql`(${sessions.refusal} IS NOT NULL AND (${sessions.syncState} = 'synced'
+  OR json_extract(${sessions.refusal}, '$.code') IN ${LASTING_REFUSALS}))`;
+
+/** Whether the user, or one tour of theirs, has a Finish that the server has yet to count. */
 export async function hasUnsyncedFinish(db: Db, userId: string, tourId?: string): Promise<boolean> {
   const inTour = tourId ? eq(sessions.tourId, tourId) : undefined;
   const found = await db
     .select({ key: sessions.key })
     .from(sessions)
-    .where(and(isUnsynced(userId), eq(sessions.state, "finished"), inTour))
+    .where(and(isUnsynced(userId), eq(sessions.state, "finished"), not(isUncounted), inTour))
     .limit(1);
   return found.length > 0;
 }

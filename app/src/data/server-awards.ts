@@ -1,7 +1,8 @@
 import type { SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, exists, isNull, notInArray, sql } from "drizzle-orm";
 import type { Db } from "./database";
-import { certificates, coupons, medalAwards } from "./schema";
+import { isUncounted } from "./outbox";
+import { certificates, coupons, medalAwards, sessions } from "./schema";
 
 /** Stores the server's awards over the phone's. `sessionId` is credited with those that the phone did not hold. */
 export async function putServerAwards(
@@ -36,6 +37,23 @@ export async function putServerAwards(
         setWhere: sql`json_extract(${coupons.confirmed}, '$.status') IS NOT 'redeemed' OR ${confirmed.status} = 'redeemed'`,
       });
   }
+}
+
+/**
+ * Call with the reply to a Finish, which lists all the user's medals. Where the server has not counted a session of that
+ * tour, the phone's other medals for the tour rest on that session, and go.
+ */
+export async function deleteUnearnedMedals(db: Db, records: SyncRecords, sessionId: string): Promise<void> {
+  const tourId = records.sessions.find(({ id }) => id === sessionId)?.tourId;
+  if (!tourId) return;
+  const uncounted = db
+    .select({ key: sessions.key })
+    .from(sessions)
+    .where(and(eq(sessions.tourId, tourId), isUncounted));
+  const confirmedIds = records.medals.map(({ medalId }) => medalId);
+  await db
+    .delete(medalAwards)
+    .where(and(eq(medalAwards.tourId, tourId), notInArray(medalAwards.medalId, confirmedIds), exists(uncounted)));
 }
 
 export async function deletePendingCertificate(db: Db, tourId: string): Promise<void> {

@@ -41,6 +41,7 @@ function restoredColumns(session: SyncedSession): Omit<typeof sessions.$inferIns
     lastFixMs: timeline.at(-1)?.timeMs ?? startedAtMs,
     restored: true,
     syncState: "synced",
+    refusal: session.notCounted ?? null,
   };
 }
 
@@ -58,6 +59,7 @@ async function updateHeldSession(db: Db, held: Session, sent: SyncedSession): Pr
     );
   } else if (held.state !== "finished" || held.syncState !== "synced" || sent.state !== "finished") return;
   await putMeasurement(db, sessionKey, sent.measurement);
+  if (sent.notCounted) await updateSession(db, sessionKey, { refusal: sent.notCounted });
 }
 
 /** Call after the tours, which moves the sessions of merged ones. */

@@ -1,11 +1,11 @@
 import type { SyncedTour } from "@lake-trail/core/contracts";
-import { and, eq, inArray, notExists, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, notExists, sql } from "drizzle-orm";
 import { getCertificate } from "./certificates";
 import type { Db } from "./database";
 import { hasUnsyncedFinish } from "./outbox";
-import { certificates, medalAwards, sessions, type Tour, tours } from "./schema";
+import { certificates, coupons, measurements, medalAwards, type Session, sessions, type Tour, tours } from "./schema";
 import { deletePendingCertificate } from "./server-awards";
-import { updateTour } from "./tours";
+import { getTour, updateTour } from "./tours";
 
 type Outcome = Pick<Tour, "status" | "completedAtMs" | "abandonPending">;
 
@@ -44,6 +44,25 @@ export async function putServerTour(db: Db, userId: string, tour: SyncedTour): P
   const outcome = await outcomeOf(db, userId, tour, held);
   await updateTour(db, id, { startedAtMs, ...outcome });
   if (outcome.status !== "completed") await deletePendingCertificate(db, id);
+}
+
+/** Takes back what the phone awarded for a session that the server will never take. Its kilometres stay on show. */
+export async function withdrawUnconfirmed(db: Db, { id, key, userId, tourId }: Session): Promise<void> {
+  if ((await getCertificate(db, userId, tourId))?.serial) return;
+  await db
+    .update(measurements)
+    .set({ measurement: sql`json_set(${measurements.measurement}, '$.coverage', json_array())` })
+    .where(eq(measurements.sessionKey, key));
+  await db.delete(medalAwards).where(eq(medalAwards.sessionId, id));
+  await db.delete(coupons).where(and(eq(coupons.sessionId, id), isNull(coupons.confirmed)));
+  await deletePendingCertificate(db, tourId);
+
+  const tour = await getTour(db, tourId);
+  if (tour?.status !== "completed") return;
+  const isRival = and(eq(tours.lakeId, tour.lakeId), eq(tours.mode, tour.mode), eq(tours.status, "active"));
+  const hasSuccessor = (await db.$count(tours, and(eq(tours.userId, userId), isRival))) > 0;
+  const status = hasSuccessor ? "abandoned" : "active";
+  await updateTour(db, tourId, { status, completedAtMs: null, abandonPending: hasSuccessor });
 }
 
 /** The server keeps a tour whose only session was discarded. It sends the tour again with any later session. */

@@ -27,6 +27,8 @@ export interface Server {
   codeSentTo(email: string): Promise<string>;
   /** As an operator's import of a new route does. */
   publishRoute(lake: Lake): Promise<void>;
+  /** Only the real one has production's rules. */
+  setProduction?(production: boolean): Promise<void>;
 }
 
 /** `down`: the request never arrives. `lostReply`: it is carried out. `silence`: nothing happens. Or another's answer. */

@@ -25,6 +25,7 @@ async function serve() {
       const reply = await fetch(server.url + url, { method, body, headers: { ...headers, "x-forwarded-for": from } });
       return { status: reply.status, text: await reply.text() };
     },
+    setProduction: (production) => void (server.context.production = production),
     codeSentTo: (email) => codes.get(email),
     publishRoute: async ({ id, waypoints, credits }) =>
       void (await storeRoute(server.context.db, id, waypoints, credits.route)),

@@ -27,6 +27,7 @@ export async function startRealServer(
     });
   return {
     answer: remote("answer"),
+    setProduction: remote("setProduction"),
     codeSentTo: remote("codeSentTo"),
     publishRoute: remote("publishRoute"),
     stop: () => (child.disconnect(), exited),

@@ -1,7 +1,8 @@
 import type { LeaderboardFilter } from "@lake-trail/core/contracts";
-import { and, eq, gt, gte, inArray, lt, min, type SQL, sql, sum } from "drizzle-orm";
+import { and, eq, gt, gte, lt, min, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
-import { type Board, sessionDays, standingCounts, standings } from "./schema";
+import { asJson, queryRows } from "./raw-sql";
+import { type Board, type sessionDays, standingCounts, standings } from "./schema";
 
 export type Standing = typeof standings.$inferSelect;
 
@@ -16,42 +17,69 @@ export interface BoardScope {
   lastDate: string;
 }
 
+export type SessionDay = typeof sessionDays.$inferSelect;
+
+/** Makes `days` all that these sessions have. Returns the days that came, went or changed. */
+export function replaceDays(
+  db: Db,
+  sessionIds: string[],
+  days: SessionDay[],
+): Promise<Pick<SessionDay, "lakeId" | "mode" | "date" | "reachedAtMs">[]> {
+  return queryRows(
+    db,
+    sql`with due as (
+      select * from json_to_recordset(${asJson(days)}) as ("sessionId" uuid, "userId" uuid, "lakeId" text, mode text,
+        date text, "distanceM" float8, "reachedAtMs" float8)
+    ), gone as (
+      delete from session_days
+      where session_id = any(${sql.param(sessionIds)}::uuid[]) and (session_id, date) not in (select "sessionId", date from due)
+      returning *
+    ), written as (
+      insert into session_days as held (session_id, user_id, lake_id, mode, date, distance_m, reached_at_ms) table due
+      on conflict (session_id, date) do update set distance_m = excluded.distance_m, reached_at_ms = excluded.reached_at_ms
+      where (held.distance_m, held.reached_at_ms) <> (excluded.distance_m, excluded.reached_at_ms)
+      returning *
+    )
+    select lake_id as "lakeId", mode, date, max(reached_at_ms) as "reachedAtMs"
+    from (table gone union all table written) changed group by 1, 2, 3`,
+  );
+}
+
 /** A board with no day of the user's is left out. */
 export function addUpDays(
   db: Db,
   userId: string,
   scopes: BoardScope[],
 ): Promise<{ board: Board; distanceM: number; reachedAtMs: number }[]> {
-  const { lakeId, mode, date, distanceM, reachedAtMs } = sessionDays;
-  const board = sql<Board>`scope.board`;
-  return db
-    .select({ board, distanceM: sql<number>`sum(${distanceM})`, reachedAtMs: sql<number>`max(${reachedAtMs})` })
-    .from(sessionDays)
-    .innerJoin(
-      sql`json_to_recordset(${JSON.stringify(scopes)}::text::json)
-        as scope(board text, "lakeId" text, mode text, "firstDate" text, "lastDate" text)`,
-      sql`${lakeId} = scope."lakeId" and scope.mode in (${mode}, 'all') and ${date} between "firstDate" and "lastDate"`,
-    )
-    .where(eq(sessionDays.userId, userId))
-    .groupBy(board);
+  return queryRows(
+    db,
+    sql`select board, sum(distance_m) as "distanceM", max(reached_at_ms) as "reachedAtMs"
+    from (
+      select lake_id, mode, date, sum(distance_m) as distance_m, max(reached_at_ms) as reached_at_ms
+      from session_days where user_id = ${userId} group by 1, 2, 3
+    ) days
+    join json_to_recordset(${asJson(scopes)}) as scope(board text, "lakeId" text, mode text, "firstDate" text, "lastDate" text)
+      on lake_id = "lakeId" and scope.mode in (days.mode, 'all') and date between "firstDate" and "lastDate"
+    group by board`,
+  );
 }
 
-/** Makes these the user's standings on those boards, writing what differs. The caller holds the lock on the user's row. */
+/** Makes these the user's standings on those boards. The caller holds the lock on the user's row. */
 export async function setStandings(db: Db, userId: string, boards: Board[], due: Standing[]): Promise<void> {
-  const isOwnOn = (list: Board[]): SQL | undefined => and(eq(standings.userId, userId), inArray(standings.board, list));
-  const held = await db.select().from(standings).where(isOwnOn(boards));
-  const keyOf = ({ board, score, reachedAtMs }: Standing): string => `${board} ${score} ${reachedAtMs}`;
-  const [heldKeys, dueKeys] = [new Set(held.map(keyOf)), new Set(due.map(keyOf))];
-  const removed = held.filter((standing) => !dueKeys.has(keyOf(standing)));
-  const added = due.filter((standing) => !heldKeys.has(keyOf(standing)));
-
-  if (removed.length) await db.delete(standings).where(isOwnOn(removed.map(({ board }) => board)));
-  if (added.length) await db.insert(standings).values(added);
-  const changes = [
-    ...removed.map(({ board, score }) => ({ board, score, users: -1 })),
-    ...added.map(({ board, score }) => ({ board, score, users: 1 })),
-  ];
-  if (changes.length) await db.execute(sql`select count_standings(${JSON.stringify(changes)}::text::json)`);
+  await db.execute(
+    sql`with due as (
+      select * from json_to_recordset(${asJson(due)}) as (board text, score integer, "reachedAtMs" float8)
+    ), held as (
+      select board, score from standings where user_id = ${userId} and board = any(${sql.param(boards)}::text[])
+    ), gone as (
+      delete from standings where user_id = ${userId} and board in (select board from held except select board from due)
+    ), written as (
+      insert into standings (user_id, board, score, reached_at_ms) select ${userId}::uuid, * from due
+      on conflict (user_id, board) do update set score = excluded.score, reached_at_ms = excluded.reached_at_ms
+    )
+    select count_standings(json_agg(changes))
+    from (select board, score, -1 as users from held union all select board, score, 1 from due) changes`,
+  );
 }
 
 /** The users in higher bands are known, so only those in the user's own band are counted. */

@@ -1,5 +1,5 @@
 import type { TrackPoint } from "@lake-trail/core/contracts";
-import { and, eq, gt, gte, lt, max, sql } from "drizzle-orm";
+import { and, eq, gt, gte, lt, max, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { trackChunks } from "./schema";
 import { packPoints, unpackPoints } from "./track-format";
@@ -34,19 +34,22 @@ export async function readPoints(db: Db, sessionId: string, fromSeq: number, lim
   return points.slice(0, limit);
 }
 
-/** Returns how many were deleted. */
-export async function deletePointsAfter(db: Db, sessionId: string, timeMs: number): Promise<number> {
-  const chunks = await db
-    .delete(trackChunks)
-    .where(and(eq(trackChunks.sessionId, sessionId), gt(trackChunks.latestTimeMs, timeMs)))
-    .returning();
-  let deleted = 0;
-  for (const chunk of chunks) {
+const chunksAfter = (sessionId: string, timeMs: number): SQL | undefined =>
+  and(eq(trackChunks.sessionId, sessionId), gt(trackChunks.latestTimeMs, timeMs));
+
+export async function countPointsAfter(db: Db, sessionId: string, timeMs: number): Promise<number> {
+  let count = 0;
+  for (const chunk of await db.select().from(trackChunks).where(chunksAfter(sessionId, timeMs))) {
+    count += (await unpackPoints(chunk.points)).filter((point) => point.timeMs > timeMs).length;
+  }
+  return count;
+}
+
+export async function deletePointsAfter(db: Db, sessionId: string, timeMs: number): Promise<void> {
+  for (const chunk of await db.delete(trackChunks).where(chunksAfter(sessionId, timeMs)).returning()) {
     const kept = (await unpackPoints(chunk.points)).filter((point) => point.timeMs <= timeMs);
     await appendPoints(db, sessionId, kept);
-    deleted += chunk.pointCount - kept.length;
   }
-  return deleted;
 }
 
 export async function lastPointTimeMs(db: Db, sessionId: string): Promise<number | null> {

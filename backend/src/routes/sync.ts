@@ -7,7 +7,7 @@ import { uploadSession } from "../services/upload";
 import type { Route } from "./endpoint";
 
 export function syncRoutes(route: Route, context: Context): void {
-  /** For a call whose reply may hold a tour that the call itself does not settle. */
+  /** For a call whose reply may hold a tour that the call itself does not evaluate. */
   async function onNewestRoutes<Input, Reply>(
     service: (context: Context, userId: string, input: Input) => Promise<Reply>,
     userId: string,
@@ -17,7 +17,7 @@ export function syncRoutes(route: Route, context: Context): void {
     return service(context, userId, input);
   }
 
-  route("uploadSession", ({ userId, body }) => onNewestRoutes(uploadSession, userId, body));
+  route("uploadSession", ({ userId, body }) => uploadSession(context, userId, body));
   route("closeSession", ({ userId, params }) => onNewestRoutes(closeSession, userId, params.id));
   route("abandonTour", ({ userId, params }) => onNewestRoutes(abandonTour, userId, params.id));
   route("pull", ({ userId, query }) => onNewestRoutes(pull, userId, query.since));

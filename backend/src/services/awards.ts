@@ -1,84 +1,108 @@
-import { type SettledTour, settleTour } from "@lake-trail/core/awards";
+import { type MeasuredTour, type SettledTour, settleTour, tourStanding } from "@lake-trail/core/awards";
 import type { Lake } from "@lake-trail/core/lakes";
-import type { Measurement, Mode } from "@lake-trail/core/tracking";
-import { and, eq, exists, gt } from "drizzle-orm";
-import { lakeVersions, medals, sessions, tours } from "../db/schema";
+import type { Measurement } from "@lake-trail/core/tracking";
+import { eq, type SQL, sql } from "drizzle-orm";
+import { type MeasuredSession, readMeasurements } from "../db/measurements";
+import { queryRows } from "../db/raw-sql";
+import { medals, type RouteCoverage, tours } from "../db/schema";
 import { issueCertificate } from "./certificates";
 import { type Change, changeRecords } from "./change";
 import type { Context } from "./context";
 import { issueCoupons } from "./coupons";
 import { lakeWithRoute } from "./lakes";
-import type { Tour } from "./tours";
+import { kindOf, readTourCoverage, uniteCoverage } from "./tour-coverage";
+import { ownTour, type Tour } from "./tours";
 
-async function settle(
-  change: Change,
-  { lake, mode }: { lake: Lake; mode: Mode },
-  results: { measurement: Measurement }[],
-): Promise<SettledTour> {
-  const measurements = results.map(({ measurement }) => measurement);
+type Measurements = MeasuredTour["measurements"];
+
+/** Progress and medals follow from coverage alone. */
+const withoutTimelines = (parts: RouteCoverage[]): Measurements => parts.map((part) => ({ ...part, timeline: [] }));
+
+async function measuredTour(context: Context, lake: Lake, measurements: Measurements): Promise<MeasuredTour> {
   const earlierLakes = [];
   for (const version of new Set(measurements.map(({ routeVersion }) => routeVersion))) {
-    if (version !== null) earlierLakes.push(await lakeWithRoute(change, lake.id, version));
+    if (version !== null) earlierLakes.push(await lakeWithRoute(context, lake.id, version));
   }
-  const name = change.user.certificateName ?? change.user.displayName ?? "";
-  return settleTour({ lake, mode, name, measurements, earlierLakes });
+  return { lake, measurements, earlierLakes };
 }
 
-/**
- * Updates a tour's progress from all its sessions, and issues what its finished ones have earned. Awards are only ever
- * added. Even an abandoned tour completes: a second phone may have gone the whole way before it heard of that.
- */
-export async function settleAwards(change: Change, tour: Tour): Promise<void> {
-  const { db, user, revision } = change;
-  const all = await db
-    .select({ state: sessions.state, measurement: sessions.measurement })
-    .from(sessions)
-    .where(eq(sessions.tourId, tour.id));
-  const circuit = { lake: await lakeWithRoute(change, tour.lakeId), mode: tour.mode };
-  const progress = await settle(change, circuit, all);
-  const { coveredKm, movingSeconds } = progress;
-  const { routeVersion } = circuit.lake;
-  await db.update(tours).set({ routeVersion, coveredKm, movingSeconds, revision }).where(eq(tours.id, tour.id));
-
-  // Finished sessions earn no more than all do, so they are settled apart only when something may be due.
-  const finished = all.filter(({ state }) => state === "finished");
-  const held = await db.select({ id: medals.medalId }).from(medals).where(eq(medals.userId, user.id));
-  if (progress.completed || progress.medals.some(({ medal }) => !held.some(({ id }) => id === medal.id))) {
-    await issueAwards(
-      change,
-      tour,
-      finished.length === all.length ? progress : await settle(change, circuit, finished),
-    );
+async function readFinished({ db }: Change, tour: Tour): Promise<Measurement[]> {
+  const measurements = [];
+  for await (const page of readMeasurements(db, sql`tour_id = ${tour.id} and state = 'finished'`)) {
+    measurements.push(...page.map(({ measurement }) => measurement));
   }
-  await issueCoupons(change);
+  return measurements;
 }
 
-async function issueAwards(change: Change, tour: Tour, earned: SettledTour): Promise<void> {
+/** `gathered` and `own` are all that the tour's finished sessions covered. Awards are only ever added. */
+async function issueAwards(
+  change: Change,
+  { tour, lake }: { tour: Tour; lake: Lake },
+  gathered: RouteCoverage[],
+  own: Measurements,
+): Promise<void> {
   const { db, user, revision } = change;
-  const reached = earned.medals.map(({ medal, reachedAtMs }) => {
-    return {
-      userId: user.id,
-      medalId: medal.id,
-      lakeId: medal.lakeId,
-      tourId: tour.id,
-      awardedAtMs: reachedAtMs,
-      revision,
-    };
+  const name = user.certificateName ?? user.displayName ?? "";
+  const earnedBy = async (measurements: Measurements): Promise<SettledTour> =>
+    settleTour({ ...(await measuredTour(change, lake, measurements)), mode: tour.mode, name });
+
+  let earned = await earnedBy([...withoutTimelines(gathered), ...own]);
+  // A certificate has totals too. So all the sessions are read, but only this once.
+  if (earned.certificate && gathered.length) earned = await earnedBy(await readFinished(change, tour));
+  const reached = earned.medals.map(({ medal: { id: medalId, lakeId }, reachedAtMs: awardedAtMs }) => {
+    return { userId: user.id, medalId, lakeId, tourId: tour.id, awardedAtMs, revision };
   });
   if (reached.length) await db.insert(medals).values(reached).onConflictDoNothing();
   if (earned.certificate) await issueCertificate(change, tour.id, earned.certificate);
 }
 
-/** Settles the user's tours on any route imported since. Doing so for all users in the import would take minutes. */
+interface TourChange {
+  /** On its newest route. */
+  lake: Lake;
+  /** The session that was just stored, if any. */
+  session?: MeasuredSession;
+  addedSeconds?: number;
+}
+
+/**
+ * Updates a tour's progress from all its sessions, and issues what its finished ones have earned. Even an abandoned tour
+ * completes: a second phone may have gone the whole way before it heard of that.
+ */
+export async function evaluateTour(change: Change, tour: Tour, what: TourChange): Promise<void> {
+  const { lake, session, addedSeconds = 0 } = what;
+  const { final, closed, open } = await readTourCoverage(change.db, tour, session?.id ?? null);
+  const own = session ? [session.measurement] : [];
+  const all = withoutTimelines([...final, ...closed, ...open, ...own]);
+  const finalCoverage = session && kindOf(session) === "final" ? uniteCoverage([...final, ...own]) : final;
+  await change.db
+    .update(tours)
+    .set({
+      routeVersion: lake.routeVersion,
+      coveredKm: tourStanding(await measuredTour(change, lake, all)).coveredKm,
+      movingSeconds: Math.max(0, tour.movingSeconds + addedSeconds),
+      finalCoverage: finalCoverage === tour.finalCoverage ? undefined : finalCoverage,
+      revision: change.revision,
+    })
+    .where(eq(tours.id, tour.id));
+
+  // An open session earns nothing, but a new route may complete what the finished ones have covered.
+  const isOpen = session?.state !== "finished";
+  if (session && isOpen && tour.routeVersion === lake.routeVersion) return;
+  if (tour.status !== "completed") await issueAwards(change, { tour, lake }, [...final, ...closed], isOpen ? [] : own);
+  await issueCoupons(change);
+}
+
+/** Selects the ids of the user's tours whose lake has had a new route since they were evaluated. */
+export const toursOnOldRoutes = (userId: string): SQL => sql`
+  select id from tours where user_id = ${userId}
+  and exists (select from lake_versions where lake_id = tours.lake_id and route_version > tours.route_version)`;
+
+/** Evaluates the user's tours on any route imported since. Doing so for all users in the import would take minutes. */
 export async function carryProgressOver(context: Context, userId: string): Promise<void> {
-  const { db } = context;
-  const newerRoutes = db
-    .select({ lakeId: lakeVersions.lakeId })
-    .from(lakeVersions)
-    .where(and(eq(lakeVersions.lakeId, tours.lakeId), gt(lakeVersions.routeVersion, tours.routeVersion)));
-  const behind = await db
-    .select()
-    .from(tours)
-    .where(and(eq(tours.userId, userId), exists(newerRoutes)));
-  for (const tour of behind) await changeRecords(context, userId, (change) => settleAwards(change, tour));
+  for (const { id } of await queryRows<{ id: string }>(context.db, toursOnOldRoutes(userId))) {
+    await changeRecords(context, userId, async (change) => {
+      const tour = await ownTour(change, userId, id);
+      await evaluateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId) });
+    });
+  }
 }

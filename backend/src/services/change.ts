@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { users } from "../db/schema";
 import { existing } from "./accounts";
 import { type Context, inTransaction } from "./context";
@@ -20,5 +20,24 @@ export function changeRecords<T>(context: Context, userId: string, work: (change
       .returning();
     const user = existing(row);
     return work({ ...tx, user, revision: user.revision });
+  });
+}
+
+/**
+ * For a change that was worked out beforehand, outside any transaction. Resolves to null, having done nothing, if another
+ * process has changed the user's records since `revision`.
+ */
+export function changeRecordsAt<T>(
+  context: Context,
+  { id, revision }: Pick<Change["user"], "id" | "revision">,
+  work: (change: Change) => Promise<T>,
+): Promise<T | null> {
+  return inTransaction(context, async (tx) => {
+    const [user] = await tx.db
+      .update(users)
+      .set({ revision: revision + 1 })
+      .where(and(eq(users.id, id), eq(users.revision, revision)))
+      .returning();
+    return user ? work({ ...tx, user, revision: user.revision }) : null;
   });
 }

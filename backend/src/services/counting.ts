@@ -1,29 +1,36 @@
-import { byCountingOrder, distancePerDay, periodAt, PERIODS } from "@lake-trail/core/calendar";
-import { and, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
-import { type Board, sessionDays, sessions, tours } from "../db/schema";
-import { addUpDays, type BoardScope, setStandings } from "../db/standings";
+import {
+  byCountingOrder,
+  distancePerDay,
+  periodAt,
+  PERIODS,
+  type TimeSpan,
+  totalsBeyond,
+  withMovingTime,
+} from "@lake-trail/core/calendar";
+import type { Totals } from "@lake-trail/core/tracking";
+import { inArray, sql } from "drizzle-orm";
+import { readMeasurements } from "../db/measurements";
+import { type Board, tours } from "../db/schema";
+import { addUpDays, type BoardScope, replaceDays, type SessionDay, setStandings } from "../db/standings";
 import type { Change } from "./change";
+import type { Tour } from "./tours";
 
 /** A score counts hundredths of a kilometre. */
 export const METRES_PER_SCORE = 10;
 
-type Span = Pick<typeof sessions.$inferSelect, "timelineFromMs" | "timelineToMs">;
+/** As `byCountingOrder`. */
+const COUNTING_ORDER = sql`timeline_from_ms, (measurement->>'distanceM')::float8 desc, id`;
 
-/** The user's sessions that have movement between the earliest and the latest end of these spans. */
-function within({ user }: Change, spans: Span[]): SQL | undefined {
-  const ends = spans.flatMap((span) => [span.timelineFromMs, span.timelineToMs]).filter((end) => end !== null);
-  if (!ends.length) return sql`false`;
-  return and(
-    eq(sessions.userId, user.id),
-    lte(sessions.timelineFromMs, Math.max(...ends)),
-    gte(sessions.timelineToMs, Math.min(...ends)),
-  );
+interface TimedSession {
+  id: string;
+  tour: Pick<Tour, "id" | "lakeId" | "mode">;
+  timeline: Totals[];
 }
 
-/** Adds the user's days up anew for each board that these days count on. */
-async function updateStandings({ db, user }: Change, days: (typeof sessionDays.$inferSelect)[]): Promise<void> {
+/** Stores these sessions' days, and adds the user's days up anew for each board that this changes. */
+async function storeDays({ db, user }: Change, sessionIds: string[], days: SessionDay[]): Promise<void> {
   const scopes = new Map<Board, BoardScope>();
-  for (const { lakeId, mode: dayMode, reachedAtMs } of days) {
+  for (const { lakeId, mode: dayMode, reachedAtMs } of await replaceDays(db, sessionIds, days)) {
     for (const { key, firstDate, lastDate } of PERIODS.map((period) => periodAt(period, reachedAtMs))) {
       for (const mode of [dayMode, "all"] as const) {
         const board = `${lakeId} ${mode} ${key}` as const;
@@ -43,34 +50,53 @@ async function updateStandings({ db, user }: Change, days: (typeof sessionDays.$
   );
 }
 
-/**
- * Brings the leaderboard up to date after a session was measured; `spans` are its times before and after.
- * Shared time counts for the session begun first, whichever arrived first, so those that it overlaps are counted anew.
- */
-export async function recountDays(change: Change, sessionId: string, spans: Span[]): Promise<void> {
-  const { db, user } = change;
-  const { id, timelineFromMs, timelineToMs } = sessions;
-  const affected = await db.select({ id, timelineFromMs, timelineToMs }).from(sessions).where(within(change, spans));
-  const affectedIds = [sessionId, ...affected.map((session) => session.id)];
-  const neighbours = await db
-    .select({ id, measurement: sessions.measurement, lakeId: tours.lakeId, mode: tours.mode })
-    .from(sessions)
-    .innerJoin(tours, eq(tours.id, sessions.tourId))
-    .where(within(change, affected))
-    .orderBy(id);
-  neighbours.sort((a, b) => byCountingOrder(a.measurement.timeline, b.measurement.timeline));
+const comesBefore = (a: TimedSession, b: TimedSession): boolean =>
+  (byCountingOrder(a.timeline, b.timeline) || (a.id < b.id ? -1 : 1)) < 0;
 
-  const timelines = neighbours.map(({ measurement }) => measurement.timeline);
-  const days = neighbours.flatMap(({ id, lakeId, mode }, index) =>
-    (affectedIds.includes(id) ? distancePerDay(timelines[index], timelines.slice(0, index)) : []).map((day) => ({
-      ...day,
-      sessionId: id,
-      userId: user.id,
-      lakeId,
-      mode,
-    })),
-  );
-  const earlier = await db.delete(sessionDays).where(inArray(sessionDays.sessionId, affectedIds)).returning();
-  if (days.length) await db.insert(sessionDays).values(days);
-  await updateStandings(change, [...earlier, ...days]);
+/** A session, unless it never moved, among the user's others that reach into `span`, in counting order. */
+async function* withOverlapping(change: Change, own: TimedSession, span: TimeSpan): AsyncGenerator<TimedSession> {
+  const { db, user } = change;
+  const overlaps = sql`user_id = ${user.id} and id <> ${own.id}
+    and timeline_to_ms >= ${span.fromMs} and timeline_from_ms <= ${span.toMs}`;
+  let isWaiting = own.timeline.length > 0;
+  for await (const page of readMeasurements(db, overlaps, COUNTING_ORDER)) {
+    const isNamed = inArray(tours.id, [...new Set(page.map(({ tourId }) => tourId))]);
+    const named = await db.select({ id: tours.id, lakeId: tours.lakeId, mode: tours.mode }).from(tours).where(isNamed);
+    for (const { id, tourId, measurement } of page) {
+      const other = { id, tour: named.find((tour) => tour.id === tourId)!, timeline: measurement.timeline };
+      if (isWaiting && comesBefore(own, other)) {
+        isWaiting = false;
+        yield own;
+      }
+      yield other;
+    }
+  }
+  if (isWaiting) yield own;
+}
+
+/**
+ * Brings the leaderboard up to date for a session whose timeline was `before`, and returns the moving time that its tour
+ * gains. Shared time counts for the session begun first, whichever arrived first, so those begun later are counted anew.
+ */
+export async function recountDays(change: Change, own: TimedSession, before: Totals[]): Promise<number> {
+  const ends = [before, own.timeline].flatMap((timeline) => (timeline.length ? [timeline[0], timeline.at(-1)!] : []));
+  if (!ends.length) return 0;
+  const times = ends.map(({ timeMs }) => timeMs);
+  const span = { fromMs: Math.min(...times), toMs: Math.max(...times) };
+
+  const [recountedIds, days]: [string[], SessionDay[]] = [[own.id], []];
+  let [taken, takenInTour]: TimeSpan[][] = [[], []];
+  let previous: Totals[] = [];
+  for await (const session of withOverlapping(change, own, span)) {
+    const { id: sessionId, tour, timeline } = session;
+    taken = withMovingTime(taken, previous).filter(({ toMs }) => toMs > timeline[0].timeMs);
+    previous = timeline;
+    if (session !== own && tour.id === own.tour.id) takenInTour = withMovingTime(takenInTour, timeline);
+    if (timeline[0].timeMs < span.fromMs) continue;
+    const owner = { sessionId, userId: change.user.id, lakeId: tour.lakeId, mode: tour.mode };
+    recountedIds.push(sessionId);
+    days.push(...distancePerDay(timeline, taken).map((day) => ({ ...owner, ...day })));
+  }
+  await storeDays(change, recountedIds, days);
+  return totalsBeyond(own.timeline, takenInTour).movingSeconds - totalsBeyond(before, takenInTour).movingSeconds;
 }

@@ -1,47 +1,136 @@
-import { MAX_POINTS_PER_SESSION, type TrackPoint } from "@lake-trail/core/contracts";
+import { MAX_POINTS_PER_SESSION, Refusal, type TrackPoint } from "@lake-trail/core/contracts";
 import { type Lake, routeOf } from "@lake-trail/core/lakes";
 import { progressOf } from "@lake-trail/core/progress";
-import { createTracker, type Measurement, type Mode, type Pause, segmentAt } from "@lake-trail/core/tracking";
+import {
+  createTracker,
+  type Measurement,
+  type Pause,
+  segmentAt,
+  type Tracker,
+  TRACKER_VERSION,
+  type TrackerCheckpoint,
+} from "@lake-trail/core/tracking";
 import { setImmediate as otherRequests } from "node:timers/promises";
-import { readLake } from "../db/lakes";
+import type { ResumePoint, sessions } from "../db/schema";
 import { readPoints } from "../db/tracks";
 import type { Context } from "./context";
 import { lakeWithRoute } from "./lakes";
 import type { Tour } from "./tours";
 
 /** A few milliseconds of work. */
-const POINTS_PER_TURN = 500;
+const POINTS_PER_SLICE = 500;
 
-async function measureOn(lake: Lake, mode: Mode, points: TrackPoint[], pauses: Pause[]): Promise<Measurement> {
-  const tracker = createTracker({ mode, route: routeOf(lake) });
-  for (const [index, { timeMs, lat, lon, accuracyM, speedMps }] of points.entries()) {
-    if (index % POINTS_PER_TURN === 0) await otherRequests();
+/** A session's points: those stored below `nextSeq`, but for any after `cutAtMs`, and then `added`. */
+export interface Track extends Pick<typeof sessions.$inferSelect, "id" | "nextSeq" | "pauses" | "resumePoint"> {
+  added: TrackPoint[];
+  cutAtMs: number | null;
+  /** The route that the phone showed. */
+  routeVersion?: number | null;
+}
+
+export interface MeasuredTrack {
+  measurement: Measurement;
+  hasMockedFixes: boolean;
+  /** How many points had been measured before and were measured again. */
+  repeatedPoints: number;
+  /** Costs a copy of the tracker's state, so only an open session asks for it. */
+  resumePoint(): ResumePoint;
+}
+
+const START = { nextSeq: 0, pointCount: 0, latestFixMs: -1, hasMockedFixes: false, checkpoints: [] };
+
+function unlessNotFound(error: unknown): undefined {
+  if (!(error instanceof Refusal && error.code === "not_found")) throw error;
+}
+
+/** The newest route, and the older one that the phone showed, if the server has it. */
+async function routesFor(context: Context, newest: Lake, shownVersion?: number | null): Promise<Lake[]> {
+  const isOlder = shownVersion && shownVersion < newest.routeVersion;
+  const shown = isOlder && (await lakeWithRoute(context, newest.id, shownVersion).catch(unlessNotFound));
+  return shown ? [newest, shown] : [newest];
+}
+
+/** Only what the pauses say about the time up to `latestFixMs` matters to the fixes so far. */
+function conditionsOf({ production }: Context, lakes: Lake[], pauses: Pause[], latestFixMs: number): string {
+  const past = pauses
+    .filter(({ fromMs }) => fromMs < latestFixMs)
+    .map(({ fromMs, toMs }) => [fromMs, toMs !== null && toMs <= latestFixMs ? toMs : null]);
+  return JSON.stringify([TRACKER_VERSION, production, lakes.map(({ routeVersion }) => routeVersion), past]);
+}
+
+async function pointsFrom({ db }: Context, track: Track, fromSeq: number): Promise<TrackPoint[]> {
+  const stored = fromSeq < track.nextSeq ? await readPoints(db, track.id, fromSeq, MAX_POINTS_PER_SESSION) : [];
+  const kept = stored.filter(({ timeMs }) => timeMs <= (track.cutAtMs ?? Infinity));
+  return kept.concat(track.added).sort((a, b) => a.timeMs - b.timeMs);
+}
+
+/** Goes on from the resume point, unless a late fix, a cut, a changed pause or a new route or tracker has outdated it. */
+async function pointsToMeasure(
+  context: Context,
+  track: Track,
+  lakes: Lake[],
+): Promise<{ from: Omit<ResumePoint, "conditions">; points: TrackPoint[] }> {
+  const from = track.resumePoint;
+  if (from && from.conditions === conditionsOf(context, lakes, track.pauses, from.latestFixMs)) {
+    const points = await pointsFrom(context, track, from.nextSeq);
+    const firstChangeMs = Math.min(points[0]?.timeMs ?? Infinity, track.cutAtMs ?? Infinity);
+    if (firstChangeMs >= from.latestFixMs) return { from, points };
+  }
+  return { from: START, points: await pointsFrom(context, track, 0) };
+}
+
+/** One that needs no earlier ones. No figure depends on the path, which is most of the log. */
+function wholeCheckpoint(tracker: Tracker): TrackerCheckpoint {
+  const logFrom = { path: 0, coverage: 0, timeline: 0, holes: 0, drives: 0 };
+  return { ...tracker.checkpoint(), log: { ...tracker.log, path: [] }, logFrom };
+}
+
+async function pushAll(tracker: Tracker, points: TrackPoint[], pauses: Pause[]): Promise<void> {
+  for (let index = 0; index < points.length; index++) {
+    if (index % POINTS_PER_SLICE === POINTS_PER_SLICE - 1) await otherRequests();
+    const { timeMs, lat, lon, accuracyM, speedMps } = points[index];
     const segment = segmentAt(timeMs, pauses);
     if (segment !== null) tracker.push({ timeMs, lat, lon, accuracyM, speedMps, segment });
   }
-  const { trackerVersion, routeVersion, distanceM, movingSeconds, coverage, timeline } = tracker.measure();
-  return { trackerVersion, routeVersion, distanceM, movingSeconds, coverage, timeline };
 }
 
 /**
- * On the newest route, or on the older one that the phone showed if the track covers more of that. Call it outside a
- * transaction: a long day's track takes a while, and other requests are served in between.
+ * On the newest route, or on the older one that the phone showed if the track covers more of that. In production, mocked
+ * fixes are as good as none. Call it outside a transaction: a long track takes a while, and others are served in between.
  */
 export async function measureTrack(
   context: Context,
-  { lakeId, mode }: Tour,
-  sessionId: string,
-  { pauses, routeVersion }: { pauses: Pause[]; routeVersion?: number | null },
-): Promise<Measurement> {
-  const points = await readPoints(context.db, sessionId, 0, MAX_POINTS_PER_SESSION);
-  points.sort((a, b) => a.timeMs - b.timeMs);
-  const newest = await lakeWithRoute(context, lakeId);
-  const onNewest = await measureOn(newest, mode, points, pauses);
+  { lake, mode }: { lake: Lake; mode: Tour["mode"] },
+  track: Track,
+): Promise<MeasuredTrack> {
+  const lakes = await routesFor(context, lake, track.routeVersion);
+  const { from, points } = await pointsToMeasure(context, track, lakes);
+  const trusted = context.production ? points.filter(({ mocked }) => !mocked) : points;
+  const hasMockedFixes = from.hasMockedFixes || trusted.length < points.length;
 
-  const shown =
-    routeVersion && routeVersion < newest.routeVersion && (await readLake(context.db, lakeId, routeVersion));
-  if (!shown) return onNewest;
-  const onShown = await measureOn(shown, mode, points, pauses);
-  const isBetter = progressOf(shown, onShown.coverage).coveredKm > progressOf(newest, onNewest.coverage).coveredKm;
-  return isBetter ? onShown : onNewest;
+  const trackers = lakes.map((one, at) => {
+    return createTracker({ mode, route: routeOf(one) }, from.checkpoints.slice(at, at + 1));
+  });
+  for (const tracker of trackers) await pushAll(tracker, trusted, track.pauses);
+  const [onNewest, onShown] = trackers.map((tracker): Measurement => {
+    const { path: _, ...measurement } = tracker.measure();
+    return measurement;
+  });
+  const coversMore =
+    onShown && progressOf(lakes[1], onShown.coverage).coveredKm > progressOf(lake, onNewest.coverage).coveredKm;
+
+  const latestFixMs = points.at(-1)?.timeMs ?? from.latestFixMs;
+  return {
+    measurement: coversMore ? onShown : onNewest,
+    hasMockedFixes,
+    repeatedPoints: (track.resumePoint?.pointCount ?? 0) - from.pointCount,
+    resumePoint: () => ({
+      nextSeq: (track.added.at(-1)?.seq ?? track.nextSeq - 1) + 1,
+      pointCount: from.pointCount + points.length,
+      latestFixMs,
+      hasMockedFixes,
+      conditions: conditionsOf(context, lakes, track.pauses, latestFixMs),
+      checkpoints: trackers.map(wholeCheckpoint),
+    }),
+  };
 }

@@ -1,11 +1,13 @@
 import { couponStatusAt } from "@lake-trail/core/awards";
 import { type Coupon, type PullReply, SESSIONS_PER_PULL, type SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, getTableColumns, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
-import { certificates, coupons, discardedSessions, medals, mergedTours, sessions, tours, users } from "../db/schema";
+import { eq, type SQL, sql } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import { pagesOf, storedBytes } from "../db/measurements";
+import { columnsOf, jsonRows, queryRows } from "../db/raw-sql";
+import { certificates, coupons, discardedSessions, medals, sessions, tours } from "../db/schema";
 import { existing } from "./accounts";
 import type { Context } from "./context";
-import { cursorFor, revisionAt } from "./cursors";
+import { nextCursor, revisionAt } from "./cursors";
 
 export const VERIFY_PATH = "/verify";
 
@@ -18,83 +20,99 @@ export function couponAt(row: typeof coupons.$inferSelect, nowMs: number): Coupo
   return { ...row, status: couponStatusAt(row, nowMs) };
 }
 
-/** It adds the tours that the other records name, so that a phone can always store them. */
+type Row<Table extends PgTable> = Table["$inferSelect"];
+
+interface RecordRows {
+  tours: (Row<typeof tours> & { mergedIds: string[] })[];
+  sessions?: Row<typeof sessions>[];
+  discardedSessionIds?: Row<typeof discardedSessions>[];
+  medals?: Row<typeof medals>[];
+  certificates?: Row<typeof certificates>[];
+  coupons?: Row<typeof coupons>[];
+}
+
+const selectFrom = <Table extends PgTable>(table: Table, ...without: (keyof Row<Table>)[]): SQL =>
+  sql`select ${columnsOf(table, ...without)} from ${table}`;
+
+const SELECT_TOURS = sql`select ${columnsOf(tours, "finalCoverage")},
+  array(select id from merged_tours where tour_id = tours.id) as "mergedIds" from tours`;
+
+const OTHER_KINDS = [
+  { kind: "sessions", select: selectFrom(sessions, "resumePoint"), namesTours: true },
+  { kind: "medals", select: selectFrom(medals), namesTours: true },
+  { kind: "certificates", select: selectFrom(certificates), namesTours: true },
+  { kind: "coupons", select: selectFrom(coupons), namesTours: false },
+  { kind: "discardedSessionIds", select: selectFrom(discardedSessions), namesTours: false },
+] as const;
+
+/** In one statement. It adds the tours that the other records name, so that a phone can always store them. */
 export async function loadRecords(context: Context, userId: string, selection: Selection): Promise<SyncRecords> {
-  const { db } = context;
-  const owned = (table: { userId: PgColumn }, condition: SQL | undefined): SQL | undefined =>
-    and(eq(table.userId, userId), condition);
-
-  const sessionRows = selection.sessions
-    ? await db.select().from(sessions).where(owned(sessions, selection.sessions))
-    : [];
-  const discarded = selection.discardedSessionIds
-    ? await db.select().from(discardedSessions).where(owned(discardedSessions, selection.discardedSessionIds))
-    : [];
-  const medalRows = selection.medals ? await db.select().from(medals).where(owned(medals, selection.medals)) : [];
-  const certificateRows = selection.certificates
-    ? await db.select().from(certificates).where(owned(certificates, selection.certificates))
-    : [];
-  const couponRows = selection.coupons ? await db.select().from(coupons).where(owned(coupons, selection.coupons)) : [];
-
-  const namedTours = [...sessionRows, ...medalRows, ...certificateRows].map(({ tourId }) => tourId);
-  const mergedIds = db.select({ id: mergedTours.id }).from(mergedTours).where(eq(mergedTours.tourId, tours.id));
-  const tourRows = await db
-    .select({ ...getTableColumns(tours), mergedIds: sql<string[]>`to_json(array${mergedIds})` })
-    .from(tours)
-    .where(owned(tours, or(selection.tours, inArray(tours.id, [...new Set(namedTours)]))));
-
-  return {
-    tours: tourRows,
-    sessions: sessionRows,
-    discardedSessionIds: discarded.map(({ id }) => id),
-    medals: medalRows,
-    certificates: certificateRows.map((row) => ({
-      ...row,
-      verifyUrl: `${context.publicUrl()}${VERIFY_PATH}/${row.token}`,
+  const named = (kind: string): SQL => sql.raw(`"${kind}Rows"`);
+  const wanted = OTHER_KINDS.filter(({ kind }) => selection[kind]);
+  const tourIds = [
+    sql`select id from tours where user_id = ${userId} and ${selection.tours ?? sql`false`}`,
+    ...wanted.filter(({ namesTours }) => namesTours).map(({ kind }) => sql`select "tourId" from ${named(kind)}`),
+  ];
+  const parts = [
+    ...wanted.map(({ kind, select }) => ({
+      kind,
+      rows: sql`${select} where user_id = ${userId} and ${selection[kind]}`,
     })),
-    coupons: couponRows.map((row) => couponAt(row, context.now())),
+    { kind: "tours", rows: sql`${SELECT_TOURS} where id = any(array(${sql.join(tourIds, sql` union `)}))` },
+  ];
+  const definitions = parts.map(({ kind, rows }) => sql`${named(kind)} as (${rows})`);
+  const lists = parts.map(({ kind }) => sql`${jsonRows(sql`table ${named(kind)}`)} as ${sql.identifier(kind)}`);
+  const statement = sql`with ${sql.join(definitions, sql`, `)} select ${sql.join(lists, sql`, `)}`;
+  const [rows] = await queryRows<RecordRows>(context.db, statement);
+
+  const verifyAt = `${context.publicUrl()}${VERIFY_PATH}`;
+  return {
+    tours: rows.tours.map((row) => ({ ...row, movingSeconds: Math.round(row.movingSeconds) })),
+    sessions: rows.sessions ?? [],
+    discardedSessionIds: rows.discardedSessionIds?.map(({ id }) => id) ?? [],
+    medals: rows.medals ?? [],
+    certificates: rows.certificates?.map((row) => ({ ...row, verifyUrl: `${verifyAt}/${row.token}` })) ?? [],
+    coupons: rows.coupons?.map((row) => couponAt(row, context.now())) ?? [],
   };
 }
 
 /** A session with all that it may have earned. */
-export function sessionRecords(
-  context: Context,
-  userId: string,
-  session: { id: string; tourId: string },
-): Promise<SyncRecords> {
-  return loadRecords(context, userId, {
-    sessions: eq(sessions.id, session.id),
+export async function sessionRecords(context: Context, session: Row<typeof sessions>): Promise<SyncRecords> {
+  const records = await loadRecords(context, session.userId, {
+    tours: eq(tours.id, session.tourId),
     certificates: eq(certificates.tourId, session.tourId),
     medals: ALL,
     coupons: ALL,
   });
+  return { ...records, sessions: [session] };
+}
+
+/** The revision at which the page after `since` ends, and the user's newest. */
+async function endOfPage({ db }: Context, userId: string, since: number): Promise<{ until: number; newest: number }> {
+  const next = sql`select revision, ${storedBytes} as bytes from sessions
+    where user_id = ${userId} and revision > ${since} order by revision limit ${SESSIONS_PER_PULL + 1}`;
+  const [user] = await queryRows<{ newest: number; next: { revision: number; bytes: number }[] }>(
+    db,
+    sql`select revision as newest, ${jsonRows(next)} as next from users where id = ${userId}`,
+  );
+  const { newest } = existing(user);
+  const [page = []] = pagesOf(user.next.slice(0, SESSIONS_PER_PULL));
+  return { newest, until: page.length < user.next.length ? page[page.length - 1].revision : newest };
 }
 
 /** A page is a range of revisions. A row that changes meanwhile gets a later one, and so comes with a later page. */
 export async function pull(context: Context, userId: string, cursor: number): Promise<PullReply> {
-  const { db } = context;
   const since = await revisionAt(context, userId, cursor);
-  const [user] = await db.select({ revision: users.revision }).from(users).where(eq(users.id, userId));
-  const newest = existing(user).revision;
-
-  const [lastOfPage] = await db
-    .select({ revision: sessions.revision })
-    .from(sessions)
-    .where(and(eq(sessions.userId, userId), gt(sessions.revision, since), lte(sessions.revision, newest)))
-    .orderBy(sessions.revision)
-    .offset(SESSIONS_PER_PULL - 1)
-    .limit(1);
-  const until = lastOfPage?.revision ?? newest;
-  const onPage = ({ revision }: { revision: PgColumn }): SQL | undefined =>
-    and(gt(revision, since), lte(revision, until));
-
+  const { until, newest } = await endOfPage(context, userId, since);
+  const onPage = sql`revision > ${since} and revision <= ${until}`;
   const records = await loadRecords(context, userId, {
-    tours: onPage(tours),
-    sessions: onPage(sessions),
-    discardedSessionIds: onPage(discardedSessions),
-    medals: onPage(medals),
-    certificates: onPage(certificates),
-    coupons: onPage(coupons),
+    tours: onPage,
+    sessions: onPage,
+    discardedSessionIds: onPage,
+    medals: onPage,
+    certificates: onPage,
+    coupons: onPage,
   });
-  return { records, cursor: until === since ? cursor : await cursorFor(context, userId, until), more: until < newest };
+  const next = until === since ? cursor : await nextCursor(context, userId, cursor, until);
+  return { records, cursor: next, more: until < newest };
 }

@@ -1,23 +1,37 @@
-import { MAX_POINTS_PER_REQUEST, Refusal, type SyncRecords, type TrackPage } from "@lake-trail/core/contracts";
+import {
+  MAX_POINTS_PER_REQUEST,
+  type NotCounted,
+  Refusal,
+  type SessionUpload,
+  type SyncRecords,
+  type TrackPage,
+} from "@lake-trail/core/contracts";
+import type { Lake } from "@lake-trail/core/lakes";
+import { measureFixes } from "@lake-trail/core/tracking";
 import { eq } from "drizzle-orm";
-import { discardedSessions, sessions, tours } from "../db/schema";
+import { incomingValues } from "../db/raw-sql";
+import { discardedSessions, sessions, tours, users } from "../db/schema";
 import { lastPointTimeMs, readPoints } from "../db/tracks";
-import { settleAwards } from "./awards";
-import { type Change, changeRecords } from "./change";
+import { existing } from "./accounts";
+import { evaluateTour } from "./awards";
+import { type Change, changeRecords, changeRecordsAt } from "./change";
 import type { Context } from "./context";
 import { recountDays } from "./counting";
-import { measureTrack } from "./measuring";
+import { claimTime, earnableCoverage } from "./earned-time";
+import { lakeWithRoute } from "./lakes";
+import { type MeasuredTrack, measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
 import { ownTour, type Tour } from "./tours";
+import { chargeAllowance } from "./upload-allowance";
 
 export type Session = typeof sessions.$inferSelect;
 
-type Header = Pick<Session, "state" | "final" | "endedAtMs" | "pauses"> & { routeVersion?: number | null };
+const MOCKED: NotCounted = { code: "mocked_fixes", message: "Mocked fixes earn no rank or award, and were left out." };
 
-const noSuchSession = (): Refusal => new Refusal("not_found", "You have no session with this id.");
+export const noSuchSession = (): Refusal => new Refusal("not_found", "You have no session with this id.");
 
 /** Another user's is refused. */
-export async function findSession({ db }: Context, userId: string, id: string): Promise<Session | undefined> {
+async function findSession({ db }: Context, userId: string, id: string): Promise<Session | undefined> {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, id));
   if (session && session.userId !== userId) throw noSuchSession();
   return session;
@@ -29,51 +43,81 @@ async function ownSession(context: Context, userId: string, id: string): Promise
   return session;
 }
 
-/**
- * Measures a session and stores its header, its result and all that follows from it, in one transaction. Returns false,
- * having stored nothing, if another request changed the session meanwhile.
- */
-export async function settleSession(context: Context, tour: Tour, session: Session, header: Header): Promise<boolean> {
-  const measurement = await measureTrack(context, tour, session.id, header);
-  const { state, final, endedAtMs, pauses } = header;
-  const span = {
-    timelineFromMs: measurement.timeline.at(0)?.timeMs ?? null,
-    timelineToMs: measurement.timeline.at(-1)?.timeMs ?? null,
+/** For the change that follows the user's present revision. Until its points are all there, it is open and unmeasured. */
+export function newSession(user: { id: string; revision: number }, upload: SessionUpload): Session {
+  const { id, tour, startedAtMs, pauses } = upload;
+  const { path: _, ...measurement } = measureFixes([], { mode: tour.mode });
+  return {
+    ...{ id, userId: user.id, tourId: tour.id, revision: user.revision + 1 },
+    ...{ state: "paused", final: false, startedAtMs, endedAtMs: null, pauses, pointCount: 0, nextSeq: 0, days: [] },
+    ...{ measurement, measured: false, resumePoint: null, notCounted: null, timelineFromMs: null, timelineToMs: null },
   };
-  return changeRecords(context, session.userId, async (change) => {
-    const now = await findSession(change, session.userId, session.id);
-    if (!now || now.final || now.nextSeq !== session.nextSeq || now.pointCount !== session.pointCount) return false;
-    await change.db
-      .update(sessions)
-      .set({ state, final, endedAtMs, pauses, ...span, measurement, revision: change.revision })
-      .where(eq(sessions.id, session.id));
-    await recountDays(change, session.id, [now, span]);
-    await settleAwards(change, tour);
-    return true;
+}
+
+const INCOMING = incomingValues(sessions, "id");
+
+/** Refuses an id that another user has taken since it was looked up. */
+export async function putSession({ db }: Change, session: Session): Promise<Session> {
+  const written = await db
+    .insert(sessions)
+    .values(session)
+    .onConflictDoUpdate({ target: sessions.id, set: INCOMING, setWhere: eq(sessions.userId, session.userId) })
+    .returning({ id: sessions.id });
+  if (!written.length) throw noSuchSession();
+  return session;
+}
+
+/** Stores a session, which still has its measurement from before, with a new result and all that follows from that. */
+export async function storeResult(
+  change: Change,
+  { tour, lake }: { tour: Tour; lake: Lake },
+  before: Session,
+  result: MeasuredTrack,
+): Promise<Session> {
+  const { timeline } = result.measurement;
+  const { coverage, notCounted } = await earnableCoverage(change, tour.id, result.measurement.coverage);
+  const session = await putSession(change, {
+    ...before,
+    measurement: { ...result.measurement, coverage },
+    measured: true,
+    resumePoint: before.final ? null : result.resumePoint(),
+    notCounted: result.hasMockedFixes ? MOCKED : notCounted,
+    timelineFromMs: timeline.at(0)?.timeMs ?? null,
+    timelineToMs: timeline.at(-1)?.timeMs ?? null,
+    revision: change.revision,
   });
+  if (session.state === "finished") await claimTime(change, tour.id, coverage);
+  const addedSeconds = await recountDays(change, { id: session.id, tour, timeline }, before.measurement.timeline);
+  await evaluateTour(change, tour, { lake, session, addedSeconds });
+  return session;
 }
 
 export async function closeSession(context: Context, userId: string, id: string): Promise<SyncRecords> {
   for (;;) {
-    const { session, tour } = await changeRecords(context, userId, async (change) => {
-      const session = await ownSession(change, userId, id);
-      return { session, tour: await ownTour(change, session.tourId) };
-    });
-    if (session.state === "finished") return sessionRecords(context, userId, session);
+    const [user] = await context.db.select().from(users).where(eq(users.id, userId));
+    const session = await ownSession(context, userId, id);
+    if (session.state === "finished") return sessionRecords(context, session);
+
+    const tour = await ownTour(context, userId, session.tourId);
+    const lake = await lakeWithRoute(context, tour.lakeId);
+    const track = { ...session, added: [], cutAtMs: null, routeVersion: session.measurement.routeVersion };
+    const result = await measureTrack(context, { lake, mode: tour.mode }, track);
     const endedAtMs = (await lastPointTimeMs(context.db, id)) ?? session.startedAtMs;
-    const asMeasured = { pauses: session.pauses, routeVersion: session.measurement.routeVersion };
-    await settleSession(context, tour, session, { state: "finished", final: false, endedAtMs, ...asMeasured });
+    await changeRecordsAt(context, existing(user), async (change) => {
+      // Never refused, but charged: reopening and closing in turn could otherwise have a track measured without end.
+      await chargeAllowance(change, result.repeatedPoints);
+      await storeResult(change, { tour, lake }, { ...session, state: "finished", endedAtMs }, result);
+    });
   }
 }
 
-async function deleteSession(change: Change, session: Session): Promise<void> {
-  if (session.final) throw new Refusal("session_conflict", "A finished session cannot be discarded.");
-  const isThis = eq(sessions.id, session.id);
+async function deleteSession(change: Change, { id, userId, tourId, final, measurement }: Session): Promise<void> {
+  if (final) throw new Refusal("session_conflict", "A finished session cannot be discarded.");
+  const tour = await ownTour(change, userId, tourId);
   // First it is counted as one that never moved, while its days are still there to be taken off their boards.
-  await change.db.update(sessions).set({ timelineFromMs: null, timelineToMs: null }).where(isThis);
-  await recountDays(change, session.id, [session]);
-  await change.db.delete(sessions).where(isThis);
-  await settleAwards(change, await ownTour(change, session.tourId));
+  const addedSeconds = await recountDays(change, { id, tour, timeline: [] }, measurement.timeline);
+  await change.db.delete(sessions).where(eq(sessions.id, id));
+  await evaluateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId), addedSeconds });
 }
 
 export function discardSession(context: Context, userId: string, id: string): Promise<SyncRecords> {

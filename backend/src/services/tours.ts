@@ -1,5 +1,5 @@
 import { Refusal, type SessionUpload, type SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { mergedTours, tours } from "../db/schema";
 import { type Change, changeRecords } from "./change";
 import type { Context } from "./context";
@@ -7,27 +7,24 @@ import { loadRecords } from "./records";
 
 export type Tour = typeof tours.$inferSelect;
 
-const noSuchTour = (): Refusal => new Refusal("not_found", "You have no tour with this id.");
+export const noSuchTour = (): Refusal => new Refusal("not_found", "You have no tour with this id.");
 
-/** The tour that an id stands for, after any merge. Another user's is refused. */
-export async function findTour({ db, user }: Change, id: string): Promise<Tour | undefined> {
-  const survivor = db.select({ id: mergedTours.tourId }).from(mergedTours).where(eq(mergedTours.id, id));
-  const [tour] = await db
-    .select()
-    .from(tours)
-    .where(eq(tours.id, sql`coalesce(${survivor}, ${id})`));
-  if (tour && tour.userId !== user.id) throw noSuchTour();
-  return tour;
-}
+/** Picks the tour that an id stands for, after any merge. */
+export const isTourNamed = (id: string): SQL =>
+  eq(tours.id, sql`coalesce((select tour_id from ${mergedTours} where id = ${id}), ${id})`);
 
-export async function ownTour(change: Change, id: string): Promise<Tour> {
-  const tour = await findTour(change, id);
-  if (!tour) throw noSuchTour();
+export async function ownTour({ db }: Context, userId: string, id: string): Promise<Tour> {
+  const [tour] = await db.select().from(tours).where(isTourNamed(id));
+  if (tour?.userId !== userId) throw noSuchTour();
   return tour;
 }
 
 /** Adds a tour that a phone has started, or merges it into the one that is active for its lake and mode. */
-export async function addTour({ db, user, revision }: Change, sent: SessionUpload["tour"]): Promise<Tour> {
+export async function addTour(
+  { db, user, revision }: Change,
+  sent: SessionUpload["tour"],
+  routeVersion: number,
+): Promise<Tour> {
   const { id, lakeId, mode, startedAtMs, abandoned } = sent;
   const isRival = and(eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active"));
   const [survivor] = abandoned
@@ -44,7 +41,7 @@ export async function addTour({ db, user, revision }: Change, sent: SessionUploa
   const status = abandoned ? "abandoned" : "active";
   const [tour] = await db
     .insert(tours)
-    .values({ id, userId: user.id, lakeId, mode, status, startedAtMs, revision })
+    .values({ id, userId: user.id, lakeId, mode, status, startedAtMs, routeVersion, finalCoverage: [], revision })
     .returning();
   return tour;
 }
@@ -57,7 +54,7 @@ export async function markAbandoned({ db, revision }: Change, tour: Tour): Promi
 
 export function abandonTour(context: Context, userId: string, id: string): Promise<SyncRecords> {
   return changeRecords(context, userId, async (change) => {
-    const tour = await ownTour(change, id);
+    const tour = await ownTour(change, userId, id);
     await markAbandoned(change, tour);
     return loadRecords(change, userId, { tours: eq(tours.id, tour.id) });
   });

@@ -1,36 +1,83 @@
-import { Refusal, type SessionUpload, takePoints, type UploadReply } from "@lake-trail/core/contracts";
-import { measureFixes } from "@lake-trail/core/tracking";
-import { and, eq } from "drizzle-orm";
+// An upload is read, checked and measured outside any transaction, and then stored in one. Within a process a user's calls
+// take turns; if another process has changed the user's records meanwhile, the upload starts over.
+import { budapestDayNumber } from "@lake-trail/core/calendar";
+import {
+  type PointsHeld,
+  Refusal,
+  type SessionUpload,
+  takePoints,
+  type TrackPoint,
+  type UploadReply,
+} from "@lake-trail/core/contracts";
+import { eq, sql } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
+import { columnsOf, jsonRow, queryRows } from "../db/raw-sql";
 import { discardedSessions, sessions, tours } from "../db/schema";
-import { appendPoints, deletePointsAfter, readPoints } from "../db/tracks";
+import { appendPoints, countPointsAfter, deletePointsAfter, readPoints } from "../db/tracks";
+import { existing } from "./accounts";
+import { carryProgressOver, toursOnOldRoutes } from "./awards";
 import { notePrintedCertificate } from "./certificates";
-import { type Change, changeRecords } from "./change";
+import { type Change, changeRecords, changeRecordsAt } from "./change";
 import type { Context } from "./context";
+import { lakeWithRoute } from "./lakes";
+import { measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
-import { findSession, type Session, settleSession } from "./sessions";
-import { addTour, findTour, markAbandoned, ownTour, type Tour } from "./tours";
+import { newSession, noSuchSession, putSession, type Session, storeResult } from "./sessions";
+import { addTour, isTourNamed, markAbandoned, noSuchTour, ownTour, type Tour } from "./tours";
+import { chargeAllowance, checkAllowance, pointsToday } from "./upload-allowance";
 
-/** Until its points are all there, a session is an open one with nothing measured. */
-async function addSession({ db, user, revision }: Change, upload: SessionUpload, tour: Tour): Promise<Session> {
-  const { id, startedAtMs, pauses } = upload;
-  const measurement = measureFixes([], { mode: tour.mode });
-  const [session] = await db
-    .insert(sessions)
-    .values({ id, userId: user.id, tourId: tour.id, state: "paused", startedAtMs, pauses, measurement, revision })
-    .returning();
-  return session;
+/** All that the server holds of what an upload names. */
+interface Held {
+  user: Pick<Change["user"], "id" | "displayName" | "revision">;
+  session: Session | null;
+  tour: Tour | null;
+  isDiscarded: boolean;
+  hasToursOnOldRoutes: boolean;
+  newestRoute: number;
+  usedPoints: number;
 }
 
-async function storePoints({ db, now }: Change, session: Session, upload: SessionUpload): Promise<Session> {
+const SESSION_COLUMNS = columnsOf(sessions);
+const TOUR_COLUMNS = columnsOf(tours);
+
+/** In one statement, so that its parts are of one moment. Other users' ids are refused. */
+async function readHeld(context: Context, userId: string, { id, tour: sent }: SessionUpload): Promise<Held> {
+  const [held] = await queryRows<Held>(
+    context.db,
+    sql`select ${jsonRow(sql`select id, display_name as "displayName", revision from users where id = ${userId}`)} as user,
+      ${jsonRow(sql`select ${SESSION_COLUMNS} from sessions where id = ${id}`)} as session,
+      ${jsonRow(sql`select ${TOUR_COLUMNS} from tours where ${isTourNamed(sent.id)}`)} as tour,
+      exists (select from discarded_sessions where user_id = ${userId} and id = ${id}) as "isDiscarded",
+      exists (${toursOnOldRoutes(userId)}) as "hasToursOnOldRoutes",
+      (select max(route_version) from lake_versions where lake_id = ${sent.lakeId}) as "newestRoute",
+      ${pointsToday(context, userId)} as "usedPoints"`,
+  );
+  existing(held.user ?? undefined);
+  const { session, tour } = held;
+  if (tour && tour.userId !== userId) throw noSuchTour();
+  if (session && session.userId !== userId) throw noSuchSession();
+  return session && session.tourId !== tour?.id
+    ? { ...held, tour: await ownTour(context, userId, session.tourId) }
+    : held;
+}
+
+/** What an upload does to a session's points. */
+interface PointChanges {
+  after: PointsHeld;
+  added: TrackPoint[];
+  cutCount: number;
+}
+
+async function pointChanges({ db, now }: Context, session: Session, upload: SessionUpload): Promise<PointChanges> {
   const { id, nextSeq } = session;
+  const { cutAtMs } = upload;
   const repeats = upload.points.filter(({ seq }) => seq < nextSeq);
   const points = repeats.length ? await readPoints(db, id, repeats[0].seq, repeats.length) : [];
-  const cut = upload.cutAtMs === null ? 0 : await deletePointsAfter(db, id, upload.cutAtMs);
-  const { added, ...position } = takePoints(upload, { nextSeq, pointCount: session.pointCount - cut, points }, now());
-  await appendPoints(db, id, added);
-  const stored = { ...position, pauses: upload.pauses };
-  await db.update(sessions).set(stored).where(eq(sessions.id, session.id));
-  return { ...session, ...stored };
+  const cutCount = cutAtMs === null || nextSeq === 0 ? 0 : await countPointsAfter(db, id, cutAtMs);
+  const days = session.days.filter((day) => cutAtMs === null || day <= budapestDayNumber(cutAtMs));
+  const kept = { nextSeq, days, pointCount: session.pointCount - cutCount, points };
+  const { added, ...after } = takePoints(upload, kept, now());
+  return { after, added, cutCount };
 }
 
 /** A request that was overtaken by a later one has older pauses, which would leave the later points uncounted. */
@@ -38,47 +85,86 @@ function isOutdated(upload: SessionUpload, session: Session): boolean {
   return session.final || (upload.state !== "finished" && upload.pointCount < session.pointCount);
 }
 
-/** Null for a session that was discarded. */
-async function receive(change: Change, upload: SessionUpload): Promise<{ session: Session; tour: Tour } | null> {
-  const { db, user } = change;
-  const named = await findTour(change, upload.tour.id);
-  const known = await findSession(change, user.id, upload.id);
-  const isTombstone = and(eq(discardedSessions.userId, user.id), eq(discardedSessions.id, upload.id));
-  if (!known && (await db.$count(discardedSessions, isTombstone))) return null;
-  if (!user.displayName) throw new Refusal("profile_required", "Set a display name before uploading.");
+const isReceiving = (upload: SessionUpload, { pointCount }: PointsHeld): boolean => pointCount < upload.pointCount;
 
-  const isElsewhere = known && known.tourId !== named?.id;
-  const tour = isElsewhere ? await ownTour(change, known.tourId) : (named ?? (await addTour(change, upload.tour)));
-  if (tour.lakeId !== upload.tour.lakeId || tour.mode !== upload.tour.mode) {
-    throw new Refusal("session_conflict", `The session belongs to a ${tour.mode} tour of ${tour.lakeId}.`);
-  }
-  if (upload.tour.abandoned) await markAbandoned(change, tour);
-  if (upload.tour.certificate) await notePrintedCertificate(change, tour.id, upload.tour.id, upload.tour.certificate);
-
-  const session = known ?? (await addSession(change, upload, tour));
-  return { tour, session: isOutdated(upload, session) ? session : await storePoints(change, session, upload) };
+function isRepeat(upload: SessionUpload, session: Session, { after, cutCount }: PointChanges): boolean {
+  if (cutCount > 0 || after.nextSeq !== session.nextSeq || !isDeepStrictEqual(upload.pauses, session.pauses))
+    return false;
+  return (
+    isReceiving(upload, after) || (session.measured && upload.state === session.state && upload.state !== "finished")
+  );
 }
 
-/** Points are committed before they are measured. If the server dies in between, the phone's retry does the rest. */
+async function noteTourNews(change: Change, tour: Tour, sent: SessionUpload["tour"]): Promise<void> {
+  if (sent.abandoned) await markAbandoned(change, tour);
+  if (sent.certificate) await notePrintedCertificate(change, tour.id, sent.id, sent.certificate);
+}
+
+/** Resolves to the session as it is stored, or to null if another process was quicker. */
+async function storeUpload(
+  context: Context,
+  held: Held,
+  before: Session,
+  upload: SessionUpload,
+  { after, added, cutCount }: PointChanges,
+): Promise<Session | null> {
+  checkAllowance(context, held.usedPoints);
+  const { id, state, endedAtMs, pauses, cutAtMs, routeVersion, tour: sent } = upload;
+  const lake = await lakeWithRoute(context, sent.lakeId, held.newestRoute);
+  const track = { ...before, pauses, added, cutAtMs, routeVersion };
+  const result = isReceiving(upload, after) ? null : await measureTrack(context, { lake, mode: sent.mode }, track);
+
+  return changeRecordsAt(context, held.user, async (change) => {
+    await chargeAllowance(change, added.length + pauses.length + (result?.repeatedPoints ?? 0));
+    const tour = held.tour ?? (await addTour(change, sent, lake.routeVersion));
+    await noteTourNews(change, tour, sent);
+    const session = { ...before, ...after, pauses, tourId: tour.id };
+    const stored = result
+      ? await storeResult(change, { tour, lake }, { ...session, state, endedAtMs, final: state === "finished" }, result)
+      : await putSession(change, { ...session, measured: false, resumePoint: cutCount ? null : session.resumePoint });
+    if (cutCount) await deletePointsAfter(change.db, id, cutAtMs!);
+    await appendPoints(change.db, id, added);
+    return stored;
+  });
+}
+
+/** Resolves to the session that the upload leaves, or to null if it has to start over. */
+async function applyUpload(context: Context, held: Held, upload: SessionUpload): Promise<Session | null> {
+  const { user, session, tour } = held;
+  if (!user.displayName) throw new Refusal("profile_required", "Set a display name before uploading.");
+  if (tour && (tour.lakeId !== upload.tour.lakeId || tour.mode !== upload.tour.mode)) {
+    throw new Refusal("session_conflict", `The session belongs to a ${tour.mode} tour of ${tour.lakeId}.`);
+  }
+  const before = session ?? newSession(user, upload);
+  if (!isOutdated(upload, before)) {
+    const changes = await pointChanges(context, before, upload);
+    if (!session || !isRepeat(upload, session, changes)) return storeUpload(context, held, before, upload, changes);
+  }
+  if (tour && (upload.tour.certificate || (upload.tour.abandoned && tour.status === "active"))) {
+    await changeRecords(context, user.id, (change) => noteTourNews(change, tour, upload.tour));
+  }
+  return before;
+}
+
 export async function uploadSession(context: Context, userId: string, upload: SessionUpload): Promise<UploadReply> {
   for (;;) {
-    const received = await changeRecords(context, userId, (change) => receive(change, upload));
-    if (!received) {
+    const held = await readHeld(context, userId, upload);
+    if (held.hasToursOnOldRoutes) {
+      await carryProgressOver(context, userId);
+      continue;
+    }
+    if (held.isDiscarded) {
       const records = await loadRecords(context, userId, { discardedSessionIds: eq(discardedSessions.id, upload.id) });
       return { status: "discarded", nextSeq: upload.fromSeq, tourId: upload.tour.id, records };
     }
+    const session = await applyUpload(context, held, upload);
+    if (!session) continue;
 
-    const { session, tour } = received;
-    const position = { nextSeq: session.nextSeq, tourId: tour.id };
-    if (!session.final && session.pointCount < upload.pointCount) {
-      const records = await loadRecords(context, userId, { tours: eq(tours.id, tour.id) });
-      return { status: "receiving", ...position, records };
+    const { nextSeq, tourId } = session;
+    if (session.final || !isReceiving(upload, session)) {
+      return { status: "measured", nextSeq, tourId, records: await sessionRecords(context, session) };
     }
-
-    const { state, endedAtMs, pauses, routeVersion } = upload;
-    const header = { state, endedAtMs, pauses, routeVersion, final: state === "finished" };
-    if (isOutdated(upload, session) || (await settleSession(context, tour, session, header))) {
-      return { status: "measured", ...position, records: await sessionRecords(context, userId, session) };
-    }
+    const records = await loadRecords(context, userId, { tours: eq(tours.id, tourId) });
+    return { status: "receiving", nextSeq, tourId, records };
   }
 }

@@ -1,5 +1,5 @@
 import type { Totals } from "../tracking";
-import { budapestDate } from "./budapest";
+import { budapestDayNumber, dateOfDayNumber } from "./budapest";
 
 type Timeline = readonly Totals[];
 type Amounts = Omit<Totals, "timeMs">;
@@ -12,11 +12,13 @@ interface DayDistance {
   reachedAtMs: number;
 }
 
-/** What one entry of a timeline added, and when its owner was on the move for it. */
-interface Move extends Amounts {
+export interface TimeSpan {
   fromMs: number;
   toMs: number;
 }
+
+/** What one entry of a timeline added, and when its owner was on the move for it. */
+type Move = Amounts & TimeSpan;
 
 /** Moving time is kept in whole seconds, so a move that shows none still took up to one. */
 const SHORTEST_MOVE_MS = 1000;
@@ -34,18 +36,24 @@ function movesOf(timeline: Timeline): Move[] {
   });
 }
 
-const overlap = (a: Timeline, b: Timeline): boolean =>
-  a.length > 0 && b.length > 0 && a[0].timeMs < b[b.length - 1].timeMs && b[0].timeMs < a[a.length - 1].timeMs;
+/** The union, in order, with no two spans overlapping or touching. */
+export function mergeTimes(spans: readonly TimeSpan[]): TimeSpan[] {
+  const merged: TimeSpan[] = [];
+  for (const { fromMs, toMs } of [...spans].sort((a, b) => a.fromMs - b.fromMs)) {
+    const last = merged[merged.length - 1];
+    if (last && fromMs <= last.toMs) last.toMs = Math.max(last.toMs, toMs);
+    else merged.push({ fromMs, toMs });
+  }
+  return merged;
+}
 
-/**
- * The moves of a timeline, each cut by the share of its time in which a counted one moved too. Only movement takes
- * time away: a phone left recording on a table costs the other one nothing.
- */
-function movesBeyond(timeline: Timeline, counted: readonly Timeline[]): Move[] {
-  const taken = counted
-    .filter((other) => overlap(timeline, other))
-    .flatMap(movesOf)
-    .sort((a, b) => a.fromMs - b.fromMs);
+/** `taken` with the time in which a session moved. A phone left recording on a table takes none. */
+export function withMovingTime(taken: readonly TimeSpan[], timeline: Timeline): TimeSpan[] {
+  return mergeTimes([...taken, ...movesOf(timeline)]);
+}
+
+/** The moves of a timeline, each cut by the share of its time that is taken. */
+function movesBeyond(timeline: Timeline, taken: readonly TimeSpan[]): Move[] {
   let next = 0;
   return movesOf(timeline).map((move) => {
     let freeMs = 0;
@@ -61,18 +69,27 @@ function movesBeyond(timeline: Timeline, counted: readonly Timeline[]): Move[] {
   });
 }
 
-/**
- * A session's leaderboard distance for each Budapest day, in order. `counted` are the timelines of the user's sessions
- * that are on the board already: time in which one of them moved is not counted again.
- */
-export function distancePerDay(timeline: Timeline, counted: readonly Timeline[] = []): DayDistance[] {
-  const days = new Map<string, DayDistance>();
-  for (const { distanceM, toMs } of movesBeyond(timeline, counted)) {
+/** A session's leaderboard distance for each Budapest day, in order, without the time that others have `taken`. */
+export function distancePerDay(timeline: Timeline, taken: readonly TimeSpan[] = []): DayDistance[] {
+  const days = new Map<number, Omit<DayDistance, "date">>();
+  for (const { distanceM, toMs } of movesBeyond(timeline, taken)) {
     if (distanceM <= 0) continue;
-    const date = budapestDate(toMs);
-    days.set(date, { date, distanceM: (days.get(date)?.distanceM ?? 0) + distanceM, reachedAtMs: toMs });
+    const day = budapestDayNumber(toMs);
+    days.set(day, { distanceM: (days.get(day)?.distanceM ?? 0) + distanceM, reachedAtMs: toMs });
   }
-  return [...days.values()];
+  return [...days].map(([day, reached]) => ({ date: dateOfDayNumber(day), ...reached }));
+}
+
+/** What a session adds to those that have `taken` time. */
+export function totalsBeyond(timeline: Timeline, taken: readonly TimeSpan[]): Amounts {
+  if (timeline.length === 0) return { distanceM: 0, movingSeconds: 0 };
+  const [first, last] = [timeline[0], timeline[timeline.length - 1]];
+  if (taken.length === 0) {
+    return { distanceM: last.distanceM - first.distanceM, movingSeconds: last.movingSeconds - first.movingSeconds };
+  }
+  const moves = movesBeyond(timeline, taken);
+  const sumOf = (amount: keyof Amounts): number => moves.reduce((sum, move) => sum + move[amount], 0);
+  return { distanceM: sumOf("distanceM"), movingSeconds: sumOf("movingSeconds") };
 }
 
 /** Sorts timelines that are not empty. Time that sessions share counts for the one begun first. */
@@ -84,19 +101,14 @@ export function byCountingOrder(a: Timeline, b: Timeline): number {
 export function totalsCountedOnce(timelines: readonly Timeline[]): Amounts {
   const inOrder = timelines.filter((timeline) => timeline.length > 0).sort(byCountingOrder);
   let [distanceM, movingSeconds] = [0, 0];
-  let underWay: Timeline[] = [];
-  for (const timeline of inOrder) {
-    const [first, last] = [timeline[0], timeline[timeline.length - 1]];
-    underWay = underWay.filter((other) => other[other.length - 1].timeMs > first.timeMs);
-    const whole = {
-      distanceM: last.distanceM - first.distanceM,
-      movingSeconds: last.movingSeconds - first.movingSeconds,
-    };
-    for (const part of underWay.length ? movesBeyond(timeline, underWay) : [whole]) {
-      distanceM += part.distanceM;
-      movingSeconds += part.movingSeconds;
-    }
-    underWay.push(timeline);
+  let taken: TimeSpan[] = [];
+  for (const [index, timeline] of inOrder.entries()) {
+    taken = taken.filter(({ toMs }) => toMs > timeline[0].timeMs);
+    const added = totalsBeyond(timeline, taken);
+    distanceM += added.distanceM;
+    movingSeconds += added.movingSeconds;
+    const overlapsNext = inOrder[index + 1]?.[0].timeMs < timeline[timeline.length - 1].timeMs;
+    if (overlapsNext) taken = withMovingTime(taken, timeline);
   }
   return { distanceM, movingSeconds: Math.round(movingSeconds) };
 }

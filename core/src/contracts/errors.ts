@@ -21,7 +21,12 @@ const ERROR_STATUS = {
   unsupported_media_type: 415,
   fix_in_future: 422,
   too_many_points: 422,
+  too_many_days: 422,
+  session_too_old: 422,
   points_missing: 422,
+  // These two refuse only ranks and awards, as the `notCounted` of a session that was taken.
+  mocked_fixes: 422,
+  time_earned: 422,
   plan_in_past: 422,
   rate_limited: 429,
   internal: 500,

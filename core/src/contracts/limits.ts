@@ -33,6 +33,14 @@ export const MAX_POINTS_PER_SESSION = 100_000;
 export const MAX_PAUSES_PER_SESSION = 5_000;
 /** Allows for a phone whose clock is a little fast. */
 export const MAX_FIX_AHEAD_MS = 5 * MINUTE_MS;
+/** No older fix is taken, and none earns anything. */
+export const MAX_FIX_AGE_MS = 366 * MS_PER_DAY;
+/** The Budapest days on which a session has fixes. Each is a row that the leaderboard adds up. */
+export const MAX_DAYS_PER_SESSION = 60;
+/** For each Budapest day. Sending a history of 500 sessions again takes 2 million. */
+export const POINTS_PER_USER_AND_DAY = 5_000_000;
+/** What an upload counts as at least, so that empty ones have an end too. */
+export const LEAST_POINTS_PER_UPLOAD = 100;
 
 export const SESSIONS_PER_PULL = 50;
 export const LEADERBOARD_ROWS = 100;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { HOLE_CAUSES, HOLE_OUTCOMES, type Measurement } from "../tracking";
 import { printedCertificateSchema } from "./awards";
 import { idSchema, lakeIdSchema, latLonSchema, modeSchema, queryIntSchema, timeMsSchema } from "./common";
+import { errorSchema } from "./errors";
 import { MAX_PAUSES_PER_SESSION, MAX_POINTS_PER_REQUEST } from "./limits";
 
 export const SESSION_STATES = ["recording", "paused", "finished"] as const;
@@ -87,9 +88,13 @@ const measurementSchema = z.object({
 export const syncedSessionSchema = z.object({
   ...sessionFields,
   tourId: idSchema,
+  /** Without what `notCounted` names. */
   measurement: measurementSchema,
+  /** Why all or part of it earns nothing. A reason that this version does not know reads as none. */
+  notCounted: errorSchema.pick({ code: true, message: true }).nullish().catch(null),
 });
 export type SyncedSession = z.infer<typeof syncedSessionSchema>;
+export type NotCounted = NonNullable<SyncedSession["notCounted"]>;
 
 export const syncedTourSchema = z.object({
   id: idSchema,

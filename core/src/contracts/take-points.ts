@@ -1,10 +1,37 @@
+import { budapestDayNumber, MS_PER_HOUR } from "../calendar";
 import { Refusal } from "./errors";
-import { MAX_FIX_AHEAD_MS, MAX_POINTS_PER_SESSION } from "./limits";
+import { MAX_DAYS_PER_SESSION, MAX_FIX_AGE_MS, MAX_FIX_AHEAD_MS, MAX_POINTS_PER_SESSION } from "./limits";
 import type { SessionUpload, TrackPoint } from "./sessions";
 
-interface Position {
+/** How far a server has got with a session. */
+export interface PointsHeld {
   nextSeq: number;
   pointCount: number;
+  /** The Budapest day numbers of its points. */
+  days: number[];
+}
+
+/** These leave room under the server's limits for late fixes, which still go to the session that was left. */
+const SPARE_POINTS = 1000;
+const SPARE_DAYS = 1;
+
+/**
+ * Whether a phone must go on in a new session before it stores these fixes. It counts every day since the start, with
+ * fixes or not, so it needs no more than the session's row.
+ */
+export function needsNewSession(
+  session: { startedAtMs: number; pointCount: number },
+  fixes: readonly { timeMs: number }[],
+): boolean {
+  if (session.pointCount + fixes.length > MAX_POINTS_PER_SESSION - SPARE_POINTS) return true;
+  const tooLate = budapestDayNumber(session.startedAtMs) + MAX_DAYS_PER_SESSION - SPARE_DAYS;
+  return fixes.some(({ timeMs }) => budapestDayNumber(timeMs) >= tooLate);
+}
+
+/** `held` with the days of these points. Budapest's midnight is on a full hour, so one point an hour tells them all. */
+function withDaysOf(points: readonly TrackPoint[], held: number[]): number[] {
+  const hours = new Set(points.map(({ timeMs }) => Math.floor(timeMs / MS_PER_HOUR)));
+  return [...new Set([...held, ...[...hours].map((hour) => budapestDayNumber(hour * MS_PER_HOUR))])];
 }
 
 /**
@@ -13,13 +40,19 @@ interface Position {
  */
 export function takePoints(
   upload: SessionUpload,
-  held: Position & { points: readonly TrackPoint[] },
+  held: PointsHeld & { points: readonly TrackPoint[] },
   nowMs: number,
-): Position & { added: TrackPoint[] } {
+): PointsHeld & { added: TrackPoint[] } {
   const fresh = upload.fromSeq <= held.nextSeq ? upload.points.filter(({ seq }) => seq >= held.nextSeq) : [];
   const added = fresh.filter(({ timeMs }) => timeMs <= (upload.cutAtMs ?? Infinity));
   const early = added.find(({ timeMs }) => timeMs > nowMs + MAX_FIX_AHEAD_MS);
   if (early) throw new Refusal("fix_in_future", `Point ${early.seq} is dated in the future. Check the phone's clock.`);
+  const old = added.find(({ timeMs }) => timeMs < nowMs - MAX_FIX_AGE_MS);
+  if (old) throw new Refusal("session_too_old", `Point ${old.seq} is over a year old. Check the phone's clock.`);
+  const days = withDaysOf(added, held.days);
+  if (days.length > MAX_DAYS_PER_SESSION) {
+    throw new Refusal("too_many_days", `A session has fixes on at most ${MAX_DAYS_PER_SESSION} days.`);
+  }
 
   // Skipping a point that is no repeat would lose it without a word.
   const heldTimes = new Map(held.points.map(({ seq, timeMs }) => [seq, timeMs]));
@@ -38,5 +71,5 @@ export function takePoints(
   if (hasNoMore && pointCount < upload.pointCount) {
     throw new Refusal("points_missing", `The session should have ${upload.pointCount} points, and has ${pointCount}.`);
   }
-  return { added, pointCount, nextSeq: fresh.length ? fresh[fresh.length - 1].seq + 1 : held.nextSeq };
+  return { added, days, pointCount, nextSeq: fresh.length ? fresh[fresh.length - 1].seq + 1 : held.nextSeq };
 }

@@ -1,4 +1,4 @@
-export { KMH_PER_MPS } from "./limits";
+export { KMH_PER_MPS, TRACKER_VERSION } from "./limits";
 export * from "./model";
 export * from "./pauses";
 export { isUsable } from "./stages/outlier-filter";

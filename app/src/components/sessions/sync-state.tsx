@@ -7,15 +7,20 @@ import { Muted } from "../common/typography";
 
 const TONES = { local: "neutral", synced: "good", refused: "waiting" } as const;
 
-/** Whether the server has the session and, if it refused it, why. */
+/** Whether the server has the session and, if it refused it or does not count it all, why. */
 export function SyncState({ session: { syncState, refusal } }: { session: Session }): ReactElement {
   const { t } = useTranslation();
+  const isUncounted = syncState === "synced" && refusal !== null;
   return (
     <>
-      <Tag tone={TONES[syncState]} label={t(`sessions.sync.${syncState}`)} />
+      <Tag
+        tone={isUncounted ? "waiting" : TONES[syncState]}
+        label={t(`sessions.sync.${isUncounted ? "uncounted" : syncState}`)}
+      />
       {refusal && (
         <Muted>
-          {describeRefusal(refusal.code)} {t("sessions.refusedStays")}
+          {describeRefusal(refusal.code)}
+          {!isUncounted && ` ${t("sessions.refusedStays")}`}
         </Muted>
       )}
     </>

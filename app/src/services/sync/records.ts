@@ -2,7 +2,7 @@ import type { SyncRecords } from "@lake-trail/core/contracts";
 import { writeAs } from "@/data/accounts";
 import type { Db } from "@/data/database";
 import { hasUnsyncedFinish } from "@/data/outbox";
-import { deletePendingCoupons, putServerAwards } from "@/data/server-awards";
+import { deletePendingCoupons, deleteUnearnedMedals, putServerAwards } from "@/data/server-awards";
 import { deleteSessions, putServerSessions } from "@/data/server-sessions";
 import { deleteEmptyTours, putServerTour } from "@/data/server-tours";
 import { refreshStoredData } from "../stored-data";
@@ -27,6 +27,7 @@ export async function storeRecords(userId: string, records: SyncRecords, options
     await putServerSessions(db, userId, records.sessions);
     const shortened = await deleteSessions(db, userId, records.discardedSessionIds);
     await putServerAwards(db, userId, records, options.earnedBy ?? null);
+    if (options.earnedBy) await deleteUnearnedMedals(db, records, options.earnedBy);
     await deleteEmptyTours(db, userId);
     // The server has counted everything and not issued them, so they would stay pending for ever.
     if (options.complete && !(await hasUnsyncedFinish(db, userId))) await deletePendingCoupons(db, userId);

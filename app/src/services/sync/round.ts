@@ -110,12 +110,19 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   };
   for (const { id, circuit } of outbox.abandonedTours) await abandon(id, circuit);
   await closeLeftOpen();
-  for (const { id, circuit, refusal } of mayUpload ? outbox.sessions : []) {
-    const isDue = !refusal || retryRefused || PASSING_REFUSALS.includes(refusal.code);
-    if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
-    const overtakenId = await read((db) => overtakenTourOf(db, id));
-    if (overtakenId) await abandon(overtakenId, circuit);
-  }
+  const uploadAll = async (): Promise<void> => {
+    for (const { id, circuit, refusal } of mayUpload ? outbox.sessions : []) {
+      const isDue = !refusal || retryRefused || PASSING_REFUSALS.includes(refusal.code);
+      if (isDue && !heldUp.has(circuit) && !(await attempt(uploadSession(userId, id)))) heldUp.add(circuit);
+      const overtakenId = await read((db) => overtakenTourOf(db, id));
+      if (overtakenId) await abandon(overtakenId, circuit);
+    }
+  };
+  // Past the day's allowance the sessions wait, maybe for hours, and the rest of the round need not.
+  await uploadAll().catch((error: unknown) => {
+    if (!isRefusal(error, "rate_limited")) throw error;
+    faults.unshift(error);
+  });
 
   await attempt(pull(userId));
   await closeLeftOpen();

@@ -3,11 +3,13 @@ import { CallFailure, isObjection } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
+import { LASTING_REFUSALS, markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
 import { putProfile } from "@/data/profiles";
 import type { Session } from "@/data/schema";
+import { withdrawUnconfirmed } from "@/data/server-tours";
 import { renameSession, updateSession } from "@/data/sessions";
 import { refreshStoredData } from "../stored-data";
+import { updateStanding } from "../tours/settle";
 import { pushProfile } from "./profile";
 import { storeRecords } from "./records";
 
@@ -54,6 +56,17 @@ async function sendAsAnother(userId: string, session: Session): Promise<void> {
   await uploadSession(userId, id, { mayHaveForked: false });
 }
 
+async function storeRefusal(userId: string, session: Session, failure: CallFailure): Promise<void> {
+  const { code = "invalid_request", message } = failure;
+  await writeAs(userId, async (db) => {
+    await markUploaded(db, session, { code, message });
+    if (session.state !== "finished" || !LASTING_REFUSALS.includes(code)) return;
+    await withdrawUnconfirmed(db, session);
+    await updateStanding(db, session.tourId);
+  });
+  void refreshStoredData();
+}
+
 /** Sends what the server lacks of a session. A refusal of it is stored with the session, and is not thrown. */
 export async function uploadSession(userId: string, sessionId: string, { mayHaveForked = true } = {}): Promise<void> {
   for (let more = true; more;) {
@@ -65,9 +78,7 @@ export async function uploadSession(userId: string, sessionId: string, { mayHave
       if (!isObjection(error)) throw error;
       const hasForked = mayHaveForked && error.code === "session_conflict" && next.body.state === "finished";
       if (hasForked) return sendAsAnother(userId, next.session);
-      const { code = "invalid_request", message } = error;
-      await writeAs(userId, (db) => markUploaded(db, next.session, { code, message }));
-      return void refreshStoredData();
+      return storeRefusal(userId, next.session, error);
     }
   }
 }

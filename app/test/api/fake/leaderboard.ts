@@ -1,4 +1,4 @@
-import { byCountingOrder, distancePerDay, periodKey } from "@lake-trail/core/calendar";
+import { byCountingOrder, distancePerDay, periodKey, withMovingTime } from "@lake-trail/core/calendar";
 import { LEADERBOARD_ROWS, type LeaderboardFilter } from "@lake-trail/core/contracts";
 import { type Handlers, ownedBy, type State } from "./state";
 
@@ -11,7 +11,7 @@ function standingOf(state: State, userId: string, { lake, mode, period }: Leader
     .flatMap(({ tourId }, at) => {
       const tour = state.tours.find(({ id }) => id === tourId)!;
       const counts = tour.lakeId === lake && [tour.mode, "all"].includes(mode);
-      return counts ? distancePerDay(timelines[at], timelines.slice(0, at)) : [];
+      return counts ? distancePerDay(timelines[at], timelines.slice(0, at).reduce(withMovingTime, [])) : [];
     })
     .filter((day) => periodKey(period, day.reachedAtMs) === periodKey(period, Date.now()));
   return {

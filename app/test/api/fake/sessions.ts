@@ -9,7 +9,11 @@ const notFound = () => new Refusal("not_found", "You have no session with this i
 
 function storePoints(session: FakeSession, upload: SessionUpload) {
   const points = session.points.filter(({ timeMs }) => timeMs <= (upload.cutAtMs ?? Infinity));
-  const { added, ...position } = takePoints(upload, { ...session, points, pointCount: points.length }, Date.now());
+  const { added, ...position } = takePoints(
+    upload,
+    { ...session, points, pointCount: points.length, days: [] },
+    Date.now(),
+  );
   Object.assign(session, position, { points: [...points, ...added] });
 }
 

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
@@ -13,7 +14,8 @@ import { batchOf, download, measured, newTour, restore, ride, upload } from "../
 import { openDatabase } from "../../db/open";
 import { partners } from "../../db/schema";
 
-const START = "2025-06-14T07:00:00Z";
+/** A real server takes nothing that is over a year old. */
+const START = Date.now() - 40 * MS_PER_DAY;
 
 const mails = [];
 const smtp = new SMTPServer({
@@ -60,7 +62,7 @@ test("killed in the middle of uploads, the demo starts again and has lost and do
   const tokens = await signIn(await server.url, () => printedCode(server));
   const laps = [
     ride({ start: START }),
-    ride({ start: "2025-06-15T07:00:00Z", tour: newTour("velence", "run"), lengthM: 14_000 }),
+    ride({ start: START + MS_PER_DAY, tour: newTour("velence", "run"), lengthM: 14_000 }),
   ];
   const acknowledged = [0, 0];
 
@@ -91,7 +93,7 @@ test("killed in the middle of uploads, the demo starts again and has lost and do
   expect([medals.length, coupons.length, certificates.map(({ serial }) => serial)]).toEqual([
     5,
     1,
-    [expect.stringMatching(/^VEL-2025-0001-/)],
+    [expect.stringMatching(/^VEL-\d{4}-0001-/)],
   ]);
   const { me } = await phone.call("getLeaderboard", { query: { lake: "velence" } });
   expect(me!.totalKm).toBe(Math.round((measured(laps[0]).distanceM + measured(laps[1]).distanceM) / 10) / 100);
@@ -110,7 +112,7 @@ test.skipIf(POSTGRES_URL)(
     const phone = async () => clientOf(await server.url, tokens);
     const pull = async (since: number) => (await phone()).call("pull", { query: { since } });
     const addRide = async (day: number) => {
-      await upload(await phone(), ride({ start: `2025-06-${day}T07:00:00Z`, lengthM: 500 }));
+      await upload(await phone(), ride({ start: START + day * MS_PER_DAY, lengthM: 500 }));
       return (await pull(0)).cursor;
     };
     const copyAndRestart = async (from: string, to: string) => {
@@ -177,7 +179,7 @@ test.runIf(POSTGRES_URL)("two processes that start together share tokens, limits
   expect((await phones[1].send("requestCode", { body: { email: "anna@example.com" } })).status).toBe(429);
 
   const halves = [0, 1].map((half) =>
-    ride({ start: Date.parse(START) + half * 86_400_000, fromM: half * 14_000, lengthM: 17_000 }),
+    ride({ start: START + half * 86_400_000, fromM: half * 14_000, lengthM: 17_000 }),
   );
   await Promise.all(phones.flatMap((phone) => halves.map((half) => upload(phone, half, 100))));
   const { tours, sessions, certificates, coupons } = await restore(phones[1]);

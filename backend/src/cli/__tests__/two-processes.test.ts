@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { FRIEND_REQUESTS_PER_USER, MAX_FRIENDS, MAX_FUTURE_PLANS, MAX_INVITEES } from "@lake-trail/core/contracts";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
@@ -5,11 +6,14 @@ import { type Client, clientOf } from "../../../test/client";
 import { POSTGRES_URL } from "../../../test/database";
 import { planBody } from "../../../test/plans";
 import { type ServerProcess, spawnServer } from "../../../test/process";
-import { ride, upload } from "../../../test/rides";
+import { download, measured, newTour, restore, ride, upload } from "../../../test/rides";
 import { testServer } from "../../../test/server";
 import { crowd } from "../../../test/social";
 import { friendships } from "../../db/schema";
 import { addDevice } from "../../services/tokens";
+
+/** A lap from here is on one day, and so on eight boards. */
+const LAST_NOON_MS = (Math.floor(Date.now() / MS_PER_DAY) - 0.5) * MS_PER_DAY;
 
 describe.runIf(POSTGRES_URL)("calls that reach two processes at once", () => {
   const server = testServer();
@@ -89,7 +93,7 @@ describe.runIf(POSTGRES_URL)("calls that reach two processes at once", () => {
 
   test("keep ranks and serials right while some finish and others delete their accounts", async () => {
     const phones = await Promise.all((await crowd(server, 12)).map(phonesOf));
-    const lap = (seed) => ride({ start: "2025-06-14T07:00:00Z", intervalSeconds: 15, seed });
+    const lap = (seed) => ride({ start: LAST_NOON_MS, intervalSeconds: 15, seed });
     const serials = await Promise.all(
       phones.map(async (phone, index) => {
         const { certificates } = (await upload(phone(index), lap(index % 3))).records;
@@ -100,5 +104,19 @@ describe.runIf(POSTGRES_URL)("calls that reach two processes at once", () => {
     expect(serials.sort((a, b) => a - b)).toEqual(phones.map((_, index) => index + 1));
     const counted = await server.context.db.execute(sql`select sum(users)::int from standing_counts group by board`);
     expect(counted).toMatchObject({ rows: Array(8).fill({ sum: 6 }) });
+  });
+
+  test("store one user's points once, and let the same hours earn one certificate", async () => {
+    const { user, on } = await newUser();
+    const laps = [newTour("velence"), newTour("tisza")].map((tour) =>
+      ride({ start: LAST_NOON_MS, tour, intervalSeconds: 15 }),
+    );
+    await Promise.all(laps.flatMap((lap) => [0, 1].map((index) => upload(on(index), lap, 200))));
+    const { sessions, certificates } = await restore(user);
+    expect(certificates).toHaveLength(1);
+    for (const lap of laps) {
+      expect(await download(user, lap.id)).toEqual(lap.points);
+      expect(sessions.find(({ id }) => id === lap.id)!.measurement.timeline).toEqual(measured(lap).timeline);
+    }
   });
 });

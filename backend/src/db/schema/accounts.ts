@@ -1,15 +1,5 @@
 import type { NotNull } from "drizzle-orm";
-import {
-  bigint,
-  doublePrecision,
-  index,
-  integer,
-  pgTable,
-  type PgUUIDBuilderInitial,
-  primaryKey,
-  text,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { doublePrecision, index, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
 
 export const users = pgTable(
   "users",
@@ -46,13 +36,6 @@ export const devices = pgTable(
     expiresAtMs: doublePrecision().notNull(),
   },
   (table) => [index().on(table.userId)],
-);
-
-/** Revisions are used again after a restore from a backup. These random names for them are not. */
-export const pullCursors = pgTable(
-  "pull_cursors",
-  { userId: ownerId(), revision: integer().notNull(), cursor: bigint({ mode: "number" }).notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.revision] }), index().on(table.cursor)],
 );
 
 /** A user who is merely missing may have been lost with a restore, so phones wipe their copy only for one of these. */

@@ -1,7 +1,7 @@
 import { settleTour } from "@lake-trail/core/awards";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { measured, newTour, restore, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 
@@ -45,6 +45,9 @@ describe("completing a tour", () => {
   });
 
   test("finishers at the same moment get consecutive numbers, counted by lake and Budapest year", async () => {
+    const { nowMs } = server;
+    server.nowMs = Date.parse("2026-06-01T00:00:00Z");
+    onTestFinished(() => void (server.nowMs = nowMs));
     const users = await Promise.all(Array.from({ length: 4 }, () => server.signIn()));
     const serialOf = async (user, session) => (await upload(user, session)).records.certificates[0].serial.slice(0, -5);
     const serials = await Promise.all(users.map((user) => serialOf(user, lap("2025-12-31T22:00:00Z"))));

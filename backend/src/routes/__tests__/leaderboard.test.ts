@@ -35,7 +35,7 @@ describe("ranks", () => {
     await go(bela, "walk", "2027-06-14T07:00:00Z", 500);
     await go(bela, "bike", "2027-06-13T07:00:00Z", 2000);
     await go(anna, "bike", "2027-05-13T07:00:00Z", 4000);
-    await go(bela, "bike", "2026-05-13T07:00:00Z", 3000);
+    await go(bela, "bike", "2026-07-13T07:00:00Z", 3000);
 
     const board = (mode, period) => anna.call("getLeaderboard", { query: { lake: "tisza", mode, period } });
     const me = { rank: 2, userId: anna.id, displayName: "Anna", totalKm: annaBike };

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { distancePerDay, totalsCountedOnce } from "..";
+import { distancePerDay, totalsCountedOnce, withMovingTime } from "..";
 
 const MINUTE_MS = 60_000;
 const NOON_MS = Date.parse("2027-06-16T12:00:00+02:00");
@@ -17,6 +17,7 @@ function timelineOf(startMs: number, metresByMinute: number[]) {
 }
 const steady = (minutes: number, metres = 300) => Array(minutes).fill(metres);
 const sum = (days) => days.reduce((metres, day) => metres + day.distanceM, 0);
+const takenBy = (timelines) => timelines.reduce(withMovingTime, []);
 
 describe("a session's distance per day", () => {
   it.each([
@@ -34,17 +35,17 @@ describe("a session's distance per day", () => {
     const timeline = timelineOf(NOON_MS, steady(30));
     expect(distancePerDay([])).toEqual([]);
     expect(distancePerDay(timeline.slice(0, 1))).toEqual([]);
-    expect(distancePerDay(timeline, [timeline])).toEqual([]);
+    expect(distancePerDay(timeline, takenBy([timeline]))).toEqual([]);
   });
 
   it("loses the part of a minute that another session shares", () => {
     const later = timelineOf(NOON_MS + 9.5 * MINUTE_MS, steady(10));
-    expect(sum(distancePerDay(later, [timelineOf(NOON_MS, steady(10))]))).toBeCloseTo(9.5 * 300);
+    expect(sum(distancePerDay(later, takenBy([timelineOf(NOON_MS, steady(10))])))).toBeCloseTo(9.5 * 300);
   });
 
   it("loses nothing to a phone that lay still meanwhile", () => {
     const onTheTable = timelineOf(NOON_MS, [100, ...steady(60, 0), 100]);
-    expect(sum(distancePerDay(timelineOf(NOON_MS + 5 * MINUTE_MS, steady(30)), [onTheTable]))).toBe(9000);
+    expect(sum(distancePerDay(timelineOf(NOON_MS + 5 * MINUTE_MS, steady(30)), takenBy([onTheTable])))).toBe(9000);
   });
 });
 
@@ -63,7 +64,9 @@ describe("sessions that overlap", () => {
         const minutes = new Set(
           sessions.flatMap(({ start, moving }) => moving.flatMap((moves, at) => (moves ? [start + at] : []))),
         );
-        const days = timelines.flatMap((timeline, index) => distancePerDay(timeline, timelines.slice(0, index)));
+        const days = timelines.flatMap((timeline, index) =>
+          distancePerDay(timeline, takenBy(timelines.slice(0, index))),
+        );
         expect(sum(days)).toBeCloseTo(minutes.size * 300);
         expect(totalsCountedOnce(timelines)).toEqual({
           distanceM: minutes.size * 300,

@@ -2,7 +2,7 @@ import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Progress } from "@lake-trail/core/progress";
-import type { LiveReading, Mode } from "@lake-trail/core/tracking";
+import type { HoleOutcome, LiveReading, Mode, PathPoint } from "@lake-trail/core/tracking";
 import { type Atom, atom } from "jotai";
 import { currentUserIdAtom } from "./user";
 
@@ -16,6 +16,9 @@ export type RecordingNotice =
   /** The session before this one was full, and was finished. */
   | { kind: "continued"; atMs: number };
 
+/** What became of a hole. `overLimit`: it was bridged, and the tour could not take all of its route. */
+export type GapOutcome = HoleOutcome | "overLimit";
+
 export interface OpenRecording {
   sessionKey: number;
   tourId: string;
@@ -24,12 +27,17 @@ export interface OpenRecording {
   state: "recording" | "paused";
   startedAtMs: number;
   notice: RecordingNotice | null;
+  /** Of the notice's gap. Null while the tracker knows of no movement in it. */
+  gapOutcome: GapOutcome | null;
   /** Fixes are waiting in memory because a write failed. It is being retried. */
   saveFailed: boolean;
 }
 
+/** A point of a path on the map. `bridged` says that the line to it crosses a hole. */
+export type LinePoint = LatLon & Pick<PathPoint, "bridged">;
+
 /** Lines to draw, each of two points or more. */
-export type Lines = readonly (readonly LatLon[])[];
+export type Lines = readonly (readonly LinePoint[])[];
 
 /** Each part keeps its identity until it changes. */
 export interface RecordingView {

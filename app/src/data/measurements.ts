@@ -1,6 +1,6 @@
-import type { LatLon } from "@lake-trail/core/geo";
 import type { Measurement, Totals } from "@lake-trail/core/tracking";
 import { and, eq, lte, type SQL, sum } from "drizzle-orm";
+import type { LinePoint } from "@/atoms/recording";
 import type { Db } from "./database";
 import { measurements, paths, sessions } from "./schema";
 import { updateSession } from "./sessions";
@@ -26,6 +26,10 @@ async function selectMeasurements(db: Db, condition: SQL | undefined): Promise<M
   return rows.map((row) => row.measurement);
 }
 
+export async function getMeasurement(db: Db, sessionKey: number): Promise<Measurement | undefined> {
+  return (await selectMeasurements(db, eq(sessions.key, sessionKey)))[0];
+}
+
 /** The session that is open on this phone has none yet. */
 export function listMeasurements(db: Db, tourId: string): Promise<Measurement[]> {
   return selectMeasurements(db, eq(sessions.tourId, tourId));
@@ -45,10 +49,10 @@ export async function summedDistanceM(db: Db, userId: string, untilMs = Number.M
   return Number(metres);
 }
 
-export async function getPath(db: Db, sessionKey: number): Promise<LatLon[][] | null> {
+export async function getPath(db: Db, sessionKey: number): Promise<LinePoint[][] | null> {
   return (await db.select().from(paths).where(eq(paths.sessionKey, sessionKey)).get())?.lines ?? null;
 }
 
-export async function putPath(db: Db, sessionKey: number, lines: LatLon[][]): Promise<void> {
+export async function putPath(db: Db, sessionKey: number, lines: LinePoint[][]): Promise<void> {
   await db.insert(paths).values({ sessionKey, lines }).onConflictDoUpdate({ target: paths.sessionKey, set: { lines } });
 }

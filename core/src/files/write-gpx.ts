@@ -12,7 +12,7 @@ function escaped(text: string): string {
   return text.replace(NOT_XML, "").replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Every digit, so that a replay decides as the recording did; GPX allows no exponent. */
+/** Every digit, so that the fixes read back unchanged; GPX allows no exponent. */
 function decimal(value: number): string {
   return String(value).includes("e") ? value.toFixed(12) : String(value);
 }
@@ -26,7 +26,7 @@ function pointXml({ lat, lon, timeMs, accuracyM, speedMps }: Fix): string {
   );
 }
 
-/** A GPX 1.1 track of raw fixes in any order, with a segment for each resume. It replays to the same figures. */
+/** A GPX 1.1 track of fixes in any order, with a new track segment wherever their `segment` changes. */
 export function writeGpx({ name, mode, fixes }: { name: string; mode: Mode; fixes: readonly Fix[] }): string {
   const inOrder = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
   const points = inOrder.map((fix, index) =>

@@ -1,8 +1,7 @@
 import type { ErrorBody } from "@lake-trail/core/contracts";
-import type { LatLon } from "@lake-trail/core/geo";
 import type { Measurement, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import type { RecordingNotice } from "@/atoms/recording";
+import type { LinePoint, RecordingNotice } from "@/atoms/recording";
 import { tours } from "./tours";
 
 export const sessions = sqliteTable(
@@ -101,7 +100,7 @@ export const measurements = sqliteTable("measurements", {
 /** A finished session's path, simplified for the map. */
 export const paths = sqliteTable("paths", {
   sessionKey: sessionKey().primaryKey(),
-  lines: text({ mode: "json" }).$type<LatLon[][]>().notNull(),
+  lines: text({ mode: "json" }).$type<LinePoint[][]>().notNull(),
 });
 
 /** All that is left of a discarded session, until the server has heard of it. */

@@ -22,14 +22,18 @@ function vibrate(type: NotificationFeedbackType): void {
 /** Vibrates for a new medal and on leaving the route. The first call for a session only takes note of how it stands. */
 export async function alertUser(session: OpenSession): Promise<void> {
   const track = await session.track();
-  const { status, covered } = track.tracker.read(track.newestMs);
-  const medalCount = session.tourProgress(track, covered).medals.length;
+  const reading = track.tracker.read(track.newestMs);
+  const { status } = reading;
+  const medalCount = session.tourProgress(track, reading).medals.length;
   const known = (session.alerted ??= { medalCount, onRoute: false, offRouteAtMs: 0 });
+  // What is reached now may be taken back in a minute, so it waits for the verdict.
+  if (status === "mayBeDriving") return;
 
   const leftRoute = status === "offRoute" && known.onRoute && track.newestMs - known.offRouteAtMs > OFF_ROUTE_QUIET_MS;
   if (medalCount > known.medalCount) vibrate(NotificationFeedbackType.Success);
   else if (leftRoute) vibrate(NotificationFeedbackType.Warning);
-  known.medalCount = Math.max(known.medalCount, medalCount);
+  // A medal that a drive has taken back is news again when it is earned.
+  known.medalCount = medalCount;
   if (leftRoute) known.offRouteAtMs = track.newestMs;
   if (status === "counting" || status === "offRoute") known.onRoute = status === "counting";
 }

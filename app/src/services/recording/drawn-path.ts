@@ -1,5 +1,6 @@
-import { type LatLon, metresBetween, roundedPoint, simplifyLine } from "@lake-trail/core/geo";
+import { metresBetween, roundedPoint, simplifyLine } from "@lake-trail/core/geo";
 import type { PathPoint } from "@lake-trail/core/tracking";
+import type { LinePoint } from "@/atoms/recording";
 
 /** A map rebuilds a whole line at each change, and long ones have crashed it. */
 const DRAWN_POINTS_LIMIT = 2000;
@@ -16,12 +17,19 @@ const FINEST_TOLERANCE_M = 2;
 
 const pointsIn = (lines: readonly PathPoint[][]): number => lines.reduce((sum, line) => sum + line.length, 0);
 
-/** Splits at pauses and gaps. A line of one point is left out. */
+/** Whether a line crosses a hole. Its first point belongs to the line before, so the second tells. */
+export function isBridged(line: readonly LinePoint[]): boolean {
+  return line[1]?.bridged === true;
+}
+
+/** Splits at pauses and gaps, and where a bridge begins or ends. A line of one point is left out. */
 function linesOf(path: readonly PathPoint[]): PathPoint[][] {
   const lines: PathPoint[][] = [];
   for (const point of path) {
-    if (point.startsLine || lines.length === 0) lines.push([point]);
-    else lines[lines.length - 1].push(point);
+    const line = lines.at(-1);
+    if (!line || point.startsLine) lines.push([point]);
+    else if (line.length > 1 && line[1].bridged !== point.bridged) lines.push([line[line.length - 1], point]);
+    else line.push(point);
   }
   return lines.filter((line) => line.length > 1);
 }
@@ -51,23 +59,32 @@ export function drawnLines(path: readonly PathPoint[]): PathPoint[][] {
   return thinned(linesOf(path), DRAWN_POINTS_LIMIT);
 }
 
-export function storedLines(path: readonly PathPoint[]): LatLon[][] {
-  return drawnLines(path).map((line) => line.map(roundedPoint));
+export function storedLines(path: readonly PathPoint[]): LinePoint[][] {
+  return drawnLines(path).map((line) => line.map((point) => ({ ...roundedPoint(point), bridged: point.bridged })));
 }
 
-/** A growing path: simplified pieces that seldom change, and a short tail. */
+/** The tracker's path as it changes: simplified pieces that seldom do, and a short tail that is never a bridge. */
 export class GrowingPath {
   pieces: PathPoint[][] = [];
   tail: PathPoint[] = [];
+  /** The path as it was last seen. The tracker never reuses a point, so identity tells what it has taken back. */
+  private readonly seen: PathPoint[] = [];
   private newPieces = 0;
   /** The index in the path of the tail's first point. */
   private tailFrom = 0;
 
-  /** `path` is the one of the call before, with more points at its end. */
-  extend(path: readonly PathPoint[]): void {
-    if (this.tailFrom + this.tail.length === path.length) return;
+  /** Catches up with a path that may have lost its last points, and gained others, since the call before. */
+  follow(path: readonly PathPoint[]): void {
+    const { seen } = this;
+    let same = Math.min(seen.length, path.length);
+    while (same > 0 && seen[same - 1] !== path[same - 1]) same--;
+    if (same === seen.length && same === path.length) return;
+    const takenBack = seen.splice(same);
+    if (takenBack.length > 0 && same <= this.tailFrom) this.removeFromPieces(new Set(takenBack));
+    for (let at = same; at < path.length; at++) seen.push(path[at]);
+
     const rest = path.slice(this.tailFrom);
-    if (rest.length <= TAIL_POINTS && !rest.some((point, at) => at > 0 && point.startsLine)) {
+    if (rest.length <= TAIL_POINTS && !rest.some((point, at) => at > 0 && (point.startsLine || point.bridged))) {
       this.tail = rest;
       return;
     }
@@ -77,24 +94,20 @@ export class GrowingPath {
     this.tail = path.slice(this.tailFrom);
   }
 
-  /** Forgets what came after `settled`, which is the start of the path so far. */
-  rewind(settled: readonly PathPoint[]): void {
-    this.tail = [];
-    if (this.tailFrom < settled.length) return;
-    const untilMs = settled.at(-1)?.timeMs ?? -1;
+  /** The tail then starts where the pieces end, since simplifying may have dropped the points after that. */
+  private removeFromPieces(points: Set<PathPoint>): void {
     this.pieces = this.pieces
-      .map((piece) => (piece[piece.length - 1].timeMs <= untilMs ? piece : piece.filter((p) => p.timeMs <= untilMs)))
+      .map((piece) => (points.has(piece[piece.length - 1]) ? piece.filter((point) => !points.has(point)) : piece))
       .filter((piece) => piece.length > 1);
-    const drawnUntilMs = this.pieces.at(-1)?.at(-1)?.timeMs ?? -1;
-    this.tailFrom = Math.max(0, settled.length - 1);
-    while (this.tailFrom > 0 && settled[this.tailFrom].timeMs > drawnUntilMs) this.tailFrom--;
+    const end = this.pieces.at(-1)?.at(-1);
+    this.tailFrom = end ? this.seen.lastIndexOf(end) : 0;
   }
 
   private compact(): void {
     const joined: PathPoint[][] = [];
     for (const piece of this.pieces) {
       const last = joined.at(-1);
-      if (last?.at(-1)?.timeMs === piece[0].timeMs) last.push(...piece.slice(1));
+      if (last?.at(-1) === piece[0] && isBridged(last) === isBridged(piece)) last.push(...piece.slice(1));
       else joined.push([...piece]);
     }
     this.pieces = pointsIn(joined) > THINNED_BUDGET ? thinned(joined, THINNED_BUDGET) : joined;

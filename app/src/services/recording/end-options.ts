@@ -1,16 +1,24 @@
 import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { carryTimes, firstCoveredTimes, type Progress, progressOf } from "@lake-trail/core/progress";
+import type { Progress } from "@lake-trail/core/progress";
 import {
+  countUntil,
+  type CoveredStretch,
   type EndSuggestion,
+  firstSteps,
   type Fix,
   isUsable,
   type PathPoint,
   suggestEnd,
   totalsAt,
 } from "@lake-trail/core/tracking";
+import type { Lines } from "@/atoms/recording";
 import { drawnLines } from "./drawn-path";
+import { cutTimeOf } from "./live-track";
 import type { OpenSession } from "./open-session";
+
+/** A cut that takes off less than this is not worth urging. */
+const WORTH_CUTTING_M = 100;
 
 export interface EndPreview {
   distanceM: number;
@@ -19,35 +27,37 @@ export interface EndPreview {
   medals: Medal[];
   position: LatLon;
   /** The path that would be kept. */
-  lines: LatLon[][];
+  lines: Lines;
 }
 
 export interface EndOptions {
   /** The first and the last fix. */
   fromMs: number;
   toMs: number;
-  suggestion: EndSuggestion | null;
-  lines: LatLon[][];
+  /** `leftOut`: the session ends in a drive that counts for nothing as it is. */
+  suggestion: { timeMs: number; reason: EndSuggestion["reason"] | "leftOut" } | null;
+  /** The whole way, with the drive that ends it. */
+  lines: Lines;
   /** Cheap enough for each move of a slider. Finish measures the cut exactly, which can differ by a few metres. */
   previewAt(timeMs: number): EndPreview;
 }
 
-/** How many of `length` times, which are in order, are at or before `timeMs`. */
-function countUntil(length: number, timeAt: (index: number) => number, timeMs: number): number {
-  let low = 0;
-  for (let high = length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (timeAt(middle) <= timeMs) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function coverageUntil(coverage: readonly CoveredStretch[], timeMs: number): CoveredStretch[] {
+  return coverage.flatMap((stretch) => {
+    const { fromIndex, toIndex, fromMs, toMs } = stretch;
+    if (Math.max(fromMs, toMs) <= timeMs) return stretch;
+    const steps = Math.floor(((toIndex - fromIndex) * (timeMs - Math.min(fromMs, toMs))) / Math.abs(toMs - fromMs));
+    return steps > 0 ? firstSteps(stretch, steps) : [];
+  });
 }
 
-function linesUntil(lines: PathPoint[][], timeMs: number, position: LatLon): LatLon[][] {
+function linesUntil(lines: PathPoint[][], timeMs: number, { lat, lon }: LatLon): Lines {
   return lines
     .filter((line) => line[0].timeMs < timeMs)
     .map((line) =>
-      line[line.length - 1].timeMs <= timeMs ? line : [...line.filter((p) => p.timeMs < timeMs), position],
+      line[line.length - 1].timeMs <= timeMs
+        ? line
+        : [...line.filter((point) => point.timeMs < timeMs), { lat, lon, bridged: line[1].bridged }],
     );
 }
 
@@ -62,32 +72,30 @@ function withDrive(path: readonly PathPoint[], fixes: readonly Fix[], boardedMs:
 /** What "End earlier" needs for the open session. Null if there is none, or nothing in it to cut. */
 export async function endOptionsOf(session?: OpenSession): Promise<EndOptions | null> {
   if (!session) return null;
-  const { pauses, before } = session;
+  const { pauses } = session;
   const track = await session.track();
   const fixes = await track.storedFixes(pauses);
   if (fixes.length < 2) return null;
 
   const measurement = track.tracker.measure();
   const { timeline, coverage, path } = measurement;
-  const { route } = track.options;
-  const stepTimes = carryTimes(firstCoveredTimes(route, coverage), route.lake, before.lake);
-  for (const span of before.covered) stepTimes.fill(0, span.fromIndex, span.toIndex);
-  stepTimes.sort();
-  const suggestion = suggestEnd(measurement, fixes[fixes.length - 1].timeMs);
-  const lines = drawnLines(suggestion?.reason === "vehicle" ? withDrive(path, fixes, suggestion.timeMs) : path);
+  const toMs = fixes[fixes.length - 1].timeMs;
+  const end = suggestEnd(measurement, toMs);
+  const endsInDrive = end?.reason === "vehicle";
+  const isLeftOut = endsInDrive && measurement.distanceM - totalsAt(timeline, end.timeMs).distanceM < WORTH_CUTTING_M;
+  const counted = drawnLines(path);
 
   return {
     fromMs: fixes[0].timeMs,
-    toMs: fixes[fixes.length - 1].timeMs,
-    suggestion,
-    lines,
-    previewAt(timeMs) {
+    toMs,
+    suggestion: isLeftOut ? { ...end, reason: "leftOut" } : end,
+    lines: endsInDrive ? drawnLines(withDrive(path, fixes, end.timeMs)) : counted,
+    previewAt(chosenMs) {
+      const timeMs = cutTimeOf(measurement, chosenMs);
       const { distanceM, movingSeconds } = totalsAt(timeline, timeMs);
-      const steps = countUntil(stepTimes.length, (at) => stepTimes[at], timeMs);
-      const progress = progressOf(before.lake, [{ fromIndex: 0, toIndex: steps }]);
-      const position = fixes[Math.max(0, countUntil(fixes.length, (at) => fixes[at].timeMs, timeMs) - 1)];
-      const medals = session.newMedals(progress);
-      return { distanceM, movingSeconds, progress, medals, position, lines: linesUntil(lines, timeMs, position) };
+      const { progress, medals } = session.tourWith(coverageUntil(coverage, timeMs), track.options.route.lake);
+      const position = fixes[Math.max(0, countUntil(fixes, timeMs) - 1)];
+      return { distanceM, movingSeconds, progress, medals, position, lines: linesUntil(counted, timeMs, position) };
     },
   };
 }

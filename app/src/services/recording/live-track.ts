@@ -6,6 +6,7 @@ import {
   type Tracker,
   type TrackerCheckpoint,
   type TrackerOptions,
+  type TrackLog,
 } from "@lake-trail/core/tracking";
 import { deleteCheckpointsFrom, listCheckpoints, putCheckpoints } from "@/data/checkpoints";
 import type { Database } from "@/data/database";
@@ -17,6 +18,15 @@ import { GrowingPath } from "./drawn-path";
 
 /** A checkpoint is the tracker's saved state. This is the most that a relaunch or a late fix has to replay. */
 const CHECKPOINT_INTERVAL_MS = 3 * 60_000;
+
+/**
+ * A cut within a hole or a certain drive moves back to its start. Half a hole leads nowhere, and the first minutes of a
+ * drive would count again without the rest that proves it.
+ */
+export function cutTimeOf({ holes, drives }: Pick<TrackLog, "holes" | "drives">, timeMs: number): number {
+  const around = [...holes, ...drives.filter((drive) => drive.certain)].filter(({ toMs }) => toMs > timeMs);
+  return Math.min(timeMs, ...around.map(({ fromMs }) => fromMs));
+}
 
 /** An open session's tracker. It always holds what one clean replay of the stored fixes would give. */
 export class LiveTrack {
@@ -79,7 +89,6 @@ export class LiveTrack {
     this.savedCount = Math.min(this.savedCount, kept.length);
     this.tracker = createTracker(this.options, kept);
     this.newestMs = keptUntilMs;
-    this.path.rewind(this.tracker.log.path);
     await this.feed(fixes);
   }
 

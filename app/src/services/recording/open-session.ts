@@ -1,15 +1,16 @@
-import { type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
+import { type MeasuredTour, type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
 import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
-import { type Lake, mergeSpans, type RouteSpan } from "@lake-trail/core/lakes";
-import { carrySpans, type Progress, progressOf } from "@lake-trail/core/progress";
-import { type Pause, segmentAt } from "@lake-trail/core/tracking";
+import type { Lake, RouteSpan } from "@lake-trail/core/lakes";
+import type { Progress } from "@lake-trail/core/progress";
+import { type CoveredStretch, type LiveReading, type Pause, segmentAt } from "@lake-trail/core/tracking";
 import type { PauseCause, RecordingNotice } from "@/atoms/recording";
 import type { Database } from "@/data/database";
 import type { SessionOnLake } from "@/data/sessions";
 import { CLOCK_CHECK_MS, type FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
+import { standingWith, undated } from "../tours/open-tour";
 import type { AlertState } from "./alerts";
 import { LiveTrack } from "./live-track";
 
@@ -23,9 +24,7 @@ const IDLE_MS = 3 * MS_PER_HOUR;
 export const QUEUED_BATCHES_WAIT_MS = 3000;
 
 /** What a session adds to: the newest route, the coverage of the tour's finished sessions, and the user's medals. */
-interface TourBefore {
-  lake: Lake;
-  covered: RouteSpan[];
+interface TourBefore extends MeasuredTour {
   medalIds: MedalId[];
 }
 
@@ -56,7 +55,7 @@ export class OpenSession {
   alerted?: AlertState;
   private loadedTrack: LiveTrack | null = null;
   private inspectedAtMs = 0;
-  private lastProgress?: { spans: readonly RouteSpan[]; result: TourProgress };
+  private lastProgress?: Pick<LiveReading, "covered" | "bridged"> & { result: TourProgress };
 
   constructor(
     public row: SessionOnLake,
@@ -122,19 +121,19 @@ export class OpenSession {
   }
 
   /** The tour with this session's coverage. It is worked out again only when either has changed. */
-  tourProgress(track: LiveTrack, spans: readonly RouteSpan[]): TourProgress {
-    if (this.lastProgress?.spans !== spans) {
-      const { lake } = this.before;
-      // A session stays on the route that it was started on.
-      const covered = mergeSpans([...this.before.covered, ...carrySpans(spans, track.options.route.lake, lake)]);
-      const progress = progressOf(lake, covered);
-      this.lastProgress = { spans, result: { progress, covered, medals: this.newMedals(progress) } };
+  tourProgress(track: LiveTrack, { covered, bridged }: LiveReading): TourProgress {
+    if (this.lastProgress?.covered !== covered || this.lastProgress.bridged !== bridged) {
+      const result = this.tourWith([...undated(covered), ...bridged], track.options.route.lake);
+      this.lastProgress = { covered, bridged, result };
     }
     return this.lastProgress.result;
   }
 
-  newMedals(progress: Progress): Medal[] {
-    return medalsReached(this.before.lake.id, progress).filter((medal) => !this.before.medalIds.includes(medal.id));
+  tourWith(coverage: CoveredStretch[], measuredOn: Lake): TourProgress {
+    const { covered, coveredKm, percent, completed, neededKm } = standingWith(this.before, coverage, measuredOn);
+    const progress = { coveredKm, percent, completed, neededKm };
+    const reached = medalsReached(measuredOn.id, progress);
+    return { progress, covered, medals: reached.filter((medal) => !this.before.medalIds.includes(medal.id)) };
   }
 
   // Fixes, and the holes between them

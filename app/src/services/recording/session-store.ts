@@ -24,8 +24,10 @@ import { getSetting, putSetting } from "@/data/settings";
 import { deleteTourIfEmpty, getTour, insertTour, listActiveTours, updateTour } from "@/data/tours";
 import type { FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
-import { settleStoredTour } from "../tours/settle";
+import { coverageOnly } from "../tours/open-tour";
+import { measuredTour, settleStoredTour } from "../tours/settle";
 import { storedLines } from "./drawn-path";
+import { cutTimeOf } from "./live-track";
 import { OpenSession } from "./open-session";
 
 /** The recorder's side of the database: a copy of the open sessions, and one transaction for each change to them. */
@@ -106,8 +108,10 @@ export class SessionStore {
   async finish(session: OpenSession, cutAtMs = Infinity): Promise<void> {
     const { row, pauses } = session;
     const pausedAtMs = pauses[pauses.length - 1].fromMs;
-    const endedAtMs = Math.max(row.startedAtMs, Math.min(pausedAtMs, Math.floor(cutAtMs)));
-    const result = await (await session.track()).measureUntil(endedAtMs, pauses);
+    const track = await session.track();
+    const untilMs = cutAtMs < pausedAtMs ? cutTimeOf(track.tracker.measure(), Math.floor(cutAtMs)) : pausedAtMs;
+    const endedAtMs = Math.max(row.startedAtMs, untilMs);
+    const result = await track.measureUntil(endedAtMs, pauses);
     await this.change(async (db) => {
       if (endedAtMs < pausedAtMs) {
         await deleteFixesAfter(db, row.key, endedAtMs);
@@ -202,8 +206,7 @@ export class SessionStore {
     for (const row of await listOpenSessions(db)) {
       const pauses = await listPauses(db, row.key);
       const before = {
-        lake: await getLake(db, row.lakeId),
-        covered: (await getTour(db, row.tourId))?.covered ?? [],
+        ...coverageOnly(await measuredTour(db, { id: row.tourId, lakeId: row.lakeId })),
         medalIds: (await listMedalAwards(db, row.userId)).map((award) => award.medalId),
       };
       const known = this.sessions.find((session) => session.row.id === row.id)?.update(row, pauses, before);

@@ -1,10 +1,11 @@
 import { type LatLon, metresBetween } from "@lake-trail/core/geo";
-import { stepsIn } from "@lake-trail/core/lakes";
+import { mergeSpans, type RouteSpan, stepsIn } from "@lake-trail/core/lakes";
 import type { LiveReading } from "@lake-trail/core/tracking";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
-import { type OpenRecording, type RecordingView, recordingViewAtom } from "@/atoms/recording";
+import { type GapOutcome, type OpenRecording, type RecordingView, recordingViewAtom } from "@/atoms/recording";
 import { refreshStoredData, storedDataChanged, syncTriggers } from "../stored-data";
+import { metresOverLimit } from "../tours/open-tour";
 import type { LiveTrack } from "./live-track";
 import type { OpenSession } from "./open-session";
 import type { Recorder, RecorderListener } from "./recorder";
@@ -19,15 +20,32 @@ function readingOf(session: OpenSession, { tracker, newestMs }: LiveTrack): Live
   const receiving = session.isRecording && newestMs >= session.resumedAtMs;
   if (receiving) return tracker.read(Math.max(newestMs, session.now()));
   // The tracker learns of a pause only from the next fix, so until then its clock is held at the last.
-  return { ...tracker.read(newestMs), status: "waiting", speedKmh: 0, offRouteM: null };
+  return { ...tracker.read(newestMs), status: "waiting", speedKmh: 0, offRouteM: null, sideWay: null };
 }
 
 function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[] {
   const last = path.tail.at(-1);
-  const moving = status === "counting" || status === "offRoute";
+  const moving = status === "counting" || status === "offRoute" || status === "mayBeDriving";
   const tail =
     moving && last && position && metresBetween(last, position) < TAIL_REACH_M ? [...path.tail, position] : path.tail;
   return tail.length > 1 ? tail : [];
+}
+
+function gapOutcomeOf(session: OpenSession, track: LiveTrack, reading: LiveReading): GapOutcome | null {
+  const { notice } = session.row;
+  if (notice?.kind !== "signalGap") return null;
+  const { holes } = track.tracker.log;
+  const hole = holes.find(({ fromMs, toMs }) => fromMs < notice.untilMs && toMs > notice.atMs);
+  if (!hole) return null;
+  const bridge = reading.bridged.filter(({ fromMs }) => fromMs >= hole.fromMs && fromMs <= hole.toMs);
+  const tour = { lake: session.before.lake, covered: session.tourProgress(track, reading).covered };
+  return bridge.length > 0 && metresOverLimit(tour, bridge, track.options.route.lake) > 0 ? "overLimit" : hole.outcome;
+}
+
+/** Whether the covered route has lost nothing, and gained too little to be worth drawing. */
+function hasBarelyGrown(drawn: readonly RouteSpan[], covered: readonly RouteSpan[]): boolean {
+  const steps = stepsIn(covered);
+  return steps - stepsIn(drawn) < COVERED_REDRAW_STEPS && stepsIn(mergeSpans([...drawn, ...covered])) === steps;
 }
 
 function viewOf(
@@ -38,23 +56,33 @@ function viewOf(
 ): RecordingView {
   const { key: sessionKey, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
   const state = session.isRecording ? "recording" : "paused";
-  const recording: OpenRecording = { sessionKey, tourId, lakeId, mode, state, startedAtMs, notice, saveFailed };
   const last = shown?.recording.sessionKey === sessionKey ? shown : null;
 
   const fresh = readingOf(session, track);
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.
   const reading = { ...fresh, distanceM: Math.max(fresh.distanceM, last?.reading.distanceM ?? 0) };
-  const { progress, covered, medals } = session.tourProgress(track, reading.covered);
-  const gainedSteps = last ? stepsIn(covered) - stepsIn(last.covered) : 0;
-  const redrawLater = state === "recording" && gainedSteps > 0 && gainedSteps < COVERED_REDRAW_STEPS;
-  track.path.extend(track.tracker.log.path);
+  const { progress, covered, medals } = session.tourProgress(track, reading);
+  const redrawLater = last && state === "recording" && hasBarelyGrown(last.covered, covered);
+  const gapOutcome = gapOutcomeOf(session, track, reading);
+  const recording: OpenRecording = {
+    sessionKey,
+    tourId,
+    lakeId,
+    mode,
+    state,
+    startedAtMs,
+    notice,
+    gapOutcome,
+    saveFailed,
+  };
+  track.path.follow(track.tracker.log.path);
 
   return {
     userId,
     recording: replaceEqualDeep(last?.recording, recording),
     reading: replaceEqualDeep(last?.reading, reading),
     progress: replaceEqualDeep(last?.progress, progress),
-    covered: last && redrawLater ? last.covered : replaceEqualDeep(last?.covered, covered),
+    covered: redrawLater ? last.covered : replaceEqualDeep(last?.covered, covered),
     medals: replaceEqualDeep(last?.medals, medals),
     pathPieces: track.path.pieces,
     pathTail: replaceEqualDeep(last?.pathTail, tailOf(track, reading)),

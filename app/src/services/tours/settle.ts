@@ -12,10 +12,8 @@ import { clock } from "../clock";
 
 const COMPLETED = { status: "completed", percent: 100, neededKm: 0 } as const;
 
-// Call these in the transaction that changed the sessions.
-
 /** A session left open on another phone counts too: a Finish here closes it. */
-async function measuredTour(db: Db, { id, lakeId }: Tour): Promise<MeasuredTour> {
+export async function measuredTour(db: Db, { id, lakeId }: Pick<Tour, "id" | "lakeId">): Promise<MeasuredTour> {
   const measurements = await listMeasurements(db, id);
   const earlierLakes = new Set<Lake>();
   for (const measurement of measurements) {
@@ -32,6 +30,8 @@ function storeStanding(db: Db, tour: Tour, standing: TourStanding): Promise<void
   const figures = { coveredKm, percent, neededKm, distanceM, movingSeconds, covered };
   return updateTour(db, tour.id, tour.status === "completed" ? { ...figures, ...COMPLETED } : figures);
 }
+
+// Call these in the transaction that changed the sessions.
 
 /** For sessions and routes from the server. It awards nothing, since the server sends what they earned. */
 export async function updateStanding(db: Db, tourId: string): Promise<void> {

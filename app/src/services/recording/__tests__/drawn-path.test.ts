@@ -1,6 +1,6 @@
 import { offsetBy } from "@lake-trail/core/geo";
 import fc from "fast-check";
-import { drawnLines, GrowingPath } from "../drawn-path";
+import { drawnLines, GrowingPath, isBridged } from "../drawn-path";
 
 /** A zigzag, of which simplifying can spare no point without a loss. */
 function zigzag(length, gapEvery = Infinity) {
@@ -18,28 +18,50 @@ test.each([Infinity, 500, 3])("a long path with a gap every %s points stays with
   let most = 0;
   for (let from = 0; from < whole.length; from += 5) {
     path.push(...whole.slice(from, from + 5));
-    drawn.extend(path);
+    drawn.follow(path);
     most = Math.max(most, drawn.tail.length + drawn.pieces.reduce((sum, piece) => sum + piece.length, 0));
   }
   expect(most).toBeLessThan(2000);
   expect(drawnLines(whole).flat().length).toBeLessThanOrEqual(2000);
 });
 
-test("after any growth and rewinds it joins exactly the points that the path joins", () => {
-  const whole = zigzag(1500, 170);
-  const joins = (lines) => lines.flatMap((line) => line.slice(1).map((point, at) => [line[at].timeMs, point.timeMs]));
-  const steps = fc.array(fc.integer({ min: -100, max: 100 }), { maxLength: 15 });
+test("however the path loses its end and grows again between looks, it is drawn as one built from scratch", () => {
+  const joins = (lines) =>
+    lines.flatMap((line) => line.slice(1).map((point, at) => [line[at].id, point.id, isBridged(line)]));
+  const change = fc.record({
+    lost: fc.oneof(fc.constant(0), fc.nat(80)),
+    gained: fc.nat(70),
+    how: fc.constantFrom("seen", "seen", "afterGap", "bridged"),
+    looks: fc.boolean(),
+  });
+  const places = zigzag(1400);
   fc.assert(
-    fc.property(steps, (changes) => {
-      const drawn = new GrowingPath();
-      let length = 0;
-      for (const change of changes) {
-        length = Math.max(0, length + change);
-        if (change < 0) drawn.rewind(whole.slice(0, length));
-        drawn.extend(whole.slice(0, length));
+    fc.property(fc.array(change, { maxLength: 20, size: "max" }), (changes) => {
+      const [path, drawn] = [[], new GrowingPath()];
+      let id = 0;
+      for (const { lost, gained, how, looks } of changes) {
+        path.splice(Math.max(0, path.length - lost));
+        for (let at = 0; at < gained; at++) {
+          // The new points have the times of those taken back, and a bridge ends in two points of one time.
+          const timeMs = Math.floor(path.length / 2);
+          const bridged = how === "bridged" || undefined;
+          path.push({ ...places[path.length], id: id++, timeMs, startsLine: how === "afterGap" && at === 0, bridged });
+        }
+        if (looks) drawn.follow(path);
       }
-      expect(joins(linesOf(drawn))).toEqual(joins(drawnLines(whole.slice(0, length))));
+      drawn.follow(path);
+      const expected = path.slice(1).flatMap((to, at) => (to.startsLine ? [] : [[path[at].id, to.id, !!to.bridged]]));
+      expect(joins(linesOf(drawn))).toEqual(expected);
+      expect(joins(drawnLines(path))).toEqual(expected);
     }),
     { seed: 3 },
   );
+});
+
+test("joining its many pieces keeps bridges apart from the rest", () => {
+  const whole = zigzag(1000).map((point, at) => ({ ...point, bridged: at % 10 > 6 || undefined }));
+  const drawn = new GrowingPath();
+  whole.forEach((_, at) => drawn.follow(whole.slice(0, at + 1)));
+  for (const line of drawn.pieces) expect(new Set(line.slice(1).map((point) => point.bridged)).size).toBe(1);
+  expect(drawn.pieces.length).toBeLessThan(250);
 });

@@ -25,7 +25,7 @@ export function layOutFooter(wording: Wording, serial: string | null, box: Box, 
   const lower = { y: box.y + FOOTER_HEIGHT, color: inks.accent, face: "italic", size: 11.5 } as const;
   const proofCaptions: Caption[] = serial
     ? [
-        { ...upper, x: proofX, text: serial, face: "plain", size: 10.5 },
+        { ...upper, x: proofX, text: serial, face: "plain", size: 9 },
         { ...lower, x: proofX, text: wording.verify },
       ]
     : [

@@ -58,13 +58,14 @@ function cutAt(timeline: Totals[], timeMs: number): Totals[] {
 export function settleTour(tour: TourToSettle): SettledTour {
   const standing = tourStanding(tour);
   const coverage = tourCoverage(tour);
-  // A lap that was whole on the route it was made on stays whole, whatever an update has added since.
+  // What was earned on the route that a session was made on stays earned, whatever an update has changed since.
   const routes = [
     tour.lake,
     ...coverage.byRoute.map(({ measuredOn }) => measuredOn).filter((other) => other !== tour.lake),
   ];
   const laps = routes.map((lake) => ({ lake, ...progressOf(lake, spansOn(lake, coverage)) }));
-  const { lake, ...progress } = laps.find((lap) => lap.completed) ?? laps[0];
+  const medalCount = (lap: (typeof laps)[number]): number => medalsReached(tour.lake.id, lap).length;
+  const { lake, ...progress } = laps.reduce((best, lap) => (medalCount(lap) > medalCount(best) ? lap : best));
   const route = routeOf(lake);
 
   const times = timesOn(lake, coverage);
@@ -73,8 +74,7 @@ export function settleTour(tour: TourToSettle): SettledTour {
     medal,
     reachedAtMs: inOrder[stepsToReach(route, medal) - 1],
   }));
-  const settled = { ...standing, ...progress, coveredKm: standing.coveredKm, medals };
-  if (!progress.completed) return { ...settled, completedAtMs: null, certificate: null };
+  if (!progress.completed) return { ...standing, medals, completedAtMs: null, certificate: null };
 
   const completedAtMs = inOrder[stepsToComplete(route) - 1];
   const lastCoveredMs = inOrder[inOrder.length - 1];
@@ -87,5 +87,5 @@ export function settleTour(tour: TourToSettle): SettledTour {
     ...totalsCountedOnce(tour.measurements.map(({ timeline }) => cutAt(timeline, lastCoveredMs))),
     ...certificateMap(route, times),
   };
-  return { ...settled, completedAtMs, certificate };
+  return { ...standing, ...progress, coveredKm: standing.coveredKm, medals, completedAtMs, certificate };
 }

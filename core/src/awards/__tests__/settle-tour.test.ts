@@ -48,6 +48,18 @@ it("a lap stays whole when a new route adds a loop that it never went round", ()
   expect(tour).toMatchObject({ percent: 100, certificate: settle([lap]).certificate, medals: settle([lap]).medals });
 });
 
+it("a medal only just earned stays earned when a new route makes its stretch a smaller share", () => {
+  const loop = [offsetBy(lake.waypoints[0], 0, -4000), offsetBy(lake.waypoints[0], 300, -4000)];
+  const longer = {
+    ...lake,
+    routeVersion: lake.routeVersion + 1,
+    waypoints: [...lake.waypoints, lake.waypoints[0], ...loop],
+  };
+  const tour = settle([ride(along(SUKORO_M, 3000))], { lake: longer, earlierLakes: [lake] });
+  expect(tour.coveredKm).toBeLessThan(2.89);
+  expect(tour.medals).toHaveLength(1);
+});
+
 describe.each([false, true])("a lap in one day from Gárdony, backwards %s", (backwards) => {
   const tour = settle([ride(along(GARDONY_M, LAP_M, backwards))]);
 

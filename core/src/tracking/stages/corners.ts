@@ -2,27 +2,30 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
 import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /**
- * A bend is real once it strays from the straight line by a share of the error, the jitter, and the drift, which grows
- * with the root of time as any random walk does.
+ * The part of the error that sways the fixes from side to side within seconds, as a share of it. The length that sway
+ * adds grows with the square of the time spent on each metre, so below a normal pace the share grows likewise.
  */
-const ERROR_SHARE = 0.1;
-/** The length that noise adds falls with the square of the speed. Above a runner's, slighter bends are worth keeping. */
-const RUNNER_MPS = 4;
-/** No point is accepted this close to the one before, in shares of its error. */
-const MIN_STEP_ERRORS = 0.6;
-/** A straight still gets a point this often, which keeps times true and the window small. */
+const SWAY = { share: 0.1, belowMps: 1.5, maxShare: 0.6 };
+/**
+ * The length that noise adds falls with the square of the step between fixes. Once steps are longer than this many
+ * errors, as on a bike or with sparse fixes, ever slighter bends are worth keeping.
+ */
+const LONG_STEP_ERRORS = 0.8;
+/** No corner is accepted within this many errors of the point before. */
+const MIN_LEG_ERRORS = 0.6;
+/** A straight still gets a point this often, which keeps times true and the held samples few. */
 const MAX_LEG_S = 36;
-/** A stroller needs longer to get a leg that is long beside the error. */
-const SLOW_LEG = { seconds: 60, errors: 4 };
 const MAX_LEG_M = 100;
-
-const SETTLED_SHARE = 0.8;
-/** A corner is still there a fix later, so looking at every other one halves the work. */
-const LOOK_EVERY = 2;
+/** A leg that is shorter than this many errors may take longer, so that a stroller's is not mostly noise. */
+const SLOW_LEG = { errors: 4, seconds: 60 };
+/** A straight ends at this share of the held samples: a corner among the newest has not shown yet. */
+const STRAIGHT_SHARE = 0.8;
+/** A corner is still there a few fixes later, so looking only this often saves most of the work. */
+const LOOK_EVERY_FIXES = 4;
 
 export interface CornersState {
   accepted: Sample | null;
-  /** Since then, all near enough to one straight line. */
+  /** The samples since `accepted`, among which no corner has been found yet. */
   held: Sample[];
 }
 
@@ -42,9 +45,7 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
   }
 
   function acceptCorners(): void {
-    for (let at = cornerIndex(state.accepted!, state.held); at >= 0; at = cornerIndex(state.accepted!, state.held)) {
-      accept(state.held[at], at + 1);
-    }
+    for (let at = firstCornerIndex(state); at >= 0; at = firstCornerIndex(state)) accept(state.held[at], at + 1);
   }
 
   function flush(): void {
@@ -53,22 +54,24 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
     accept(state.held[state.held.length - 1], state.held.length);
   }
 
+  function isLegOver(start: Sample, end: Sample): boolean {
+    const metres = apartM(start, end);
+    const maxS = metres < SLOW_LEG.errors * end.errorM ? SLOW_LEG.seconds : MAX_LEG_S;
+    return metres >= MAX_LEG_M || secondsBetween(start, end) >= maxS;
+  }
+
   return {
     push(sample) {
       if (sample.link !== "step") {
         flush();
         return accept(sample, 0);
       }
-      state.held.push(sample);
-      if (state.held.length % LOOK_EVERY === 0) acceptCorners();
-      const metres = apartM(state.accepted!, sample);
-      const dueS = metres < SLOW_LEG.errors * sample.errorM ? SLOW_LEG.seconds : MAX_LEG_S;
-      if (metres < MAX_LEG_M && secondsBetween(state.accepted!, sample) < dueS) return;
-      const { accepted } = state;
-      acceptCorners();
-      // The newest samples stay held: a corner among them has not shown yet.
-      const count = Math.ceil(state.held.length * SETTLED_SHARE);
-      if (state.accepted === accepted) accept(state.held[count - 1], count);
+      const start = state.accepted!;
+      const legIsOver = isLegOver(start, sample);
+      if (state.held.push(sample) % LOOK_EVERY_FIXES === 0 || legIsOver) acceptCorners();
+      if (!legIsOver || state.accepted !== start) return;
+      const count = Math.ceil(state.held.length * STRAIGHT_SHARE);
+      accept(state.held[count - 1], count);
     },
     finish() {
       flush();
@@ -77,29 +80,41 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
   };
 }
 
-/** The sample that strays furthest beyond its noise from the line between `start` and the newest, or -1. */
-function cornerIndex(start: Sample, held: Sample[]): number {
-  const end = held[held.length - 1];
-  const eastScale = METRES_PER_DEGREE * Math.cos(start.lat * RADIANS_PER_DEGREE);
-  const endX = (end.lon - start.lon) * eastScale;
-  const endY = (end.lat - start.lat) * METRES_PER_DEGREE;
+/** The earliest corner among the held samples, or -1. The way to the sharpest corner may have corners of its own. */
+function firstCornerIndex({ accepted, held }: CornersState): number {
+  let first = -1;
+  for (let at = held.length - 1; (at = sharpestCornerIndex(accepted!, held, at)) >= 0;) first = at;
+  return first;
+}
+
+/** The sample that strays furthest beyond its noise from the line between `start` and `held[endIndex]`, or -1. */
+function sharpestCornerIndex(start: Sample, held: Sample[], endIndex: number): number {
+  if (endIndex < 1) return -1;
+  const end = held[endIndex];
+  const { lat: startLat, lon: startLon } = start;
+  const eastScale = METRES_PER_DEGREE * Math.cos(startLat * RADIANS_PER_DEGREE);
+  const endX = (end.lon - startLon) * eastScale;
+  const endY = (end.lat - startLat) * METRES_PER_DEGREE;
   const lengthSquared = endX * endX + endY * endY || 1;
   const seconds = secondsBetween(start, end);
-  const jitters = 1 + Math.sqrt(seconds);
-  const scale = Math.min(1, (RUNNER_MPS * seconds) ** 2 / lengthSquared);
+  const slowness = Math.max(1, (SWAY.belowMps * seconds) ** 2 / lengthSquared);
+  const noiseShare = Math.min(1, (LONG_STEP_ERRORS * end.errorM * (endIndex + 1)) ** 2 / lengthSquared);
+  const perError = Math.min(SWAY.maxShare, SWAY.share * slowness) * noiseShare;
+  // The jitter itself, and the drift that comes with it, which grows with the root of time as any random walk does.
+  const perJitter = (1 + Math.sqrt(seconds)) * noiseShare;
   let corner = -1;
   let worst = 1;
-  for (let index = 0; index < held.length - 1; index++) {
+  for (let index = 0; index < endIndex; index++) {
     const { lat, lon, errorM, jitterM } = held[index];
-    const x = (lon - start.lon) * eastScale;
-    const y = (lat - start.lat) * METRES_PER_DEGREE;
+    const x = (lon - startLon) * eastScale;
+    const y = (lat - startLat) * METRES_PER_DEGREE;
     const along = (x * endX + y * endY) / lengthSquared;
     const share = along < 0 ? 0 : along > 1 ? 1 : along;
     const offX = x - endX * share;
     const offY = y - endY * share;
-    const noiseM = (errorM * ERROR_SHARE + jitterM * jitters) * scale;
+    const noiseM = errorM * perError + jitterM * perJitter;
     const strays = (offX * offX + offY * offY) / (noiseM * noiseM);
-    if (strays <= worst || Math.hypot(x, y) < errorM * MIN_STEP_ERRORS) continue;
+    if (strays <= worst || Math.hypot(x, y) < errorM * MIN_LEG_ERRORS) continue;
     corner = index;
     worst = strays;
   }

@@ -1,8 +1,9 @@
-import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import { type Sample, secondsBetween, type Stage } from "./sample";
 
-/** Ten seconds, less the wobble of the phone's clock. */
+/** The speed is averaged over ten seconds, less a little, since fixes do not come exactly on the second. */
 const WINDOW_S = 9.9;
-/** Over less, the speed would be mostly noise. */
+/** Over a shorter time, the speed would be mostly noise. */
 const MIN_WINDOW_S = 3;
 
 export interface SpeedometerState {
@@ -19,18 +20,29 @@ export function newSpeedometer(): SpeedometerState {
 export function speedometerStage(state: SpeedometerState): Stage {
   return {
     push(sample) {
-      if (sample.link === "gap") state.window = [];
+      if (sample.link !== "step") state.window = [];
       const { window } = state;
       window.push(sample);
       while (window.length > 2 && secondsBetween(window[1], sample) >= WINDOW_S) window.shift();
       const seconds = secondsBetween(window[0], sample);
-      const middle = window[window.length >> 1];
-      const straightM = apartM(window[0], sample);
-      const bentM = apartM(window[0], middle) + apartM(middle, sample);
-      // A bend counts only once it is more than noise could make.
-      const metres = bentM - straightM > middle.errorM / 2 ? bentM : straightM;
-      state.mps = seconds < MIN_WINDOW_S ? 0 : metres / seconds;
+      state.mps = seconds < MIN_WINDOW_S ? 0 : metresVia(window[0], window[window.length >> 1], sample) / seconds;
     },
     finish() {},
   };
+}
+
+/** The way through three samples. Its bend counts only once it is more than noise could make. */
+function metresVia(first: Sample, middle: Sample, last: Sample): number {
+  const narrowing = Math.cos(middle.lat * RADIANS_PER_DEGREE);
+  const inEast = (middle.lon - first.lon) * narrowing;
+  const inNorth = middle.lat - first.lat;
+  const outEast = (last.lon - middle.lon) * narrowing;
+  const outNorth = last.lat - middle.lat;
+  const inSquared = inEast * inEast + inNorth * inNorth;
+  const outSquared = outEast * outEast + outNorth * outNorth;
+  const east = inEast + outEast;
+  const north = inNorth + outNorth;
+  const straightM = METRES_PER_DEGREE * Math.sqrt(east * east + north * north);
+  const bentM = METRES_PER_DEGREE * (Math.sqrt(inSquared) + Math.sqrt(outSquared));
+  return bentM - straightM > middle.errorM / 2 ? bentM : straightM;
 }

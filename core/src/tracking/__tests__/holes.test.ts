@@ -16,6 +16,7 @@ const WRONG = {
   scatteredNearby: scattered(400),
   anotherCounty: () => ({ lat: 47.5, lon: 18.9 }),
   shifted: shifted(2000, 900),
+  shiftedThenSilent: (fix: Fix, index: number) => (index < 60 ? shifted(4000, 0)(fix) : null),
   circling: (_: Fix, index: number) =>
     offsetBy({ lat: 47.5, lon: 18.9 }, 500 * Math.sin(index / 20), 500 * Math.cos(index / 20)),
   hopping: (fix: Fix, index: number) => offsetBy(frozen(fix, index), 9000 * random(Math.floor(index / 45) + 1), 9000),

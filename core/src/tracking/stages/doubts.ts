@@ -43,9 +43,12 @@ export function outlasts(doubt: Doubt, sample: Sample): boolean {
   return secondsBetween(doubt.line.last, sample) <= (doubt.travelled ? travellingDoubtS(doubt) : MAX_LONG_HOLE_S);
 }
 
-/** Whether the jump from `last` to `sample` speaks against the doubted samples. Two jumps ahead, in a row, do not. */
+/**
+ * Whether the step from `last` to `sample` speaks against the doubted samples: they went nowhere, or ceased for longer
+ * than they had lasted, or it undoes the jump that led to them. A second jump ahead does not.
+ */
 export function isContradicted({ line, first, travelled }: Doubt, last: Sample, sample: Sample): boolean {
-  if (!travelled) return true;
+  if (!travelled || secondsBetween(last, sample) > secondsBetween(first, last)) return true;
   const afterBoth = { lat: first.lat + sample.lat - last.lat, lon: first.lon + sample.lon - last.lon };
   return apartM(line.last, afterBoth) < Math.max(apartM(line.last, first), apartM(last, sample));
 }

@@ -20,7 +20,7 @@ export interface Sample extends LatLon {
   timeMs: number;
   /** How far off it may be: the reported accuracy, or more where the fixes scatter more than that admits. */
   errorM: number;
-  /** The part of the error that changes from one fix to the next. */
+  /** The part of the error that changes sideways from one fix to the next. */
   jitterM: number;
   /** The phone reported a speed of zero. Some do so on the move, so it is only a hint. */
   readsStill: boolean;

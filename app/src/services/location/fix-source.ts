@@ -36,15 +36,21 @@ interface Position {
   mocked?: boolean;
 }
 
+/** Both keep centimetres. Further digits are noise, which does not compress and would double an upload. */
+const DEGREE_PARTS = 1e7;
+const METRE_PARTS = 100;
+
+const rounded = (value: number, parts: number): number => Math.round(value * parts) / parts;
+
 /** iOS gives fractions of a millisecond, and a negative speed when it knows none. */
 export function toReportedFix({ timestamp, coords, mocked = false }: Position): ReportedFix {
   const { latitude, longitude, accuracy, speed } = coords;
   return {
     timeMs: Math.round(timestamp),
-    lat: latitude,
-    lon: longitude,
-    accuracyM: Number.isFinite(accuracy) ? accuracy : null,
-    speedMps: speed !== null && Number.isFinite(speed) && speed >= 0 ? speed : null,
+    lat: rounded(latitude, DEGREE_PARTS),
+    lon: rounded(longitude, DEGREE_PARTS),
+    accuracyM: accuracy !== null && Number.isFinite(accuracy) ? rounded(accuracy, METRE_PARTS) : null,
+    speedMps: speed !== null && Number.isFinite(speed) && speed >= 0 ? rounded(speed, METRE_PARTS) : null,
     mocked,
   };
 }

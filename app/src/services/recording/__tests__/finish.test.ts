@@ -94,7 +94,10 @@ test("End earlier suggests where the drive home began, previews the figures, and
   expect(Math.abs(suggestion.timeMs - walk.at(-1).timeMs)).toBeLessThan(60_000);
   const cutAtMs = walk[700].timeMs;
   const preview = previewAt(cutAtMs);
-  expect(preview.position).toMatchObject({ lat: walk[700].lat, lon: walk[700].lon });
+  expect(preview.position).toMatchObject({
+    lat: expect.closeTo(walk[700].lat, 7),
+    lon: expect.closeTo(walk[700].lon, 7),
+  });
   await app.finish(cutAtMs);
 
   expect(rows("select point_count, cut_at_ms, ended_at_ms from sessions")).toEqual([

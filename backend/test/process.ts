@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { join } from "node:path";
 import type { TestDatabase } from "./database";
 
-const MAIN = join(import.meta.dirname, "../src/cli/main.ts");
+const OWN_CHECKOUT = join(import.meta.dirname, "../..");
 
 export interface ServerProcess {
   /** Rejected, with what the process printed, if it ends before it listens. */
@@ -19,11 +19,11 @@ export interface ServerProcess {
 export function spawnServer(
   { dataDir, databaseUrl }: Omit<TestDatabase, "remove">,
   env: NodeJS.ProcessEnv = {},
-  { demo = true } = {},
+  { demo = true, checkout = OWN_CHECKOUT } = {},
 ): ServerProcess {
   const command = ["serve", "--port", "0", "--data", dataDir, ...(demo ? ["--demo"] : [])];
-  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...command], {
-    cwd: import.meta.dirname,
+  const child = spawn(process.execPath, ["--import", "tsx", join(checkout, "backend/src/cli/main.ts"), ...command], {
+    cwd: join(checkout, "backend"),
     env: { DATABASE_URL: databaseUrl, ...env },
   });
   const closed = once(child, "close").then(([code]) => code);

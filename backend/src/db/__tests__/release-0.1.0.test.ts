@@ -2,7 +2,7 @@
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { readFileSync } from "node:fs";
 import { beforeAll, expect, test } from "vitest";
-import { download, restore, sessionOf, upload } from "../../../test/rides";
+import { download, restore, ride, sessionOf, upload } from "../../../test/rides";
 import { testServer } from "../../../test/server";
 
 const server = testServer({
@@ -79,4 +79,10 @@ test("the open session is finished and completes the tour, and what was final st
     { tourId: id, serial: expect.stringMatching(/^VEL-2026-0002-\w{4}$/) },
   ]);
   expect([after.medals, after.coupons]).toEqual([before.medals, before.coupons]);
+});
+
+test("the hours of a lap from before the upgrade earn nothing again", async () => {
+  const [lap] = (await records()).sessions;
+  const again = await upload(anna, ride({ start: lap.startedAtMs, intervalSeconds: 20 }));
+  expect(again.records).toMatchObject({ sessions: [{ notCounted: { code: "time_earned" } }], certificates: [] });
 });

@@ -120,7 +120,7 @@ test("a lap that the server finds short leaves the tour active, with nothing pen
   setOnline(false);
   await app.record({ lengthM: 29_000 });
   // Stands for a tracker that is stricter than the phone's.
-  phone.sqlite.file.exec("update fixes set accuracy_m = 99 where seq between 100 and 200");
+  phone.sqlite.file.exec("update fixes set accuracy_m = 99 where seq between 100 and 300");
   await app.reconnect();
   const held = onPhone(app.currentUserId());
   expect(held).toMatchObject({ tours: [{ status: "active" }], certificates: [], coupons: [] });

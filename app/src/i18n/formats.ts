@@ -1,4 +1,4 @@
-import { formatDuration } from "@lake-trail/core/calendar";
+import { budapestAsUtc, formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from ".";
 
 export interface Formats {
@@ -24,12 +24,6 @@ export interface Formats {
 }
 
 const LOCALES: Record<Language, string> = { en: "en-GB", hu: "hu-HU" };
-const DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: "numeric" };
-const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { month: "short", day: "numeric" };
-const NUMERIC_DATE: Intl.DateTimeFormatOptions = { year: "2-digit", month: "2-digit", day: "2-digit" };
-const TIME: Intl.DateTimeFormatOptions = { hour: "2-digit", minute: "2-digit" };
-const MONTH: Intl.DateTimeFormatOptions = { year: "numeric", month: "long" };
-const WEEKDAY: Intl.DateTimeFormatOptions = { weekday: "short" };
 const NO_BREAK_SPACE = "\u00a0";
 
 /** Intl formatters are slow to build and the readouts format every second, so each is built once. */
@@ -42,16 +36,18 @@ function once<Key, Value>(build: (key: Key) => Value): (key: Key) => Value {
   };
 }
 
-/** Dates are in Budapest time, wherever the phone is. */
+/** Dates are in Budapest time, wherever the phone is. `Intl` only words them, so they agree with the server's days. */
 export const formatsFor = once((language: Language): Formats => {
   const locale = LOCALES[language];
   const numbers = once(
     (decimals: number) =>
       new Intl.NumberFormat(locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals }),
   );
-  const dates = once(
-    (parts: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, { ...parts, timeZone: "Europe/Budapest" }),
-  );
+  const dates = (parts: Intl.DateTimeFormatOptions): Formats["date"] => {
+    let built: Intl.DateTimeFormat | undefined;
+    return (timeMs) =>
+      (built ??= new Intl.DateTimeFormat(locale, { ...parts, timeZone: "UTC" })).format(budapestAsUtc(timeMs));
+  };
   const formats: Formats = {
     number: (value, decimals) => numbers(decimals).format(value),
     km: (kilometres, decimals = 2) => `${formats.number(kilometres, decimals)}${NO_BREAK_SPACE}km`,
@@ -59,13 +55,13 @@ export const formatsFor = once((language: Language): Formats => {
     statedKm: (kilometres) => `${formats.stated(kilometres)}${NO_BREAK_SPACE}km`,
     speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,
     duration: formatDuration,
-    date: (timeMs) => dates(DATE).format(timeMs),
-    dayAndMonth: (timeMs) => dates(DAY_AND_MONTH).format(timeMs),
-    numericDate: (timeMs) => dates(NUMERIC_DATE).format(timeMs),
-    time: (timeMs) => dates(TIME).format(timeMs),
+    date: dates({ year: "numeric", month: "long", day: "numeric" }),
+    dayAndMonth: dates({ month: "short", day: "numeric" }),
+    numericDate: dates({ year: "2-digit", month: "2-digit", day: "2-digit" }),
+    time: dates({ hour: "2-digit", minute: "2-digit" }),
     dateTime: (timeMs) => `${formats.date(timeMs)}${language === "en" ? "," : ""} ${formats.time(timeMs)}`,
-    month: (timeMs) => dates(MONTH).format(timeMs),
-    weekday: (timeMs) => dates(WEEKDAY).format(timeMs),
+    month: dates({ year: "numeric", month: "long" }),
+    weekday: dates({ weekday: "short" }),
   };
   return formats;
 });

@@ -22,15 +22,20 @@ function clockChangeMs(year: number, month: number): number {
   return lastDay.getTime() - lastDay.getUTCDay() * MS_PER_DAY;
 }
 
-/** Worked out from the rule, because a phone's `Intl` may lack time zones and must agree with the server. */
+/** From the rule, since Hermes's `Intl` gives a zone's offset only as text, which differs from phone to phone. */
 function offsetMsAt(timeMs: number): number {
   const year = new Date(timeMs).getUTCFullYear();
   const isSummer = timeMs >= clockChangeMs(year, MARCH) && timeMs < clockChangeMs(year, OCTOBER);
   return isSummer ? SUMMER_OFFSET_MS : WINTER_OFFSET_MS;
 }
 
+/** The instant at which UTC shows what Budapest shows at `timeMs`. Format it with `timeZone: "UTC"`. */
+export function budapestAsUtc(timeMs: number): number {
+  return timeMs + offsetMsAt(timeMs);
+}
+
 export function toBudapestClock(timeMs: number): WallClock {
-  const shifted = new Date(timeMs + offsetMsAt(timeMs));
+  const shifted = new Date(budapestAsUtc(timeMs));
   return {
     year: shifted.getUTCFullYear(),
     month: shifted.getUTCMonth() + 1,
@@ -52,7 +57,7 @@ export function fromBudapestClock({ year, month, day, hour, minute }: WallClock)
 
 /** Budapest calendar days since 1 January 1970. */
 export function budapestDayNumber(timeMs: number): number {
-  return Math.floor((timeMs + offsetMsAt(timeMs)) / MS_PER_DAY);
+  return Math.floor(budapestAsUtc(timeMs) / MS_PER_DAY);
 }
 
 /** As 2027-06-30. */

@@ -6,7 +6,7 @@ import typescript from "typescript-eslint";
 const TESTS = ["**/__tests__/**", "app/test/**", "backend/test/**", "e2e/**", "bench/**"];
 
 /** Each layer of the app may import only those after it. */
-const APP_LAYERS = ["navigation", "screens", "components", "hooks", "services", "api", "data", "atoms"];
+const APP_LAYERS = ["navigation", "screens", "demo", "components", "hooks", "services", "api", "data", "atoms"];
 const BACKEND_LAYERS = ["cli", "routes", "services", "db"];
 
 const pointingDown = (root, layers) =>

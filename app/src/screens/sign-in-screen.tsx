@@ -10,6 +10,7 @@ import { Page } from "@/components/common/page";
 import { Panel } from "@/components/common/panel";
 import { Headline, Muted } from "@/components/common/typography";
 import { CORNER } from "@/constants/layout";
+import { CodeHint } from "@/demo";
 import { useLeftBehind } from "@/hooks/account/useAccount";
 import { useLargeText } from "@/hooks/common/useLargeText";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -37,7 +38,7 @@ export function SignInScreen(): ReactElement {
             {lapsedEmail ? <Notice message={t("account.signIn.lapsed")} /> : null}
             {recording && <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />}
             <Panel>
-              <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} />
+              <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} codeHint={<CodeHint />} />
             </Panel>
           </>
         )}

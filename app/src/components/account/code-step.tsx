@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { codeAnswerSchema } from "@lake-trail/core/contracts";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, StyleSheet } from "react-native";
@@ -9,7 +9,6 @@ import { Text } from "react-native-paper";
 import { describeFailure, describeWait } from "@/api/describe-failure";
 import { showMessage } from "@/atoms/message";
 import { COMPACT_TEXT_SCALE } from "@/constants/layout";
-import { CodeHint } from "@/demo";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useOnline";
 import { signIn } from "@/services/account";
@@ -20,12 +19,13 @@ import { Notice } from "../common/notice";
 interface Props {
   email: string;
   codeRequest: CodeRequest;
+  hint: ReactNode;
   onBack: () => void;
 }
 
 const schema = codeAnswerSchema.pick({ code: true });
 
-export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: Props): ReactElement {
+export function CodeStep({ email, codeRequest: { send, waitSeconds }, hint, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: { code: "" } });
@@ -56,7 +56,7 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, onBack }: 
   return (
     <>
       <Text variant="bodyLarge">{t("account.signIn.sentTo", { email })}</Text>
-      <CodeHint />
+      {hint}
       <LabelledInput
         control={control}
         name="code"

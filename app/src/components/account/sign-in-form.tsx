@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useCodeRequest } from "@/hooks/account/useCodeRequest";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 
-export function SignInForm({ initialEmail }: { initialEmail: string }): ReactElement {
+export function SignInForm({ initialEmail, codeHint }: { initialEmail: string; codeHint: ReactNode }): ReactElement {
   const [{ step, email }, setProgress] = useState({ step: "email", email: initialEmail });
   const codeRequest = useCodeRequest();
   const back = (): void => {
@@ -11,7 +11,7 @@ export function SignInForm({ initialEmail }: { initialEmail: string }): ReactEle
     setProgress({ step: "email", email });
   };
   return step === "code" ? (
-    <CodeStep email={email} codeRequest={codeRequest} onBack={back} />
+    <CodeStep email={email} codeRequest={codeRequest} hint={codeHint} onBack={back} />
   ) : (
     <EmailStep
       initialEmail={email}

@@ -2,16 +2,33 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import type { GlyphName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Offset, Size } from "@/utils/camera";
-import { keptInView, WHOLE_PICTURE, type Zoom, zoomedBy } from "@/utils/zoom";
 import { GlyphButton } from "../common/glyph-button";
 
+/** A picture's magnification, and how far its middle lies from the window's. */
+interface Zoom extends Offset {
+  factor: number;
+}
+
+const CLOSEST_FACTOR = 5;
 const BUTTON_STEP = 1.8;
 const DOUBLE_TAP_FACTOR = 3;
 const GLIDE_MS = 180;
+
+/** Stops the picture from being dragged out of the window. `picture` is its size before zooming. */
+function keptInView({ factor, x, y }: Zoom, picture: Size, window: Size): Zoom {
+  "worklet";
+  const limited = (shift: number, side: keyof Size): number => {
+    const slack = Math.max(0, (picture[side] * factor - window[side]) / 2);
+    return Math.min(slack, Math.max(-slack, shift));
+  };
+  return { factor, x: limited(x, "width"), y: limited(y, "height") };
+}
 
 interface Props {
   /** For screen readers. */
@@ -28,55 +45,52 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const [window, setWindow] = useState<Size>({ width: 0, height: 0 });
-  const [{ wanted, glides }, setState] = useState({ wanted: WHOLE_PICTURE, glides: false });
-  const still = useReducedMotion();
+  // Shared with the UI thread, so that a gesture renders nothing. The picture sticks to a finger, and glides after a tap.
+  const zoom = useSharedValue({ factor: 1, x: 0, y: 0, glides: false });
+  const [zoomedIn, setZoomedIn] = useState(false);
+  useAnimatedReaction(
+    () => zoom.get().factor > 1,
+    (now, before) => now !== before && scheduleOnRN(setZoomedIn, now),
+  );
   const fit = Math.min(window.width / picture.width, window.height / picture.height);
-  const inView = (zoom: Zoom): Zoom =>
-    keptInView(zoom, { width: picture.width * fit, height: picture.height * fit }, window);
-  // The picture sticks to a finger, and glides after a tap.
-  const change = (to: (zoom: Zoom) => Zoom, glides = false): void =>
-    setState(({ wanted }) => ({ wanted: inView(to(wanted)), glides }));
-  const fromMiddle = (x: number, y: number): Offset => ({ x: x - window.width / 2, y: y - window.height / 2 });
-  const { factor, x, y } = inView(wanted);
+  const fitted = { width: picture.width * fit, height: picture.height * fit };
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    // One finger on the whole picture scrolls the page. Disabling the gesture would let a browser take the pinch.
-    .minPointers(factor > 1 ? 1 : 2)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => change((zoom) => ({ ...zoom, x: zoom.x + changeX, y: zoom.y + changeY })));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      change((zoom) => zoomedBy(zoom, scaleChange, fromMiddle(focalX, focalY))),
-    );
-  const doubleTap = Gesture.Tap()
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .onStart((tap) =>
-      change(
-        (zoom) => (zoom.factor > 1 ? WHOLE_PICTURE : zoomedBy(zoom, DOUBLE_TAP_FACTOR, fromMiddle(tap.x, tap.y))),
-        true,
-      ),
-    );
-
-  const placed = {
-    left: (window.width - picture.width) / 2,
-    top: (window.height - picture.height) / 2,
-    transform: [{ translateX: x }, { translateY: y }, { scale: fit * factor }],
-    transitionProperty: "transform" as const,
-    transitionDuration: glides && !still ? GLIDE_MS : 0,
+  /** Keeps still what lies at `focus` in the window. */
+  const zoomBy = (step: number, focus: Offset, glides: boolean): void => {
+    "worklet";
+    const from = keptInView(zoom.get(), fitted, window);
+    const factor = Math.min(CLOSEST_FACTOR, Math.max(1, from.factor * step));
+    const around = (shift: number, still: number): number => still + ((shift - still) * factor) / from.factor;
+    const x = around(from.x, focus.x - window.width / 2);
+    zoom.set({ factor, x, y: around(from.y, focus.y - window.height / 2), glides });
   };
-  const zoomButton = (
-    icon: "magnify-plus-outline" | "magnify-minus-outline",
-    name: string,
-    step: number,
-  ): ReactNode => (
+  const drag = Gesture.Pan()
+    // One finger on the whole picture scrolls the page. Disabling the gesture would let a browser take the pinch.
+    .minPointers(zoomedIn ? 1 : 2)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { factor, x, y } = keptInView(zoom.get(), fitted, window);
+      zoom.set({ factor, x: x + changeX, y: y + changeY, glides: false });
+    });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX: x, focalY: y }) =>
+    zoomBy(scaleChange, { x, y }, false),
+  );
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart((tap) => zoomBy(zoom.get().factor > 1 ? 0 : DOUBLE_TAP_FACTOR, tap, true));
+
+  const centred = { left: (window.width - picture.width) / 2, top: (window.height - picture.height) / 2 };
+  const zoomed = useAnimatedStyle(() => {
+    const { factor, x, y } = keptInView(zoom.get(), fitted, window);
+    const to = (value: number): number => (zoom.get().glides ? withTiming(value, { duration: GLIDE_MS }) : value);
+    return { transform: [{ translateX: to(x) }, { translateY: to(y) }, { scale: to(fit * factor) }] };
+  });
+  const zoomButton = (icon: GlyphName, name: string, step: number): ReactNode => (
     <GlyphButton
       icon={icon}
       label={name}
       color={colors.primary}
-      onPress={() => change((zoom) => zoomedBy(zoom, step), true)}
+      onPress={() => zoomBy(step, { x: window.width / 2, y: window.height / 2 }, true)}
     />
   );
   return (
@@ -90,11 +104,9 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
           onLayout={({ nativeEvent: { layout } }) => setWindow({ width: layout.width, height: layout.height })}
           style={styles.window}
         >
-          {fit > 0 && (
-            <Animated.View aria-hidden style={[styles.picture, picture, placed]}>
-              {children}
-            </Animated.View>
-          )}
+          <Animated.View aria-hidden style={[styles.picture, picture, centred, zoomed]}>
+            {fit > 0 && children}
+          </Animated.View>
         </View>
       </GestureDetector>
       <View style={styles.tools}>

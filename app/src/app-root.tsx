@@ -8,12 +8,13 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { MessageBar } from "@/components/common/message-bar";
-import { StorageGate } from "@/components/shell/storage-gate";
+import { ErrorBoundary, StorageGate } from "@/components/shell/failures";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { i18n, languageAmong } from "@/i18n";
 import { navigationThemeOf } from "@/navigation/navigation-theme";
 import { RootStack } from "@/navigation/root-stack";
+import { reportError } from "@/services/log";
 import { followDeviceState } from "@/services/network";
 import { queryClient } from "@/services/query-client";
 
@@ -25,22 +26,25 @@ export function AppRoot(): ReactElement {
   // Android and browsers change language without restarting the app.
   const language = languageAmong(useLocales());
   useEffect(() => void i18n.changeLanguage(language), [language]);
+  useEffect(() => void (fontError && reportError("fonts", fontError)), [fontError]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <QueryClientProvider client={queryClient}>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
-          <StorageGate>
-            {(fontsLoaded || fontError) && (
-              <NavigationContainer
-                theme={navigationThemeOf(theme)}
-                documentTitle={{ formatter: () => i18n.t("common.appName") }}
-              >
-                <RootStack />
-              </NavigationContainer>
-            )}
-          </StorageGate>
+          <ErrorBoundary name="app">
+            <StorageGate>
+              {(fontsLoaded || fontError) && (
+                <NavigationContainer
+                  theme={navigationThemeOf(theme)}
+                  documentTitle={{ formatter: () => i18n.t("common.appName") }}
+                >
+                  <RootStack />
+                </NavigationContainer>
+              )}
+            </StorageGate>
+          </ErrorBoundary>
           <MessageBar />
         </PaperProvider>
       </QueryClientProvider>

@@ -2,6 +2,7 @@ import initSqlJs from "sql.js";
 import { resetPhone } from "./fakes/phone";
 
 jest.mock("expo-sqlite", () => require("./fakes/expo-sqlite"));
+jest.mock("expo-file-system", () => require("./fakes/expo-file-system"));
 jest.mock("expo-location", () => require("./fakes/expo-location"));
 jest.mock("expo-task-manager", () => require("./fakes/expo-task-manager"));
 jest.mock("expo-secure-store", () => require("./fakes/expo-secure-store"));

@@ -3,6 +3,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { ThemeProvider } from "react-native-paper";
+import { guardedScreen } from "@/components/shell/failures";
+import { UnreadableSession } from "@/components/shell/unreadable-session";
 import { LIGHT_THEME } from "@/constants/theme";
 import "@/i18n";
 import { RecordingScreen } from "@/screens/recording-screen";
@@ -28,12 +30,13 @@ export async function during(work: () => unknown) {
   await library.act(() => wait(500));
 }
 
-export async function showScreen(name: "TourStart" | "Recording" | "Sessions") {
+export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | "Unreadable") {
   const screen = library.render(
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={LIGHT_THEME}>
         <NavigationContainer>
-          <Stack.Navigator initialRouteName={name}>
+          <Stack.Navigator initialRouteName={name} screenLayout={guardedScreen}>
+            <Stack.Screen name="Unreadable" component={UnreadableSession} />
             <Stack.Screen name="TourStart" component={TourStartScreen} initialParams={{ lakeId: "velence" }} />
             <Stack.Screen name="Recording" component={RecordingScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
@@ -45,5 +48,9 @@ export async function showScreen(name: "TourStart" | "Recording" | "Sessions") {
   await during(() => {});
   await during(() => {});
   const fire = (element, event, ...data) => during(() => library.fireEvent(element, event, ...data));
-  return { ...screen, fire, press: (label: string) => fire(screen.getByRole("button", { name: label }), "press") };
+  return {
+    ...screen,
+    fire,
+    press: (label: string | RegExp) => fire(screen.getByRole("button", { name: label }), "press"),
+  };
 }

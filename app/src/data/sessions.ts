@@ -28,9 +28,20 @@ export async function getSessionByKey(db: Db, userId: string, key: number): Prom
   return (await selectSessions(db, and(eq(sessions.key, key), eq(sessions.userId, userId))))[0] ?? null;
 }
 
+const OPEN_HERE = and(inArray(sessions.state, ["recording", "paused"]), eq(sessions.restored, false));
+
 /** Those that this phone is recording or has paused: at most one for each user. */
 export function listOpenSessions(db: Db): Promise<SessionOnLake[]> {
-  return selectSessions(db, and(inArray(sessions.state, ["recording", "paused"]), eq(sessions.restored, false)));
+  return selectSessions(db, OPEN_HERE);
+}
+
+export type BareSession = Pick<SessionOnLake, "key" | "id" | "userId" | "tourId" | "state" | "lakeId" | "mode">;
+
+/** The same, without the columns whose parsing can fail. */
+export function listBareOpenSessions(db: Db): Promise<BareSession[]> {
+  const { key, id, userId, tourId, state } = sessions;
+  const columns = { key, id, userId, tourId, state, lakeId: tours.lakeId, mode: tours.mode };
+  return db.select(columns).from(sessions).innerJoin(tours, eq(tours.id, tourId)).where(OPEN_HERE);
 }
 
 export const SESSIONS_PER_PAGE = 30;
@@ -99,7 +110,10 @@ export async function renameSession(db: Db, session: Session, id: string): Promi
 }
 
 /** Deletes it with all that it holds, and leaves a tombstone. */
-export async function discardSession(db: Db, { key, id, userId }: Session): Promise<void> {
+export async function discardSession(
+  db: Db,
+  { key, id, userId }: Pick<Session, "key" | "id" | "userId">,
+): Promise<void> {
   await db.delete(sessions).where(eq(sessions.key, key));
   await db.insert(discards).values({ sessionId: id, userId }).onConflictDoNothing();
 }

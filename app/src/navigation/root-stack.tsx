@@ -2,6 +2,7 @@ import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { guardedScreen } from "@/components/shell/failures";
 import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
@@ -46,7 +47,7 @@ export function RootStack(): ReactElement | null {
   if (stage === "loading") return null;
   if (stage !== "ready") {
     return (
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={guardedScreen}>
         {stage === "signedOut" ? (
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.appName") }} />
         ) : (
@@ -60,7 +61,7 @@ export function RootStack(): ReactElement | null {
     );
   }
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={guardedScreen}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, contentStyle: {} }} />
 
       <Stack.Screen

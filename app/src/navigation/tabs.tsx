@@ -10,7 +10,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph } from "@/components/common/glyph";
 import { GlyphButton } from "@/components/common/glyph-button";
 import { RecordingBar } from "@/components/recording/recording-bar";
+import { ErrorBoundary, guardedScreen } from "@/components/shell/failures";
 import { TopBar } from "@/components/shell/top-bar";
+import { UnreadableSession } from "@/components/shell/unreadable-session";
 import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
@@ -29,7 +31,10 @@ const TAB_BAR_HEIGHT = 58;
 function tabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
-      <RecordingBar />
+      <ErrorBoundary quiet name="RecordingBar">
+        <RecordingBar />
+        <UnreadableSession />
+      </ErrorBoundary>
       <BottomTabBar {...props} />
     </>
   );
@@ -66,7 +71,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   });
 
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tab.Navigator tabBar={tabBar} screenLayout={guardedScreen} screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Home" component={LakeChoiceScreen} />
       <Tab.Screen name="Map" component={ExploreScreen} />
       <Tab.Screen name="Medals" component={MedalsScreen} />

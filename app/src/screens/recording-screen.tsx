@@ -12,6 +12,7 @@ import { RecordingButtons } from "@/components/recording/recording-buttons";
 import { RecordingNotices } from "@/components/recording/recording-notices";
 import { Strip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
+import { ErrorBoundary } from "@/components/shell/failures";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
 import { useOnline } from "@/hooks/common/useOnline";
@@ -39,7 +40,9 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
       {!online && <Strip tone="neutral" icon="cloud-off-outline" text={t("recording.offline")} />}
       {/* Notices take their room from the map, never from the figures and buttons. */}
       <View style={styles.top}>
-        <LiveMap lake={lake} />
+        <ErrorBoundary quiet name="LiveMap">
+          <LiveMap lake={lake} />
+        </ErrorBoundary>
         <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]} tabIndex={0}>
           <RecordingNotices recording={recording} problem={resume.problem} />
           <FarAtStart lake={lake} />

@@ -7,6 +7,7 @@ import { LinkRow } from "@/components/common/link-row";
 import { Page } from "@/components/common/page";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { CreditsSheet } from "@/components/places/credits-sheet";
+import { ShareLogRow } from "@/components/shell/failures";
 import type { ScreenProps } from "@/constants/routes";
 import { useLakes } from "@/hooks/lakes/useLakes";
 import { useProfile } from "@/hooks/profile/useProfile";
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
       <LinkRow icon="shield-lock-outline" title={t("account.settings.privacy")} onPress={openPrivacyNotice} />
       <LinkRow icon="map-outline" title={t("map.credits.title")} onPress={() => setCreditsShown(true)} />
       {creditsShown && <CreditsSheet lakes={lakes} onDismiss={() => setCreditsShown(false)} />}
+      <ShareLogRow />
 
       <SectionTitle>{t("account.sync.title")}</SectionTitle>
       <SyncPanel />

@@ -7,14 +7,15 @@ import { type Db, read, write } from "@/data/database";
 import { getProfile, getProfileOf } from "@/data/profiles";
 import { adoptLostAccount } from "@/data/restored-server";
 import { putSetting } from "@/data/settings";
-import { deleteExportedFiles } from "./exported-files";
+import { deleteExportedFiles } from "./files";
+import { clearLog, reportError } from "./log";
 import { queryClient } from "./query-client";
 import { SERVER_KEY } from "./server-data";
 import { currentUserId, refreshStoredData, setCurrentUser } from "./stored-data";
 
 // The database says who is signed in, so the app opens with no wait for the keychain or the network.
 
-const ignore = (): void => undefined;
+const dropHeldTokens = (): Promise<void> => dropTokens().catch((error) => reportError("dropTokens", error));
 
 export async function requestCode(email: string, language: Language): Promise<void> {
   await request("requestCode", { body: { email, language } });
@@ -37,7 +38,7 @@ export async function signIn(email: string, code: string): Promise<void> {
 async function leave(work?: (db: Db) => Promise<void>): Promise<void> {
   await setCurrentUser(LOCAL_USER_ID, work);
   queryClient.removeQueries({ queryKey: [SERVER_KEY] });
-  await dropTokens().catch(ignore);
+  await dropHeldTokens();
 }
 
 /** Works offline. */
@@ -48,6 +49,7 @@ export function signOut(): Promise<void> {
 async function eraseTraces(): Promise<void> {
   await eraseDeletedRows();
   deleteExportedFiles();
+  clearLog();
 }
 
 /** Deletes the account on the server and then on the phone, which also stops a recording of the user's. */
@@ -55,7 +57,7 @@ export async function eraseAccount(): Promise<void> {
   const userId = currentUserId();
   await request("deleteMe", {}, userId);
   await leave((db) => deleteUser(db, userId));
-  await eraseTraces().catch(ignore);
+  await eraseTraces().catch((error) => reportError("eraseTraces", error));
 }
 
 async function wipeIfDeleted(id: string): Promise<void> {
@@ -78,7 +80,7 @@ async function endSignIn(userId: string): Promise<void> {
 /** Call once the database is open. Returns the function that stops it. */
 export function watchSignIn(): () => void {
   // An iPhone keeps the keychain through an uninstall, and whoever installs the app anew may be someone else.
-  if (currentUserId() === LOCAL_USER_ID) dropTokens().catch(ignore);
+  if (currentUserId() === LOCAL_USER_ID) void dropHeldTokens();
   // If this fails, the next request is refused too, and tries again.
-  return signInEnded.subscribe((userId) => void endSignIn(userId).catch(ignore));
+  return signInEnded.subscribe((userId) => void endSignIn(userId).catch((error) => reportError("endSignIn", error)));
 }

@@ -3,6 +3,7 @@ import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type CachedAnswer, putCachedAnswer } from "@/data/cached-answers";
 import { clock } from "./clock";
+import { reportError } from "./log";
 import { queryClient } from "./query-client";
 
 /** The first part of the key of every query that asks the server. The endpoint's name is the second. */
@@ -14,7 +15,9 @@ export function answerKey<Name extends EndpointName>(name: Name, input: InputOf<
 
 /** A full disk is no reason to withhold the answer, so this never fails. */
 function keep(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
-  return writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch(() => undefined);
+  return writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch((error) =>
+    reportError("keepAnswer", error),
+  );
 }
 
 export async function fetchAndKeep<Name extends EndpointName>(

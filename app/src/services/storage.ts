@@ -14,5 +14,6 @@ export async function openStorage(): Promise<void> {
   // A full disk must not keep the app from opening. The next launch tries again.
   await keepBundledLakes().catch((error) => reportError("keepBundledLakes", error));
   await loadLakes();
-  await connectRecorder(recorder);
+  // Nor must a session that cannot be read. `findUnreadableSession` finds it, and the user decides.
+  await connectRecorder(recorder).catch((error) => reportError("connectRecorder", error));
 }

@@ -33,6 +33,10 @@ function createPhone() {
     keychain: new Map<string, { value: string; accessible: number }>(),
     lock: "unlocked" as "unlocked" | "locked" | "lockedSinceBoot",
 
+    /** Path to text. */
+    files: new Map<string, string>(),
+    diskFull: false,
+
     sqlite: {
       file: null as any,
       opens: 0,

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { LOCAL_USER_ID } from "@/atoms/user";
 import { read } from "@/data/database";
 import { countUnsynced } from "@/data/outbox";
-import { listOpenSessions } from "@/data/sessions";
+import { listBareOpenSessions } from "@/data/sessions";
 import { getSetting } from "@/data/settings";
 import { useProfile } from "../profile/useProfile";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../storage/useStoredQuery";
@@ -21,7 +21,7 @@ export function useAccountStage(): AccountStage {
 export function useLeftBehind(): UseQueryResult<{ lapsedEmail: string; recording: boolean }> {
   return useStoredQuery(["leftBehind"], async (db) => ({
     lapsedEmail: (await getSetting(db, "lapsedEmail")) ?? "",
-    recording: (await listOpenSessions(db)).some((session) => session.state === "recording"),
+    recording: (await listBareOpenSessions(db)).some((session) => session.state === "recording"),
   }));
 }
 

@@ -5,11 +5,6 @@ import { newPhone, rows, travel, alongRoute } from "@test/app";
 import { phone, setOnline } from "@test/fakes/phone";
 import { expectInStep, launchOnline, onPhone, onServer, switchPhone, syncStates } from "@test/online-app";
 
-const mockCache = new Set<string>();
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: { list: () => [...mockCache].map((name) => ({ name, delete: () => mockCache.delete(name) })) } },
-}));
-
 const server = serverForTests();
 let app;
 
@@ -134,12 +129,15 @@ describe("deleting the account", () => {
 
   test("wipes the user, even with a reply on its way, and stops the task", async () => {
     await require("../server-data").fetchAndKeep("listCoupons", {}, app.currentUserId());
-    for (const name of ["velence-bike.gpx", "certificate.png", "font.ttf"]) mockCache.add(name);
+    for (const name of ["velence-bike.gpx", "certificate.png", "errors.txt", "font.ttf"])
+      phone.files.set(`cache/${name}`, "data");
+    require("../log").reportError("earlier", new Error("A fault"));
     duringNext("uploadSession", () => app.eraseAccount());
     await app.sync();
 
     expect([app.currentUserId(), tablesWithRows(), phone.keychain.size]).toEqual(["local", [], 0]);
-    expect([phone.registeredTasks.size, phone.gpsRunning, [...mockCache]]).toEqual([0, false, ["font.ttf"]]);
+    expect([phone.registeredTasks.size, phone.gpsRunning]).toEqual([0, false]);
+    expect(Object.fromEntries(phone.files)).toEqual({ "cache/font.ttf": "data", "documents/errors.log": "" });
     expect(Buffer.from(phone.sqlite.file.export()).includes(email)).toBe(false);
     expect((await onServer(server, email)).records.sessions).toEqual([]);
   });

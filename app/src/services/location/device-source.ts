@@ -43,9 +43,10 @@ export const deviceSource: FixSource = {
 
   listen(receive) {
     // iOS also calls the task for each location error, with no locations.
-    defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
-      receive((data?.locations ?? []).map(toReportedFix)),
-    );
+    defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data, error }) => {
+      if (error) reportError("locationTask", error);
+      return receive((data?.locations ?? []).map(toReportedFix));
+    });
   },
 
   async start() {

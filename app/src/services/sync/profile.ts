@@ -5,6 +5,7 @@ import { storeServerProfile, writeAs } from "@/data/accounts";
 import { read } from "@/data/database";
 import { getProfile, putProfile } from "@/data/profiles";
 import { i18n } from "@/i18n";
+import { reportError } from "../log";
 import { refreshStoredData } from "../stored-data";
 
 export async function pushProfile(userId: string): Promise<void> {
@@ -14,6 +15,7 @@ export async function pushProfile(userId: string): Promise<void> {
   await request("updateMe", { body: { displayName, certificateName } }, userId).catch((error) => {
     // Sending it again would change nothing, and every session would wait behind it.
     if (!isObjection(error)) throw error;
+    reportError("sync.profile", error);
     showMessage(i18n.t("account.sync.profileRefused"));
   });
   await writeAs(userId, async (db) => {

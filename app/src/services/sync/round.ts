@@ -10,6 +10,7 @@ import { syncAfresh } from "@/data/restored-server";
 import { listLeftOpen } from "@/data/server-sessions";
 import { updateTour } from "@/data/tours";
 import { clock } from "../clock";
+import { reportError } from "../log";
 import { refreshServerData } from "../server-data";
 import { refreshStoredData, syncTriggers } from "../stored-data";
 import { updateLakes } from "./lakes";
@@ -82,6 +83,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
       () => true,
       (error: unknown) => {
         if (!isObjection(error) && !isRefusal(error, "internal")) throw error;
+        reportError("sync.request", error);
         faults.push(error);
         return false;
       },

@@ -6,6 +6,7 @@ import { revokeDroppedTokens } from "@/api/tokens";
 import { syncStatusAtom } from "@/atoms/sync";
 import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
 import { watchSignIn, wipeDeletedAccounts } from "../account";
+import { reportError } from "../log";
 import { currentUserId, syncTriggers } from "../stored-data";
 import { syncRound } from "./round";
 
@@ -26,6 +27,7 @@ function syncIfOnScreen(): void {
 function retryLater(failure: unknown): void {
   const { kind, retryAfterSeconds = 0 } = failure instanceof CallFailure ? failure : ({} as Partial<CallFailure>);
   if (kind === "offline") return;
+  reportError("sync", failure);
   // The random part keeps all the phones that met one outage from coming back together.
   const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (1 - Math.random() / 4);
   retryTimer = setTimeout(syncIfOnScreen, Math.max(backoffMs, retryAfterSeconds * 1000));
@@ -45,7 +47,8 @@ async function runRounds(): Promise<void> {
       (error: unknown) => (userId === currentUserId() ? error : null),
     );
     // These are no concern of whoever holds the phone now, and the next round tries again.
-    await Promise.allSettled([revokeDroppedTokens(), wipeDeletedAccounts()]);
+    const cleanUps = [revokeDroppedTokens(), wipeDeletedAccounts()];
+    await Promise.all(cleanUps.map((work) => work.catch((error) => reportError("sync.cleanUp", error))));
   }
   running = null;
   if (failure) retryLater(failure);

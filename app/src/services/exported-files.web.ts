@@ -1,2 +1,0 @@
-/** A browser downloads them, and the app keeps no copy. */
-export function deleteExportedFiles(): void {}

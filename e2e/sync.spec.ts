@@ -1,5 +1,6 @@
 import { readTrack } from "@lake-trail/core/files";
 import { readFile } from "node:fs/promises";
+import { newTour, ride, upload } from "../backend/test/rides";
 import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
@@ -81,4 +82,18 @@ test("the demo's lap confirms its certificate, and a second browser gets everyth
   const download = page.waitForEvent("download");
   await button(second, /GPX/).click();
   expect(readTrack(await readFile(await (await download).path(), "utf8"))).toHaveLength(sessions[0].pointCount);
+});
+
+test("a session in hours that another tour has earned says why it adds no progress", async ({ phone }) => {
+  const start = await phone.now();
+  await phone.page.context().setOffline(true);
+  await startTour(phone);
+  await travel(phone, { lengthM: 1000, intervalSeconds: 10 });
+  await finishSession(phone);
+  await upload(phone.account, ride({ start, tour: newTour("tisza", "walk"), lengthM: 1200 }));
+
+  await phone.page.context().setOffline(false);
+  await shown(phone, "Not counted in full");
+  await shown(phone, /^Another of your tours already counted this time/);
+  await phone.photograph("summary-not-counted");
 });

@@ -15,7 +15,7 @@ test("End earlier suggests cutting off the drive home, and the past session expo
   await phone.photograph("recording-medal");
   await travel(phone, { fromM: 3200, lengthM: 9000, speedKmh: 90 });
   await button(phone, "Finish session").click();
-  await expect(page.getByText(/you were in a vehicle after/)).toBeVisible();
+  await expect(page.getByText(/^Your drive after .* is already left out/)).toBeVisible();
   await phone.photograph("finish");
   await button(phone, "End earlier").click();
   await expect(page.getByRole("slider")).toBeVisible();

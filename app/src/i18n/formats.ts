@@ -5,6 +5,8 @@ export interface Formats {
   number(value: number, decimals: number): string;
   /** With the unit, and with two decimals unless told otherwise. */
   km(kilometres: number, decimals?: number): string;
+  /** In metres below 1 km, and no finer than a GPS knows: "340 m", "2.4 km". */
+  roughDistance(metres: number): string;
   /** A stated length or threshold, with only the decimals that it has: "204", "28.9". */
   stated(value: number): string;
   statedKm(kilometres: number): string;
@@ -51,6 +53,10 @@ export const formatsFor = once((language: Language): Formats => {
   const formats: Formats = {
     number: (value, decimals) => numbers(decimals).format(value),
     km: (kilometres, decimals = 2) => `${formats.number(kilometres, decimals)}${NO_BREAK_SPACE}km`,
+    roughDistance(metres) {
+      const rounded = Math.round(metres / 10) * 10;
+      return rounded < 1000 ? `${rounded}${NO_BREAK_SPACE}m` : formats.km(metres / 1000, 1);
+    },
     stated: (value) => formats.number(value, String(value).split(".")[1]?.length ?? 0),
     statedKm: (kilometres) => `${formats.stated(kilometres)}${NO_BREAK_SPACE}km`,
     speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,

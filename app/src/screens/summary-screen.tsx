@@ -14,6 +14,7 @@ import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { SessionCard } from "@/components/sessions/session-card";
 import { TrackDownload } from "@/components/sessions/track-download";
+import { WhatCounted } from "@/components/sessions/what-counted";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
@@ -38,7 +39,7 @@ export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   );
 }
 
-function Summary({ session, tour, earned }: SessionSummary): ReactElement {
+function Summary({ session, tour, earned, gaps }: SessionSummary): ReactElement {
   const { t } = useTranslation();
   const lake = useLakes()[session.lakeId];
   const path = useSessionPath(session.id).data;
@@ -48,6 +49,7 @@ function Summary({ session, tour, earned }: SessionSummary): ReactElement {
       <NewAwards lakeId={lake.id} earned={earned} />
       <SessionCard lake={lake} session={session} path={path} />
       {path === null && <TrackDownload session={session} />}
+      <WhatCounted gaps={gaps} />
       <Panel>
         <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
         <TourProgress lake={lake} progress={tour} brief={abandoned} />

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useMemo } from "react";
 import { Path } from "react-native-svg";
 import { useTrailTheme } from "@/constants/theme";
 import { metresFrom } from "@/utils/camera";
-import { DASH_PATTERN, LINE_WIDTHS, type MapLine } from "./model";
+import { dashPatternOf, LINE_WIDTHS, type MapLine } from "./model";
 
 /** In metres from `origin`, so that panning and zooming change only a transform. */
 function useOutline(origin: LatLon, points: readonly LatLon[]): string {
@@ -27,7 +27,7 @@ export const DrawnLine = memo(function DrawnLine(props: LineProps): ReactElement
       fill="none"
       stroke={useTrailTheme().map[kind]}
       strokeWidth={LINE_WIDTHS[kind] * metresPerPoint}
-      strokeDasharray={dashed ? DASH_PATTERN.map((length) => length * metresPerPoint) : undefined}
+      strokeDasharray={dashed ? dashPatternOf(kind).map((length) => length * metresPerPoint) : undefined}
       strokeLinecap={dashed ? "butt" : "round"}
       strokeLinejoin="round"
     />

@@ -11,12 +11,12 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
+import { PixelRatio, Platform, StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE, type Region } from "react-native-maps";
 import { useTrailTheme } from "@/constants/theme";
 import { boundsInView, type Camera, metresFrom, type Size } from "@/utils/camera";
 import { PinMark, PositionMark } from "./map-marks";
-import { DASH_PATTERN, LINE_WIDTHS, type MapLine, type SurfaceProps } from "./model";
+import { dashPatternOf, LINE_WIDTHS, type MapLine, type SurfaceProps } from "./model";
 
 /** A marker that tracks its view is redrawn without end, so it stops once its face has had time to draw. */
 const MARKER_DRAW_MS = 500;
@@ -33,13 +33,21 @@ function cameraOf({ latitude: lat, longitude: lon, longitudeDelta }: Region, { w
   return { lat, lon, metresPerPoint: metresFrom({ lat, lon }, { lat, lon: lon + longitudeDelta }).x / width };
 }
 
-const GoogleLine = memo(function GoogleLine({ kind, points, dashed, order }: MapLine & { order: number }) {
+interface LineProps extends MapLine {
+  order: number;
+  /** One point in the unit of a dash pattern. Unset for a solid line, so that zooming leaves it alone. */
+  dashScale?: number;
+}
+
+const GoogleLine = memo(function GoogleLine({ kind, points, dashScale, order }: LineProps) {
   return (
     <Polyline
       coordinates={useMemo(() => points.map(toLatLng), [points])}
       strokeColor={useTrailTheme().map[kind]}
       strokeWidth={LINE_WIDTHS[kind]}
-      lineDashPattern={dashed ? DASH_PATTERN : undefined}
+      lineDashPattern={dashScale ? dashPatternOf(kind).map((length) => length * dashScale) : undefined}
+      // With round caps, Android draws each dash as a dot.
+      lineCap={dashScale ? "butt" : "round"}
       zIndex={order}
     />
   );
@@ -70,6 +78,8 @@ function GoogleMap({ size, camera, lines, pins, position, still, onMove, onPress
   const map = useRef<MapView>(null);
   const reported = useRef<Camera | null>(null);
   const [ready, setReady] = useState(false);
+  // Google's map measures dashes in metres on iOS, and in pixels on Android.
+  const dashScale = Platform.OS === "ios" ? camera.metresPerPoint : PixelRatio.get();
 
   useEffect(() => {
     // Where the user left the map, it already is.
@@ -97,8 +107,14 @@ function GoogleMap({ size, camera, lines, pins, position, still, onMove, onPress
         onMove(() => moved);
       }}
     >
+      {/* A native line never gives up its dash pattern, so one that turns solid is a new line. */}
       {lines.map((line, order) => (
-        <GoogleLine key={line.id} {...line} order={order} />
+        <GoogleLine
+          key={`${line.id} ${line.dashed}`}
+          {...line}
+          order={order}
+          dashScale={line.dashed ? dashScale : undefined}
+        />
       ))}
       {pins.map((pin) => (
         <GoogleMark key={`${pin.id} ${pin.face} ${dark}`} at={pin} label={pin.label} onPress={pin.onPress}>

@@ -18,6 +18,13 @@ const Surface = GoogleSurface ?? DrawnSurface;
 const MIN_HEIGHT_FOR_CONTROLS = 132;
 const SETTLE_MS = 120;
 
+const isBridge = ({ kind, dashed }: MapLine): boolean => kind === "path" && dashed === true;
+
+/** A bridge mostly lies on the route, which would fill the gaps between its dashes. */
+function withBacking(line: MapLine): MapLine[] {
+  return isBridge(line) ? [{ id: `under-${line.id}`, kind: "land", points: line.points }, line] : [line];
+}
+
 interface Props {
   lake: Lake;
   /** Drawn over the circuit, in this order. */
@@ -60,6 +67,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
   const wholeLake = useMemo(() => boundsOf(lake.waypoints), [lake.waypoints]);
   const control = useCamera({ size, frame: frame ?? wholeLake, position, follow });
   const { camera } = control;
+  const { dark } = useTrailTheme();
 
   // A map that has only just appeared is at rest already.
   const [firstCamera] = useState(camera);
@@ -70,11 +78,17 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
   }, [camera, firstCamera, size, onSettle]);
 
   // Google's map on iOS keeps showing a line whose points are taken away, so such a line is unmounted.
-  const drawable = [...circuit, ...lines].filter((line) => line.points.length > 1);
+  const drawable = [...circuit, ...lines.flatMap(withBacking)].filter((line) => line.points.length > 1);
   return (
     <>
-      <Surface {...{ lake, size, camera, pins, position, still, onPress }} lines={drawable} onMove={control.move} />
-      <MapLegend lake={lake} />
+      {/* Android fixes a map's theme when it creates it. */}
+      <Surface
+        key={String(dark)}
+        {...{ lake, size, camera, pins, position, still, onPress }}
+        lines={drawable}
+        onMove={control.move}
+      />
+      <MapLegend lake={lake} hasBridges={lines.some(isBridge)} />
       {!still && size.height >= MIN_HEIGHT_FOR_CONTROLS && (
         <MapControls
           control={control}

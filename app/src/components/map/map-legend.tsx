@@ -6,25 +6,40 @@ import { Text } from "react-native-paper";
 import Svg, { Path } from "react-native-svg";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { dashPatternOf, LINE_WIDTHS } from "./model";
 
-/** Says what a dashed line means, and credits the route. The lower left corner stays free for Google's logo. */
-export function MapLegend({ lake }: { lake: Lake }): ReactElement {
+/** Says what the dashed lines mean, and credits the route. The lower left corner stays free for Google's logo. */
+export function MapLegend({ lake, hasBridges }: { lake: Lake; hasBridges: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors, map } = useTrailTheme();
   const plate = [styles.plate, { backgroundColor: map.land }];
   const words = { variant: "bodySmall", allowFontScaling: false } as const;
+  const keys = [
+    { kind: "route", label: t("map.approximate"), shown: lake.waypoints.some((corner) => corner.approximate) },
+    { kind: "path", label: t("map.bridged"), shown: hasBridges },
+  ] as const;
   return (
     <>
-      {lake.waypoints.some((corner) => corner.approximate) && (
-        <View style={[plate, styles.key]}>
-          <Svg aria-hidden width={22} height={4}>
-            <Path d="M0 2H22" stroke={map.route} strokeWidth={3} strokeDasharray={[5, 3]} />
-          </Svg>
-          <Text {...words} style={{ color: colors.onSurfaceVariant }}>
-            {t("map.approximate")}
-          </Text>
-        </View>
-      )}
+      <View style={[plate, styles.keys]}>
+        {keys.map(
+          ({ kind, label, shown }) =>
+            shown && (
+              <View key={kind} style={styles.key}>
+                <Svg aria-hidden width={21} height={4}>
+                  <Path
+                    d="M0 2H21"
+                    stroke={map[kind]}
+                    strokeWidth={LINE_WIDTHS[kind]}
+                    strokeDasharray={dashPatternOf(kind)}
+                  />
+                </Svg>
+                <Text {...words} style={{ color: colors.onSurfaceVariant }}>
+                  {label}
+                </Text>
+              </View>
+            ),
+        )}
+      </View>
       <Text {...words} numberOfLines={2} style={[plate, styles.credit, { color: colors.onSurfaceVariant }]}>
         {lake.credits.route}
       </Text>
@@ -34,6 +49,7 @@ export function MapLegend({ lake }: { lake: Lake }): ReactElement {
 
 const styles = StyleSheet.create({
   plate: { position: "absolute", paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, pointerEvents: "none" },
-  key: { top: SPACE.xs, left: SPACE.xs, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  keys: { top: SPACE.xs, left: SPACE.xs },
+  key: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   credit: { right: 0, bottom: 0, maxWidth: "75%", fontSize: 10, lineHeight: 11, textAlign: "right" },
 });

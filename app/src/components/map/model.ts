@@ -4,11 +4,15 @@ import type { GlyphName } from "@/constants/icons";
 import type { TrailTheme } from "@/constants/theme";
 import type { Camera, Size } from "@/utils/camera";
 
-export type LineKind = Exclude<keyof TrailTheme["map"], "land" | "water">;
+export type LineKind = Exclude<keyof TrailTheme["map"], "water">;
 
 /** In points. The travelled path is thinner than the covered route, so both show where they coincide. */
-export const LINE_WIDTHS: Record<LineKind, number> = { route: 3, covered: 6, missing: 5, path: 3, cut: 3 };
-export const DASH_PATTERN = [7, 7];
+export const LINE_WIDTHS: Record<LineKind, number> = { route: 3, covered: 6, missing: 5, path: 3, cut: 3, land: 4 };
+
+/** In points. A bridged path has short dashes, so that it differs from an approximate route by more than colour. */
+export function dashPatternOf(kind: LineKind): number[] {
+  return kind === "path" || kind === "cut" ? [3, 3] : [7, 7];
+}
 
 /** A line is redrawn only when `points` is a new array. */
 export interface MapLine {

@@ -48,7 +48,11 @@ function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard:
   const formats = useFormats();
   const { navigate } = useNavigation();
   const reading = useLiveReading();
-  const suggestion = useEndOptions().data?.suggestion;
+  const options = useEndOptions().data;
+  const suggestion = options?.suggestion;
+  const urgesCut = suggestion && suggestion.reason !== "leftOut";
+  // The readout holds its highest value, which may include the first minutes of a drive.
+  const figures = options?.totalsWithoutDrives ?? reading;
   const finish = useFinish(sessionKey);
   const endEarlier = useCommand(async () => {
     onDismiss();
@@ -58,30 +62,30 @@ function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard:
 
   return (
     <>
-      {reading && (
+      {figures && (
         <Figures
           figures={[
-            { label: t("recording.distance"), value: formats.km(reading.distanceM / 1000) },
-            { label: t("recording.movingTime"), value: formats.duration(reading.movingSeconds) },
+            { label: t("recording.distance"), value: formats.km(figures.distanceM / 1000) },
+            { label: t("recording.movingTime"), value: formats.duration(figures.movingSeconds) },
           ]}
         />
       )}
       {suggestion && (
         <Notice
-          tone="warning"
+          tone={urgesCut ? "warning" : "info"}
           message={t(`recording.finishing.${suggestion.reason}`, { time: formats.time(suggestion.timeMs) })}
         />
       )}
       <ActionButton
         large
-        kind={suggestion ? "secondary" : "primary"}
+        kind={urgesCut ? "secondary" : "primary"}
         icon="flag-checkered"
         label={t("recording.finishing.save")}
         busy={finish.isPending}
         onPress={() => finish.mutate({})}
       />
       <ActionButton
-        kind={suggestion ? "primary" : "secondary"}
+        kind={urgesCut ? "primary" : "secondary"}
         icon="content-cut"
         label={t("recording.finishing.endEarlier")}
         disabled={finish.isPending}

@@ -24,6 +24,8 @@ export function LiveAwards(): ReactElement | null {
   const progress = useLiveProgress();
   const [closed, setClosed] = useState<string>();
   const reached = progress?.completed ? "completion" : medal?.id;
+  // A drive can take back what was closed, and then it is news again once it is earned.
+  if (closed && closed !== reached) setClosed(undefined);
   if (!progress || !reached || reached === closed) return null;
 
   return (

@@ -48,7 +48,7 @@ function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => 
             {recording.saveFailed ? t("recording.saveFailedTitle") : status.text}
           </Text>
           <Text variant="bodySmall" {...words}>
-            {nameOf(recording)}
+            {(!recording.saveFailed && status.detail) || nameOf(recording)}
           </Text>
         </View>
         <Text variant="titleMedium" {...words} style={[styles.distance, { color }]}>

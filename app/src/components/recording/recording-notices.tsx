@@ -1,7 +1,8 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { OpenRecording, RecordingNotice } from "@/atoms/recording";
+import type { GapOutcome, OpenRecording, RecordingNotice } from "@/atoms/recording";
 import { useFormats } from "@/hooks/common/useFormats";
 import { useLocationAccess } from "@/hooks/location/useLocationAccess";
 import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
@@ -19,17 +20,33 @@ interface Props {
 }
 
 /** What has gone wrong, and the way out. */
-export function RecordingNotices({ recording: { notice, saveFailed }, problem }: Props): ReactElement {
+export function RecordingNotices({ recording, problem }: Props): ReactElement {
+  const { notice, gapOutcome, saveFailed } = recording;
   const { t } = useTranslation();
   return (
     <>
       {saveFailed && <Notice tone="error" title={t("recording.saveFailedTitle")} message={t("recording.saveFailed")} />}
-      {problem ? <LocationProblem problem={problem} /> : notice && <StoredNotice notice={notice} />}
+      {problem ? (
+        <LocationProblem problem={problem} />
+      ) : (
+        notice && <StoredNotice notice={notice} gapOutcome={gapOutcome} />
+      )}
     </>
   );
 }
 
-function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
+function gapMessage(outcome: GapOutcome, t: TFunction): string {
+  if (outcome === "bridged" || outcome === "overLimit") return t(`recording.notice.signalGap.${outcome}`);
+  return `${t("recording.notice.signalGap.lost")} ${t(`recording.notice.whyLost.${outcome}`)}`;
+}
+
+function StoredNotice({
+  notice,
+  gapOutcome,
+}: {
+  notice: RecordingNotice;
+  gapOutcome: GapOutcome | null;
+}): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const dismiss = useCommand(() => recorder.dismissNotice());
@@ -43,9 +60,9 @@ function StoredNotice({ notice }: { notice: RecordingNotice }): ReactElement {
   const stillRecording = kind === "signalGap" || kind === "continued";
   return (
     <Notice
-      tone={kind === "continued" ? "info" : "warning"}
+      tone={kind === "continued" || gapOutcome === "bridged" ? "info" : "warning"}
       title={t(`recording.notice.${kind}.title`, times)}
-      message={t(`recording.notice.${kind}.message`, times)}
+      message={gapOutcome ? gapMessage(gapOutcome, t) : t(`recording.notice.${kind}.message`, times)}
     >
       {(mayBeBatterySaver || stillRecording) && (
         <View style={styles.buttons}>

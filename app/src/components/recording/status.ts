@@ -7,6 +7,8 @@ import type { Formats } from "@/i18n/formats";
 
 export interface Status {
   text: string;
+  /** What follows from it, on a second line. */
+  detail?: string;
   icon: GlyphName;
   tone: "good" | "trouble" | "neutral";
 }
@@ -32,18 +34,20 @@ const LOOKS = {
   offRoute: { icon: "sign-direction", tone: "trouble" },
 } as const;
 
-/** In steps of 10 m, since a GPS knows no better. */
-function shortDistance(metres: number, formats: Formats): string {
-  const rounded = Math.round(metres / 10) * 10;
-  return rounded < 1000 ? `${rounded}\u00a0m` : formats.km(metres / 1000, 1);
-}
-
 /** Whether the recording is counting and, if not, why. */
 export function statusOf(recording: OpenRecording, reading: LiveReading, t: TFunction, formats: Formats): Status {
   const status = recording.state === "paused" ? "paused" : reading.status;
   const text =
     status === "tooFast"
       ? t(`recording.status.tooFast.${recording.mode}`)
-      : t(`recording.status.${status}`, { distance: shortDistance(reading.offRouteM ?? 0, formats) });
-  return { text, ...LOOKS[status] };
+      : t(`recording.status.${status}`, { distance: formats.roughDistance(reading.offRouteM ?? 0) });
+  const outlook = status === "offRoute" ? reading.sideWay : status === "mayBeDriving" ? status : null;
+  const { icon, tone } = LOOKS[status];
+  if (!outlook) return { text, icon, tone };
+  return {
+    text,
+    detail: t(`recording.status.detail.${outlook}`),
+    icon,
+    tone: outlook === "willCount" ? "neutral" : tone,
+  };
 }

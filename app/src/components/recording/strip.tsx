@@ -6,20 +6,28 @@ import { useTrailTheme } from "@/constants/theme";
 import { Glyph } from "../common/glyph";
 import { type Status, toneColors } from "./status";
 
-/** One line across the screen, whose colour can be read at a glance. */
-export const Strip = memo(function Strip({ text, icon, tone }: Status): ReactElement {
+/** A band across the screen, whose colour can be read at a glance. */
+export const Strip = memo(function Strip({ text, detail, icon, tone }: Status): ReactElement {
   const { backgroundColor, color } = toneColors(useTrailTheme(), tone);
+  const words = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: { color } };
   return (
     <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
       <Glyph name={icon} size={18} color={color} />
-      <Text variant="labelLarge" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} style={[styles.text, { color }]}>
-        {text}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="labelLarge" {...words}>
+          {text}
+        </Text>
+        {detail && (
+          <Text variant="bodyMedium" {...words}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.sm, padding: SPACE.sm },
-  text: { flexShrink: 1 },
+  words: { flexShrink: 1 },
 });

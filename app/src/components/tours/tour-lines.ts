@@ -2,10 +2,13 @@ import type { LatLon } from "@lake-trail/core/geo";
 import { type Lake, mergeSpans, routeOf, type RouteSpan, subtractSpans } from "@lake-trail/core/lakes";
 import { missingStretches, spanLines } from "@lake-trail/core/progress";
 import { useMemo } from "react";
+import type { Lines } from "@/atoms/recording";
+import { isBridged } from "@/services/recording/drawn-path";
 import type { LineKind, MapLine } from "../map/model";
 
-export function linesOfKind(kind: LineKind, lines: readonly (readonly LatLon[])[]): MapLine[] {
-  return lines.map((points, index) => ({ id: `${kind}-${index}`, kind, points }));
+/** Those that cross a hole are dashed. */
+export function linesOfKind(kind: LineKind, lines: Lines): MapLine[] {
+  return lines.map((points, index) => ({ id: `${kind}-${index}`, kind, points, dashed: isBridged(points) }));
 }
 
 /** The same lines for as long as the spans are the same, so that the map leaves them alone. */

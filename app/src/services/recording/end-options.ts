@@ -10,6 +10,7 @@ import {
   isUsable,
   type PathPoint,
   suggestEnd,
+  type Totals,
   totalsAt,
 } from "@lake-trail/core/tracking";
 import type { Lines } from "@/atoms/recording";
@@ -36,6 +37,8 @@ export interface EndOptions {
   toMs: number;
   /** `leftOut`: the session ends in a drive that counts for nothing as it is. */
   suggestion: { timeMs: number; reason: EndSuggestion["reason"] | "leftOut" } | null;
+  /** Null unless a drive is left out. */
+  totalsWithoutDrives: Totals | null;
   /** The whole way, with the drive that ends it. */
   lines: Lines;
   /** Cheap enough for each move of a slider. Finish measures the cut exactly, which can differ by a few metres. */
@@ -89,6 +92,7 @@ export async function endOptionsOf(session?: OpenSession): Promise<EndOptions | 
     fromMs: fixes[0].timeMs,
     toMs,
     suggestion: isLeftOut ? { ...end, reason: "leftOut" } : end,
+    totalsWithoutDrives: measurement.drives.some((drive) => drive.certain) ? totalsAt(timeline, toMs) : null,
     lines: endsInDrive ? drawnLines(withDrive(path, fixes, end.timeMs)) : counted,
     previewAt(chosenMs) {
       const timeMs = cutTimeOf(measurement, chosenMs);

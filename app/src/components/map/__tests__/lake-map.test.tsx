@@ -16,8 +16,9 @@ jest.mock("react-native-maps", () => {
 });
 
 /** The choice of map is made when the module loads, so each test loads its own. */
-function showMap(hasKey, props = {}) {
+function showMap(hasKey, props = {}, os = "ios") {
   jest.resetModules();
+  require("react-native").Platform.OS = os;
   mockAnimateToRegion.mockClear();
   mockExtra.hasMapsKey = { ios: hasKey, android: hasKey };
   require("react-native-gesture-handler/jestSetup");
@@ -57,6 +58,28 @@ test("with a key, Google's map gets the route with its approximate legs dashed, 
     [38, false],
     [11, true],
   ]);
+});
+
+test("a bridge has shorter dashes than the route, in pixels on Android and in metres on iOS, and a key", () => {
+  const lines = [{ id: "bridge", kind: "path", dashed: true, points: velence.waypoints.slice(0, 2) }];
+  const polylines = ({ view }) => view.UNSAFE_getAllByType("Polyline").map(({ props }) => props);
+
+  const android = showMap(true, { lines }, "android");
+  const pixels = require("react-native").PixelRatio.get();
+  expect(polylines(android).slice(-3)).toMatchObject([
+    { lineCap: "butt", lineDashPattern: [7 * pixels, 7 * pixels] },
+    { lineDashPattern: undefined },
+    { lineCap: "butt", lineDashPattern: [3 * pixels, 3 * pixels] },
+  ]);
+  expect(android.view.getByText("Bridged GPS gap")).toBeTruthy();
+
+  const ios = showMap(true, { lines });
+  const [dashM] = polylines(ios).at(-1).lineDashPattern;
+  // The lake, some 11 km wide, fills 400 points.
+  expect(dashM / 3).toBeGreaterThan(20);
+  ios.press("Zoom in");
+  expect(polylines(ios).at(-1).lineDashPattern[0]).toBeCloseTo(dashM / 2);
+  expect(showMap(true).view.queryByText("Bridged GPS gap")).toBeNull();
 });
 
 test("Google's map stays where the user leaves it, and zooms from there", () => {

@@ -9,6 +9,7 @@ import {
 } from "@lake-trail/core/calendar";
 import type { Totals } from "@lake-trail/core/tracking";
 import { inArray, sql } from "drizzle-orm";
+import { setImmediate as otherRequests } from "node:timers/promises";
 import { readMeasurements } from "../db/measurements";
 import { type Board, tours } from "../db/schema";
 import { addUpDays, type BoardScope, replaceDays, type SessionDay, setStandings } from "../db/standings";
@@ -69,6 +70,7 @@ async function* withOverlapping(change: Change, own: TimedSession, span: TimeSpa
         yield own;
       }
       yield other;
+      await otherRequests();
     }
   }
   if (isWaiting) yield own;

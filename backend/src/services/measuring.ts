@@ -17,8 +17,9 @@ import type { Context } from "./context";
 import { lakeWithRoute } from "./lakes";
 import type { Tour } from "./tours";
 
-/** A few milliseconds of work. */
-const POINTS_PER_SLICE = 500;
+/** By the clock and not by count, since a fix after a hole takes far longer than most. */
+const SLICE_MS = 4;
+const POINTS_PER_CLOCK_READ = 16;
 
 /** A session's points: those stored below `nextSeq`, but for any after `cutAtMs`, and then `added`. */
 export interface Track extends Pick<typeof sessions.$inferSelect, "id" | "nextSeq" | "pauses" | "resumePoint"> {
@@ -86,8 +87,12 @@ function wholeCheckpoint(tracker: Tracker): TrackerCheckpoint {
 }
 
 async function pushAll(tracker: Tracker, points: TrackPoint[], pauses: Pause[]): Promise<void> {
+  let sliceStartMs = performance.now();
   for (let index = 0; index < points.length; index++) {
-    if (index % POINTS_PER_SLICE === POINTS_PER_SLICE - 1) await otherRequests();
+    if (index % POINTS_PER_CLOCK_READ === 0 && performance.now() - sliceStartMs > SLICE_MS) {
+      await otherRequests();
+      sliceStartMs = performance.now();
+    }
     const { timeMs, lat, lon, accuracyM, speedMps } = points[index];
     const segment = segmentAt(timeMs, pauses);
     if (segment !== null) tracker.push({ timeMs, lat, lon, accuracyM, speedMps, segment });

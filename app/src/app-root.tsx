@@ -8,15 +8,14 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { MessageBar } from "@/components/common/message-bar";
-import { ErrorBoundary, StorageGate } from "@/components/shell/failures";
+import { ErrorBoundary, StorageLoader } from "@/components/shell/failures";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { i18n, languageAmong } from "@/i18n";
 import { navigationThemeOf } from "@/navigation/navigation-theme";
 import { RootStack } from "@/navigation/root-stack";
 import { reportError } from "@/services/log";
-import { followDeviceState } from "@/services/network";
-import { queryClient } from "@/services/query-client";
+import { followDeviceState, queryClient } from "@/services/query-client";
 
 followDeviceState();
 
@@ -34,7 +33,7 @@ export function AppRoot(): ReactElement {
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
           <ErrorBoundary name="app">
-            <StorageGate>
+            <StorageLoader>
               {(fontsLoaded || fontError) && (
                 <NavigationContainer
                   theme={navigationThemeOf(theme)}
@@ -43,7 +42,7 @@ export function AppRoot(): ReactElement {
                   <RootStack />
                 </NavigationContainer>
               )}
-            </StorageGate>
+            </StorageLoader>
           </ErrorBoundary>
           <MessageBar />
         </PaperProvider>

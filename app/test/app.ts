@@ -93,7 +93,7 @@ export async function launchRecorder() {
   const app = headlessRecorder();
   phone.appState = "active";
   const userId = await app.read((db) => require("@/data/settings").getSetting(db, "currentUserId"));
-  app.store.set(require("@/atoms/user").currentUserIdAtom, userId ?? "local");
+  app.store.set(require("@/atoms/app").currentUserIdAtom, userId ?? "local");
   app.store.set(require("@/atoms/recording").recordingViewAtom, null);
   await require("@/services/lakes").keepBundledLakes();
   await require("@/services/recording/view").connectRecorder(app.recorder);

@@ -11,12 +11,12 @@ type Stretch = { fromM?: number; lengthM: number; intervalSeconds?: number };
 
 export async function launchOnline(server: Server) {
   const base = await launchApp();
-  require("@/services/network").followDeviceState();
+  require("@/services/query-client").followDeviceState();
   await idle();
   const scheduler = require("@/services/sync/scheduler");
   const account = require("@/services/account");
   const { saveProfile } = require("@/services/profile");
-  const { syncStatusAtom } = require("@/atoms/sync");
+  const { syncStatusAtom } = require("@/atoms/app");
   const runtime = phone.runtime;
   scheduler.startSync();
 

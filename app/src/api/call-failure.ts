@@ -20,7 +20,7 @@ export class CallFailure extends Error {
   }
 }
 
-export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is CallFailure & { code: ErrorCode } {
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is CallFailure & { code: ErrorCode } {
   return error instanceof CallFailure && codes.some((code) => code === error.code);
 }
 
@@ -28,7 +28,7 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is CallF
 const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited"];
 
 /** The server objects to what this one request holds. */
-export function isObjection(error: unknown): error is CallFailure {
+export function isRequestRejected(error: unknown): error is CallFailure {
   return (
     error instanceof CallFailure && error.kind === "refused" && !GENERAL_REFUSALS.some((code) => code === error.code)
   );

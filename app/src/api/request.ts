@@ -1,7 +1,7 @@
 import { type EndpointName, ENDPOINTS, type InputOf, type ResponseOf } from "@lake-trail/core/contracts";
 import { getDefaultStore } from "jotai";
-import { currentUserIdAtom } from "@/atoms/user";
-import { isRefusal } from "./call-failure";
+import { currentUserIdAtom } from "@/atoms/app";
+import { hasErrorCode } from "./call-failure";
 import { exchange } from "./exchange";
 import { accessTokenFor } from "./tokens";
 
@@ -19,7 +19,7 @@ export async function request<Name extends EndpointName>(
   try {
     return await exchange(name, input, token);
   } catch (error) {
-    if (!isRefusal(error, "unauthorized")) throw error;
+    if (!hasErrorCode(error, "unauthorized")) throw error;
     return exchange(name, input, await accessTokenFor(userId, token));
   }
 }

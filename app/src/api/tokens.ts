@@ -1,8 +1,7 @@
 import type { Tokens } from "@lake-trail/core/contracts";
 import { jwtDecode } from "jwt-decode";
-import { createQueue } from "@/utils/queue";
-import { createSignal } from "@/utils/signal";
-import { CallFailure, isRefusal } from "./call-failure";
+import { createQueue, createSignal } from "@/utils/async";
+import { CallFailure, hasErrorCode } from "./call-failure";
 import { exchange } from "./exchange";
 import { keychain } from "./keychain";
 
@@ -78,7 +77,7 @@ async function refresh(userId: string): Promise<string> {
     await unlessReplaced(() => store(tokens));
     return tokens.accessToken;
   } catch (error) {
-    if (isRefusal(error, "refresh_refused")) await unlessReplaced(() => signInEnded.emit(userId));
+    if (hasErrorCode(error, "refresh_refused")) await unlessReplaced(() => signInEnded.emit(userId));
     throw error;
   }
 }

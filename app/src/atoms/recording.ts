@@ -4,7 +4,7 @@ import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Progress } from "@lake-trail/core/progress";
 import type { HoleOutcome, LiveReading, Mode, PathPoint } from "@lake-trail/core/tracking";
 import { type Atom, atom } from "jotai";
-import { currentUserIdAtom } from "./user";
+import { currentUserIdAtom } from "./app";
 
 /** Why a recording paused without being asked to. The last three are what became of location access. */
 export type PauseCause = "interrupted" | "idle" | "denied" | "approximate" | "servicesOff";

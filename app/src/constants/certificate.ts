@@ -1,3 +1,8 @@
+import { Alegreya_500Medium } from "@expo-google-fonts/alegreya/500Medium";
+import { Alegreya_500Medium_Italic } from "@expo-google-fonts/alegreya/500Medium_Italic";
+import { Alegreya_700Bold } from "@expo-google-fonts/alegreya/700Bold";
+import { FONT } from "./fonts";
+
 export const SHEET_FORMATS = ["print", "story"] as const;
 export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
@@ -6,3 +11,15 @@ export const SHEET_PIXELS: Record<SheetFormat, { width: number; height: number }
   print: { width: 2100, height: 2970 },
   story: { width: 1512, height: 2688 },
 };
+
+export const CERTIFICATE_FONTS = { Alegreya_500Medium, Alegreya_500Medium_Italic, Alegreya_700Bold };
+
+export const FACES = {
+  roman: "Alegreya_500Medium",
+  italic: "Alegreya_500Medium_Italic",
+  bold: "Alegreya_700Bold",
+  /** For the serial: Alegreya's zero looks like a letter. */
+  plain: FONT.semibold,
+} as const;
+
+export type Face = keyof typeof FACES;

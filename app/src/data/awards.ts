@@ -3,7 +3,15 @@ import type { LakeId } from "@lake-trail/core/lakes";
 import { and, eq, lte } from "drizzle-orm";
 import type { Db } from "./database";
 import { summedDistanceM } from "./measurements";
-import { certificates, coupons, medalAwards, type Session, tours } from "./schema";
+import {
+  certificates,
+  coupons,
+  medalAwards,
+  type Session,
+  type StoredCertificate,
+  type StoredCoupon,
+  tours,
+} from "./schema";
 
 // Each award is added once, and adding it again changes nothing.
 
@@ -69,4 +77,26 @@ export async function earnedBy(db: Db, session: Session): Promise<Earned> {
       .sort(),
     challengeIds: (await listCoupons(db, userId)).filter(isIts).map((coupon) => coupon.challengeId),
   };
+}
+
+/** Newest first. */
+export async function listCertificates(db: Db, userId: string): Promise<StoredCertificate[]> {
+  const held = await db.select().from(certificates).where(eq(certificates.userId, userId));
+  return held.sort((a, b) => b.facts.completedAtMs - a.facts.completedAtMs);
+}
+
+export async function getCertificate(db: Db, userId: string, tourId: string): Promise<StoredCertificate | null> {
+  const isIt = and(eq(certificates.userId, userId), eq(certificates.tourId, tourId));
+  return (await db.select().from(certificates).where(isIt).get()) ?? null;
+}
+
+export async function updateCoupon(
+  db: Db,
+  { userId, challengeId }: Pick<StoredCoupon, "userId" | "challengeId">,
+  change: Partial<Pick<StoredCoupon, "confirmed" | "redeemKey">>,
+): Promise<void> {
+  await db
+    .update(coupons)
+    .set(change)
+    .where(and(eq(coupons.userId, userId), eq(coupons.challengeId, challengeId)));
 }

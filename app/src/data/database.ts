@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { SQLiteBindValue } from "expo-sqlite";
-import { createQueue } from "@/utils/queue";
+import { createQueue } from "@/utils/async";
 import { createConnector, inTransaction, rowsOf } from "./connection";
 
 export type Db = SqliteRemoteDatabase & {

@@ -1,6 +1,6 @@
 import type { SyncedTour } from "@lake-trail/core/contracts";
 import { and, eq, inArray, isNull, notExists, sql } from "drizzle-orm";
-import { getCertificate } from "./certificates";
+import { getCertificate } from "./awards";
 import type { Db } from "./database";
 import { hasUnsyncedFinish } from "./outbox";
 import { certificates, coupons, measurements, medalAwards, type Session, sessions, type Tour, tours } from "./schema";

@@ -7,8 +7,7 @@ import {
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Glyph } from "@/components/common/glyph";
-import { GlyphButton } from "@/components/common/glyph-button";
+import { Icon, IconButton } from "@/components/common/icon";
 import { RecordingBar } from "@/components/recording/recording-bar";
 import { ErrorBoundary, guardedScreen } from "@/components/shell/failures";
 import { TopBar } from "@/components/shell/top-bar";
@@ -16,11 +15,11 @@ import { UnreadableSession } from "@/components/shell/unreadable-session";
 import { FONT } from "@/constants/fonts";
 import type { ScreenProps, TabRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
+import { usePreloadedCertificateFonts } from "@/hooks/awards/useCertificatePicture";
 import { SOCIAL_POLL_MS, useSocialBadges } from "@/hooks/social/useSocialLists";
-import { usePreloadedCertificateFonts } from "@/hooks/certificate/useCertificateFonts";
+import { ExploreScreen } from "@/screens/explore-screen";
 import { LakeChoiceScreen } from "@/screens/lake-choice-screen";
 import { LeaderboardScreen } from "@/screens/leaderboard-screen";
-import { ExploreScreen } from "@/screens/explore-screen";
 import { MedalsScreen } from "@/screens/medals-screen";
 import { YouScreen } from "@/screens/you-screen";
 
@@ -52,7 +51,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   };
   usePreloadedCertificateFonts();
   const gear = (
-    <GlyphButton icon="cog-outline" label={t("common.settings")} onPress={() => navigation.navigate("Settings")} />
+    <IconButton icon="cog-outline" label={t("common.settings")} onPress={() => navigation.navigate("Settings")} />
   );
 
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
@@ -60,7 +59,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
     header: () => <TopBar title={t("common.appName")} action={gear} />,
     tabBarAccessibilityLabel: t(`common.tabs.${name}`),
     tabBarIcon: ({ focused, color }) => (
-      <Glyph name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
+      <Icon name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
     ),
     tabBarInactiveTintColor: colors.onSurfaceVariant,
     tabBarLabelPosition: "below-icon",

@@ -2,8 +2,8 @@ import { budapestDate } from "@lake-trail/core/calendar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/common/action-button";
-import { Loaded } from "@/components/common/loaded";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { MonthView } from "@/components/plans/month-view";
 import { DayPlans, WaitingPlans } from "@/components/plans/plan-lists";
@@ -22,7 +22,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): 
   return (
     <Page footer={plus}>
       <StaleNotice query={query} title={t("friends.needConnection")} />
-      <Loaded remote query={query}>
+      <QueryView remote query={query}>
         {({ plans }) => (
           <>
             <WaitingPlans plans={plans} />
@@ -30,7 +30,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): 
             <DayPlans date={date} plans={plans} onChange={choose} />
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

@@ -1,31 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CertificateViewer } from "@/components/certificate/certificate-viewer";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import type { ScreenProps } from "@/constants/routes";
-import { useCertificateFonts } from "@/hooks/certificate/useCertificateFonts";
-import { useCertificate } from "@/hooks/certificate/useCertificates";
+import { useCertificate } from "@/hooks/awards/useAwards";
+import { useCertificateFonts } from "@/hooks/awards/useCertificatePicture";
 
 export function CertificateScreen({ route }: ScreenProps<"Certificate">): ReactElement {
   const { t } = useTranslation();
   const fonts = useCertificateFonts();
   return (
     <Page>
-      <Loaded query={useCertificate(route.params.tourId)}>
+      <QueryView query={useCertificate(route.params.tourId)}>
         {(certificate) =>
           certificate ? (
-            <Loaded query={fonts}>{() => <CertificateViewer certificate={certificate} />}</Loaded>
+            <QueryView query={fonts}>{() => <CertificateViewer certificate={certificate} />}</QueryView>
           ) : (
-            <BlankState
+            <EmptyState
               icon="certificate-outline"
               title={t("certificate.missing.title")}
               message={t("certificate.missing.message")}
             />
           )
         }
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { CertificateRow } from "@/components/certificate/certificate-row";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import type { ScreenProps } from "@/constants/routes";
-import { useCertificates } from "@/hooks/certificate/useCertificates";
+import { useCertificates } from "@/hooks/awards/useAwards";
 
 /** Each row has a drawn scene, so far fewer are kept ready than a list would by default. */
 const ROWS_IN_VIEW = 5;
@@ -30,15 +30,15 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
         />
       )}
       ListEmptyComponent={
-        <Loaded query={query}>
+        <QueryView query={query}>
           {() => (
-            <BlankState
+            <EmptyState
               icon="certificate-outline"
               title={t("certificate.empty.title")}
               message={t("certificate.empty.message")}
             />
           )}
-        </Loaded>
+        </QueryView>
       }
     />
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { CouponTicket } from "@/components/coupons/coupon-ticket";
 import { RedeemAction } from "@/components/coupons/redeem-action";
 import type { ScreenProps } from "@/constants/routes";
-import { useCoupons } from "@/hooks/coupons/useCoupons";
+import { useCoupons } from "@/hooks/awards/useAwards";
 import { statusOf } from "@/services/coupons";
 
 export function CouponScreen({ route }: ScreenProps<"Coupon">): ReactElement {
@@ -16,7 +16,7 @@ export function CouponScreen({ route }: ScreenProps<"Coupon">): ReactElement {
   const stored = query.data?.find((coupon) => coupon.challengeId === route.params.challengeId);
   return (
     <Page footer={stored?.confirmed && <RedeemAction stored={stored} coupon={stored.confirmed} />}>
-      <Loaded query={query}>
+      <QueryView query={query}>
         {() =>
           stored ? (
             <>
@@ -26,10 +26,10 @@ export function CouponScreen({ route }: ScreenProps<"Coupon">): ReactElement {
               {!stored.confirmed && <Notice icon="cloud-sync-outline" message={t("coupons.pending")} />}
             </>
           ) : (
-            <BlankState icon="ice-cream" title={t("coupons.missing.title")} message={t("coupons.missing.message")} />
+            <EmptyState icon="ice-cream" title={t("coupons.missing.title")} message={t("coupons.missing.message")} />
           )
         }
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

@@ -2,20 +2,20 @@ import { CHALLENGE_IDS } from "@lake-trail/core/awards";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/components/common/link-row";
-import { Loaded } from "@/components/common/loaded";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { Muted, SectionTitle } from "@/components/common/typography";
-import { CouponStatusTag } from "@/components/coupons/coupon-status-tag";
+import { CouponStatusTag } from "@/components/coupons/coupon-ticket";
 import type { ScreenProps } from "@/constants/routes";
-import { useCoupons } from "@/hooks/coupons/useCoupons";
-import { useServerQuery } from "@/hooks/server/useServerQuery";
+import { useCoupons } from "@/hooks/awards/useAwards";
+import { useServerQuery } from "@/hooks/common/useServerQuery";
 
 export function CouponsScreen({ navigation }: ScreenProps<"Coupons">): ReactElement {
   const { t } = useTranslation();
   const partners = useServerQuery("listPartners", {}).data?.partners;
   return (
     <Page>
-      <Loaded query={useCoupons()}>
+      <QueryView query={useCoupons()}>
         {(coupons) => {
           const toEarn = CHALLENGE_IDS.filter((id) => !coupons.some((coupon) => coupon.challengeId === id));
           return (
@@ -49,7 +49,7 @@ export function CouponsScreen({ navigation }: ScreenProps<"Coupons">): ReactElem
             </>
           );
         }}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

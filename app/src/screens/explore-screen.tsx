@@ -11,9 +11,8 @@ import { PlacesMap } from "@/components/places/places-map";
 import { useCoveredLines } from "@/components/tours/tour-lines";
 import { PLACE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
-import { useLakes } from "@/hooks/lakes/useLakes";
-import { usePosition } from "@/hooks/location/useLocationAccess";
-import { useChosenLake } from "@/hooks/lakes/useChosenLake";
+import { useChosenLake, useLakes } from "@/hooks/map/useLakes";
+import { usePosition } from "@/hooks/recording/useLocationAccess";
 import { useCoveredSpans } from "@/hooks/tours/useTours";
 
 export function ExploreScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { PAGE_CONTENT } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { SectionTitle } from "@/components/common/typography";
 import { FriendCard, RELATIONS } from "@/components/friends/friend-card";
@@ -16,7 +16,7 @@ export function FriendListScreen(): ReactElement {
   const query = useFriends();
   const sections = RELATIONS.map((key) => ({ key, data: query.data?.[key] ?? [] })).filter(({ data }) => data.length);
   const blank = (
-    <BlankState icon="account-multiple-outline" title={t("friends.none.title")} message={t("friends.none.message")} />
+    <EmptyState icon="account-multiple-outline" title={t("friends.none.title")} message={t("friends.none.message")} />
   );
   return (
     <SectionList
@@ -36,9 +36,9 @@ export function FriendListScreen(): ReactElement {
         </>
       }
       ListEmptyComponent={
-        <Loaded remote query={query}>
+        <QueryView remote query={query}>
           {() => blank}
-        </Loaded>
+        </QueryView>
       }
       renderSectionHeader={({ section: { key, data } }) => (
         <SectionTitle>{t(`friends.sections.${key}`, { amount: data.length })}</SectionTitle>

@@ -2,12 +2,12 @@ import { LAKE_IDS } from "@lake-trail/core/lakes";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Loaded } from "@/components/common/loaded";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { SectionTitle } from "@/components/common/typography";
 import { ActiveTourCard } from "@/components/home/active-tour-card";
 import { LakeCard } from "@/components/home/lake-card";
-import { useLakes } from "@/hooks/lakes/useLakes";
+import { useLakes } from "@/hooks/map/useLakes";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTours } from "@/hooks/tours/useTours";
 
@@ -18,7 +18,7 @@ export function LakeChoiceScreen(): ReactElement {
   const open = useOpenRecording();
   return (
     <Page>
-      <Loaded query={useTours()}>
+      <QueryView query={useTours()}>
         {({ active, percentOf }) => (
           <>
             {active.map((tour) => (
@@ -44,7 +44,7 @@ export function LakeChoiceScreen(): ReactElement {
             ))}
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

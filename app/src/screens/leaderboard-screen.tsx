@@ -2,15 +2,15 @@ import type { LeaderboardFilter } from "@lake-trail/core/contracts";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { Footer, PAGE_CONTENT } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { BoardFilters } from "@/components/leaderboard/board-filters";
 import { StandingRow } from "@/components/leaderboard/standing-row";
 import { SPACE } from "@/constants/layout";
-import { useChosenLake } from "@/hooks/lakes/useChosenLake";
-import { useServerQuery } from "@/hooks/server/useServerQuery";
+import { useServerQuery } from "@/hooks/common/useServerQuery";
+import { useChosenLake } from "@/hooks/map/useLakes";
 
 export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,15 +34,15 @@ export function LeaderboardScreen(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <Loaded remote query={board}>
+          <QueryView remote query={board}>
             {() => (
-              <BlankState
+              <EmptyState
                 icon="trophy-outline"
                 title={t("leaderboard.empty.title")}
                 message={t("leaderboard.empty.message")}
               />
             )}
-          </Loaded>
+          </QueryView>
         }
       />
       {board.data && (

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { Loaded } from "@/components/common/loaded";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { MedalGrids } from "@/components/medals/medal-grid";
-import { useMedalDates } from "@/hooks/medals/useMedalDates";
+import { useMedalDates } from "@/hooks/awards/useAwards";
 
 export function MedalsScreen(): ReactElement {
   return (
     <Page>
-      <Loaded query={useMedalDates()}>{(dates) => <MedalGrids dates={dates} />}</Loaded>
+      <QueryView query={useMedalDates()}>{(dates) => <MedalGrids dates={dates} />}</QueryView>
     </Page>
   );
 }

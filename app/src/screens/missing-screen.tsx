@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
+import { QueryView } from "@/components/common/query-view";
 import { MissingStretches } from "@/components/tours/missing-stretches";
 import type { ScreenProps } from "@/constants/routes";
-import { useLakes } from "@/hooks/lakes/useLakes";
+import { useLakes } from "@/hooks/map/useLakes";
 import { useTours } from "@/hooks/tours/useTours";
 
 export function MissingScreen({ route }: ScreenProps<"Missing">): ReactElement {
@@ -12,14 +12,14 @@ export function MissingScreen({ route }: ScreenProps<"Missing">): ReactElement {
   const { t } = useTranslation();
   const lake = useLakes()[lakeId];
   return (
-    <Loaded query={useTours()}>
+    <QueryView query={useTours()}>
       {({ active }) => {
         const tour = active.find((candidate) => candidate.lakeId === lakeId && candidate.mode === mode);
         if (tour) return <MissingStretches lake={lake} tour={tour} />;
         return (
-          <BlankState icon="flag-checkered" title={t("home.missing.noneTitle")} message={t("home.missing.none")} />
+          <EmptyState icon="flag-checkered" title={t("home.missing.noneTitle")} message={t("home.missing.none")} />
         );
       }}
-    </Loaded>
+    </QueryView>
   );
 }

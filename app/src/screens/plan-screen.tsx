@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { InviteeActions, OwnerActions } from "@/components/plans/plan-actions";
 import { PlanFacts } from "@/components/plans/plan-facts";
@@ -25,14 +25,14 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
     plan && <OwnerActions plan={plan} isDeleting={deletion.isPending} onDelete={deletePlan} />
   );
   const gone = (
-    <BlankState icon="calendar-remove-outline" title={t("plans.gone.title")} message={t("plans.gone.message")} />
+    <EmptyState icon="calendar-remove-outline" title={t("plans.gone.title")} message={t("plans.gone.message")} />
   );
   return (
     <Page footer={actions}>
       <StaleNotice query={query} title={t("friends.needConnection")} />
-      <Loaded remote query={query}>
+      <QueryView remote query={query}>
         {() => (plan ? <PlanFacts plan={plan} /> : !deletion.isSuccess && gone)}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

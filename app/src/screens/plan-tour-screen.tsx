@@ -9,7 +9,7 @@ import { Page } from "@/components/common/page";
 import { UnsavedGuard } from "@/components/common/unsaved-guard";
 import { PlanFields } from "@/components/plans/plan-fields";
 import type { ScreenProps } from "@/constants/routes";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useOnline } from "@/hooks/common/useDevice";
 import { usePlanForm } from "@/hooks/social/usePlanForm";
 
 export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): ReactElement {

@@ -3,7 +3,6 @@ import { type ReactElement, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
-import { FarAtStart } from "@/components/recording/far-at-start";
 import { LiveAwards } from "@/components/recording/live-awards";
 import { LiveMap } from "@/components/recording/live-map";
 import { LiveProgress } from "@/components/recording/live-progress";
@@ -13,12 +12,13 @@ import { RecordingNotices } from "@/components/recording/recording-notices";
 import { Strip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
 import { ErrorBoundary } from "@/components/shell/failures";
+import { FarAtStart } from "@/components/tours/far-warning";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
-import { useOnline } from "@/hooks/common/useOnline";
-import { useLakes } from "@/hooks/lakes/useLakes";
-import { useResume } from "@/hooks/location/usePermissionFlow";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useOnline } from "@/hooks/common/useDevice";
+import { useLakes } from "@/hooks/map/useLakes";
+import { useResume } from "@/hooks/recording/usePermissionFlow";
+import { useTourName } from "@/hooks/tours/useTours";
 
 export function RecordingScreen(): ReactElement {
   return <WithOpenRecording>{(recording) => <Dashboard recording={recording} />}</WithOpenRecording>;

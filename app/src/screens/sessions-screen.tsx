@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT } from "@/components/common/page";
+import { QueryView } from "@/components/common/query-view";
 import { SessionRow } from "@/components/sessions/session-row";
 import type { ScreenProps } from "@/constants/routes";
-import { usePastSessions } from "@/hooks/sessions/useSessions";
+import { usePastSessions } from "@/hooks/tours/useSessions";
 
 export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactElement {
   const { t } = useTranslation();
@@ -25,9 +25,9 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
         <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionKey: item.key })} />
       )}
       ListEmptyComponent={
-        <Loaded query={query}>
-          {() => <BlankState icon="history" title={t("sessions.emptyTitle")} message={t("sessions.empty")} />}
-        </Loaded>
+        <QueryView query={query}>
+          {() => <EmptyState icon="history" title={t("sessions.emptyTitle")} message={t("sessions.empty")} />}
+        </QueryView>
       }
       ListFooterComponent={
         query.isFetchNextPageError ? (

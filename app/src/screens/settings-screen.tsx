@@ -2,15 +2,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteAccountButton } from "@/components/account/delete-account-button";
 import { SignOutButton } from "@/components/account/sign-out-button";
-import { SyncPanel } from "@/components/account/sync-panel";
+import { SyncCard } from "@/components/account/sync-card";
 import { LinkRow } from "@/components/common/link-row";
 import { Page } from "@/components/common/page";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { CreditsSheet } from "@/components/places/credits-sheet";
 import { ShareLogRow } from "@/components/shell/failures";
 import type { ScreenProps } from "@/constants/routes";
-import { useLakes } from "@/hooks/lakes/useLakes";
-import { useProfile } from "@/hooks/profile/useProfile";
+import { useProfile } from "@/hooks/account/useAccount";
+import { useLakes } from "@/hooks/map/useLakes";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
       <ShareLogRow />
 
       <SectionTitle>{t("account.sync.title")}</SectionTitle>
-      <SyncPanel />
+      <SyncCard />
 
       <SectionTitle>{t("account.settings.account")}</SectionTitle>
       <Muted>{profile?.email}</Muted>

@@ -4,16 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { SignInForm } from "@/components/account/sign-in-form";
 import { LakeScene } from "@/components/art/lake-scene";
 import { ActionButton } from "@/components/common/action-button";
-import { Loaded } from "@/components/common/loaded";
+import { Card } from "@/components/common/card";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
-import { Panel } from "@/components/common/panel";
+import { QueryView } from "@/components/common/query-view";
 import { Headline, Muted } from "@/components/common/typography";
 import { CORNER } from "@/constants/layout";
 import { CodeHint } from "@/demo";
 import { useLeftBehind } from "@/hooks/account/useAccount";
-import { useLargeText } from "@/hooks/common/useLargeText";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useLargeText, useOnline } from "@/hooks/common/useDevice";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 
 export function SignInScreen(): ReactElement {
@@ -32,17 +31,17 @@ export function SignInScreen(): ReactElement {
       </Headline>
       <Muted>{t("account.signIn.tagline")}</Muted>
       {!online && <Notice tone="warning" icon="cloud-off-outline" message={t("account.signIn.offline")} />}
-      <Loaded query={useLeftBehind()}>
+      <QueryView query={useLeftBehind()}>
         {({ lapsedEmail, recording }) => (
           <>
             {lapsedEmail ? <Notice message={t("account.signIn.lapsed")} /> : null}
             {recording && <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />}
-            <Panel>
+            <Card>
               <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} codeHint={<CodeHint />} />
-            </Panel>
+            </Card>
           </>
         )}
-      </Loaded>
+      </QueryView>
       <ActionButton kind="text" label={t("account.settings.privacy")} onPress={openPrivacyNotice} />
     </Page>
   );

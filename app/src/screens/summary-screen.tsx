@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
-import { BlankState } from "@/components/common/blank-state";
-import { Loaded } from "@/components/common/loaded";
+import { Card } from "@/components/common/card";
+import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
-import { Panel } from "@/components/common/panel";
+import { QueryView } from "@/components/common/query-view";
 import { TapGuard } from "@/components/common/tap-guard";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
@@ -18,23 +18,23 @@ import { WhatCounted } from "@/components/sessions/what-counted";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
-import { useLakes } from "@/hooks/lakes/useLakes";
-import { type SessionSummary, useSessionPath, useSessionSummary } from "@/hooks/sessions/useSessions";
+import { useLakes } from "@/hooks/map/useLakes";
+import { type SessionSummary, useSessionPath, useSessionSummary } from "@/hooks/tours/useSessions";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const { t } = useTranslation();
   const query = useSessionSummary(route.params.sessionKey);
   return (
     <Page footer={query.data !== undefined && <WaysOn tour={query.data?.tour} />}>
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(summary) =>
           summary ? (
             <Summary {...summary} />
           ) : (
-            <BlankState icon="history" title={t("sessions.goneTitle")} message={t("sessions.gone")} />
+            <EmptyState icon="history" title={t("sessions.goneTitle")} message={t("sessions.gone")} />
           )
         }
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }
@@ -50,11 +50,11 @@ function Summary({ session, tour, earned, gaps }: SessionSummary): ReactElement 
       <SessionCard lake={lake} session={session} path={path} />
       {path === null && <TrackDownload session={session} />}
       <WhatCounted gaps={gaps} />
-      <Panel>
+      <Card>
         <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
         <TourProgress lake={lake} progress={tour} brief={abandoned} />
         {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
-      </Panel>
+      </Card>
       {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}
       <ExportButton session={session} />
     </>

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/common/action-button";
 import { LinkRow } from "@/components/common/link-row";
-import { Loaded } from "@/components/common/loaded";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { ModePicker } from "@/components/common/pickers";
+import { QueryView } from "@/components/common/query-view";
 import { TapGuard } from "@/components/common/tap-guard";
 import { SectionTitle } from "@/components/common/typography";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
@@ -17,14 +17,13 @@ import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
 import { TourOverview } from "@/components/tours/tour-overview";
 import type { ScreenProps } from "@/constants/routes";
-import { DemoPanel } from "@/demo";
-import { useLakes } from "@/hooks/lakes/useLakes";
-import { usePermissionFlow } from "@/hooks/location/usePermissionFlow";
-import { usePosition } from "@/hooks/location/useLocationAccess";
+import { DemoCard } from "@/demo";
+import { useLakes } from "@/hooks/map/useLakes";
 import { useCommand } from "@/hooks/recording/useCommand";
+import { usePosition } from "@/hooks/recording/useLocationAccess";
+import { usePermissionFlow } from "@/hooks/recording/usePermissionFlow";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
-import { useTourName } from "@/hooks/tours/useTourName";
-import { useTours } from "@/hooks/tours/useTours";
+import { useTourName, useTours } from "@/hooks/tours/useTours";
 import { recorder } from "@/services/recording";
 
 export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">): ReactElement {
@@ -73,12 +72,12 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       {problem && <LocationProblem problem={problem} onRetry={open ? undefined : flow.begin} />}
       {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
       <FarWarning lake={lake} position={position} />
-      <Loaded query={tours}>
+      <QueryView query={tours}>
         {() => (
           <>
             <SectionTitle>{t("home.start.mode")}</SectionTitle>
             <ModePicker value={mode} onChange={setMode} />
-            {!open && <DemoPanel lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
+            {!open && <DemoCard lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
             <TourOverview lake={lake} tour={tour} />
             {tour && (
               <LinkRow
@@ -91,7 +90,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
             {tour && !openHere && <AbandonTour tourId={tour.id} />}
           </>
         )}
-      </Loaded>
+      </QueryView>
       <LocationQuestions flow={flow} />
     </Page>
   );

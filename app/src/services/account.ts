@@ -1,7 +1,7 @@
 import { emailSchema, type Language } from "@lake-trail/core/contracts";
 import { request } from "@/api/request";
 import { dropTokens, saveTokens, signInEnded } from "@/api/tokens";
-import { LOCAL_USER_ID } from "@/atoms/user";
+import { LOCAL_USER_ID } from "@/atoms/app";
 import { deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
 import { type Db, read, write } from "@/data/database";
 import { getProfile, getProfileOf } from "@/data/profiles";

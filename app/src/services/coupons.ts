@@ -1,9 +1,9 @@
-import { couponStatusAt, type CouponStatus } from "@lake-trail/core/awards";
+import { type CouponStatus, couponStatusAt } from "@lake-trail/core/awards";
 import type { Coupon } from "@lake-trail/core/contracts";
 import uuid from "react-native-uuid";
-import { isRefusal } from "@/api/call-failure";
+import { hasErrorCode } from "@/api/call-failure";
 import { request } from "@/api/request";
-import { updateCoupon } from "@/data/coupons";
+import { updateCoupon } from "@/data/awards";
 import { write } from "@/data/database";
 import type { StoredCoupon } from "@/data/schema";
 import { clock } from "./clock";
@@ -22,13 +22,15 @@ export async function redeemCoupon(stored: StoredCoupon, coupon: Coupon): Promis
   // Kept until an answer comes: after a lost reply, the retry must be told "done", not "already redeemed".
   const idempotencyKey = stored.redeemKey ?? uuid.v4();
   await write((db) => updateCoupon(db, stored, { redeemKey: idempotencyKey }));
-  const settle = (confirmed: Coupon): Promise<void> =>
+  const storeCoupon = (confirmed: Coupon): Promise<void> =>
     write((db) => updateCoupon(db, stored, { confirmed, redeemKey: null }));
   try {
-    await settle(await request("redeemCoupon", { params: { id: coupon.id }, body: { idempotencyKey } }, stored.userId));
+    await storeCoupon(
+      await request("redeemCoupon", { params: { id: coupon.id }, body: { idempotencyKey } }, stored.userId),
+    );
   } catch (error) {
-    if (isRefusal(error, "coupon_redeemed")) await settle({ ...coupon, status: "redeemed" });
-    if (isRefusal(error, "coupon_expired")) await settle({ ...coupon, status: "expired" });
+    if (hasErrorCode(error, "coupon_redeemed")) await storeCoupon({ ...coupon, status: "redeemed" });
+    if (hasErrorCode(error, "coupon_expired")) await storeCoupon({ ...coupon, status: "expired" });
     throw error;
   } finally {
     await refreshStoredData();

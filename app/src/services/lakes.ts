@@ -1,11 +1,11 @@
 import { BUNDLED_LAKES, type Lake, LAKE_IDS, withNewerPlaces } from "@lake-trail/core/lakes";
 import { getDefaultStore } from "jotai";
-import { lakesAtom } from "@/atoms/lakes";
+import { lakesAtom } from "@/atoms/app";
 import { read, write } from "@/data/database";
 import { forgetLoadedLake, getLake, isLakeStored, putLake } from "@/data/lakes";
 import { listTourIdsOn } from "@/data/tours";
 import { refreshStoredData } from "./stored-data";
-import { updateStanding } from "./tours/settle";
+import { updateStanding } from "./tours/evaluate-tour";
 
 export async function loadLakes(): Promise<void> {
   const store = getDefaultStore();

@@ -8,7 +8,7 @@ import { getLakeVersion } from "@/data/lakes";
 import { getMeasurement, getPath, putPath } from "@/data/measurements";
 import { listPauses } from "@/data/pauses";
 import { getSession, type SessionOnLake } from "@/data/sessions";
-import { sleep } from "@/utils/sleep";
+import { sleep } from "@/utils/async";
 import { storedLines } from "./recording/drawn-path";
 import { currentUserId } from "./stored-data";
 

@@ -1,5 +1,5 @@
 import { getDefaultStore } from "jotai";
-import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/user";
+import { currentUserIdAtom, LOCAL_USER_ID } from "@/atoms/app";
 import { read } from "@/data/database";
 import { getSetting } from "@/data/settings";
 import { keepBundledLakes, loadLakes } from "./lakes";

@@ -1,8 +1,8 @@
 import { getDefaultStore } from "jotai";
-import { currentUserIdAtom } from "@/atoms/user";
+import { currentUserIdAtom } from "@/atoms/app";
 import { type Db, write } from "@/data/database";
 import { putSetting } from "@/data/settings";
-import { createSignal } from "@/utils/signal";
+import { createSignal } from "@/utils/async";
 import { queryClient } from "./query-client";
 
 /** The first part of the key of every query that reads the database. */

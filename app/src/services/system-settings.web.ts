@@ -1,4 +1,4 @@
-import { showMessage } from "@/atoms/message";
+import { showMessage } from "@/atoms/app";
 import { i18n } from "@/i18n";
 
 /** A page cannot open the browser's settings, so it says where they are. */

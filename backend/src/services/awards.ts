@@ -1,4 +1,4 @@
-import { type MeasuredTour, type SettledTour, settleTour, tourStanding } from "@lake-trail/core/awards";
+import { evaluateTour, type MeasuredTour, type TourResult, tourStanding } from "@lake-trail/core/awards";
 import type { Lake } from "@lake-trail/core/lakes";
 import type { Measurement } from "@lake-trail/core/tracking";
 import { eq, type SQL, sql } from "drizzle-orm";
@@ -43,8 +43,8 @@ async function issueAwards(
 ): Promise<void> {
   const { db, user, revision } = change;
   const name = user.certificateName ?? user.displayName ?? "";
-  const earnedBy = async (measurements: Measurements): Promise<SettledTour> =>
-    settleTour({ ...(await measuredTour(change, lake, measurements)), mode: tour.mode, name });
+  const earnedBy = async (measurements: Measurements): Promise<TourResult> =>
+    evaluateTour({ ...(await measuredTour(change, lake, measurements)), mode: tour.mode, name });
 
   let earned = await earnedBy([...withoutTimelines(gathered), ...own]);
   // A certificate has totals too. So all the sessions are read, but only this once.
@@ -68,7 +68,7 @@ interface TourChange {
  * Updates a tour's progress from all its sessions, and issues what its finished ones have earned. Even an abandoned tour
  * completes: a second phone may have gone the whole way before it heard of that.
  */
-export async function evaluateTour(change: Change, tour: Tour, what: TourChange): Promise<void> {
+export async function updateTour(change: Change, tour: Tour, what: TourChange): Promise<void> {
   const { lake, session, addedSeconds = 0 } = what;
   const { final, closed, open } = await readTourCoverage(change.db, tour, session?.id ?? null);
   const own = session ? [session.measurement] : [];
@@ -102,7 +102,7 @@ export async function carryProgressOver(context: Context, userId: string): Promi
   for (const { id } of await queryRows<{ id: string }>(context.db, toursOnOldRoutes(userId))) {
     await changeRecords(context, userId, async (change) => {
       const tour = await ownTour(change, userId, id);
-      await evaluateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId) });
+      await updateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId) });
     });
   }
 }

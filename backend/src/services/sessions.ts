@@ -13,7 +13,7 @@ import { incomingValues } from "../db/raw-sql";
 import { discardedSessions, sessions, tours, users } from "../db/schema";
 import { lastPointTimeMs, readPoints } from "../db/tracks";
 import { existing } from "./accounts";
-import { evaluateTour } from "./awards";
+import { updateTour } from "./awards";
 import { type Change, changeRecords, changeRecordsAt } from "./change";
 import type { Context } from "./context";
 import { recountDays } from "./counting";
@@ -88,7 +88,7 @@ export async function storeResult(
   });
   if (session.state === "finished") await claimTime(change, tour.id, coverage);
   const addedSeconds = await recountDays(change, { id: session.id, tour, timeline }, before.measurement.timeline);
-  await evaluateTour(change, tour, { lake, session, addedSeconds });
+  await updateTour(change, tour, { lake, session, addedSeconds });
   return session;
 }
 
@@ -117,7 +117,7 @@ async function deleteSession(change: Change, { id, userId, tourId, final, measur
   // First it is counted as one that never moved, while its days are still there to be taken off their boards.
   const addedSeconds = await recountDays(change, { id, tour, timeline: [] }, measurement.timeline);
   await change.db.delete(sessions).where(eq(sessions.id, id));
-  await evaluateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId), addedSeconds });
+  await updateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId), addedSeconds });
 }
 
 export function discardSession(context: Context, userId: string, id: string): Promise<SyncRecords> {

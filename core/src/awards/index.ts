@@ -1,5 +1,5 @@
 export * from "./certificate-facts";
 export * from "./challenges";
 export * from "./medals";
-export * from "./settle-tour";
+export * from "./evaluate-tour";
 export { type MeasuredTour, type TourStanding, tourStanding } from "./tour-standing";

@@ -51,7 +51,7 @@ export function spansOn(lake: Lake, { byRoute }: TourCoverage): RouteSpan[] {
   return mergeSpans(byRoute.flatMap(({ measuredOn, stretches }) => carrySpans(stretches, measuredOn, lake)));
 }
 
-/** The part of `settleTour` that screens show. It is much quicker, since it dates nothing. */
+/** The part of `evaluateTour` that screens show. It is much quicker, since it dates nothing. */
 export function tourStanding(tour: MeasuredTour): TourStanding {
   const coverage = tourCoverage(tour);
   const covered = spansOn(tour.lake, coverage);

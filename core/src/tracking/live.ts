@@ -3,9 +3,9 @@ import { KMH_PER_MPS } from "./limits";
 import type { LiveReading, Mode, TrackerOptions, TrackerStatus } from "./model";
 import type { PipelineState } from "./pipeline";
 import { driveStatus } from "./stages/drives";
-import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/standstill";
-import { leadOverCapM } from "./stages/speed-cap";
 import { apartM, mpsBetween, secondsBetween } from "./stages/sample";
+import { leadOverCapM } from "./stages/speed-cap";
+import { CLEARLY_MOVING_MPS, strideRadiusM } from "./stages/standstill";
 
 /** The signal counts as lost after a few of its usual intervals, which differ between phones, within these limits. */
 const PATIENCE = { intervals: 2.5, minMs: 15_000, maxMs: 150_000 };
@@ -54,7 +54,7 @@ function steadied(shownMps: number, { smoothing, speedometer }: PipelineState, e
   return speedometer.mps + kept * Math.max(-noiseMps, Math.min(noiseMps, shownMps - speedometer.mps));
 }
 
-/** The settled distance, and as much of the undecided as will very likely follow. */
+/** The decided distance, and as much of the undecided as will very likely follow. */
 function expectedDistanceM(stages: PipelineState, mode: Mode): number {
   const { drives, holes, totals, speedCap, speedometer, stops } = stages;
   // The readout cannot step back, so it waits while a drive may yet be taken back.

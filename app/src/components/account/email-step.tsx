@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describe-failure";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useOnline } from "@/hooks/common/useDevice";
 import { ActionButton } from "../common/action-button";
 import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";

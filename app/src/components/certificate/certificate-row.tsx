@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import type { StoredCertificate } from "@/data/schema";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useTourName } from "@/hooks/tours/useTours";
 import { LakeScene } from "../art/lake-scene";
-import { Glyph } from "../common/glyph";
-import { Panel } from "../common/panel";
+import { Card } from "../common/card";
+import { Icon } from "../common/icon";
 import { Tag } from "../common/tag";
 import { Muted } from "../common/typography";
 
@@ -18,7 +18,7 @@ export function CertificateRow(props: { certificate: StoredCertificate; onPress:
   const formats = useFormats();
   const nameOf = useTourName();
   return (
-    <Panel onPress={props.onPress} style={styles.card}>
+    <Card onPress={props.onPress} style={styles.card}>
       <LakeScene lakeId={facts.lakeId} height={88} />
       <View style={styles.row}>
         <View style={styles.words}>
@@ -26,9 +26,9 @@ export function CertificateRow(props: { certificate: StoredCertificate; onPress:
           <Muted>{formats.date(facts.completedAtMs)}</Muted>
           <Tag label={serial ?? t("certificate.pending")} tone={serial ? "good" : "waiting"} />
         </View>
-        <Glyph name="chevron-right" />
+        <Icon name="chevron-right" />
       </View>
-    </Panel>
+    </Card>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import type { CertificateExport, ExportAction } from "@/hooks/certificate/useCertificateExport";
+import type { CertificateExport, ExportAction } from "@/hooks/awards/useCertificatePicture";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 

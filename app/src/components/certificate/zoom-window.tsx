@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Offset, Size } from "@/utils/camera";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 
 /** A picture's magnification, and how far its middle lies from the window's. */
 interface Zoom extends Offset {
@@ -85,8 +85,8 @@ export function ZoomWindow({ label, picture, tools, children }: Props): ReactEle
     const to = (value: number): number => (zoom.get().glides ? withTiming(value, { duration: GLIDE_MS }) : value);
     return { transform: [{ translateX: to(x) }, { translateY: to(y) }, { scale: to(fit * factor) }] };
   });
-  const zoomButton = (icon: GlyphName, name: string, step: number): ReactNode => (
-    <GlyphButton
+  const zoomButton = (icon: IconName, name: string, step: number): ReactNode => (
+    <IconButton
       icon={icon}
       label={name}
       color={colors.primary}

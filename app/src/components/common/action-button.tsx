@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useLargeText } from "@/hooks/common/useLargeText";
-import { Glyph } from "./glyph";
+import { useLargeText } from "@/hooks/common/useDevice";
+import { Icon } from "./icon";
 
 interface Props {
   label: string;
   onPress: () => void;
   kind?: "primary" | "secondary" | "text" | "danger";
-  icon?: GlyphName;
+  icon?: IconName;
   large?: boolean;
   disabled?: boolean;
   /** Shows a spinner and takes no presses. */
@@ -47,7 +47,7 @@ export function ActionButton(props: Props): ReactElement {
         {busy ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          glyph && <Glyph name={glyph} size={20} color={color} />
+          glyph && <Icon name={glyph} size={20} color={color} />
         )}
         <Text
           variant={large ? "titleMedium" : "labelLarge"}

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { COMPACT_TEXT_SCALE, CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { Glyph } from "./glyph";
+import { Icon } from "./icon";
 
 /** More options than this are drawn as chips. */
 const MOST_SEGMENTS = 4;
@@ -12,7 +12,7 @@ const MOST_SEGMENTS = 4;
 interface Props<Value> {
   /** For screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: GlyphName }[];
+  options: readonly { value: Value; label: string; icon?: IconName }[];
   /** A single value makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;
@@ -57,7 +57,7 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
             style={[styles.target, (segmented || compact) && styles.growing]}
           >
             <View style={[styles.face, !segmented && styles.chip, look]}>
-              {option.icon && <Glyph name={option.icon} size={18} color={color} />}
+              {option.icon && <Icon name={option.icon} size={18} color={color} />}
               <Text
                 variant="labelLarge"
                 maxFontSizeMultiplier={compact ? COMPACT_TEXT_SCALE : undefined}

@@ -7,7 +7,7 @@ import { Text } from "react-native-paper";
 import { FONT } from "@/constants/fonts";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/common/useAnnouncement";
+import { useAnnouncement } from "@/hooks/common/useDevice";
 import { Muted } from "./typography";
 
 interface Props<Values extends FieldValues, Parsed> extends TextInputProps {

@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useLargeText } from "@/hooks/common/useLargeText";
+import { useLargeText } from "@/hooks/common/useDevice";
+import { Card } from "./card";
 import { CountBadge } from "./count-badge";
-import { Glyph } from "./glyph";
-import { Panel } from "./panel";
+import { Icon } from "./icon";
 import { Muted } from "./typography";
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   detail?: string;
   /** Shown below the words: a `Tag`, say. */
@@ -25,16 +25,16 @@ export function LinkRow({ icon, title, detail, children, badge, onPress }: Props
   const { colors } = useTrailTheme();
   const largeText = useLargeText();
   return (
-    <Panel onPress={onPress} style={styles.row}>
-      {!largeText && <Glyph name={icon} color={colors.primary} />}
+    <Card onPress={onPress} style={styles.row}>
+      {!largeText && <Icon name={icon} color={colors.primary} />}
       <View style={styles.words}>
         <Text variant="titleSmall">{title}</Text>
         {detail ? <Muted>{detail}</Muted> : null}
         {children}
       </View>
       {badge ? <CountBadge label={String(badge)} /> : null}
-      {onPress && <Glyph name="chevron-right" />}
-    </Panel>
+      {onPress && <Icon name="chevron-right" />}
+    </Card>
   );
 }
 

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { messageAtom } from "@/atoms/message";
+import { messageAtom } from "@/atoms/app";
 import { HEADER_HEIGHT } from "@/constants/layout";
-import { Glyph } from "./glyph";
+import { Icon } from "./icon";
 
 /** Long enough to read two lines. */
 const SHOWN_FOR_MS = 6000;
@@ -24,7 +24,7 @@ export function MessageBar(): ReactElement | null {
       wrapperStyle={{ top: top + HEADER_HEIGHT, bottom: "auto", paddingBottom: 0 }}
       duration={SHOWN_FOR_MS}
       onDismiss={dismiss}
-      icon={({ size, color }) => <Glyph name="close" size={size} color={color} />}
+      icon={({ size, color }) => <Icon name="close" size={size} color={color} />}
       onIconPress={dismiss}
       iconAccessibilityLabel={t("common.close")}
     >

@@ -1,18 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/common/useAnnouncement";
-import { useLargeText } from "@/hooks/common/useLargeText";
-import { Glyph } from "./glyph";
+import { useAnnouncement, useLargeText } from "@/hooks/common/useDevice";
+import { Icon } from "./icon";
 
 interface Props {
   message: string;
   title?: string;
   tone?: "info" | "warning" | "error";
-  icon?: GlyphName;
+  icon?: IconName;
   /** Buttons that offer a way out. */
   children?: ReactNode;
 }
@@ -37,7 +36,7 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
       style={[styles.frame, { backgroundColor: fill }]}
     >
       <View style={styles.row}>
-        {!largeText && <Glyph name={icon ?? toneIcon} size={20} color={color} />}
+        {!largeText && <Icon name={icon ?? toneIcon} size={20} color={color} />}
         <View style={styles.words}>
           {title ? (
             <Text variant="titleSmall" style={{ color }}>

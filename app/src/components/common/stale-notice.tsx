@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useOnline } from "@/hooks/common/useOnline";
-import type { ServerQuery } from "@/hooks/server/useServerQuery";
+import { useFormats, useOnline } from "@/hooks/common/useDevice";
+import type { ServerQuery } from "@/hooks/common/useServerQuery";
 import { ActionButton } from "./action-button";
 import { Notice } from "./notice";
 

@@ -13,12 +13,12 @@ interface Props {
 
 /** Lets the second tap of a double tap miss the buttons that the first one put under the finger. */
 export function TapGuard({ phase = "shown", children, style }: Props): ReactElement {
-  const [settled, setSettled] = useState<string | null>(null);
+  const [readyPhase, setReadyPhase] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(phase), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setReadyPhase(phase), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [phase]);
-  return <View style={[style, settled !== phase && styles.untouchable]}>{children}</View>;
+  return <View style={[style, readyPhase !== phase && styles.untouchable]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

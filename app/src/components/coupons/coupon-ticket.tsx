@@ -5,12 +5,12 @@ import { Text } from "react-native-paper";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { StoredCoupon } from "@/data/schema";
-import { useFormats } from "@/hooks/common/useFormats";
-import { statusOf } from "@/services/coupons";
-import { Glyph } from "../common/glyph";
-import { Panel } from "../common/panel";
+import { useFormats } from "@/hooks/common/useDevice";
+import { type ShownStatus, statusOf } from "@/services/coupons";
+import { Card } from "../common/card";
+import { Icon } from "../common/icon";
+import { Tag, type TagTone } from "../common/tag";
 import { Headline, Muted } from "../common/typography";
-import { CouponStatusTag } from "./coupon-status-tag";
 
 /** What the partner's staff look at. */
 export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement {
@@ -21,8 +21,8 @@ export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement
   const usable = statusOf(coupon) === "issued";
 
   return (
-    <Panel style={styles.ticket}>
-      <Glyph name="ice-cream" size={56} color={usable ? colors.tertiary : colors.outline} />
+    <Card style={styles.ticket}>
+      <Icon name="ice-cream" size={56} color={usable ? colors.tertiary : colors.outline} />
       <Headline style={styles.centred}>{confirmed?.partner.name ?? t("coupons.coupon")}</Headline>
       <Muted style={styles.centred}>
         {confirmed?.partner.address ?? t(`coupons.challenges.${coupon.challengeId}`)}
@@ -50,7 +50,7 @@ export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement
           </Muted>
         </>
       )}
-    </Panel>
+    </Card>
   );
 }
 
@@ -69,3 +69,16 @@ const styles = StyleSheet.create({
   code: { letterSpacing: 2 },
   spent: { textDecorationLine: "line-through" },
 });
+
+const TONES: Record<ShownStatus, TagTone> = {
+  pending: "waiting",
+  issued: "good",
+  redeemed: "neutral",
+  expired: "neutral",
+};
+
+export function CouponStatusTag({ coupon }: { coupon: StoredCoupon }): ReactElement {
+  const { t } = useTranslation();
+  const status = statusOf(coupon);
+  return <Tag label={t(`coupons.status.${status}`)} tone={TONES[status]} />;
+}

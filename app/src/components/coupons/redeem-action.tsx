@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { CallFailure } from "@/api/call-failure";
 import { describeFailure } from "@/api/describe-failure";
 import type { StoredCoupon } from "@/data/schema";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useOnline } from "@/hooks/common/useDevice";
 import { redeemCoupon, statusOf } from "@/services/coupons";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useOnline } from "@/hooks/common/useDevice";
 import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { ActionButton } from "../common/action-button";
+import { Card } from "../common/card";
 import { ConfirmSheet } from "../common/confirm-sheet";
-import { Panel } from "../common/panel";
 import { TapGuard } from "../common/tap-guard";
 import { PersonRow } from "./person-row";
 
@@ -27,11 +27,11 @@ export function FriendCard({ person, relation }: { person: Person; relation?: Re
     : AddFriend;
   return (
     <TapGuard phase={relation}>
-      <Panel style={styles.card}>
+      <Card style={styles.card}>
         <PersonRow person={person}>
           <Actions person={person} disabled={!useOnline()} />
         </PersonRow>
-      </Panel>
+      </Card>
     </TapGuard>
   );
 }

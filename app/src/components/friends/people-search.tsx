@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type FriendList, MAX_SEARCH_MATCHES, type Person, peopleSearchSchema } from "@lake-trail/core/contracts";
+import { type FriendList, MAX_SEARCH_MATCHES, peopleSearchSchema, type Person } from "@lake-trail/core/contracts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeFailure } from "@/api/describe-failure";
 import { SPACE } from "@/constants/layout";
-import { useOnline } from "@/hooks/common/useOnline";
-import { usePeopleSearch } from "@/hooks/social/usePeopleSearch";
+import { useOnline } from "@/hooks/common/useDevice";
+import { usePeopleSearch } from "@/hooks/social/useSocialLists";
 import { ActionButton } from "../common/action-button";
+import { Card } from "../common/card";
 import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
-import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
 import { FriendCard, RELATIONS } from "./friend-card";
 
@@ -26,7 +26,7 @@ export function PeopleSearch({ list }: { list?: FriendList }): ReactElement {
   const submit = handleSubmit((body) => search.mutate(body));
   return (
     <>
-      <Panel>
+      <Card>
         <LabelledInput
           control={control}
           name="query"
@@ -45,7 +45,7 @@ export function PeopleSearch({ list }: { list?: FriendList }): ReactElement {
           busy={search.isPending}
           onPress={submit}
         />
-      </Panel>
+      </Card>
       {search.error && <Notice tone="error" message={describeFailure(search.error)} />}
       {search.data && <Matches people={search.data} list={list} />}
     </>

@@ -6,10 +6,10 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Tour } from "@/data/schema";
-import { useLargeText } from "@/hooks/common/useLargeText";
-import { useTourName } from "@/hooks/tours/useTourName";
-import { Glyph } from "../common/glyph";
-import { Panel } from "../common/panel";
+import { useLargeText } from "@/hooks/common/useDevice";
+import { useTourName } from "@/hooks/tours/useTours";
+import { Card } from "../common/card";
+import { Icon } from "../common/icon";
 import { CircuitBadge } from "../tours/circuit-badge";
 import { TourProgress } from "../tours/tour-progress";
 
@@ -25,7 +25,7 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
   const nameOf = useTourName();
   const largeText = useLargeText();
   return (
-    <Panel onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         {!largeText && <CircuitBadge lake={lake} covered={tour.covered} />}
         <View style={styles.words}>
@@ -34,10 +34,10 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
           </Text>
           <Text variant="titleMedium">{nameOf(tour)}</Text>
         </View>
-        <Glyph name="chevron-right" />
+        <Icon name="chevron-right" />
       </View>
       <TourProgress lake={lake} progress={tour} />
-    </Panel>
+    </Card>
   );
 }
 

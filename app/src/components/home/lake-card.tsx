@@ -7,10 +7,10 @@ import { Text } from "react-native-paper";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { LakeScene } from "../art/lake-scene";
-import { Glyph } from "../common/glyph";
-import { Panel } from "../common/panel";
+import { Card } from "../common/card";
+import { Icon } from "../common/icon";
 import { Headline, Muted } from "../common/typography";
 import { ProgressTrack } from "../tours/progress-track";
 
@@ -29,7 +29,7 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
   const spoken = [name, length, ...MODES.map((mode) => `${t(`common.modes.${mode}`)} ${done(mode)}`)].join(", ");
 
   return (
-    <Panel onPress={onPress} label={spoken} style={styles.card}>
+    <Card onPress={onPress} label={spoken} style={styles.card}>
       <LakeScene lakeId={lake.id} height={88} />
       <View style={styles.body}>
         <View style={styles.heading}>
@@ -42,7 +42,7 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
           {MODES.map((mode) => (
             <View key={mode} style={styles.mode}>
               <View style={styles.modeFigure}>
-                <Glyph name={MODE_ICONS[mode]} size={24} />
+                <Icon name={MODE_ICONS[mode]} size={24} />
                 <View>
                   <Muted variant="bodySmall">{t(`common.modes.${mode}`)}</Muted>
                   <Text variant="labelLarge">{done(mode)}</Text>
@@ -53,7 +53,7 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
           ))}
         </View>
       </View>
-    </Panel>
+    </Card>
   );
 }
 

@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
+import { Card } from "../common/card";
 import { CountBadge } from "../common/count-badge";
-import { Panel } from "../common/panel";
 
 const PODIUM_PLACES = 3;
 
@@ -21,7 +21,7 @@ export function StandingRow({ rank, displayName, totalKm, own, testID }: Props):
   const { colors } = useTrailTheme();
   const formats = useFormats();
   return (
-    <Panel testID={testID} style={[styles.row, own && { backgroundColor: colors.primaryContainer }]}>
+    <Card testID={testID} style={[styles.row, own && { backgroundColor: colors.primaryContainer }]}>
       <CountBadge label={rank === null ? "–" : formats.number(rank, 0)} plain={rank === null || rank > PODIUM_PLACES} />
       <Text variant="bodyLarge" style={styles.name}>
         {displayName}
@@ -29,7 +29,7 @@ export function StandingRow({ rank, displayName, totalKm, own, testID }: Props):
       <Text variant="titleSmall" style={styles.figure}>
         {formats.km(totalKm)}
       </Text>
-    </Panel>
+    </Card>
   );
 }
 

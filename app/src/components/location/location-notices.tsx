@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
+import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
 import { openLocationSwitch, openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";

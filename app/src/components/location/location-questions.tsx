@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import type { PermissionFlow } from "@/hooks/location/usePermissionFlow";
+import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 import { openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
-import { Glyph } from "../common/glyph";
+import { Icon } from "../common/icon";
 import { Sheet } from "../common/sheet";
 
 const DISCLOSED = [
@@ -26,7 +26,7 @@ export function LocationQuestions({ flow }: { flow: PermissionFlow }): ReactElem
       <Sheet visible={flow.question === "disclosure"} title={t("location.disclosure.title")} onDismiss={flow.decline}>
         {DISCLOSED.map(({ point, icon }) => (
           <View key={point} style={styles.point}>
-            <Glyph name={icon} color={colors.primary} />
+            <Icon name={icon} color={colors.primary} />
             <Text variant="bodyMedium" style={styles.words}>
               {t(`location.disclosure.${point}`)}
             </Text>

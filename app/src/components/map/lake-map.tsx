@@ -10,13 +10,12 @@ import { DrawnSurface } from "./drawn-surface";
 import { GoogleSurface } from "./google-surface";
 import { MapControls } from "./map-controls";
 import { MapLegend } from "./map-legend";
-import type { MapLine, MapPin } from "./model";
-import { routeLines } from "./route-lines";
+import { type MapLine, type MapPin, routeLines } from "./model";
 
 const Surface = GoogleSurface ?? DrawnSurface;
 /** On a shorter map the buttons would hide what it shows. */
 const MIN_HEIGHT_FOR_CONTROLS = 132;
-const SETTLE_MS = 120;
+const CAMERA_IDLE_MS = 120;
 
 const isBridge = ({ kind, dashed }: MapLine): boolean => kind === "path" && dashed === true;
 
@@ -39,7 +38,7 @@ interface Props {
   still?: boolean;
   onPress?: (point: LatLon) => void;
   /** Called when the map has come to rest. */
-  onSettle?: (view: { camera: Camera; size: Size }) => void;
+  onCameraIdle?: (view: { camera: Camera; size: Size }) => void;
   /** It fills its parent unless given a height. */
   style?: StyleProp<ViewStyle>;
 }
@@ -62,7 +61,7 @@ export function LakeMap({ style, ...props }: Props): ReactElement {
 }
 
 function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
-  const { lake, size, lines = [], pins = [], position, follow, frame, still, onPress, onSettle } = props;
+  const { lake, size, lines = [], pins = [], position, follow, frame, still, onPress, onCameraIdle } = props;
   const circuit = useMemo(() => routeLines(lake.waypoints), [lake.waypoints]);
   const wholeLake = useMemo(() => boundsOf(lake.waypoints), [lake.waypoints]);
   const control = useCamera({ size, frame: frame ?? wholeLake, position, follow });
@@ -72,10 +71,10 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
   // A map that has only just appeared is at rest already.
   const [firstCamera] = useState(camera);
   useEffect(() => {
-    if (!onSettle) return;
-    const timer = setTimeout(() => onSettle({ camera, size }), camera === firstCamera ? 0 : SETTLE_MS);
+    if (!onCameraIdle) return;
+    const timer = setTimeout(() => onCameraIdle({ camera, size }), camera === firstCamera ? 0 : CAMERA_IDLE_MS);
     return () => clearTimeout(timer);
-  }, [camera, firstCamera, size, onSettle]);
+  }, [camera, firstCamera, size, onCameraIdle]);
 
   // Google's map on iOS keeps showing a line whose points are taken away, so such a line is unmounted.
   const drawable = [...circuit, ...lines.flatMap(withBacking)].filter((line) => line.points.length > 1);

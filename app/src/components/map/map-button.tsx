@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { useTrailTheme } from "@/constants/theme";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   label: string;
   lit?: boolean;
   onPress: () => void;
@@ -15,7 +15,7 @@ interface Props {
 export function MapButton({ lit, ...button }: Props): ReactElement {
   const { colors } = useTrailTheme();
   const fill = { backgroundColor: lit ? colors.primary : colors.surface, borderColor: colors.outlineVariant };
-  return <GlyphButton {...button} color={lit ? colors.onPrimary : undefined} style={[styles.button, fill]} />;
+  return <IconButton {...button} color={lit ? colors.onPrimary : undefined} style={[styles.button, fill]} />;
 }
 
 const styles = StyleSheet.create({

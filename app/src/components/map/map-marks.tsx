@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { Glyph } from "../common/glyph";
+import { Icon } from "../common/icon";
 import type { MapPin } from "./model";
 
 /** Every mark is centred in a box of this side, which is also its touch target. */
@@ -21,7 +21,7 @@ export function PinMark({ face }: Pick<MapPin, "face">): ReactElement {
             {face}
           </Text>
         ) : (
-          <Glyph name={face} size={16} color={colors.primary} />
+          <Icon name={face} size={16} color={colors.primary} />
         )}
       </View>
     </View>

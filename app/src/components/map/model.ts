@@ -1,6 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
-import type { Lake } from "@lake-trail/core/lakes";
-import type { GlyphName } from "@/constants/icons";
+import type { Lake, Waypoint } from "@lake-trail/core/lakes";
+import type { IconName } from "@/constants/icons";
 import type { TrailTheme } from "@/constants/theme";
 import type { Camera, Size } from "@/utils/camera";
 
@@ -27,7 +27,7 @@ export interface MapPin extends LatLon {
   /** For screen readers. */
   label: string;
   /** An icon, or a cluster's count. */
-  face: GlyphName | number;
+  face: IconName | number;
   onPress?: () => void;
 }
 
@@ -43,4 +43,16 @@ export interface SurfaceProps {
   /** The user moved the map. */
   onMove: (move: (camera: Camera) => Camera) => void;
   onPress?: (point: LatLon) => void;
+}
+
+/** The circuit, cut wherever it changes between known and approximate. */
+export function routeLines(waypoints: Waypoint[]): MapLine[] {
+  const lines: (MapLine & { points: Waypoint[] })[] = [];
+  waypoints.forEach((corner, leg) => {
+    if (lines.at(-1)?.dashed !== corner.approximate) {
+      lines.push({ id: `route-${leg}`, kind: "route", dashed: corner.approximate, points: [corner] });
+    }
+    lines.at(-1)?.points.push(waypoints[(leg + 1) % waypoints.length]);
+  });
+  return lines;
 }

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
-import type { MedalDates } from "@/hooks/medals/useMedalDates";
-import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
-import { Panel } from "../common/panel";
+import { type MedalDates, useMedalTitle } from "@/hooks/awards/useAwards";
+import { useFormats } from "@/hooks/common/useDevice";
+import { Card } from "../common/card";
 import { Muted, SectionTitle } from "../common/typography";
 import { MedalArt } from "./medal-art";
 
@@ -32,7 +31,7 @@ function MedalGrid({ lakeId, dates }: { lakeId: LakeId; dates: MedalDates }): Re
   const medals = MEDALS[lakeId];
   const earned = medals.filter((medal) => medal.id in dates).length;
   return (
-    <Panel>
+    <Card>
       <View style={styles.heading}>
         <SectionTitle>{t(`common.lakes.${lakeId}`)}</SectionTitle>
         <Muted>{t("medals.count", { earned, all: medals.length })}</Muted>
@@ -42,7 +41,7 @@ function MedalGrid({ lakeId, dates }: { lakeId: LakeId; dates: MedalDates }): Re
           <MedalCell key={medal.id} medal={medal} earnedAtMs={dates[medal.id]} />
         ))}
       </View>
-    </Panel>
+    </Card>
   );
 }
 

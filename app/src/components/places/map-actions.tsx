@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useLocationAccess } from "@/hooks/location/useLocationAccess";
+import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
 import { askForeground } from "@/services/location/permissions";
 import { openSystemSettings } from "@/services/system-settings";
 import { ConfirmSheet } from "../common/confirm-sheet";

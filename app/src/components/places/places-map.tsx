@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { PLACE_ICONS } from "@/constants/icons";
 import { type MapView, usePlaceGroups } from "@/hooks/map/usePlaceGroups";
 import { cameraShowing } from "@/utils/camera";
-import type { MapLine, MapPin } from "../map/model";
 import { LakeMap } from "../map/lake-map";
+import type { MapLine, MapPin } from "../map/model";
 import { PlacesSheet } from "./places-sheet";
 
 interface Props {
@@ -43,7 +43,7 @@ export function PlacesMap({ lake, categories, lines, position }: Props): ReactEl
 
   return (
     <>
-      <LakeMap lake={lake} lines={lines} pins={pins} position={position} frame={frame} onSettle={setView} />
+      <LakeMap lake={lake} lines={lines} pins={pins} position={position} frame={frame} onCameraIdle={setView} />
       {shown && <PlacesSheet places={shown} onDismiss={() => setShown(null)} />}
     </>
   );

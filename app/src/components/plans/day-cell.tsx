@@ -5,7 +5,7 @@ import type { DateData } from "react-native-calendars";
 import { Text, TouchableRipple } from "react-native-paper";
 import { CORNER, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 
 export interface DayMarking {
   selected?: boolean;

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFriends } from "@/hooks/social/useSocialLists";
 import { Choices } from "../common/choices";
-import { Loaded } from "../common/loaded";
+import { QueryView } from "../common/query-view";
 import { Muted } from "../common/typography";
 
 interface Props {
@@ -24,7 +24,7 @@ export function InviteePicker({ people, value, onChange }: Props): ReactElement 
     onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
 
   return (
-    <Loaded remote query={useFriends()}>
+    <QueryView remote query={useFriends()}>
       {() =>
         people.length > 0 ? (
           <Choices label={t("plans.form.invite")} options={options} chosen={value} onPress={toggle} />
@@ -32,6 +32,6 @@ export function InviteePicker({ people, value, onChange }: Props): ReactElement 
           <Muted>{t("plans.form.noFriends")}</Muted>
         )
       }
-    </Loaded>
+    </QueryView>
   );
 }

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { CORNER } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useLakes } from "@/hooks/lakes/useLakes";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useLakes } from "@/hooks/map/useLakes";
 import { Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 

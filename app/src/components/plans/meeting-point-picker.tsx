@@ -2,7 +2,7 @@ import { type LatLon, roundedPoint } from "@lake-trail/core/geo";
 import type { LakeId } from "@lake-trail/core/lakes";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLakes } from "@/hooks/lakes/useLakes";
+import { useLakes } from "@/hooks/map/useLakes";
 import { ActionButton } from "../common/action-button";
 import { Choices } from "../common/choices";
 import { Sheet } from "../common/sheet";

@@ -12,9 +12,9 @@ import { Calendar } from "react-native-calendars";
 import { Text } from "react-native-paper";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { clock } from "@/services/clock";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 import { Muted } from "../common/typography";
 import { DayCell, type DayMarking } from "./day-cell";
 
@@ -57,11 +57,11 @@ export function MonthView({ date, plans, onChange }: Props): ReactElement {
   return (
     <View style={[styles.card, isNarrow && styles.widened, { backgroundColor: colors.surface }]}>
       <View style={styles.row}>
-        <GlyphButton icon="chevron-left" label={t("plans.calendar.previousMonth")} onPress={() => turn(-1)} />
+        <IconButton icon="chevron-left" label={t("plans.calendar.previousMonth")} onPress={() => turn(-1)} />
         <Text role="heading" aria-level={2} aria-live="polite" variant="titleMedium" style={styles.cell}>
           {formats.month(Date.parse(date))}
         </Text>
-        <GlyphButton icon="chevron-right" label={t("plans.calendar.nextMonth")} onPress={() => turn(1)} />
+        <IconButton icon="chevron-right" label={t("plans.calendar.nextMonth")} onPress={() => turn(1)} />
       </View>
       <View aria-hidden style={styles.row}>
         {WEEK_MS.map((dayMs) => (

@@ -2,16 +2,16 @@ import type { Plan } from "@lake-trail/core/contracts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useChangeNotice } from "@/hooks/social/useChangeNotice";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useChangeNotice } from "@/hooks/social/useSocialLists";
+import { useTourName } from "@/hooks/tours/useTours";
+import { Card } from "../common/card";
 import { Notice } from "../common/notice";
-import { Panel } from "../common/panel";
 import { Tag } from "../common/tag";
 import { Headline, Muted, SectionTitle } from "../common/typography";
 import { PersonRow } from "../friends/person-row";
 import { MeetingMap } from "./meeting-map";
-import { StatusTag } from "./status-tag";
+import { StatusTag } from "./plan-row";
 
 export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
   const { lakeId, startsAtMs, meetingPoint, note, owner, invitees, invitation } = plan;
@@ -22,7 +22,7 @@ export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
   return (
     <>
       {changed && <Notice tone="warning" message={t("plans.changedBy", { name: owner.displayName })} />}
-      <Panel>
+      <Card>
         <Headline role="heading" aria-level={2}>
           {nameOf(plan)}
         </Headline>
@@ -33,15 +33,15 @@ export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
           </Text>
         ) : null}
         {invitation && <StatusTag status={invitation.status} />}
-      </Panel>
+      </Card>
 
       <SectionTitle>{t("plans.meeting.label")}</SectionTitle>
-      <Panel>
+      <Card>
         <MeetingMap lakeId={lakeId} point={meetingPoint} focus={meetingPoint} />
-      </Panel>
+      </Card>
 
       <SectionTitle>{t("plans.people")}</SectionTitle>
-      <Panel>
+      <Card>
         <PersonRow person={owner}>
           <Tag label={t("plans.organiser")} />
         </PersonRow>
@@ -51,7 +51,7 @@ export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
           </PersonRow>
         ))}
         {invitees.length === 0 && <Muted>{t("plans.nobody")}</Muted>}
-      </Panel>
+      </Card>
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { clock } from "@/services/clock";
 import { ActionButton } from "../common/action-button";
 import { Muted, SectionTitle } from "../common/typography";

@@ -1,15 +1,14 @@
-import type { Plan } from "@lake-trail/core/contracts";
+import type { Plan, RequestStatus } from "@lake-trail/core/contracts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useTourName } from "@/hooks/tours/useTours";
 import { LinkRow } from "../common/link-row";
-import { Tag } from "../common/tag";
-import { StatusTag } from "./status-tag";
+import { Tag, type TagTone } from "../common/tag";
 
 export function PlanRow({ plan }: { plan: Plan }): ReactElement {
   const { id, mode, startsAtMs, owner, invitation } = plan;
@@ -36,3 +35,10 @@ export function PlanRow({ plan }: { plan: Plan }): ReactElement {
 const styles = StyleSheet.create({
   tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, marginTop: SPACE.xs },
 });
+
+const TONES: Record<RequestStatus, TagTone> = { pending: "waiting", accepted: "good", declined: "neutral" };
+
+export function StatusTag({ status }: { status: RequestStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Tag label={t(`plans.status.${status}`)} tone={TONES[status]} />;
+}

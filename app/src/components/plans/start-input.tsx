@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats, useLanguage } from "@/hooks/common/useFormats";
+import { useFormats, useLanguage } from "@/hooks/common/useDevice";
 import { ActionButton } from "../common/action-button";
 
 const MONDAY = 1;

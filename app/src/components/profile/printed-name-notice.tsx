@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useProfile } from "@/hooks/profile/useProfile";
+import { useProfile } from "@/hooks/account/useAccount";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useLargeText } from "@/hooks/common/useLargeText";
-import { useProfile } from "@/hooks/profile/useProfile";
+import { useProfile } from "@/hooks/account/useAccount";
+import { useLargeText } from "@/hooks/common/useDevice";
 import { Avatar } from "../common/avatar";
 import { Headline, Muted } from "../common/typography";
 

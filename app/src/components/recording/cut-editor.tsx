@@ -6,13 +6,13 @@ import { Text } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useLakes } from "@/hooks/lakes/useLakes";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useLakes } from "@/hooks/map/useLakes";
 import { useFinish } from "@/hooks/recording/useCommand";
 import type { EndOptions } from "@/services/recording/end-options";
 import { ActionButton } from "../common/action-button";
 import { Figures } from "../common/figures";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 import { PAGE_CONTENT } from "../common/page";
 import { TapGuard } from "../common/tap-guard";
 import { Headline, Muted } from "../common/typography";
@@ -69,7 +69,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
           <View style={styles.heading}>
             <Headline style={styles.endAt}>{endAt}</Headline>
             {suggestion && suggestion.timeMs !== cutMs && (
-              <GlyphButton
+              <IconButton
                 icon="restore"
                 label={t("recording.cut.useSuggestion")}
                 onPress={() => setCutMs(suggestion.timeMs)}

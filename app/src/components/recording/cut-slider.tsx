@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
-import { GlyphButton } from "../common/glyph-button";
+import { useFormats } from "@/hooks/common/useDevice";
+import { IconButton } from "../common/icon";
 
 /** A point of the slider is minutes of a long session, so the buttons do the fine work. */
 const NUDGE_MS = 60_000;
@@ -26,7 +26,7 @@ export function CutSlider({ fromMs, toMs, valueMs, onChange }: Props): ReactElem
   const secondsTo = (timeMs: number): number => Math.ceil((timeMs - fromMs) / 1000);
   return (
     <View style={styles.row}>
-      <GlyphButton icon="chevron-left" label={t("recording.cut.earlier")} onPress={() => move(valueMs - NUDGE_MS)} />
+      <IconButton icon="chevron-left" label={t("recording.cut.earlier")} onPress={() => move(valueMs - NUDGE_MS)} />
       <Slider
         aria-label={t("recording.cut.slider")}
         aria-valuemin={0}
@@ -43,7 +43,7 @@ export function CutSlider({ fromMs, toMs, valueMs, onChange }: Props): ReactElem
         thumbTintColor={colors.tertiary}
         style={styles.slider}
       />
-      <GlyphButton icon="chevron-right" label={t("recording.cut.later")} onPress={() => move(valueMs + NUDGE_MS)} />
+      <IconButton icon="chevron-right" label={t("recording.cut.later")} onPress={() => move(valueMs + NUDGE_MS)} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand, useDiscard, useFinish } from "@/hooks/recording/useCommand";
 import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
 import { recorder } from "@/services/recording";

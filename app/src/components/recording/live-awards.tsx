@@ -4,10 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
+import { useMedalTitle } from "@/hooks/awards/useAwards";
 import { useLiveMedals, useLiveProgress } from "@/hooks/recording/useRecording";
-import { Glyph } from "../common/glyph";
-import { GlyphButton } from "../common/glyph-button";
+import { Icon, IconButton } from "../common/icon";
 import { Muted } from "../common/typography";
 import { MedalArt } from "../medals/medal-art";
 import { PrintedNameNotice } from "../profile/printed-name-notice";
@@ -31,7 +30,7 @@ export function LiveAwards(): ReactElement | null {
   return (
     <View style={styles.frame}>
       <View role="status" aria-live="polite" style={styles.row}>
-        {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Glyph name="flag-checkered" color={colors.tertiary} />}
+        {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}
         <View style={styles.words}>
           {progress.completed && (
             <Text variant="titleMedium" {...COMPACT}>
@@ -45,7 +44,7 @@ export function LiveAwards(): ReactElement | null {
           )}
           <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
         </View>
-        <GlyphButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
+        <IconButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
       </View>
       {progress.completed && <PrintedNameNotice percent={progress.percent} />}
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLiveProgress } from "@/hooks/recording/useRecording";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 import { TourProgress } from "../tours/tour-progress";
 
 export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissing: () => void }): ReactElement | null {
@@ -16,7 +16,7 @@ export function LiveProgress({ lake, onShowMissing }: { lake: Lake; onShowMissin
   return (
     <View style={styles.row}>
       <TourProgress brief lake={lake} progress={progress} maxFontSizeMultiplier={COMPACT_TEXT_SCALE} />
-      <GlyphButton
+      <IconButton
         icon="map-marker-path"
         color={colors.primary}
         label={t("home.missing.title")}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { useLiveReading } from "@/hooks/recording/useRecording";
 import { Muted } from "../common/typography";
 import { statusOf } from "./status";

@@ -6,10 +6,10 @@ import { Text, TouchableRipple } from "react-native-paper";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { useLiveReading, useOpenRecording } from "@/hooks/recording/useRecording";
-import { useTourName } from "@/hooks/tours/useTourName";
-import { Glyph } from "../common/glyph";
+import { useTourName } from "@/hooks/tours/useTours";
+import { Icon } from "../common/icon";
 import { statusOf, toneColors } from "./status";
 
 /** Sits above the tabs while a recording is open, and opens one that has paused itself, so that its notice is seen. */
@@ -17,13 +17,13 @@ export function RecordingBar(): ReactElement | null {
   const navigation = useNavigation();
   const recording = useOpenRecording();
   const focused = useIsFocused();
-  const haltedAtMs = recording?.state === "paused" ? recording.notice?.atMs : undefined;
+  const autoPausedAtMs = recording?.state === "paused" ? recording.notice?.atMs : undefined;
   useEffect(() => {
-    if (haltedAtMs === undefined) return;
+    if (autoPausedAtMs === undefined) return;
     // At launch the stack mounts with this bar, and would overwrite a move made before it has stored its first state.
     const timer = setTimeout(() => navigation.isFocused() && navigation.navigate("Recording"));
     return () => clearTimeout(timer);
-  }, [haltedAtMs, navigation]);
+  }, [autoPausedAtMs, navigation]);
 
   return recording && focused ? <Bar recording={recording} onPress={() => navigation.navigate("Recording")} /> : null;
 }
@@ -42,7 +42,7 @@ function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => 
   return (
     <TouchableRipple role="button" onPress={onPress} style={{ backgroundColor }}>
       <View style={styles.row}>
-        <Glyph name={status.icon} color={color} />
+        <Icon name={status.icon} color={color} />
         <View style={styles.words}>
           <Text variant="labelLarge" {...words}>
             {recording.saveFailed ? t("recording.saveFailedTitle") : status.text}
@@ -54,7 +54,7 @@ function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => 
         <Text variant="titleMedium" {...words} style={[styles.distance, { color }]}>
           {formats.km(reading.distanceM / 1000)}
         </Text>
-        <Glyph name="chevron-right" color={color} />
+        <Icon name="chevron-right" color={color} />
       </View>
     </TouchableRipple>
   );

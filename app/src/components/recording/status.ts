@@ -1,7 +1,7 @@
 import type { LiveReading } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { OpenRecording } from "@/atoms/recording";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import type { TrailTheme } from "@/constants/theme";
 import type { Formats } from "@/i18n/formats";
 
@@ -9,7 +9,7 @@ export interface Status {
   text: string;
   /** What follows from it, on a second line. */
   detail?: string;
-  icon: GlyphName;
+  icon: IconName;
   tone: "good" | "trouble" | "neutral";
 }
 

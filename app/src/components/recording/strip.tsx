@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { Glyph } from "../common/glyph";
+import { Icon } from "../common/icon";
 import { type Status, toneColors } from "./status";
 
 /** A band across the screen, whose colour can be read at a glance. */
@@ -12,7 +12,7 @@ export const Strip = memo(function Strip({ text, detail, icon, tone }: Status): 
   const words = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: { color } };
   return (
     <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
-      <Glyph name={icon} size={18} color={color} />
+      <Icon name={icon} size={18} color={color} />
       <View style={styles.words}>
         <Text variant="labelLarge" {...words}>
           {text}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { OpenRecording } from "@/atoms/recording";
 import { useCommandRunning } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
-import { BlankState } from "../common/blank-state";
+import { EmptyState } from "../common/empty-state";
 
 /** For a screen that is about the open recording. */
 export function WithOpenRecording({ children }: { children: (recording: OpenRecording) => ReactNode }): ReactNode {
@@ -15,5 +15,5 @@ function NoRecording(): ReactNode {
   const { t } = useTranslation();
   // Finish and Discard close the recording a moment before they leave the screen.
   if (useCommandRunning()) return null;
-  return <BlankState icon="map-marker-path" title={t("recording.noneTitle")} message={t("recording.none")} />;
+  return <EmptyState icon="map-marker-path" title={t("recording.noneTitle")} message={t("recording.none")} />;
 }

@@ -7,9 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useTrailTheme } from "@/constants/theme";
 import type { Earned } from "@/data/awards";
-import { useMedalTitle } from "@/hooks/medals/useMedalTitle";
+import { useMedalTitle } from "@/hooks/awards/useAwards";
+import { Card } from "../common/card";
 import { LinkRow } from "../common/link-row";
-import { Panel } from "../common/panel";
 import { MedalArt } from "../medals/medal-art";
 
 const LARGEST_ART = 84;
@@ -26,7 +26,7 @@ export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }
   return (
     <>
       {medals.length > 0 && (
-        <Panel style={styles.centred}>
+        <Card style={styles.centred}>
           <Text role="heading" aria-level={2} variant="titleMedium" style={{ color: colors.tertiary }}>
             {t("sessions.newMedals")}
           </Text>
@@ -38,7 +38,7 @@ export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }
           <Text variant="labelLarge" style={styles.titles}>
             {medals.map((medal) => titleOf(medal).replaceAll(" ", "\u00a0")).join(", ")}
           </Text>
-        </Panel>
+        </Card>
       )}
       {earned.challengeIds.map((challengeId) => (
         <LinkRow

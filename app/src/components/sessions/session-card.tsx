@@ -8,10 +8,10 @@ import { Text } from "react-native-paper";
 import type { Lines } from "@/atoms/recording";
 import { SPACE } from "@/constants/layout";
 import type { SessionOnLake } from "@/data/sessions";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useTourName } from "@/hooks/tours/useTours";
+import { Card } from "../common/card";
 import { Figures } from "../common/figures";
-import { Panel } from "../common/panel";
 import { Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
@@ -32,7 +32,7 @@ export function SessionCard({ lake, session, path }: Props): ReactElement {
   const frame = useMemo(() => (path?.length ? boundsOf(path.flat()) : undefined), [path]);
   const averageKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
   return (
-    <Panel style={styles.card}>
+    <Card style={styles.card}>
       <View style={styles.body}>
         <View>
           <Text variant="titleMedium">{nameOf(session)}</Text>
@@ -48,7 +48,7 @@ export function SessionCard({ lake, session, path }: Props): ReactElement {
         <SyncState session={session} />
       </View>
       <LakeMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
-    </Panel>
+    </Card>
   );
 }
 

@@ -4,8 +4,8 @@ import { Text } from "react-native-paper";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import type { SessionOnLake } from "@/data/sessions";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useTourName } from "@/hooks/tours/useTourName";
+import { useFormats } from "@/hooks/common/useDevice";
+import { useTourName } from "@/hooks/tours/useTours";
 import { LinkRow } from "../common/link-row";
 import { SyncState } from "./sync-state";
 

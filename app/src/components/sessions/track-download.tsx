@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describe-failure";
 import type { Session } from "@/data/schema";
-import { useOnline } from "@/hooks/common/useOnline";
+import { useOnline } from "@/hooks/common/useDevice";
 import { SERVER_KEY } from "@/services/server-data";
 import { downloadTrack } from "@/services/sync/track";
 import { ActionButton } from "../common/action-button";

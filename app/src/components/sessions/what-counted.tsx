@@ -4,19 +4,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { GlyphName } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useFormats";
-import { useLargeText } from "@/hooks/common/useLargeText";
+import { useFormats, useLargeText } from "@/hooks/common/useDevice";
 import type { Formats } from "@/i18n/formats";
 import type { SessionGaps } from "@/services/session-gaps";
-import { Glyph } from "../common/glyph";
-import { Panel } from "../common/panel";
+import { Card } from "../common/card";
+import { Icon } from "../common/icon";
 import { Muted, SectionTitle } from "../common/typography";
 
 interface Row {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   detail: string;
   counts?: boolean;
@@ -75,18 +74,18 @@ export function WhatCounted({ gaps }: { gaps: SessionGaps }): ReactElement | nul
   const rows = rowsOf(gaps, t, useFormats());
   if (rows.length === 0) return null;
   return (
-    <Panel>
+    <Card>
       <SectionTitle>{t("sessions.counted.title")}</SectionTitle>
       {rows.map(({ icon, title, detail, counts }) => (
         <View key={detail} style={styles.row}>
-          {!largeText && <Glyph name={icon} size={20} color={counts ? colors.primary : colors.tertiary} />}
+          {!largeText && <Icon name={icon} size={20} color={counts ? colors.primary : colors.tertiary} />}
           <View style={styles.words}>
             <Text variant="titleSmall">{title}</Text>
             <Muted>{detail}</Muted>
           </View>
         </View>
       ))}
-    </Panel>
+    </Card>
   );
 }
 

@@ -4,13 +4,13 @@ import { Component, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { showMessage } from "@/atoms/message";
+import { showMessage } from "@/atoms/app";
 import { DatabaseInUseError } from "@/data/connection";
 import { readLog, reportError } from "@/services/log";
 import { shareTextFile } from "@/services/share-file";
 import { openStorage } from "@/services/storage";
 import { ActionButton } from "../common/action-button";
-import { BlankState } from "../common/blank-state";
+import { EmptyState } from "../common/empty-state";
 import { LinkRow } from "../common/link-row";
 import { FULL_PAGE_CONTENT } from "../common/page";
 
@@ -37,20 +37,20 @@ function FailurePage({ kind, retry }: { kind: keyof typeof ICONS; retry: () => v
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView contentContainerStyle={FULL_PAGE_CONTENT} style={{ marginBottom: bottom }}>
-      <BlankState
+      <EmptyState
         icon={ICONS[kind]}
         title={t(`common.failures.${kind}.title`)}
         message={t(`common.failures.${kind}.message`)}
       >
         <ActionButton label={t("common.retry")} onPress={retry} />
-      </BlankState>
+      </EmptyState>
       <ShareLogRow />
     </ScrollView>
   );
 }
 
 /** Shows the app once its database is open, or says why it is not. */
-export function StorageGate({ children }: { children: ReactNode }): ReactNode {
+export function StorageLoader({ children }: { children: ReactNode }): ReactNode {
   const { data, error, refetch } = useQuery({
     queryKey: ["storage"],
     queryFn: () => openStorage().then(() => true),

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { HEADER_HEIGHT, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { DARK_THEME, LIGHT_THEME, useTrailTheme } from "@/constants/theme";
-import { GlyphButton } from "../common/glyph-button";
+import { IconButton } from "../common/icon";
 
 interface Props {
   title: string;
@@ -32,7 +32,7 @@ export function TopBar({ title, onBack, action }: Props): ReactElement {
       ]}
     >
       {onBack ? (
-        <GlyphButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
+        <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
       ) : (
         <View style={styles.mark}>
           <AppMark size={32} />

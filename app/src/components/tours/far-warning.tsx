@@ -1,8 +1,10 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "@/hooks/common/useFormats";
+import { liveReadingAtom } from "@/atoms/recording";
+import { useFormats } from "@/hooks/common/useDevice";
 import { Notice } from "../common/notice";
 
 /** Beyond an hour's walk, it is more likely the wrong lake than the way there. */
@@ -21,4 +23,13 @@ export function FarWarning({ lake, position }: { lake: Lake; position: LatLon | 
       message={t("home.start.far")}
     />
   );
+}
+
+/** Whoever goes on past this means to record here, and needs the map more than the warning. */
+const START_M = 200;
+
+/** Tour start cannot warn of the wrong lake before location is allowed, which the first Start does. */
+export function FarAtStart({ lake }: { lake: Lake }): ReactElement | null {
+  const reading = useAtomValue(liveReadingAtom);
+  return reading && reading.distanceM < START_M ? <FarWarning lake={lake} position={reading.position} /> : null;
 }

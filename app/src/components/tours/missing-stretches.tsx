@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
-import { useFormats } from "@/hooks/common/useFormats";
-import { usePosition } from "@/hooks/location/useLocationAccess";
-import { BlankState } from "../common/blank-state";
+import { useFormats } from "@/hooks/common/useDevice";
+import { usePosition } from "@/hooks/recording/useLocationAccess";
+import { Card } from "../common/card";
+import { EmptyState } from "../common/empty-state";
 import { LinkRow } from "../common/link-row";
 import { PAGE_CONTENT } from "../common/page";
-import { Panel } from "../common/panel";
 import { SectionTitle } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { missingLines, useCoveredLines } from "./tour-lines";
@@ -46,14 +46,14 @@ export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): Re
         ListHeaderComponentStyle={styles.list}
         ListHeaderComponent={
           <>
-            <Panel>
+            <Card>
               <TourProgress lake={lake} progress={tour} />
-            </Panel>
+            </Card>
             {listed.length > 0 && <SectionTitle>{t("home.missing.longestFirst")}</SectionTitle>}
           </>
         }
         ListEmptyComponent={
-          <BlankState
+          <EmptyState
             icon="map-marker-path"
             title={t(`home.missing.${blank}Title`)}
             message={t(`home.missing.${blank}`)}

@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
-import { useFormats } from "@/hooks/common/useFormats";
-import { Panel } from "../common/panel";
+import { useFormats } from "@/hooks/common/useDevice";
+import { Card } from "../common/card";
 import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { useCoveredLines } from "./tour-lines";
@@ -18,7 +18,7 @@ export function TourOverview({ lake, tour }: { lake: Lake; tour: Tour | undefine
   const { t } = useTranslation();
   const formats = useFormats();
   return (
-    <Panel style={styles.card}>
+    <Card style={styles.card}>
       <LakeMap still lake={lake} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
       <View style={styles.body}>
         {tour ? (
@@ -33,7 +33,7 @@ export function TourOverview({ lake, tour }: { lake: Lake; tour: Tour | undefine
           </>
         )}
       </View>
-    </Panel>
+    </Card>
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
-import { useFormats } from "@/hooks/common/useFormats";
+import { useFormats } from "@/hooks/common/useDevice";
 import { Muted } from "../common/typography";
 import { ProgressTrack } from "./progress-track";
 

@@ -15,7 +15,7 @@ export const tours = sqliteTable(
     /** The server has yet to hear that it is over. */
     abandonPending: integer({ mode: "boolean" }).notNull().default(false),
 
-    // Settled from the finished sessions, so that no screen has to read them.
+    // Worked out from the finished sessions, so that no screen has to read them.
     coveredKm: real().notNull().default(0),
     percent: integer().notNull().default(0),
     neededKm: real().notNull().default(0),

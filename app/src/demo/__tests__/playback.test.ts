@@ -2,7 +2,7 @@ import { measureFixes } from "@lake-trail/core/tracking";
 import { alongRoute, finished, launchApp, newPhone, rows, START_MS, wait } from "@test/app";
 import { phone } from "@test/fakes/phone";
 import fc from "fast-check";
-import { latestFreeStartMs } from "../free-time";
+import { latestFreeStartMs } from "../simulated-trip";
 
 test("a playback's time overlaps no session, and ends by now", () => {
   const session = fc.tuple(fc.nat(1e6), fc.nat(2e5)).map(([fromMs, lengthMs]) => ({ fromMs, toMs: fromMs + lengthMs }));

@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { LOCAL_USER_ID } from "@/atoms/user";
+import { LOCAL_USER_ID } from "@/atoms/app";
 import { read } from "@/data/database";
 import { countUnsynced } from "@/data/outbox";
+import { getProfile } from "@/data/profiles";
+import type { StoredProfile } from "@/data/schema";
 import { listBareOpenSessions } from "@/data/sessions";
 import { getSetting } from "@/data/settings";
-import { useProfile } from "../profile/useProfile";
-import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../storage/useStoredQuery";
+import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";
 
 export type AccountStage = "loading" | "signedOut" | "needsProfile" | "ready";
 
@@ -30,4 +31,8 @@ export function useUnsynced(): { waiting: number; refused: number } | undefined 
   const userId = useCurrentUserId();
   const queryFn = (): ReturnType<typeof countUnsynced> => read((db) => countUnsynced(db, userId));
   return useQuery({ ...useStoredOptions(["unsynced"]), queryFn, refetchOnMount: "always" }).data;
+}
+
+export function useProfile(): UseQueryResult<StoredProfile | null> {
+  return useStoredQuery(["profile"], getProfile);
 }

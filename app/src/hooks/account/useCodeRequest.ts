@@ -1,10 +1,10 @@
 import { MAILS_PER_ADDRESS_BURST } from "@lake-trail/core/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { isRefusal } from "@/api/call-failure";
+import { hasErrorCode } from "@/api/call-failure";
 import { requestCode } from "@/services/account";
 import { clock } from "@/services/clock";
-import { useLanguage } from "../common/useFormats";
+import { useLanguage } from "../common/useDevice";
 
 export interface CodeRequest {
   /** Takes the address. */
@@ -20,7 +20,7 @@ export function useCodeRequest(): CodeRequest {
   const send = useMutation({
     mutationFn: (email: string) => requestCode(email, language),
     onSuccess: () => waitFor(MAILS_PER_ADDRESS_BURST.windowMs),
-    onError: (error) => waitFor(isRefusal(error, "rate_limited") ? (error.retryAfterSeconds ?? 0) * 1000 : 0),
+    onError: (error) => waitFor(hasErrorCode(error, "rate_limited") ? (error.retryAfterSeconds ?? 0) * 1000 : 0),
   });
 
   const waiting = untilMs > nowMs;

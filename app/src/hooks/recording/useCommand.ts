@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useIsMutating, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { showMessage } from "@/atoms/message";
+import { showMessage } from "@/atoms/app";
 import { recorder } from "@/services/recording";
 import { RecordingError } from "@/services/recording/recorder";
 

@@ -2,9 +2,9 @@ import type { EndpointName, FriendList, InputOf, PlanList, ResponseOf } from "@l
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { describeFailure } from "@/api/describe-failure";
 import { request } from "@/api/request";
-import { showMessage } from "@/atoms/message";
+import { showMessage } from "@/atoms/app";
 import { refreshServerData, replaceAnswer } from "@/services/server-data";
-import { useCurrentUserId } from "../storage/useStoredQuery";
+import { useCurrentUserId } from "../common/useStoredQuery";
 
 type ChangeName = {
   [Name in EndpointName]: ResponseOf<Name> extends FriendList | PlanList ? Name : never;

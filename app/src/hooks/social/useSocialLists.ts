@@ -1,7 +1,12 @@
-import type { FriendList, PlanList } from "@lake-trail/core/contracts";
+import type { FriendList, Person, Plan, PlanList } from "@lake-trail/core/contracts";
 import { needsAttention } from "@lake-trail/core/social";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { request } from "@/api/request";
 import { clock } from "@/services/clock";
-import { type ServerQuery, useServerQuery } from "../server/useServerQuery";
+import { useOnline } from "../common/useDevice";
+import { type ServerQuery, useServerQuery } from "../common/useServerQuery";
+import { useSocialChange } from "./useSocialChange";
 
 /** There are no push messages, so this is how late news can be while the app is open. */
 export const SOCIAL_POLL_MS = 60_000;
@@ -19,4 +24,23 @@ export function useSocialBadges(pollMs?: number): { friends: number; calendar: n
   const incoming = useServerQuery("listFriends", {}, pollMs).data?.incoming ?? [];
   const plans = useServerQuery("listPlans", {}, pollMs).data?.plans ?? [];
   return { friends: incoming.length, calendar: plans.filter((plan) => needsAttention(plan, clock.now())).length };
+}
+
+/** Not a query: searches by address are rationed, so one must never repeat by itself. */
+export function usePeopleSearch(): UseMutationResult<Person[], Error, { query: string }> {
+  return useMutation({ mutationFn: async (body) => (await request("searchPeople", { body })).people });
+}
+
+/** Tells the server that a changed plan has been seen, which clears its badge. Stays true while the plan is open. */
+export function useChangeNotice({ id, revision, invitation }: Plan): boolean {
+  const online = useOnline();
+  const { mutate: markSeen } = useSocialChange("markPlanSeen", { quiet: true });
+  const unseen = invitation?.changed ?? false;
+  const [wasUnseen, setWasUnseen] = useState(unseen);
+  if (unseen && !wasUnseen) setWasUnseen(true);
+
+  useEffect(() => {
+    if (unseen && online) markSeen({ params: { id }, body: { revision } });
+  }, [unseen, online, id, revision, markSeen]);
+  return wasUnseen;
 }

@@ -3,10 +3,11 @@ import type { Mode } from "@lake-trail/core/tracking";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { liveCoveredAtom, liveProgressAtom, openRecordingAtom } from "@/atoms/recording";
 import type { Tour } from "@/data/schema";
 import { listActiveTours, listCompletedCircuits, listCoveredSpans } from "@/data/tours";
-import { useStoredQuery } from "../storage/useStoredQuery";
+import { useStoredQuery } from "../common/useStoredQuery";
 
 type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: () => unknown };
 
@@ -57,4 +58,11 @@ export function useCoveredSpans(lakeId: LakeId): Query<RouteSpan[]> {
   const covered = useAtomValue(liveCoveredAtom);
   const live = useAtomValue(openRecordingAtom)?.lakeId === lakeId ? covered : null;
   return { data: useMemo(() => data && mergeSpans([...data, ...(live ?? [])]), [data, live]), isError, refetch };
+}
+
+/** As in "Lake Velence · Walk". */
+export function useTourName(): (tour: { lakeId: LakeId; mode: Mode }) => string {
+  const { t } = useTranslation();
+  return ({ lakeId, mode }) =>
+    t("home.tourName", { lake: t(`common.lakes.${lakeId}`), mode: t(`common.modes.${mode}`) });
 }

@@ -52,7 +52,7 @@ test("a failed write is shown for as long as it keeps failing", async () => {
   await during(() => travel(alongRoute({ lengthM: 300 })));
   expect(screen.getByText("Your latest positions are not saved yet")).toBeTruthy();
   await screen.press("Pause");
-  expect(app.store.get(require("@/atoms/message").messageAtom).text).toMatch(/^That could not be saved/);
+  expect(app.store.get(require("@/atoms/app").messageAtom).text).toMatch(/^That could not be saved/);
   // Only the screen is mounted, so this is the sheet's own copy of the message.
   await screen.press("Finish session");
   await screen.press("Save and finish");

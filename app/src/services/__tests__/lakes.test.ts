@@ -20,7 +20,7 @@ const withPlaces = (lake: Lake) => {
   };
 };
 
-const shownLake = (app) => app.store.get(require("@/atoms/lakes").lakesAtom).velence;
+const shownLake = (app) => app.store.get(require("@/atoms/app").lakesAtom).velence;
 const activeTour = () => rows("select covered_km, covered from tours where status = 'active'")[0];
 
 function fetchedBeforeTheUpdate(lake: Lake) {

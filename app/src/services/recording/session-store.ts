@@ -2,8 +2,8 @@ import type { Lake, LakeId } from "@lake-trail/core/lakes";
 import { progressOf } from "@lake-trail/core/progress";
 import { type Mode, segmentAt, type Tracker } from "@lake-trail/core/tracking";
 import uuid from "react-native-uuid";
+import { LOCAL_USER_ID } from "@/atoms/app";
 import type { PauseCause } from "@/atoms/recording";
-import { LOCAL_USER_ID } from "@/atoms/user";
 import { listMedalAwards } from "@/data/awards";
 import { deleteCheckpointsFrom } from "@/data/checkpoints";
 import type { Database, Db } from "@/data/database";
@@ -24,8 +24,8 @@ import { getSetting, putSetting } from "@/data/settings";
 import { deleteTourIfEmpty, getTour, insertTour, listActiveTours, updateTour } from "@/data/tours";
 import type { FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
+import { evaluateStoredTour, measuredTour } from "../tours/evaluate-tour";
 import { coverageOnly } from "../tours/open-tour";
-import { measuredTour, settleStoredTour } from "../tours/settle";
 import { storedLines } from "./drawn-path";
 import { cutTimeOf } from "./live-track";
 import { OpenSession } from "./open-session";
@@ -250,6 +250,6 @@ async function storeFinish(
   await reviseSession(db, row.key, { state: "finished", endedAtMs, notice: null });
   // The tour is read again, since a sync may have merged it into another.
   const { tourId } = (await getSession(db, row.userId, row.id)) ?? row;
-  await settleStoredTour(db, tourId, row.id);
+  await evaluateStoredTour(db, tourId, row.id);
   return tourId;
 }

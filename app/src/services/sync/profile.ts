@@ -1,6 +1,6 @@
-import { isObjection } from "@/api/call-failure";
+import { isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
-import { showMessage } from "@/atoms/message";
+import { showMessage } from "@/atoms/app";
 import { storeServerProfile, writeAs } from "@/data/accounts";
 import { read } from "@/data/database";
 import { getProfile, putProfile } from "@/data/profiles";
@@ -14,7 +14,7 @@ export async function pushProfile(userId: string): Promise<void> {
   const { displayName, certificateName } = edited;
   await request("updateMe", { body: { displayName, certificateName } }, userId).catch((error) => {
     // Sending it again would change nothing, and every session would wait behind it.
-    if (!isObjection(error)) throw error;
+    if (!isRequestRejected(error)) throw error;
     reportError("sync.profile", error);
     showMessage(i18n.t("account.sync.profileRefused"));
   });

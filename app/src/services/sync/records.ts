@@ -6,7 +6,7 @@ import { deletePendingCoupons, deleteUnearnedMedals, putServerAwards } from "@/d
 import { deleteSessions, putServerSessions } from "@/data/server-sessions";
 import { deleteEmptyTours, putServerTour } from "@/data/server-tours";
 import { refreshStoredData } from "../stored-data";
-import { updateStanding } from "../tours/settle";
+import { updateStanding } from "../tours/evaluate-tour";
 import { ensureRoutesOf } from "./lakes";
 
 interface Options {

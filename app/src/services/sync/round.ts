@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { ErrorCode, PullReply, SyncRecords } from "@lake-trail/core/contracts";
-import { isObjection, isRefusal } from "@/api/call-failure";
+import { hasErrorCode, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
@@ -35,7 +35,7 @@ async function carryOut(
   try {
     await storeRecords(userId, await reply, { acknowledge });
   } catch (error) {
-    if (!isRefusal(error, ...NOTHING_TO_DO)) throw error;
+    if (!hasErrorCode(error, ...NOTHING_TO_DO)) throw error;
     if (acknowledge) await writeAs(userId, acknowledge);
   }
 }
@@ -48,7 +48,7 @@ async function pullPage(userId: string, since: number): Promise<PullReply | null
   try {
     return await request("pull", { query: { since } }, userId);
   } catch (error) {
-    if (!isRefusal(error, "cursor_unknown")) throw error;
+    if (!hasErrorCode(error, "cursor_unknown")) throw error;
     await writeAs(userId, (db) => syncAfresh(db, userId));
     void refreshStoredData();
     return null;
@@ -82,7 +82,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
     work.then(
       () => true,
       (error: unknown) => {
-        if (!isObjection(error) && !isRefusal(error, "internal")) throw error;
+        if (!isRequestRejected(error) && !hasErrorCode(error, "internal")) throw error;
         reportError("sync.request", error);
         faults.push(error);
         return false;
@@ -122,7 +122,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   };
   // Past the day's allowance the sessions wait, maybe for hours, and the rest of the round need not.
   await uploadAll().catch((error: unknown) => {
-    if (!isRefusal(error, "rate_limited")) throw error;
+    if (!hasErrorCode(error, "rate_limited")) throw error;
     faults.unshift(error);
   });
 

@@ -1,5 +1,5 @@
 import uuid from "react-native-uuid";
-import { CallFailure, isObjection } from "@/api/call-failure";
+import { CallFailure, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
@@ -9,7 +9,7 @@ import type { Session } from "@/data/schema";
 import { withdrawUnconfirmed } from "@/data/server-tours";
 import { renameSession, updateSession } from "@/data/sessions";
 import { refreshStoredData } from "../stored-data";
-import { updateStanding } from "../tours/settle";
+import { updateStanding } from "../tours/evaluate-tour";
 import { pushProfile } from "./profile";
 import { storeRecords } from "./records";
 
@@ -75,7 +75,7 @@ export async function uploadSession(userId: string, sessionId: string, { mayHave
     try {
       more = await sendChunk(userId, next);
     } catch (error) {
-      if (!isObjection(error)) throw error;
+      if (!isRequestRejected(error)) throw error;
       const hasForked = mayHaveForked && error.code === "session_conflict" && next.body.state === "finished";
       if (hasForked) return sendAsAnother(userId, next.session);
       return storeRefusal(userId, next.session, error);

@@ -1,4 +1,4 @@
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { toBudapestClock } from "@lake-trail/core/calendar";
 import { Refusal, type SessionUpload, type User } from "@lake-trail/core/contracts";
 import { randomUUID } from "node:crypto";
@@ -42,7 +42,7 @@ export function settleAwards(state: State, user: User, tourId: string) {
   const tour = findTour(state, user, tourId)!;
   const { lakeId, mode } = tour;
   const settle = (sessions: FakeSession[]) =>
-    settleTour({
+    evaluateTour({
       lake: newestLake(state, lakeId),
       earlierLakes: state.lakes.filter((lake) => lake.id === lakeId),
       mode,

@@ -1,4 +1,4 @@
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { randomUUID } from "node:crypto";
 import { describe, expect, onTestFinished, test } from "vitest";
@@ -17,7 +17,7 @@ describe("completing a tour", () => {
     const session = lap();
     const reply = await upload(user, session);
     const { tours, medals, certificates, coupons } = reply.records;
-    const onPhone = settleTour({
+    const onPhone = evaluateTour({
       lake: BUNDLED_LAKES.velence,
       mode: "bike",
       name: "Anna",

@@ -1,4 +1,4 @@
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
@@ -154,7 +154,7 @@ describe("tours", () => {
     const third = ride({ start: "2027-06-16T14:00:00Z", tour: merged, fromM: 18_000, lengthM: 14_000 });
     const { tourId, records } = await upload(user, third);
     const measurements = [first, second, third].map(measured);
-    const onPhone = settleTour({ lake: BUNDLED_LAKES.velence, mode: "bike", name: "Anna", measurements });
+    const onPhone = evaluateTour({ lake: BUNDLED_LAKES.velence, mode: "bike", name: "Anna", measurements });
     expect(tourId).toBe(survivor);
     expect(records.tours).toMatchObject([
       { status: "completed", mergedIds: [merged.id], coveredKm: onPhone.coveredKm },

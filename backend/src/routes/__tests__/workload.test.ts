@@ -1,5 +1,5 @@
 // What one user's uploads may cost the server, counted as fixes measured and sessions read.
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { MS_PER_DAY, MS_PER_HOUR, totalsCountedOnce } from "@lake-trail/core/calendar";
 import { LEAST_POINTS_PER_UPLOAD, POINTS_PER_USER_AND_DAY, type SessionUpload } from "@lake-trail/core/contracts";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
@@ -105,7 +105,7 @@ describe("work follows the new points", () => {
     );
     for (const stage of stages.slice(0, -1)) expect((await workOf(() => upload(user, stage))).sessions).toBe(0);
     const { records } = await upload(user, stages[11]);
-    const onPhone = settleTour({
+    const onPhone = evaluateTour({
       ...{ lake: BUNDLED_LAKES.velence, mode: "bike", name: "Anna" },
       measurements: stages.map(measured),
     });

@@ -1,4 +1,4 @@
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { offsetBy } from "@lake-trail/core/geo";
 import { readLines, withImportedRoute } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES, routeOf } from "@lake-trail/core/lakes";
@@ -45,7 +45,7 @@ async function importInMidTour(lakeId, line, { startShare, backwards }) {
   expect(before.tours[0].coveredKm / bundled.routeLengthKm).toBeCloseTo(0.55, 2);
   expect(Math.abs(carried.tours[0].coveredKm - before.tours[0].coveredKm)).toBeLessThan(bundled.routeLengthKm * 0.03);
   const measurements = before.sessions.map(({ measurement }) => measurement);
-  const onPhone = settleTour({ lake: after, mode: "bike", name: "", measurements, earlierLakes: [earlier] });
+  const onPhone = evaluateTour({ lake: after, mode: "bike", name: "", measurements, earlierLakes: [earlier] });
   expect(carried.tours[0].coveredKm).toBe(onPhone.coveredKm);
   expect(carried.medals).toEqual(before.medals);
 

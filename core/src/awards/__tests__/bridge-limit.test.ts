@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { evaluateTour, tourStanding } from "..";
 import { BUNDLED_LAKES, routeOf, stepsIn } from "../../lakes";
 import type { CoveredStretch } from "../../tracking";
-import { settleTour, tourStanding } from "..";
 
 const lake = BUNDLED_LAKES.velence;
 const { stepCount } = routeOf(lake);
@@ -40,13 +40,13 @@ describe("long holes", () => {
     ["what stayed missing", seen(90, 100, 48)],
     ["an earlier bridge", seen(30, 45, 48)],
   ])("leave the lap to be completed by riding %s", (_, third) => {
-    expect(settleTour(tourOf(...twoDays, [third])).completed).toBe(true);
+    expect(evaluateTour(tourOf(...twoDays, [third])).completed).toBe(true);
   });
 
   it("date a lap by the ride that made up for them, or else by the bridge", () => {
-    expect(settleTour(tourOf(...twoDays, [seen(85, 100, 48)])).completedAtMs).toBeGreaterThan(48 * HOUR_MS);
+    expect(evaluateTour(tourOf(...twoDays, [seen(85, 100, 48)])).completedAtMs).toBeGreaterThan(48 * HOUR_MS);
     const within = tourOf([seen(0, 90, 0), bridged(90, 100, 1)], [seen(90, 100, 48)]);
-    expect(settleTour(within).completedAtMs).toBeLessThan(2 * HOUR_MS);
+    expect(evaluateTour(within).completedAtMs).toBeLessThan(2 * HOUR_MS);
   });
 
   it("add all that they can, and never more than a fifth", () => {

@@ -1,4 +1,4 @@
-import { settleTour } from "@lake-trail/core/awards";
+import { evaluateTour } from "@lake-trail/core/awards";
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { BUNDLED_LAKES, LAKE_IDS, routeOf } from "@lake-trail/core/lakes";
 import fc from "fast-check";
@@ -6,7 +6,7 @@ import { SHEET_FORMATS } from "@/constants/certificate";
 import { i18n, LANGUAGES } from "@/i18n";
 import { formatsFor } from "@/i18n/formats";
 import { overlap } from "@/utils/plane";
-import { dayColors } from "../layout/day-colors";
+import { dayColors } from "../layout/day-table";
 import { fitName } from "../layout/name-lines";
 import { layOutSheet, phrasesOf } from "../layout/sheet-layout";
 import { wordingOf } from "../layout/wording";
@@ -23,7 +23,7 @@ function factsOf({ lakeId = "balaton" as any, days = 1, startShare = 0, firstDay
     return { fromIndex, toIndex: fromIndex + 1, fromMs, toMs: fromMs };
   });
   const measurements = [{ coverage, timeline: [], routeVersion: lake.routeVersion }];
-  const { certificate } = settleTour({ lake, mode: "walk", name: "Kőszegi-Szűcs Őzike", measurements });
+  const { certificate } = evaluateTour({ lake, mode: "walk", name: "Kőszegi-Szűcs Őzike", measurements });
   return { ...certificate!, distanceM: 210_450, movingSeconds: 151_200 };
 }
 

@@ -4,7 +4,7 @@ import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
 import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
 import type { Offset } from "@/utils/camera";
 import { type Box, boxAround, distance, nearestOf, pathThrough, pointsAlong, roundCorners } from "@/utils/plane";
-import { badgeNumber, type DayBadge } from "./ledger";
+import { badgeNumber, type DayBadge } from "./day-table";
 import { MapRoom } from "./map-labels";
 import type { Caption, Phrase, WidthOf } from "./model";
 import { projectionFor } from "./projection";

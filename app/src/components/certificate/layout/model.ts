@@ -1,4 +1,4 @@
-import type { Face } from "@/constants/certificate-fonts";
+import type { Face } from "@/constants/certificate";
 import type { Offset } from "@/utils/camera";
 
 // A sheet is laid out in units of its own, about a thousand across, and scaled as a whole when it is drawn.

@@ -9,9 +9,8 @@ import type { Box } from "@/utils/plane";
 import { LANDSCAPE } from "../../art/landscapes";
 import { type Circuit, circuitPhrases, layOutCircuit } from "./circuit";
 import { CITATION_HEIGHT, citationPhrases, layOutCitation } from "./citation";
-import { dayColors } from "./day-colors";
+import { dayColors, type DayTable, dayTableHeight, dayTablePhrases, layOutDayTable } from "./day-table";
 import { type Footer, FOOTER_HEIGHT, layOutFooter } from "./footer";
-import { layOutLedger, type Ledger, ledgerHeight, ledgerPhrases } from "./ledger";
 import { type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
 import type { Wording } from "./wording";
 
@@ -20,8 +19,8 @@ import type { Wording } from "./wording";
  * keeps its top and foot clear of the controls that apps lay over it.
  */
 const PAGES = {
-  print: { width: 1000, border: 36, margin: 78, mapMargin: 58, top: 42, foot: 72, titleSize: 68, hasLedger: true },
-  story: { width: 800, border: 0, margin: 48, mapMargin: 36, top: 104, foot: 104, titleSize: 72, hasLedger: false },
+  print: { width: 1000, border: 36, margin: 78, mapMargin: 58, top: 42, foot: 72, titleSize: 68, hasDayTable: true },
+  story: { width: 800, border: 0, margin: 48, mapMargin: 36, top: 104, foot: 104, titleSize: 72, hasDayTable: false },
 };
 /** A double rule round the print, by its distance from the edge. */
 const KEYLINES = [22, 25.5];
@@ -38,7 +37,7 @@ export interface SheetLayout extends Size {
   verifyUrl: string | null;
   poster: Box;
   circuit: Circuit;
-  ledger: Ledger | null;
+  dayTable: DayTable | null;
   footer: Footer;
   /** Path data for the hairlines. */
   rules: string;
@@ -53,7 +52,7 @@ export function phrasesOf(lakeId: LakeId, wording: Wording): Phrase[] {
     titlePhrase(wording),
     ...circuitPhrases(lakeId, wording),
     ...citationPhrases(wording),
-    ...ledgerPhrases(wording.days),
+    ...dayTablePhrases(wording.days),
   ];
 }
 
@@ -64,7 +63,7 @@ export function layOutSheet(
   format: SheetFormat,
   widthOf: WidthOf,
 ): SheetLayout {
-  const { width, border, margin, mapMargin, top, foot, titleSize, hasLedger } = PAGES[format];
+  const { width, border, margin, mapMargin, top, foot, titleSize, hasDayTable } = PAGES[format];
   const height = (width * SHEET_PIXELS[format].height) / SHEET_PIXELS[format].width;
   const inks = LAKE_INKS[facts.lakeId];
   const colors = dayColors(wording.days.length);
@@ -78,8 +77,8 @@ export function layOutSheet(
   const footerBox = blockAbove(height - foot, FOOTER_HEIGHT);
   const ruleY = footerBox.y - BLOCK_GAP * 0.7;
   const noteBox = blockAbove(ruleY - BLOCK_GAP * 0.6, wording.note ? NOTE_HEIGHT : 0);
-  const ledgerBox = blockAbove(noteBox.y, hasLedger ? ledgerHeight(wording.days.length) : 0);
-  const citationBox = blockAbove(ledgerBox.y - (hasLedger ? 12 : 0), CITATION_HEIGHT);
+  const dayTableBox = blockAbove(noteBox.y, hasDayTable ? dayTableHeight(wording.days.length) : 0);
+  const citationBox = blockAbove(dayTableBox.y - (hasDayTable ? 12 : 0), CITATION_HEIGHT);
   const poster = { x: border, y: border, width: width - 2 * border, height: citationBox.y - BLOCK_GAP - border };
 
   const titleWidth = titleSize * widthOf(titlePhrase(wording));
@@ -88,10 +87,10 @@ export function layOutSheet(
   const frameTop = title.y - 14;
   const frame = { x: mapMargin, y: frameTop, width: width - 2 * mapMargin, height: skyline - frameTop };
 
-  const numbered = hasLedger && wording.days.length > 1;
+  const numbered = hasDayTable && wording.days.length > 1;
   const circuit = layOutCircuit(facts, wording, { frame, title, colors, numbered }, widthOf);
   const citation = layOutCitation(wording, citationBox, inks, widthOf);
-  const ledger = hasLedger ? layOutLedger(wording.days, colors, ledgerBox, inks, widthOf) : null;
+  const dayTable = hasDayTable ? layOutDayTable(wording.days, colors, dayTableBox, inks, widthOf) : null;
   const footer = layOutFooter(wording, serial, footerBox, inks);
   const inTitle = { x: title.x, align: "left" } as const;
   const keyline = (inset: number): string => `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}z`;
@@ -99,14 +98,14 @@ export function layOutSheet(
   const note = { face: "italic", size: 12.5, x: width / 2, y: noteBox.y + NOTE_HEIGHT, color: faint } as const;
 
   return {
-    ...{ width, height, poster, circuit, ledger, footer, verifyUrl, lakeId: facts.lakeId, mode: facts.mode },
+    ...{ width, height, poster, circuit, dayTable, footer, verifyUrl, lakeId: facts.lakeId, mode: facts.mode },
     rules: `${citation.rules}M${margin} ${ruleY}H${width - margin}${border ? KEYLINES.map(keyline).join("") : ""}`,
     captions: [
       { ...inTitle, ...spacedCapitals(wording.heading), size: 15, y: title.y + 12, color: GOLD.light },
       { ...inTitle, ...titlePhrase(wording), size: titleSize, y: title.y + 14 + titleSize * 0.92, color: PAPER },
       ...circuit.captions,
       ...citation.captions,
-      ...(ledger?.captions ?? []),
+      ...(dayTable?.captions ?? []),
       ...(wording.note ? [{ ...note, text: wording.note }] : []),
       ...footer.captions,
       { text: wording.credit, face: "roman", size: 9, x: width / 2, y: height - foot + 29, color: faint },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
-import { FACES } from "@/constants/certificate-fonts";
+import { FACES } from "@/constants/certificate";
 import type { Caption } from "../layout/model";
 
 /** Tall, because Android clips a glyph to its line, and accents stack. */

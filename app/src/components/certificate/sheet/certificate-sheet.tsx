@@ -16,7 +16,7 @@ interface Props {
 
 /** The picture. Nothing in it follows the theme or the system's text size. */
 export const CertificateSheet = memo(function CertificateSheet({ layout, width }: Props): ReactElement {
-  const { lakeId, poster, circuit, ledger, rules, captions } = layout;
+  const { lakeId, poster, circuit, dayTable, rules, captions } = layout;
   const inks = LAKE_INKS[lakeId];
   const scale = width / layout.width;
   const size = { width, height: layout.height * scale };
@@ -27,10 +27,16 @@ export const CertificateSheet = memo(function CertificateSheet({ layout, width }
         <PosterArt lakeId={lakeId} box={poster} />
         <CircuitArt circuit={circuit} inks={inks} />
         <Path d={rules} fill="none" stroke={GOLD.dark} strokeWidth={0.7} />
-        {ledger?.leaders ? (
-          <Path d={ledger.leaders} stroke={GOLD.dark} strokeWidth={1.1} strokeDasharray="0.1 4" strokeLinecap="round" />
+        {dayTable?.leaders ? (
+          <Path
+            d={dayTable.leaders}
+            stroke={GOLD.dark}
+            strokeWidth={1.1}
+            strokeDasharray="0.1 4"
+            strokeLinecap="round"
+          />
         ) : null}
-        {ledger?.badges.map(({ x, y, radius, color }, day) => (
+        {dayTable?.badges.map(({ x, y, radius, color }, day) => (
           <Circle key={day} cx={x} cy={y} r={radius} fill={color} stroke={inks.deep} strokeWidth={0.5} />
         ))}
         <FooterArt layout={layout} />

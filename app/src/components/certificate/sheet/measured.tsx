@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { FACES } from "@/constants/certificate-fonts";
+import { FACES } from "@/constants/certificate";
 import type { Phrase, WidthOf } from "../layout/model";
 
 /** Large, since a browser reports whole pixels. */

@@ -80,7 +80,7 @@ test("past sessions come in pages, newest first, each once", async () => {
     with recursive n(i) as (select 1 union all select i + 1 from n where i < 70)
     insert into sessions (id, user_id, tour_id, state, started_at_ms)
     select i, 'local', tours.id, 'finished', i / 4 from n, tours`);
-  const sessions = await mount(require("../../sessions/useSessions").usePastSessions);
+  const sessions = await mount(require("../../tours/useSessions").usePastSessions);
   expect(sessions.now().data).toHaveLength(30);
   while (sessions.now().hasNextPage) await during(() => sessions.now().fetchNextPage());
 

@@ -59,7 +59,7 @@ function arcOf(ring: LatLon[], from: LatLon, to: LatLon, behind: LatLon) {
       setOnline(true);
       await app.sync();
       await app.quiet();
-      expect(app.store.get(require("@/atoms/lakes").lakesAtom).balaton.waypoints).toEqual(imported.waypoints);
+      expect(app.store.get(require("@/atoms/app").lakesAtom).balaton.waypoints).toEqual(imported.waypoints);
       expect(Math.abs(shownKm() - beforeKm)).toBeLessThan(balaton.routeLengthKm * 0.03);
 
       await cycle(arcOf(pathAlongRoute(imported), firstHalf.at(-1)!, firstHalf[0], firstHalf.at(-1000)!));

@@ -96,7 +96,7 @@ describe("a new route", () => {
 
     await app.sync();
     await app.sync();
-    expect(app.store.get(require("@/atoms/lakes").lakesAtom).velence.routeVersion).toBe(velence.routeVersion + 1);
+    expect(app.store.get(require("@/atoms/app").lakesAtom).velence.routeVersion).toBe(velence.routeVersion + 1);
     expect(callsOf("getLake")).toHaveLength(2);
     expect(Math.abs(percent() - before)).toBeLessThanOrEqual(1);
     await expectInStep(server, email);

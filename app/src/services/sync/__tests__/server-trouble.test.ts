@@ -18,7 +18,7 @@ test("a name that the server refuses is reported, and holds up no session", asyn
   await app.rename("Second");
   await app.record({ lengthM: 500 });
   expect([syncStates(), rows("select display_name from profiles")]).toEqual([["synced"], [{ display_name: "Anna" }]]);
-  expect(app.store.get(require("@/atoms/message").messageAtom).text).toMatch(/did not accept your new name/);
+  expect(app.store.get(require("@/atoms/app").messageAtom).text).toMatch(/did not accept your new name/);
 });
 
 test("a refused session keeps its reason and its points, blocks no other, and is tried again on request", async () => {

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { CORNER, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+
+interface Props {
+  children: ReactNode;
+  onPress?: () => void;
+  /** For screen readers, where the content would read badly. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** The app's card. */
+export function Card({ children, onPress, label, style, testID }: Props): ReactElement {
+  const frame = [styles.frame, { backgroundColor: useTrailTheme().colors.surface }];
+  if (!onPress) {
+    return (
+      <View style={[frame, styles.content, style]} testID={testID}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <TouchableRipple borderless role="button" aria-label={label} onPress={onPress} style={frame} testID={testID}>
+      <View style={[styles.content, style]}>{children}</View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: CORNER, overflow: "hidden" },
+  content: { padding: SPACE.lg, gap: SPACE.sm },
+});

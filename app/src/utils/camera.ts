@@ -1,4 +1,4 @@
-import { type Bounds, type LatLon, METRES_PER_DEGREE, offsetBy, RADIANS_PER_DEGREE } from "@lake-trail/core/geo";
+import { type Bounds, type LatLon, METRES_PER_DEGREE, metresPerLonAt, offsetBy } from "@lake-trail/core/geo";
 
 export interface Camera extends LatLon {
   metresPerPoint: number;
@@ -24,7 +24,7 @@ const FIT_MARGIN = 36;
 /** A flat projection, true to scale near `origin`, which is all that a lake needs. */
 export function metresFrom(origin: LatLon, point: LatLon): Offset {
   return {
-    x: (point.lon - origin.lon) * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    x: (point.lon - origin.lon) * metresPerLonAt(origin.lat),
     y: (origin.lat - point.lat) * METRES_PER_DEGREE,
   };
 }

@@ -1,7 +1,7 @@
 import type { CertificateFacts } from "@lake-trail/core/awards";
 import { formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from "@lake-trail/core/contracts";
-import { boundsOf, type LatLon, RADIANS_PER_DEGREE } from "@lake-trail/core/geo";
+import { boundsOf, type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "@lake-trail/core/geo";
 import { type Html, html } from "./html";
 import { notice, page } from "./page";
 
@@ -46,14 +46,13 @@ const TEXTS = {
   },
 };
 
-/** Drawing units to a degree of latitude: one is about 11 m. */
-const UNITS_PER_DEGREE = 10_000;
+/** The size of the drawing's unit. */
+const METRES_PER_UNIT = 11;
 
 function circuit(outline: LatLon[]): Html {
   const [west, south, east, north] = boundsOf(outline);
-  const xOf = (lon: number): number =>
-    Math.round((lon - west) * Math.cos(north * RADIANS_PER_DEGREE) * UNITS_PER_DEGREE);
-  const yOf = (lat: number): number => Math.round((north - lat) * UNITS_PER_DEGREE);
+  const xOf = (lon: number): number => Math.round(((lon - west) * metresPerLonAt(north)) / METRES_PER_UNIT);
+  const yOf = (lat: number): number => Math.round(((north - lat) * METRES_PER_DEGREE) / METRES_PER_UNIT);
   const points = outline.map(({ lat, lon }) => `${xOf(lon)},${yOf(lat)}`).join(" ");
   return html`<svg viewBox="0 0 ${xOf(east)} ${yOf(south)}" aria-hidden="true"><polygon points="${points}" /></svg>`;
 }

@@ -1,5 +1,5 @@
 import simplify from "simplify-js";
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "./sphere";
+import { type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "./sphere";
 
 /** The algorithm is quadratic on a zigzag, so a long line is taken in parts. */
 const POINTS_PER_PART = 2000;
@@ -7,7 +7,7 @@ const POINTS_PER_PART = 2000;
 /** Keeps the ends, and the points without which the line would move by more than the tolerance. */
 export function simplifyLine<Point extends LatLon>(line: readonly Point[], toleranceM: number): Point[] {
   if (line.length === 0) return [];
-  const metresPerLon = METRES_PER_DEGREE * Math.cos(line[0].lat * RADIANS_PER_DEGREE);
+  const metresPerLon = metresPerLonAt(line[0].lat);
   const flat = line.map((point) => ({ x: point.lon * metresPerLon, y: point.lat * METRES_PER_DEGREE, point }));
   const kept = [line[0]];
   for (let from = 0; from < flat.length - 1; from += POINTS_PER_PART) {

@@ -6,7 +6,7 @@ export interface LatLon {
 /** West, south, east, north, as in GeoJSON. */
 export type Bounds = [number, number, number, number];
 
-const EARTH_RADIUS_M = 6_371_008.8;
+export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
@@ -18,6 +18,11 @@ export function metresBetween(a: LatLon, b: LatLon): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, north * north + narrowing * east * east)));
 }
 
+/** The flat-earth projection: a degree of longitude is this long, and one of latitude `METRES_PER_DEGREE`. */
+export function metresPerLonAt(lat: number): number {
+  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** The point a share of the way from `a` to `b`; good for legs of a few kilometres. */
 export function pointBetween(a: LatLon, b: LatLon, share: number): LatLon {
   return { lat: a.lat + (b.lat - a.lat) * share, lon: a.lon + (b.lon - a.lon) * share };
@@ -26,7 +31,7 @@ export function pointBetween(a: LatLon, b: LatLon, share: number): LatLon {
 export function offsetBy(point: LatLon, northM: number, eastM: number): LatLon {
   return {
     lat: point.lat + northM / METRES_PER_DEGREE,
-    lon: point.lon + eastM / (METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE)),
+    lon: point.lon + eastM / metresPerLonAt(point.lat),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo";
+import { type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "../geo";
 
 interface Cluster<Point> {
   x: number;
@@ -19,7 +19,7 @@ export function groupNearby<Point extends LatLon>(points: readonly Point[], radi
   const { lat: originLat, lon: originLon } = points[0];
   // A cell is two radii wide, so all that is in reach lies in the four cells round the nearest corner.
   const cellsPerLat = METRES_PER_DEGREE / (2 * radiusM);
-  const cellsPerLon = cellsPerLat * Math.cos(originLat * RADIANS_PER_DEGREE);
+  const cellsPerLon = metresPerLonAt(originLat) / (2 * radiusM);
   const cells = new Map<number, Cluster<Point>>();
   const groups: Point[][] = [];
 

@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from "../geo";
+import { EARTH_RADIUS_M, type LatLon, metresBetween, RADIANS_PER_DEGREE } from "../geo";
 import { type Route, vertexAt } from "./route";
 
 export interface Snap {
@@ -34,7 +34,6 @@ interface Search extends Vector, Snap {
   stepCount: number;
 }
 
-const EARTH_RADIUS_M = METRES_PER_DEGREE / RADIANS_PER_DEGREE;
 /** Two passes of the route this close are one street, and GPS cannot tell which of them someone is on. */
 const TWIN_WITHIN_M = 20;
 const SAME_PASS_STEPS = 5;

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import { METRES_PER_DEGREE, metresPerLonAt } from "../../geo";
 import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /**
@@ -92,7 +92,7 @@ function sharpestCornerIndex(start: Sample, held: Sample[], endIndex: number): n
   if (endIndex < 1) return -1;
   const end = held[endIndex];
   const { lat: startLat, lon: startLon } = start;
-  const eastScale = METRES_PER_DEGREE * Math.cos(startLat * RADIANS_PER_DEGREE);
+  const eastScale = metresPerLonAt(startLat);
   const endX = (end.lon - startLon) * eastScale;
   const endY = (end.lat - startLat) * METRES_PER_DEGREE;
   const lengthSquared = endX * endX + endY * endY || 1;

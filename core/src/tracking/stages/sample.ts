@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import { type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "../../geo";
 import type { HoleCause } from "../model";
 
 /**
@@ -45,9 +45,9 @@ export interface TrustedStage {
 
 /** Flat-earth metres, for the many decisions made at each fix. What is summed uses the haversine. */
 export function apartM(a: LatLon, b: LatLon): number {
-  const north = b.lat - a.lat;
-  const east = (b.lon - a.lon) * Math.cos(a.lat * RADIANS_PER_DEGREE);
-  return METRES_PER_DEGREE * Math.sqrt(north * north + east * east);
+  const north = (b.lat - a.lat) * METRES_PER_DEGREE;
+  const east = (b.lon - a.lon) * metresPerLonAt(a.lat);
+  return Math.sqrt(north * north + east * east);
 }
 
 export function secondsBetween(from: { timeMs: number }, to: { timeMs: number }): number {

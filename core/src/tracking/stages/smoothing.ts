@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
+import { METRES_PER_DEGREE, metresPerLonAt } from "../../geo";
 import type { Mode } from "../model";
 import { type Sample, secondsBetween, type Stage } from "./sample";
 
@@ -73,7 +73,7 @@ export function smoothingStage(state: SmoothingState, mode: Mode, next: Stage): 
     const spanS = secondsBetween(before, after);
     const missLat = middle.lat - before.lat - ((after.lat - before.lat) * toMiddleS) / spanS;
     const missLon = middle.lon - before.lon - ((after.lon - before.lon) * toMiddleS) / spanS;
-    const eastScale = METRES_PER_DEGREE * Math.cos(middle.lat * RADIANS_PER_DEGREE);
+    const eastScale = metresPerLonAt(middle.lat);
     const spanEastM = (after.lon - before.lon) * eastScale;
     const spanNorthM = (after.lat - before.lat) * METRES_PER_DEGREE;
     const spanM = Math.sqrt(spanEastM * spanEastM + spanNorthM * spanNorthM);

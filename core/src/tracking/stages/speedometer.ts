@@ -1,5 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo";
-import { type Sample, secondsBetween, type Stage } from "./sample";
+import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
 /** The speed is averaged over ten seconds, less a little, since fixes do not come exactly on the second. */
 const WINDOW_S = 9.9;
@@ -33,16 +32,7 @@ export function speedometerStage(state: SpeedometerState): Stage {
 
 /** The way through three samples. Its bend counts only once it is more than noise could make. */
 function metresVia(first: Sample, middle: Sample, last: Sample): number {
-  const narrowing = Math.cos(middle.lat * RADIANS_PER_DEGREE);
-  const inEast = (middle.lon - first.lon) * narrowing;
-  const inNorth = middle.lat - first.lat;
-  const outEast = (last.lon - middle.lon) * narrowing;
-  const outNorth = last.lat - middle.lat;
-  const inSquared = inEast * inEast + inNorth * inNorth;
-  const outSquared = outEast * outEast + outNorth * outNorth;
-  const east = inEast + outEast;
-  const north = inNorth + outNorth;
-  const straightM = METRES_PER_DEGREE * Math.sqrt(east * east + north * north);
-  const bentM = METRES_PER_DEGREE * (Math.sqrt(inSquared) + Math.sqrt(outSquared));
+  const straightM = apartM(first, last);
+  const bentM = apartM(first, middle) + apartM(middle, last);
   return bentM - straightM > middle.errorM / 2 ? bentM : straightM;
 }

@@ -66,10 +66,17 @@ export function pipeline(
   const stretches = new CoveredStretches(state.coverage, log);
   const distance = cornersStage(state.corners, totalsStage(state.totals, log));
   const results = route ? both(distance, coverageStage(state.coverage, route, stretches)) : distance;
+  const endLine = (): void => {
+    results.finish();
+    Object.assign(state.corners, newCorners());
+    Object.assign(state.coverage, newCoverage());
+    state.totals.last = null;
+  };
   const withoutDrives: Stage = {
     push(sample) {
-      const counts = state.corners.accepted !== null && !isLeftOut(state.drives, sample.timeMs);
-      results.push(counts ? sample : { ...sample, link: "gap" });
+      if (!isLeftOut(state.drives, sample.timeMs))
+        results.push(state.totals.last ? sample : { ...sample, link: "gap" });
+      else if (state.totals.last) endLine();
     },
     finish: results.finish,
   };
@@ -79,11 +86,9 @@ export function pipeline(
     stoppedSinceMs: () => (state.stops.stopped && !state.speedCap.speeding ? state.stops.arrival!.timeMs : null),
     takeBack(timeMs) {
       onTakeBack(timeMs);
-      results.finish();
+      endLine();
       stretches.takeBack(timeMs);
       takeBackTotals(state.totals, log, timeMs);
-      Object.assign(state.corners, newCorners());
-      Object.assign(state.coverage, newCoverage());
     },
   };
   const cleaning = smoothingStage(

@@ -1,15 +1,16 @@
 import { type Route, shorterArc, type Snap, snapToRoute, twinOf } from "../../lakes";
 import type { SideWayOutlook } from "../model";
 import type { CoveredStretches, Passage } from "./covered-stretches";
-import { apartM, type Sample, type Stage } from "./sample";
+import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
-const SNAP_EVERY_M = 20;
+/** Snapping is the dearest step of a fix, so it waits for both this distance and this time. */
+const SNAP_EVERY = { metres: 20, seconds: 6 };
 /** How much longer than the way taken the route between two snaps may be, before any allowance. */
 const WINDING = 1.5;
 /** The limits of a side way: its distance from the corridor, the route that it covers, and that arc's allowance. */
 const SIDE_WAY = { maxOffM: 1000, maxArcM: 10_000, allowanceM: 1000 };
 /** Snaps further apart than this have a hole between them, which gets a side way's allowance. */
-const UNSEEN_M = 100;
+const UNSEEN_M = 150;
 /** A pause or another gap that ends this near to where it began does not break a side way. */
 const RESUMES_WITHIN_M = 200;
 /** A side way is covered on rejoining, within this time. Its steps keep their order. */
@@ -42,6 +43,10 @@ export interface CoverageState {
 
 export function newCoverage(): CoverageState {
   return { snapped: null, waiting: null, way: null, open: null, offRoute: false };
+}
+
+function isDue(snapped: Sample, sample: Sample): boolean {
+  return secondsBetween(snapped, sample) >= SNAP_EVERY.seconds && apartM(snapped, sample) >= SNAP_EVERY.metres;
 }
 
 /** Covers the route between consecutive snapped samples, also where a side way lies between them. */
@@ -100,7 +105,7 @@ export function coverageStage(state: CoverageState, route: Route, stretches: Cov
   return {
     push(sample) {
       if (sample.link !== "step" && state.waiting) snap(state.waiting);
-      if (sample.link !== "step" || apartM(state.snapped!, sample) >= SNAP_EVERY_M) snap(sample);
+      if (sample.link !== "step" || isDue(state.snapped!, sample)) snap(sample);
       else state.waiting = sample;
     },
     finish() {

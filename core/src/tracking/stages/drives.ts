@@ -101,7 +101,7 @@ export function newDrives(): DrivesState {
 }
 
 export function isLeftOut({ leftOut }: DrivesState, timeMs: number): boolean {
-  return leftOut !== null && timeMs > leftOut.fromMs && timeMs <= (leftOut.toMs ?? Infinity);
+  return leftOut !== null && timeMs > leftOut.fromMs && timeMs < (leftOut.toMs ?? Infinity);
 }
 
 /** What the screen says while the way just travelled is a drive, or close to being proved one. */

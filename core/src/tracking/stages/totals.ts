@@ -98,7 +98,6 @@ export function takeBackTotals(state: TotalsState, log: Log, timeMs: number): vo
   log.removeFrom("path", countUntil(path, timeMs));
   log.removeFrom("timeline", countUntil(timeline, timeMs));
   const noted = timeline.at(-1);
-  state.last = null;
   state.distanceM = then.distanceM;
   state.movingMs = then.movingSeconds * 1000;
   state.movedMs = !noted

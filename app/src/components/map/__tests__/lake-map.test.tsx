@@ -4,7 +4,7 @@ const { velence } = BUNDLED_LAKES;
 const mockExtra = { hasMapsKey: {} };
 const mockAnimateToRegion = jest.fn();
 
-jest.mock("../../common/icon", () => ({ Icon: () => null }));
+jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => () => null);
 jest.mock("expo-constants", () => ({ expoConfig: { extra: mockExtra } }));
 jest.mock("react-native-maps", () => {
   const { createElement, useImperativeHandle } = require("react");

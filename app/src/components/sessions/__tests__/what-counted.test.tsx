@@ -1,6 +1,6 @@
 import { launchApp, newPhone, START_MS } from "@test/app";
 
-jest.mock("../../common/icon", () => ({ Icon: () => null }));
+jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => () => null);
 
 /** The lines of the summary's card for a session that was stored with these parts of a measurement. */
 async function linesFor(parts) {

@@ -1,5 +1,4 @@
 import { execFileSync } from "node:child_process";
-import { devNull } from "node:os";
 import { join } from "node:path";
 
 /** The manifest and plist as a native build would get them, with every plugin applied. */
@@ -91,8 +90,9 @@ test("a development build may call the server in clear, and a release build may 
   const API_URL = "http://192.0.2.7:8080";
   expect(resolve({ API_URL }).config.extra.apiUrl).toBe(API_URL);
 
-  // The command by which a native release build bundles its script.
-  const bundle = ["export:embed", "--platform", "android", "--dev", "false", "--bundle-output", devNull];
+  // The command by which a native release build bundles its script. It deletes its output file first.
+  const output = join(__dirname, "../.cache/refused.bundle");
+  const bundle = ["export:embed", "--platform", "android", "--dev", "false", "--bundle-output", output];
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NODE_ENV: undefined, API_URL };
   const args = [require.resolve("expo/bin/cli"), ...bundle];
   expect(() => execFileSync(process.execPath, args, { cwd: join(__dirname, ".."), env, stdio: "pipe" })).toThrow(

@@ -94,13 +94,18 @@ export class CoveredStretches {
 
   private addSteps(spans: RouteSpan[], { startIndex, startMs, endIndex, endMs, bridged }: Passage, lap: number): void {
     const direction = Math.sign(endIndex - startIndex);
-    const passedMs = (index: number): number =>
-      Math.round(startMs + ((endMs - startMs) * (index + lap - startIndex)) / (endIndex - startIndex));
+    const stepMs = (endMs - startMs) / Math.abs(endIndex - startIndex);
     for (const span of direction > 0 ? spans : spans.reverse()) {
       for (let count = 0; count < span.toIndex - span.fromIndex; count++) {
         const from = direction > 0 ? span.fromIndex + count : span.toIndex - count;
-        const to = from + direction;
-        this.addStep({ startIndex: from, startMs: passedMs(from), endIndex: to, endMs: passedMs(to), bridged });
+        const fromMs = startMs + stepMs * Math.abs(from + lap - startIndex);
+        this.addStep({
+          startIndex: from,
+          startMs: Math.round(fromMs),
+          endIndex: from + direction,
+          endMs: Math.round(fromMs + stepMs),
+          bridged,
+        });
       }
     }
   }

@@ -35,6 +35,10 @@ export function ownKmhOf({ distanceM, movingMs }: TotalsState): number | null {
   return movingMs < OWN_SPEED_AFTER_MS ? null : (distanceM / movingMs) * 1000 * KMH_PER_MPS;
 }
 
+function rounded(degrees: number): number {
+  return Math.round(degrees * DEGREE_PARTS) / DEGREE_PARTS + 0;
+}
+
 function isBridged(holes: readonly Hole[], timeMs: number): boolean {
   for (let index = holes.length - 1; index >= 0 && holes[index].toMs >= timeMs; index--) {
     if (holes[index].fromMs <= timeMs && holes[index].outcome === "bridged") return true;
@@ -47,8 +51,7 @@ export function totalsStage(state: TotalsState, { lists }: Log): Stage {
   const { path, timeline, holes } = lists;
 
   function draw({ lat, lon, timeMs }: Sample, from: Sample | null): void {
-    const round = (degrees: number): number => Math.round(degrees * DEGREE_PARTS) / DEGREE_PARTS + 0;
-    const point = { lat: round(lat), lon: round(lon), timeMs, startsLine: !from };
+    const point = { lat: rounded(lat), lon: rounded(lon), timeMs, startsLine: !from };
     path.push(from && isBridged(holes, (from.timeMs + timeMs) / 2) ? { ...point, bridged: true } : point);
   }
 

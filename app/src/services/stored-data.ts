@@ -23,7 +23,7 @@ export function currentUserId(): string {
   return getDefaultStore().get(currentUserIdAtom);
 }
 
-/** `work` shares the transaction. The user before keeps their data, and a recording of theirs goes on unseen. */
+/** `work` shares the transaction. The user before keeps their data, and the recorder pauses their recording. */
 export async function setCurrentUser(userId: string, work?: (db: Db) => Promise<void>): Promise<void> {
   await write(async (db) => {
     await work?.(db);

@@ -45,8 +45,23 @@ test("a second user neither sees nor uploads the first one's sessions, which syn
   expect(await expectInStep(server, anna)).toMatchObject({ sessions: [{}], medals: [{ id: "velence-1" }] });
 });
 
+test("signing out pauses the recording and turns location off, so nobody else's way goes into it", async () => {
+  const email = await app.signInAs();
+  await app.ride({ lengthM: 500 });
+  await app.signOut();
+  await app.quiet();
+  expect([app.currentUserId(), phone.gpsRunning, phone.keychain.size]).toEqual(["local", false, 0]);
+
+  await app.signInAs();
+  await cycleOn(500);
+  await app.signInAs(email);
+  await app.finish();
+  await app.quiet();
+  const { sessions } = await expectInStep(server, email);
+  expect(sessions[0].measurement.distanceM / 1000).toBeCloseTo(0.5, 1);
+});
+
 test.each([
-  ["signing out", () => app.signOut()],
   ["a refused refresh", () => visitor.call("signOut", { body: heldRefreshToken() }).then(() => app.sync())],
   ["a keychain that a backup did not bring", () => (phone.keychain.clear(), app.sync())],
 ])("%s stops no recording and loses none of it", async (_, lapse) => {

@@ -1,4 +1,4 @@
-import { MAX_POINTS_PER_SESSION } from "@lake-trail/core/contracts";
+import { needsNewSession } from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import { AppState } from "react-native";
@@ -17,8 +17,6 @@ const SAVE_DELAYS_MS = [0, 100, 500];
 const LATER_SAVE_MS = 5000;
 /** Bounds a transaction when many fixes have been waiting. */
 const FIXES_PER_WRITE = 1000;
-/** A session with this many fixes is full. It leaves room under the server's limit for batches that arrive late. */
-const FULL_SESSION_FIXES = MAX_POINTS_PER_SESSION - 1000;
 
 /** A command that was turned down, and changed nothing. Any other error is a failed read or write. */
 export class RecordingError extends Error {
@@ -143,9 +141,7 @@ export class Recorder {
     if (obstacle) throw new RecordingError(obstacle);
     this.sources.add(source);
     await source.start().catch((cause) => Promise.reject(new RecordingError("startFailed", { cause })));
-    // If the phone has changed hands, its new holder's way must not go into another user's session.
-    const other = await this.store.recordingSession();
-    if (other) await this.store.pause(other, other.lastAliveMs, "interrupted");
+    await this.pauseIfLeftBehind();
     await save(atMs);
     await this.store.markStarted(source);
   }
@@ -160,6 +156,12 @@ export class Recorder {
     own.drainingSinceMs = own.now();
     if (own.source.drainMs > 0) setTimeout(() => this.attempt("recorder.drain"), own.source.drainMs);
     return true;
+  }
+
+  /** If the phone has changed hands, its new holder's way must not go into another user's session. */
+  private async pauseIfLeftBehind(): Promise<void> {
+    const session = await this.store.recordingLeftBehind();
+    if (session) await this.store.pause(session, session.lastAliveMs);
   }
 
   private async autoPause(session: OpenSession, { cause, atMs }: AutoPause): Promise<void> {
@@ -199,6 +201,7 @@ export class Recorder {
   }
 
   private async saveBatch(batch: ReportedFix[]): Promise<void> {
+    await this.pauseIfLeftBehind();
     let session = await this.store.receivingSession();
     if (!session) return;
     await this.store.correctClock(session);
@@ -207,7 +210,7 @@ export class Recorder {
     const fixes = hole ? all.filter((fix) => fix.timeMs <= hole.fromMs) : all;
     for (let from = 0; from < fixes.length; from += FIXES_PER_WRITE) {
       const part = fixes.slice(from, from + FIXES_PER_WRITE);
-      if (session.isRecording && session.row.pointCount + part.length > FULL_SESSION_FIXES) {
+      if (session.isRecording && needsNewSession(session.row, part)) {
         session = await this.store.continueInNewSession(session);
         this.unannounced.push("finish");
       }
@@ -271,6 +274,7 @@ export class Recorder {
 
   /** Brings the sources, the alerts and the screens in line with the state, whatever the turn did. */
   private async endTurn(show: boolean): Promise<void> {
+    await this.pauseIfLeftBehind().catch((error) => reportError("recorder.pauseIfLeftBehind", error));
     const sessions = await this.store.openSessions();
     for (const source of this.sources) {
       // A task that is left registered drains the battery, and iOS relaunches the app for it.

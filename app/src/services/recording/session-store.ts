@@ -34,6 +34,7 @@ import { OpenSession } from "./open-session";
 export class SessionStore {
   private sessions: OpenSession[] = [];
   private userId = "";
+  private signInLapsed = false;
   private stale = true;
 
   constructor(
@@ -59,6 +60,12 @@ export class SessionStore {
 
   async recordingSession(): Promise<OpenSession | undefined> {
     return (await this.openSessions()).find((session) => session.isRecording);
+  }
+
+  /** A recording whose user has signed out, or made way for another. After a lapsed sign-in nobody has left. */
+  async recordingLeftBehind(): Promise<OpenSession | undefined> {
+    const session = await this.recordingSession();
+    return session?.row.userId === this.userId || this.signInLapsed ? undefined : session;
   }
 
   /** The session that is recording, or else the last that was, since its late batches still count. */
@@ -201,6 +208,7 @@ export class SessionStore {
 
   private async readSessions(db: Db): Promise<OpenSession[]> {
     this.userId = (await getSetting(db, "currentUserId")) ?? LOCAL_USER_ID;
+    this.signInLapsed = this.userId === LOCAL_USER_ID && Boolean(await getSetting(db, "lapsedEmail"));
     this.fixClock.set((await getSetting(db, "fixClockAheadMs")) ?? 0);
     const found: OpenSession[] = [];
     for (const row of await listOpenSessions(db)) {

@@ -1,7 +1,7 @@
 import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
-import type { Progress } from "@lake-trail/core/progress";
+import type { Progress, RoutePosition } from "@lake-trail/core/progress";
 import type { HoleOutcome, LiveReading, Mode, PathPoint } from "@lake-trail/core/tracking";
 import { type Atom, atom } from "jotai";
 import { currentUserIdAtom } from "./app";
@@ -50,6 +50,8 @@ export interface RecordingView {
   covered: readonly RouteSpan[];
   /** Reached and not yet held. They become final at Finish. */
   medals: readonly Medal[];
+  /** On the lake's newest route. It moves in steps of some 40 m, and is null until the first fix. */
+  routePosition: RoutePosition | null;
   pathPieces: Lines;
   /** May be empty. */
   pathTail: readonly LatLon[];
@@ -71,5 +73,6 @@ export const livePositionAtom = atom((get) => get(liveReadingAtom)?.position ?? 
 export const liveProgressAtom = partAtom("progress");
 export const liveCoveredAtom = partAtom("covered");
 export const liveMedalsAtom = partAtom("medals");
+export const routePositionAtom = partAtom("routePosition");
 export const pathPiecesAtom = partAtom("pathPieces");
 export const pathTailAtom = partAtom("pathTail");

@@ -13,6 +13,7 @@ import {
   pathPiecesAtom,
   pathTailAtom,
   type RecordingView,
+  routePositionAtom,
 } from "@/atoms/recording";
 import { recorder } from "@/services/recording";
 import { type EndOptions, endOptionsOf } from "@/services/recording/end-options";
@@ -28,6 +29,7 @@ export const useLivePosition = (): LatLon | null => useAtomValue(livePositionAto
 export const useLiveProgress = (): Part<"progress"> => useAtomValue(liveProgressAtom);
 export const useLiveCovered = (): Part<"covered"> => useAtomValue(liveCoveredAtom);
 export const useLiveMedals = (): Part<"medals"> => useAtomValue(liveMedalsAtom);
+export const useRoutePosition = (): Part<"routePosition"> => useAtomValue(routePositionAtom);
 export const usePathPieces = (): Part<"pathPieces"> => useAtomValue(pathPiecesAtom);
 export const usePathTail = (): Part<"pathTail"> => useAtomValue(pathTailAtom);
 

@@ -1,5 +1,6 @@
 import { type LatLon, metresBetween } from "@lake-trail/core/geo";
-import { mergeSpans, type RouteSpan, stepsIn } from "@lake-trail/core/lakes";
+import { mergeSpans, routeOf, type RouteSpan, stepsIn } from "@lake-trail/core/lakes";
+import { routePositionOf } from "@lake-trail/core/progress";
 import type { LiveReading } from "@lake-trail/core/tracking";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
@@ -84,6 +85,9 @@ function viewOf(
     progress: replaceEqualDeep(last?.progress, progress),
     covered: redrawLater ? last.covered : replaceEqualDeep(last?.covered, covered),
     medals: replaceEqualDeep(last?.medals, medals),
+    routePosition:
+      reading.position &&
+      routePositionOf(routeOf(session.before.lake), reading.position, track.tracker.log.path, last?.routePosition),
     pathPieces: track.path.pieces,
     pathTail: replaceEqualDeep(last?.pathTail, tailOf(track, reading)),
   };

@@ -1,6 +1,7 @@
 // Runs the app without screens on the fake phone, through launches and kills, on jest's fake clock.
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
+import { pendingCommands } from "./api/real-server";
 import { deliver } from "./fakes/gps";
 import { killApp, phone, resetPhone } from "./fakes/phone";
 
@@ -17,8 +18,13 @@ export function newPhone(os: "ios" | "android" = "android") {
   phone.os = os;
 }
 
-/** Lets everything run that does not wait for a timer. */
-export const idle = () => new Promise((resolve) => setImmediate(resolve));
+/** Lets everything run that does not wait for a timer, calls to the real server included. */
+export async function idle() {
+  do {
+    await Promise.allSettled(pendingCommands);
+    await new Promise((resolve) => setImmediate(resolve));
+  } while (pendingCommands.size > 0);
+}
 
 /** Awaits work that may wait for timers, moving the clock only as far as it needs. */
 export async function finished<T>(work: Promise<T>): Promise<T> {

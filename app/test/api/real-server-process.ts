@@ -1,13 +1,23 @@
 // The real server in a process of its own, with the clock and the mailbox of the test that forked it.
+import { sql } from "drizzle-orm";
 import { readFileSync } from "node:fs";
 import { startServer } from "../../../backend/src/cli/server";
 import { readConfig } from "../../../backend/src/config";
 import { storeRoute } from "../../../backend/src/services/imports";
 import { createTestDatabase } from "../../../backend/test/database";
 
+/** Runs `statement` on every table, whose name stands in it as `%1$I`. */
+const forEachTable = (statement: string) =>
+  sql.raw(`do $$ declare each_table text; begin
+    for each_table in select tablename from pg_tables where schemaname = 'public' loop
+      execute format('${statement}', each_table);
+    end loop;
+  end $$`);
+
 async function serve() {
   let nowMs = 0;
   let visitors = 0;
+  let backups = 0;
   const codes = new Map<string, string>();
   const dumpFile = process.argv[2];
   const database = await createTestDatabase(dumpFile && readFileSync(dumpFile, "utf8"));
@@ -17,6 +27,7 @@ async function serve() {
     mailer: async ({ to, code }) => void codes.set(to, code),
   });
 
+  const { db, routes } = server.context;
   const commands = {
     async answer({ url, method, headers, body: text, gzipBase64 }) {
       const body = gzipBase64 ? Buffer.from(gzipBase64, "base64") : text;
@@ -27,12 +38,30 @@ async function serve() {
     },
     setProduction: (production) => void (server.context.production = production),
     codeSentTo: (email) => codes.get(email),
-    publishRoute: async ({ id, waypoints, credits }) =>
-      void (await storeRoute(server.context.db, id, waypoints, credits.route)),
+    publishRoute: async ({ id, waypoints, credits }) => void (await storeRoute(db, id, waypoints, credits.route)),
+    async backUp() {
+      const backup = `backup_${++backups}`;
+      await db.execute(sql.raw(`create schema ${backup}`));
+      await db.execute(forEachTable(`create table ${backup}.%1$I as table %1$I`));
+      return backup;
+    },
+    async restore(backup) {
+      await db.transaction(async (transaction) => {
+        // This turns off triggers and foreign keys, so the tables can come in any order.
+        await transaction.execute(sql`set local session_replication_role = replica`);
+        await transaction.execute(forEachTable("delete from %1$I"));
+        await transaction.execute(forEachTable(`insert into %1$I overriding system value table ${backup}.%1$I`));
+      });
+      routes.clear();
+    },
   };
   process.on("message", async ({ id, command, argument, atMs }: any) => {
     nowMs = atMs;
-    process.send!({ id, result: await commands[command](argument) });
+    try {
+      process.send!({ id, result: await commands[command](argument) });
+    } catch (error) {
+      process.send!({ id, error: String(error) });
+    }
   });
   process.on("disconnect", () => server.stop().then(database.remove));
   process.send!("ready");

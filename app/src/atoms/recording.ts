@@ -2,7 +2,7 @@ import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Progress, RoutePosition } from "@lake-trail/core/progress";
-import type { HoleOutcome, LiveReading, Mode, PathPoint } from "@lake-trail/core/tracking";
+import type { HoleOutcome, LinePoint, LiveReading, Mode } from "@lake-trail/core/tracking";
 import { type Atom, atom } from "jotai";
 import { currentUserIdAtom } from "./app";
 
@@ -32,9 +32,6 @@ export interface OpenRecording {
   /** Fixes are waiting in memory because a write failed. It is being retried. */
   saveFailed: boolean;
 }
-
-/** A point of a path on the map. `bridged` says that the line to it crosses a hole. */
-export type LinePoint = LatLon & Pick<PathPoint, "bridged">;
 
 /** Lines to draw, each of two points or more. */
 export type Lines = readonly (readonly LinePoint[])[];

@@ -1,6 +1,5 @@
-import type { Measurement, Totals } from "@lake-trail/core/tracking";
+import type { LinePoint, Measurement, Totals } from "@lake-trail/core/tracking";
 import { and, eq, lte, type SQL, sum } from "drizzle-orm";
-import type { LinePoint } from "@/atoms/recording";
 import type { Db } from "./database";
 import { measurements, paths, sessions } from "./schema";
 import { updateSession } from "./sessions";

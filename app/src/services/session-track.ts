@@ -1,7 +1,14 @@
 import { writeGpx } from "@lake-trail/core/files";
 import { routeOf } from "@lake-trail/core/lakes";
-import { createTracker, type Fix, type PathPoint, type TrackerOptions, trustedFixes } from "@lake-trail/core/tracking";
-import type { LinePoint } from "@/atoms/recording";
+import {
+  createTracker,
+  type Fix,
+  type LinePoint,
+  type PathPoint,
+  storedLines,
+  type TrackerOptions,
+  trustedFixes,
+} from "@lake-trail/core/tracking";
 import { type Db, read, write } from "@/data/database";
 import { countFixes, listFixes } from "@/data/fixes";
 import { getLakeVersion } from "@/data/lakes";
@@ -9,7 +16,6 @@ import { getMeasurement, getPath, putPath } from "@/data/measurements";
 import { listPauses } from "@/data/pauses";
 import { getSession, type SessionOnLake } from "@/data/sessions";
 import { sleep } from "@/utils/async";
-import { storedLines } from "./recording/drawn-path";
 import { currentUserId } from "./stored-data";
 
 /** Measuring a long day in one go would hold the screen for a second, so it gets a turn after this many fixes. */

@@ -1,6 +1,8 @@
+export * from "./drawn-path";
 export { KMH_PER_MPS, TRACKER_VERSION } from "./limits";
 export * from "./model";
 export * from "./pauses";
+export * from "./splits";
 export { isUsable } from "./stages/outlier-filter";
 export { firstSteps } from "./stages/covered-stretches";
 export * from "./suggest-end";

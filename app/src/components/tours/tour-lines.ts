@@ -1,9 +1,9 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import { type Lake, mergeSpans, routeOf, type RouteSpan, subtractSpans } from "@lake-trail/core/lakes";
 import { missingStretches, spanLines } from "@lake-trail/core/progress";
+import { isBridged } from "@lake-trail/core/tracking";
 import { useMemo } from "react";
 import type { Lines } from "@/atoms/recording";
-import { isBridged } from "@/services/recording/drawn-path";
 import type { LineKind, MapLine } from "../map/model";
 
 /** Those that cross a hole are dashed. */

@@ -1,7 +1,7 @@
 import type { ErrorBody } from "@lake-trail/core/contracts";
-import type { Measurement, TrackerCheckpoint } from "@lake-trail/core/tracking";
+import type { LinePoint, Measurement, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import type { LinePoint, RecordingNotice } from "@/atoms/recording";
+import type { RecordingNotice } from "@/atoms/recording";
 import { tours } from "./tours";
 
 export const sessions = sqliteTable(

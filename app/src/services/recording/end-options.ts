@@ -4,6 +4,7 @@ import type { Progress } from "@lake-trail/core/progress";
 import {
   countUntil,
   type CoveredStretch,
+  drawnLines,
   type EndSuggestion,
   firstSteps,
   type Fix,
@@ -14,7 +15,6 @@ import {
   totalsAt,
 } from "@lake-trail/core/tracking";
 import type { Lines } from "@/atoms/recording";
-import { drawnLines } from "./drawn-path";
 import { cutTimeOf } from "./live-track";
 import type { OpenSession } from "./open-session";
 

@@ -2,6 +2,7 @@ import { routeOf } from "@lake-trail/core/lakes";
 import {
   createTracker,
   type Fix,
+  GrowingPath,
   type Pause,
   type Tracker,
   type TrackerCheckpoint,
@@ -14,7 +15,6 @@ import { listFixes } from "@/data/fixes";
 import { getLake, getLakeVersion } from "@/data/lakes";
 import type { SessionOnLake } from "@/data/sessions";
 import { reportError } from "../log";
-import { GrowingPath } from "./drawn-path";
 
 /** A checkpoint is the tracker's saved state. This is the most that a relaunch or a late fix has to replay. */
 const CHECKPOINT_INTERVAL_MS = 3 * 60_000;

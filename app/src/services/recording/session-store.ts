@@ -1,6 +1,6 @@
 import type { Lake, LakeId } from "@lake-trail/core/lakes";
 import { progressOf } from "@lake-trail/core/progress";
-import { type Mode, segmentAt, type Tracker } from "@lake-trail/core/tracking";
+import { type Mode, segmentAt, storedLines, type Tracker } from "@lake-trail/core/tracking";
 import uuid from "react-native-uuid";
 import { LOCAL_USER_ID } from "@/atoms/app";
 import type { PauseCause } from "@/atoms/recording";
@@ -26,7 +26,6 @@ import type { FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
 import { evaluateStoredTour, measuredTour } from "../tours/evaluate-tour";
 import { coverageOnly } from "../tours/open-tour";
-import { storedLines } from "./drawn-path";
 import { cutTimeOf } from "./live-track";
 import { OpenSession } from "./open-session";
 

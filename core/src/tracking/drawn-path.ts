@@ -1,6 +1,8 @@
-import { metresBetween, roundedPoint, simplifyLine } from "@lake-trail/core/geo";
-import type { PathPoint } from "@lake-trail/core/tracking";
-import type { LinePoint } from "@/atoms/recording";
+import { type LatLon, metresBetween, roundedPoint, simplifyLine } from "../geo";
+import type { PathPoint } from "./model";
+
+/** A point of a path on the map. `bridged` says that the line to it crosses a hole. */
+export type LinePoint = LatLon & Pick<PathPoint, "bridged">;
 
 /** A map rebuilds a whole line at each change, and long ones have crashed it. */
 const DRAWN_POINTS_LIMIT = 2000;

@@ -1,5 +1,6 @@
-import { offsetBy } from "@lake-trail/core/geo";
 import fc from "fast-check";
+import { expect, test } from "vitest";
+import { offsetBy } from "../../geo";
 import { drawnLines, GrowingPath, isBridged } from "../drawn-path";
 
 /** A zigzag, of which simplifying can spare no point without a loss. */

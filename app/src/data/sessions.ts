@@ -28,6 +28,18 @@ export async function getSessionByKey(db: Db, userId: string, key: number): Prom
   return (await selectSessions(db, and(eq(sessions.key, key), eq(sessions.userId, userId))))[0] ?? null;
 }
 
+/** The mode of the user's newest session. */
+export async function getLastMode(db: Db, userId: string): Promise<Mode | null> {
+  const [newest] = await db
+    .select({ mode: tours.mode })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.startedAtMs))
+    .limit(1);
+  return newest?.mode ?? null;
+}
+
 const OPEN_HERE = and(inArray(sessions.state, ["recording", "paused"]), eq(sessions.restored, false));
 
 /** Those that this phone is recording or has paused: at most one for each user. */
@@ -109,11 +121,16 @@ export async function renameSession(db: Db, session: Session, id: string): Promi
   }
 }
 
+/** Has the server delete whatever it holds under this id, and take no more of it. */
+export async function addTombstone(db: Db, { id, userId }: Pick<Session, "id" | "userId">): Promise<void> {
+  await db.insert(discards).values({ sessionId: id, userId }).onConflictDoNothing();
+}
+
 /** Deletes it with all that it holds, and leaves a tombstone. */
 export async function discardSession(
   db: Db,
   { key, id, userId }: Pick<Session, "key" | "id" | "userId">,
 ): Promise<void> {
   await db.delete(sessions).where(eq(sessions.key, key));
-  await db.insert(discards).values({ sessionId: id, userId }).onConflictDoNothing();
+  await addTombstone(db, { id, userId });
 }

@@ -1,4 +1,4 @@
-import { budapestAsUtc, formatDuration } from "@lake-trail/core/calendar";
+import { budapestAsUtc, budapestDayNumber, formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from ".";
 
 export interface Formats {
@@ -18,6 +18,8 @@ export interface Formats {
   dayAndMonth(timeMs: number): string;
   numericDate(timeMs: number): string;
   time(timeMs: number): string;
+  /** The time, with its day unless that is the day of `seenFromMs`: "14:05", "16 Jun, 14:05". */
+  moment(timeMs: number, seenFromMs: number): string;
   dateTime(timeMs: number): string;
   /** With its year. */
   month(timeMs: number): string;
@@ -50,6 +52,8 @@ export const formatsFor = once((language: Language): Formats => {
     return (timeMs) =>
       (built ??= new Intl.DateTimeFormat(locale, { ...parts, timeZone: "UTC" })).format(budapestAsUtc(timeMs));
   };
+  const withTime = (day: string, timeMs: number): string =>
+    `${day}${language === "en" ? "," : ""} ${formats.time(timeMs)}`;
   const formats: Formats = {
     number: (value, decimals) => numbers(decimals).format(value),
     km: (kilometres, decimals = 2) => `${formats.number(kilometres, decimals)}${NO_BREAK_SPACE}km`,
@@ -65,7 +69,11 @@ export const formatsFor = once((language: Language): Formats => {
     dayAndMonth: dates({ month: "short", day: "numeric" }),
     numericDate: dates({ year: "2-digit", month: "2-digit", day: "2-digit" }),
     time: dates({ hour: "2-digit", minute: "2-digit" }),
-    dateTime: (timeMs) => `${formats.date(timeMs)}${language === "en" ? "," : ""} ${formats.time(timeMs)}`,
+    moment: (timeMs, seenFromMs) =>
+      budapestDayNumber(timeMs) === budapestDayNumber(seenFromMs)
+        ? formats.time(timeMs)
+        : withTime(formats.dayAndMonth(timeMs), timeMs),
+    dateTime: (timeMs) => withTime(formats.date(timeMs), timeMs),
     month: dates({ year: "numeric", month: "long" }),
     weekday: dates({ weekday: "short" }),
   };

@@ -70,6 +70,7 @@ export class OpenSession {
   update(row: SessionOnLake, pauses: Pause[], before: TourBefore): this {
     // A write can report failure and still have gone through, and then the tracker lacks its fixes.
     if (row.pointCount !== this.row.pointCount) this.loadedTrack = null;
+    if (row.mode !== this.row.mode) this.loadedTrack = null;
     return Object.assign(this, { row, pauses, before, lastProgress: undefined });
   }
 

@@ -57,7 +57,7 @@ function viewOf(
 ): RecordingView {
   const { key: sessionKey, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
   const state = session.isRecording ? "recording" : "paused";
-  const last = shown?.recording.sessionKey === sessionKey ? shown : null;
+  const last = shown?.recording.sessionKey === sessionKey && shown.recording.mode === mode ? shown : null;
 
   const fresh = readingOf(session, track);
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.

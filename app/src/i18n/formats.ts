@@ -11,6 +11,8 @@ export interface Formats {
   stated(value: number): string;
   statedKm(kilometres: number): string;
   speed(kmh: number): string;
+  /** As "5:42 min/km", or with a dash at a standstill. */
+  pace(kmh: number): string;
   /** As hh:mm:ss. */
   duration(seconds: number): string;
   date(timeMs: number): string;
@@ -64,6 +66,11 @@ export const formatsFor = once((language: Language): Formats => {
     stated: (value) => formats.number(value, String(value).split(".")[1]?.length ?? 0),
     statedKm: (kilometres) => `${formats.stated(kilometres)}${NO_BREAK_SPACE}km`,
     speed: (kmh) => `${formats.number(kmh, 1)}${NO_BREAK_SPACE}km/h`,
+    pace(kmh) {
+      const seconds = Math.round(3600 / kmh);
+      const figure = kmh > 0 ? `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}` : "–";
+      return `${figure}${NO_BREAK_SPACE}min/km`;
+    },
     duration: formatDuration,
     date: dates({ year: "numeric", month: "long", day: "numeric" }),
     dayAndMonth: dates({ month: "short", day: "numeric" }),

@@ -1,6 +1,6 @@
 import { type ChallengeId, challengesMet, type MedalId } from "@lake-trail/core/awards";
 import type { LakeId } from "@lake-trail/core/lakes";
-import { and, eq, lte } from "drizzle-orm";
+import { and, eq, isNull, lte, notInArray } from "drizzle-orm";
 import type { Db } from "./database";
 import { summedDistanceM } from "./measurements";
 import {
@@ -25,6 +25,18 @@ export async function addCertificate(db: Db, certificate: typeof certificates.$i
 
 export async function addCoupons(db: Db, earned: (typeof coupons.$inferInsert)[]): Promise<void> {
   if (earned.length > 0) await db.insert(coupons).values(earned).onConflictDoNothing();
+}
+
+export async function deleteMedalsOfSession(db: Db, sessionId: string, exceptIds: MedalId[]): Promise<void> {
+  await db
+    .delete(medalAwards)
+    .where(and(eq(medalAwards.sessionId, sessionId), notInArray(medalAwards.medalId, exceptIds)));
+}
+
+export async function deletePendingCouponsExcept(db: Db, userId: string, keptIds: ChallengeId[]): Promise<void> {
+  await db
+    .delete(coupons)
+    .where(and(eq(coupons.userId, userId), isNull(coupons.confirmed), notInArray(coupons.challengeId, keptIds)));
 }
 
 export function listMedalAwards(db: Db, userId: string): Promise<(typeof medalAwards.$inferSelect)[]> {

@@ -32,17 +32,20 @@ async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {
 
 /** Also moves into it whatever the phone holds under the ids that were merged into it. */
 export async function putServerTour(db: Db, userId: string, tour: SyncedTour): Promise<void> {
-  const { id, lakeId, mode, status, startedAtMs, completedAtMs, mergedIds } = tour;
+  const { id, lakeId, mode, status, startedAtMs, completedAtMs, coveredKm, mergedIds } = tour;
   const held = await db
     .select()
     .from(tours)
     .where(inArray(tours.id, [id, ...mergedIds]));
-  await db.insert(tours).values({ id, userId, lakeId, mode, status, startedAtMs, completedAtMs }).onConflictDoNothing();
+  await db
+    .insert(tours)
+    .values({ id, userId, lakeId, mode, status, startedAtMs, completedAtMs, coveredKm })
+    .onConflictDoNothing();
   if (held.length === 0) return;
   for (const copy of held) if (copy.id !== id) await mergeTour(db, copy.id, id);
 
   const outcome = await outcomeOf(db, userId, tour, held);
-  await updateTour(db, id, { startedAtMs, ...outcome });
+  await updateTour(db, id, { startedAtMs, coveredKm, ...outcome });
   if (outcome.status !== "completed") await deletePendingCertificate(db, id);
 }
 
@@ -56,11 +59,15 @@ export async function withdrawUnconfirmed(db: Db, { id, key, userId, tourId }: S
   await db.delete(medalAwards).where(eq(medalAwards.sessionId, id));
   await db.delete(coupons).where(and(eq(coupons.sessionId, id), isNull(coupons.confirmed)));
   await deletePendingCertificate(db, tourId);
+  await reopenTour(db, tourId);
+}
 
+/** For a completed tour that turns out to be short. Only one can be active, so if the next has begun it is abandoned. */
+export async function reopenTour(db: Db, tourId: string): Promise<void> {
   const tour = await getTour(db, tourId);
   if (tour?.status !== "completed") return;
   const isRival = and(eq(tours.lakeId, tour.lakeId), eq(tours.mode, tour.mode), eq(tours.status, "active"));
-  const hasSuccessor = (await db.$count(tours, and(eq(tours.userId, userId), isRival))) > 0;
+  const hasSuccessor = (await db.$count(tours, and(eq(tours.userId, tour.userId), isRival))) > 0;
   const status = hasSuccessor ? "abandoned" : "active";
   await updateTour(db, tourId, { status, completedAtMs: null, abandonPending: hasSuccessor });
 }

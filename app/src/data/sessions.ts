@@ -1,6 +1,6 @@
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
-import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { coupons, discards, medalAwards, type Session, sessions, tours } from "./schema";
 
@@ -74,6 +74,13 @@ export function listSessionTimes(db: Db, userId: string): Promise<{ fromMs: numb
     .from(sessions)
     .where(eq(sessions.userId, userId))
     .orderBy(sessions.startedAtMs);
+}
+
+/** The ids of a tour's sessions whose Finish the server has not taken, in the order of recording. */
+export async function listUnsyncedFinishes(db: Db, tourId: string): Promise<string[]> {
+  const isUnsynced = and(eq(sessions.tourId, tourId), eq(sessions.state, "finished"), ne(sessions.syncState, "synced"));
+  const rows = await db.select({ id: sessions.id }).from(sessions).where(isUnsynced).orderBy(sessions.key);
+  return rows.map((row) => row.id);
 }
 
 export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {

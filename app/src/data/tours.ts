@@ -1,6 +1,6 @@
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
-import { and, desc, eq, notExists } from "drizzle-orm";
+import { and, desc, eq, min, notExists } from "drizzle-orm";
 import type { Db } from "./database";
 import { sessions, type Tour, tours } from "./schema";
 
@@ -45,6 +45,15 @@ export async function insertTour(db: Db, tour: typeof tours.$inferInsert): Promi
 
 export async function updateTour(db: Db, id: string, changes: Partial<Tour>): Promise<void> {
   await db.update(tours).set(changes).where(eq(tours.id, id));
+}
+
+/** Dates a tour by the first session that it has left. */
+export async function redateTour(db: Db, id: string): Promise<void> {
+  const [{ startedAtMs }] = await db
+    .select({ startedAtMs: min(sessions.startedAtMs) })
+    .from(sessions)
+    .where(eq(sessions.tourId, id));
+  if (startedAtMs !== null) await updateTour(db, id, { startedAtMs });
 }
 
 export async function deleteTourIfEmpty(db: Db, id: string): Promise<void> {

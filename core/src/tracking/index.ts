@@ -6,5 +6,6 @@ export * from "./splits";
 export { isUsable } from "./stages/outlier-filter";
 export { firstSteps } from "./stages/covered-stretches";
 export * from "./suggest-end";
+export * from "./suggest-mode";
 export { countUntil, totalsAt } from "./timeline";
 export * from "./tracker";

@@ -97,6 +97,15 @@ export class Recorder {
     });
   }
 
+  /** Moves the open session to the tour of another mode, and measures it again. */
+  changeMode(mode: Mode): Promise<void> {
+    return this.command(async (own) => {
+      if (!own || own.row.mode === mode) return;
+      await this.store.changeMode(own, mode);
+      this.unannounced.push("discard");
+    });
+  }
+
   /** Pauses, waits for the last batches, and makes the session final. What follows `cutAtMs` is deleted. */
   async finish(sessionKey: number, cutAtMs?: number): Promise<void> {
     const drainMs = await this.command(async (own) => {

@@ -12,10 +12,12 @@ import { getLake } from "@/data/lakes";
 import { putMeasurement, putPath } from "@/data/measurements";
 import { beginPause, deletePausesAfter, endLastPause, listPauses } from "@/data/pauses";
 import {
+  addTombstone,
   discardSession,
   getSession,
   insertSession,
   listOpenSessions,
+  renameSession,
   reviseFixTotals,
   reviseSession,
   updateSession,
@@ -28,6 +30,9 @@ import { evaluateStoredTour, measuredTour } from "../tours/evaluate-tour";
 import { coverageOnly } from "../tours/open-tour";
 import { cutTimeOf } from "./live-track";
 import { OpenSession } from "./open-session";
+
+/** A shorter session would read 0.00 km. */
+export const SHORTEST_SESSION_M = 5;
 
 /** The recorder's side of the database: a copy of the open sessions, and one transaction for each change to them. */
 export class SessionStore {
@@ -110,7 +115,7 @@ export class SessionStore {
     return this.change((db) => storeResume(db, session, atMs));
   }
 
-  /** Finishes a paused session, where it was paused or at `cutAtMs` if that is earlier. */
+  /** Finishes a paused session, where it was paused or at `cutAtMs` if that is earlier. An empty one is discarded. */
   async finish(session: OpenSession, cutAtMs = Infinity): Promise<void> {
     const { row, pauses } = session;
     const pausedAtMs = pauses[pauses.length - 1].fromMs;
@@ -118,6 +123,7 @@ export class SessionStore {
     const untilMs = cutAtMs < pausedAtMs ? cutTimeOf(track.tracker.measure(), Math.floor(cutAtMs)) : pausedAtMs;
     const endedAtMs = Math.max(row.startedAtMs, untilMs);
     const result = await track.measureUntil(endedAtMs, pauses);
+    if (result.distanceM < SHORTEST_SESSION_M) return this.discard(session);
     await this.change(async (db) => {
       if (endedAtMs < pausedAtMs) {
         await deleteFixesAfter(db, row.key, endedAtMs);
@@ -132,6 +138,21 @@ export class SessionStore {
   discard({ row }: OpenSession): Promise<void> {
     return this.change(async (db) => {
       await discardSession(db, row);
+      await deleteTourIfEmpty(db, row.tourId);
+    });
+  }
+
+  /**
+   * The server ties an id to one tour for good, so that a late request cannot move a session back. The old id is
+   * therefore discarded, and the session is sent afresh under a new one.
+   */
+  changeMode({ row }: OpenSession, mode: Mode): Promise<void> {
+    return this.change(async (db) => {
+      const tourId = await activeTourId(db, row.userId, await getLake(db, row.lakeId), mode, row.startedAtMs);
+      await addTombstone(db, row);
+      await renameSession(db, row, uuid.v4());
+      await reviseSession(db, row.key, { tourId });
+      await deleteCheckpointsFrom(db, row.key, 0);
       await deleteTourIfEmpty(db, row.tourId);
     });
   }
@@ -216,7 +237,7 @@ export class SessionStore {
         ...coverageOnly(await measuredTour(db, { id: row.tourId, lakeId: row.lakeId })),
         medalIds: (await listMedalAwards(db, row.userId)).map((award) => award.medalId),
       };
-      const known = this.sessions.find((session) => session.row.id === row.id)?.update(row, pauses, before);
+      const known = this.sessions.find((session) => session.row.key === row.key)?.update(row, pauses, before);
       found.push(known ?? new OpenSession(row, pauses, before, this.deviceSource, this.fixClock, this.database));
     }
     return found;

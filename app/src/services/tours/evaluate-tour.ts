@@ -34,7 +34,9 @@ export async function measuredTour(db: Db, { id, lakeId }: Pick<Tour, "id" | "la
 function storeStanding(db: Db, tour: Tour, standing: TourStanding): Promise<void> {
   const { coveredKm, percent, neededKm, distanceM, movingSeconds, covered } = standing;
   const figures = { coveredKm, percent, neededKm, distanceM, movingSeconds, covered };
-  return updateTour(db, tour.id, tour.status === "completed" ? { ...figures, ...COMPLETED } : figures);
+  if (tour.status !== "completed") return updateTour(db, tour.id, figures);
+  // A completed tour keeps its kilometres when a session of it is deleted.
+  return updateTour(db, tour.id, { ...figures, ...COMPLETED, coveredKm: Math.max(coveredKm, tour.coveredKm) });
 }
 
 // Call these in the transaction that changed the sessions.

@@ -1,0 +1,52 @@
+import { challengesMet, medalsReached, tourStanding } from "@lake-trail/core/awards";
+import { deletePendingCouponsExcept, deleteMedalsOfSession, getCertificate } from "@/data/awards";
+import { type Db, write } from "@/data/database";
+import { summedDistanceM } from "@/data/measurements";
+import type { Session, Tour } from "@/data/schema";
+import { deletePendingCertificate } from "@/data/server-awards";
+import { reopenTour } from "@/data/server-tours";
+import { discardSession, getSessionByKey, listUnsyncedFinishes } from "@/data/sessions";
+import { deleteTourIfEmpty, getTour, listCompletedCircuits, redateTour, updateTour } from "@/data/tours";
+import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
+import { evaluateStoredTour, measuredTour, updateStanding } from "./evaluate-tour";
+
+/** Deletes a finished session, with its track, kilometres and coverage. Confirmed awards stay. It needs no network. */
+export async function deleteSession(sessionKey: number): Promise<void> {
+  await write(async (db) => {
+    const session = await getSessionByKey(db, currentUserId(), sessionKey);
+    const tour = session && (await getTour(db, session.tourId));
+    if (session?.state !== "finished" || !tour) return;
+    const unsyncedIds = await listUnsyncedFinishes(db, tour.id);
+    await discardSession(db, session);
+    await evaluateWithout(db, session, tour, unsyncedIds);
+    await deleteTourIfEmpty(db, tour.id);
+    await redateTour(db, tour.id);
+  });
+  syncTriggers.emit("discard");
+  await refreshStoredData();
+}
+
+/** The server will judge the tour's unsynced sessions without the deleted one, so what they earned is judged again. */
+async function evaluateWithout(db: Db, deleted: Session, tour: Tour, unsyncedIds: string[]): Promise<void> {
+  const { userId } = tour;
+  const standing = tourStanding(await measuredTour(db, tour));
+  const lastUnsyncedId = unsyncedIds.filter((id) => id !== deleted.id).at(-1);
+  const reachedIds = medalsReached(tour.lakeId, standing).map(({ id }) => id);
+  for (const id of unsyncedIds) await deleteMedalsOfSession(db, id, id === deleted.id ? [] : reachedIds);
+
+  if ((await getCertificate(db, userId, tour.id))?.serial === null) {
+    await deletePendingCertificate(db, tour.id);
+    // A lap that is still whole is completed again below, with new totals.
+    if (standing.completed && lastUnsyncedId) await updateTour(db, tour.id, { status: "active" });
+    else await reopenTour(db, tour.id);
+  }
+  await (lastUnsyncedId ? evaluateStoredTour(db, tour.id, lastUnsyncedId) : updateStanding(db, tour.id));
+
+  const completedLakeIds = (await listCompletedCircuits(db, userId)).map(({ lakeId }) => lakeId);
+  const met = challengesMet({ completedLakeIds, distanceM: await summedDistanceM(db, userId) });
+  await deletePendingCouponsExcept(
+    db,
+    userId,
+    met.map(({ id }) => id),
+  );
+}

@@ -1,27 +1,57 @@
-import type { LatLon } from "../geo";
-import type { LakeId } from "../lakes";
-import type { Mode } from "../tracking";
+import { inCountingOrder, totalsBeyond } from "../calendar";
+import { type LatLon, roundedPoint, simplifyLine } from "../geo";
+import { type Lake, type LakeId, routeOf, vertexAt } from "../lakes";
+import { spanLines, type StepTimes, townsPassed } from "../progress";
+import { type Mode, type Totals, totalsAt } from "../tracking";
+import { tourDays } from "./tour-days";
+import type { MeasuredTour } from "./tour-standing";
 
-/** A Budapest calendar day on which the tour covered new route. */
+/** A line may move by this share of the circuit's length: about a pixel on the saved image. */
+const TOLERANCE_SHARE = 1 / 5000;
+/** Up to this far after the last new stretch is the way to the finish. More is the way home, or a second lap. */
+const RIDING_ON_M = 1000;
+/** A tour has a direction if this much of its route was first covered in it. */
+const ONE_WAY_SHARE = 0.9;
+
+export const DIRECTIONS = ["clockwise", "anticlockwise", "both"] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+// The optional facts are missing from the certificates of release 0.1.0.
+
+/** A `TourDay` as it is frozen. */
 export interface CertificateDay {
   /** As 2027-06-30. */
   date: string;
+  /** Both are empty for a day off the route. */
   fromTown: string;
   toTown: string;
-  /** Route first covered on this day. */
+  distanceM?: number;
+  movingSeconds?: number;
+  /** Route first covered on this day, as a part of the official length. */
   coveredKm: number;
   /** Pieces of the route's line, simplified. Never the raw track, which may lead to someone's door. */
   lines: LatLon[][];
 }
 
-/** Frozen at issue. It carries its own geometry, so that a route update cannot change it. */
+/** How the tour went round. */
+export interface CertificateLap {
+  startedAtMs: number;
+  endedAtMs: number;
+  direction: Direction;
+  /** In the order in which they were first passed. */
+  towns: string[];
+  /** The part of the total distance that was bridged across holes. */
+  bridgedM: number;
+}
+
+/** Frozen at issue, but for the name. It carries its own geometry, so that a route update cannot change it. */
 export interface CertificateFacts {
   name: string;
   lakeId: LakeId;
   mode: Mode;
   routeLengthKm: number;
   completedAtMs: number;
-  /** Over all the tour's sessions, up to the last fix that added coverage. */
+  /** Both are the sum of the days. */
   distanceM: number;
   movingSeconds: number;
   /** The whole circuit, simplified; the last point joins the first. */
@@ -29,4 +59,108 @@ export interface CertificateFacts {
   /** Where on the route the tour began. */
   start: LatLon;
   days: CertificateDay[];
+  lap?: CertificateLap;
+}
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+function withoutRidingOn(timeline: Totals[], lastCoveredMs: number): Totals[] {
+  const then = totalsAt(timeline, lastCoveredMs);
+  if ((timeline.at(-1)?.distanceM ?? 0) - then.distanceM <= RIDING_ON_M) return timeline;
+  return [...timeline.filter(({ timeMs }) => timeMs < lastCoveredMs), then];
+}
+
+/** Each hole as its session's summary lists it, but for time that another phone had earned. */
+function bridgedMetres(measurements: MeasuredTour["measurements"]): number {
+  const bridges = inCountingOrder(measurements).flatMap(({ session: { timeline, holes = [] }, taken }) =>
+    holes
+      .filter(({ outcome, fromMs }) => outcome === "bridged" && fromMs < timeline[timeline.length - 1].timeMs)
+      .map(({ fromMs, toMs, distanceM }) => {
+        const start = { timeMs: fromMs, distanceM: 0, movingSeconds: 0 };
+        const end = { timeMs: toMs, distanceM, movingSeconds: (toMs - fromMs) / 1000 };
+        return totalsBeyond([start, end], taken).distanceM;
+      }),
+  );
+  return Math.round(sum(bridges));
+}
+
+function directionOf({ waypoints }: Lake, times: StepTimes): Direction {
+  let [forwards, backwards] = [0, 0];
+  for (let step = 1; step < times.length; step++) {
+    if (times[step] > times[step - 1]) forwards++;
+    if (times[step] < times[step - 1]) backwards++;
+  }
+  if (Math.max(forwards, backwards) < ONE_WAY_SHARE * (forwards + backwards)) return "both";
+  // The shoelace formula: a ring that runs clockwise on a map has a positive sum.
+  const area = sum(
+    waypoints.map((to, index) => {
+      const from = waypoints.at(index - 1)!;
+      return (to.lon - from.lon) * (to.lat + from.lat);
+    }),
+  );
+  return area * (forwards - backwards) > 0 ? "clockwise" : "anticlockwise";
+}
+
+/** What the certificate of a completed tour says of the way. `times` are on the route of `tour.lake`. */
+export function factsOfTour(
+  tour: MeasuredTour,
+  times: StepTimes,
+): Omit<CertificateFacts, "name" | "mode" | "completedAtMs"> {
+  const { lake } = tour;
+  const route = routeOf(lake);
+  const drawn = (line: LatLon[]): LatLon[] =>
+    simplifyLine(line, route.stepCount * route.stepM * TOLERANCE_SHARE).map(roundedPoint);
+  const firstCoveredMs = times.reduce((first, timeMs) => Math.min(first, timeMs));
+  const lastCoveredMs = times.filter(Number.isFinite).reduce((last, timeMs) => Math.max(last, timeMs));
+  const measurements = tour.measurements.map((session) => ({
+    ...session,
+    timeline: withoutRidingOn(session.timeline, lastCoveredMs),
+  }));
+  const days = tourDays({ ...tour, measurements });
+  return {
+    lakeId: lake.id,
+    routeLengthKm: lake.routeLengthKm,
+    distanceM: sum(days.map((day) => day.distanceM)),
+    movingSeconds: sum(days.map((day) => day.movingSeconds)),
+    outline: drawn(lake.waypoints),
+    start: roundedPoint(vertexAt(route, times.indexOf(firstCoveredMs))),
+    days: days.map(({ date, fromTown, toTown, distanceM, movingSeconds, coveredKm, covered }) => ({
+      date,
+      fromTown: fromTown ?? "",
+      toTown: toTown ?? "",
+      distanceM,
+      movingSeconds,
+      coveredKm,
+      lines: spanLines(lake, covered).map(drawn),
+    })),
+    lap: {
+      startedAtMs: days[0].startedAtMs,
+      endedAtMs: days[days.length - 1].endedAtMs,
+      direction: directionOf(lake, times),
+      towns: townsPassed(lake, times),
+      bridgedM: bridgedMetres(measurements),
+    },
+  };
+}
+
+/** Days that end at the town they began at, and cover less of the route than this, stayed near that town. */
+const NEAR_A_TOWN_SHARE = 0.15;
+
+/** What the picture and the public page print in a line of days. Each has its own words for the kinds. */
+export interface Journey {
+  kind: "oneWay" | "near" | "roundTrip" | "offRoute";
+  from: string;
+  to: string;
+  km: number;
+}
+
+/** For one day, or for consecutive ones that share a line. */
+export function journeyOf(days: readonly CertificateDay[], routeLengthKm: number): Journey {
+  const km = sum(days.map(({ distanceM, coveredKm }) => distanceM ?? coveredKm * 1000)) / 1000;
+  const onRoute = days.filter(({ fromTown }) => fromTown);
+  const [from, to] = [onRoute.at(0)?.fromTown ?? "", onRoute.at(-1)?.toTown ?? ""];
+  if (onRoute.length === 0) return { kind: "offRoute", from, to, km };
+  if (from !== to) return { kind: "oneWay", from, to, km };
+  const stayedNear = sum(days.map((day) => day.coveredKm)) < routeLengthKm * NEAR_A_TOWN_SHARE;
+  return { kind: stayedNear ? "near" : "roundTrip", from, to, km };
 }

@@ -1,18 +1,9 @@
-import { totalsCountedOnce } from "../calendar";
-import { type Lake, type Route, routeOf } from "../lakes";
-import { carryTimes, firstCoveredTimes, kilometresOf, progressOf, stepsToComplete, type StepTimes } from "../progress";
-import { type Mode, type Totals, totalsAt } from "../tracking";
-import type { CertificateFacts } from "./certificate-facts";
-import { certificateMap } from "./certificate-map";
+import { type Route, routeOf } from "../lakes";
+import { kilometresOf, progressOf, stepsToComplete } from "../progress";
+import type { Mode } from "../tracking";
+import { type CertificateFacts, factsOfTour } from "./certificate-facts";
 import { type Medal, medalsReached, reachesMedal } from "./medals";
-import {
-  type MeasuredTour,
-  spansOn,
-  type TourCoverage,
-  tourCoverage,
-  type TourStanding,
-  tourStanding,
-} from "./tour-standing";
+import { type MeasuredTour, spansOn, timesOn, tourCoverage, type TourStanding, tourStanding } from "./tour-standing";
 
 export interface TourToEvaluate extends MeasuredTour {
   mode: Mode;
@@ -31,24 +22,11 @@ export interface TourResult extends TourStanding {
   certificate: CertificateFacts | null;
 }
 
-function timesOn(lake: Lake, { byRoute }: TourCoverage): StepTimes {
-  const [first = new Float64Array(), ...others] = byRoute.map(({ measuredOn, stretches }) =>
-    carryTimes(firstCoveredTimes(routeOf(measuredOn), stretches), measuredOn, lake),
-  );
-  return others.reduce((earliest, times) => earliest.map((timeMs, step) => Math.min(timeMs, times[step])), first);
-}
-
 function stepsToReach(route: Route, medal: Medal): number {
   const completing = stepsToComplete(route);
   let steps = Math.min(completing, Math.ceil((medal.thresholdKm / route.lake.routeLengthKm) * route.stepCount));
   while (reachesMedal(medal, { coveredKm: kilometresOf(route, steps - 1), completed: false })) steps--;
   return steps;
-}
-
-function cutAt(timeline: Totals[], timeMs: number): Totals[] {
-  const before = timeline.filter((totals) => totals.timeMs < timeMs);
-  if (before.length === 0 || before.length === timeline.length) return before;
-  return [...before, { ...totalsAt(timeline, timeMs), timeMs }];
 }
 
 /**
@@ -77,15 +55,7 @@ export function evaluateTour(tour: TourToEvaluate): TourResult {
   if (!progress.completed) return { ...standing, medals, completedAtMs: null, certificate: null };
 
   const completedAtMs = inOrder[stepsToComplete(route) - 1];
-  const lastCoveredMs = inOrder[inOrder.length - 1];
-  const certificate: CertificateFacts = {
-    name: tour.name,
-    lakeId: lake.id,
-    mode: tour.mode,
-    routeLengthKm: lake.routeLengthKm,
-    completedAtMs,
-    ...totalsCountedOnce(tour.measurements.map(({ timeline }) => cutAt(timeline, lastCoveredMs))),
-    ...certificateMap(route, times),
-  };
+  const facts = factsOfTour({ lake, measurements: tour.measurements, earlierLakes: routes }, times);
+  const certificate = { name: tour.name, mode: tour.mode, completedAtMs, ...facts };
   return { ...standing, ...progress, coveredKm: standing.coveredKm, medals, completedAtMs, certificate };
 }

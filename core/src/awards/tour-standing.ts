@@ -1,13 +1,22 @@
 import { totalsCountedOnce } from "../calendar";
 import { type Lake, mergeSpans, routeOf, type RouteSpan } from "../lakes";
-import { carrySpans, countedBridges, MAX_BRIDGED_SHARE, type Progress, progressOf } from "../progress";
+import {
+  carrySpans,
+  carryTimes,
+  countedBridges,
+  firstCoveredTimes,
+  MAX_BRIDGED_SHARE,
+  type Progress,
+  progressOf,
+  type StepTimes,
+} from "../progress";
 import type { CoveredStretch, Measurement } from "../tracking";
 
 export interface MeasuredTour {
   /** In its newest version. */
   lake: Lake;
   /** Of the tour's sessions, in any order. */
-  measurements: readonly Pick<Measurement, "coverage" | "timeline" | "routeVersion">[];
+  measurements: readonly Pick<Measurement, "coverage" | "timeline" | "holes" | "routeVersion">[];
   /** The other versions of the lake that any of them was measured on. */
   earlierLakes?: readonly Lake[];
 }
@@ -49,6 +58,13 @@ export function tourCoverage({ lake, measurements, earlierLakes = [] }: Measured
 
 export function spansOn(lake: Lake, { byRoute }: TourCoverage): RouteSpan[] {
   return mergeSpans(byRoute.flatMap(({ measuredOn, stretches }) => carrySpans(stretches, measuredOn, lake)));
+}
+
+export function timesOn(lake: Lake, { byRoute }: TourCoverage): StepTimes {
+  const [first = new Float64Array(), ...others] = byRoute.map(({ measuredOn, stretches }) =>
+    carryTimes(firstCoveredTimes(routeOf(measuredOn), stretches), measuredOn, lake),
+  );
+  return others.reduce((earliest, times) => earliest.map((timeMs, step) => Math.min(timeMs, times[step])), first);
 }
 
 /** The part of `evaluateTour` that screens show. It is much quicker, since it dates nothing. */

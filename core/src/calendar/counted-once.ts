@@ -53,7 +53,7 @@ export function withMovingTime(taken: readonly TimeSpan[], timeline: Timeline): 
 }
 
 /** The moves of a timeline, each cut by the share of its time that is taken. */
-function movesBeyond(timeline: Timeline, taken: readonly TimeSpan[]): Move[] {
+export function movesBeyond(timeline: Timeline, taken: readonly TimeSpan[]): Move[] {
   let next = 0;
   return movesOf(timeline).map((move) => {
     let freeMs = 0;
@@ -97,18 +97,30 @@ export function byCountingOrder(a: Timeline, b: Timeline): number {
   return a[0].timeMs - b[0].timeMs || b[b.length - 1].distanceM - a[a.length - 1].distanceM;
 }
 
+/** Those of one user's sessions that moved, each with the time that the ones before it have `taken`. */
+export function inCountingOrder<Session extends { timeline: Timeline }>(
+  sessions: readonly Session[],
+): { session: Session; taken: TimeSpan[] }[] {
+  const inOrder = sessions
+    .filter(({ timeline }) => timeline.length > 0)
+    .sort((a, b) => byCountingOrder(a.timeline, b.timeline));
+  let takenSoFar: TimeSpan[] = [];
+  return inOrder.map((session, index) => {
+    const { timeline } = session;
+    const taken = takenSoFar.filter(({ toMs }) => toMs > timeline[0].timeMs);
+    const overlapsNext = inOrder[index + 1]?.timeline[0].timeMs < timeline[timeline.length - 1].timeMs;
+    takenSoFar = overlapsNext ? withMovingTime(taken, timeline) : taken;
+    return { session, taken };
+  });
+}
+
 /** The totals of several sessions of one user, in any order, with shared time counted once. */
 export function totalsCountedOnce(timelines: readonly Timeline[]): Amounts {
-  const inOrder = timelines.filter((timeline) => timeline.length > 0).sort(byCountingOrder);
   let [distanceM, movingSeconds] = [0, 0];
-  let taken: TimeSpan[] = [];
-  for (const [index, timeline] of inOrder.entries()) {
-    taken = taken.filter(({ toMs }) => toMs > timeline[0].timeMs);
-    const added = totalsBeyond(timeline, taken);
+  for (const { session, taken } of inCountingOrder(timelines.map((timeline) => ({ timeline })))) {
+    const added = totalsBeyond(session.timeline, taken);
     distanceM += added.distanceM;
     movingSeconds += added.movingSeconds;
-    const overlapsNext = inOrder[index + 1]?.[0].timeMs < timeline[timeline.length - 1].timeMs;
-    if (overlapsNext) taken = withMovingTime(taken, timeline);
   }
   return { distanceM, movingSeconds: Math.round(movingSeconds) };
 }

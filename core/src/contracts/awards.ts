@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type CertificateFacts, MEDAL_TIERS } from "../awards";
+import { type CertificateFacts, DIRECTIONS, MEDAL_TIERS } from "../awards";
 import { idSchema, lakeIdSchema, latLonSchema, modeSchema, timeMsSchema } from "./common";
 
 export const syncedMedalSchema = z.object({
@@ -25,10 +25,21 @@ const certificateFactsSchema = z.object({
       date: z.string(),
       fromTown: z.string(),
       toTown: z.string(),
+      distanceM: z.number().optional(),
+      movingSeconds: z.number().optional(),
       coveredKm: z.number(),
       lines: z.array(z.array(latLonSchema)),
     }),
   ),
+  lap: z
+    .object({
+      startedAtMs: z.number(),
+      endedAtMs: z.number(),
+      direction: z.enum(DIRECTIONS),
+      towns: z.array(z.string()),
+      bridgedM: z.number(),
+    })
+    .optional(),
 }) satisfies z.ZodType<CertificateFacts>;
 
 export const syncedCertificateSchema = z.object({

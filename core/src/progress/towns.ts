@@ -1,5 +1,9 @@
 import { type LatLon, metresBetween } from "../geo";
 import { type Lake, nearestVertex, type Route, routeOf, vertexAt } from "../lakes";
+import type { StepTimes } from "./first-covered";
+
+/** A town whose centre is further from the route than this is not on it. */
+const PASSED_WITHIN_M = 2500;
 
 interface TownOnRoute {
   name: string;
@@ -30,4 +34,12 @@ export function nearestTown(lake: Lake, point: LatLon): string {
     return Math.hypot(Math.min(steps, route.stepCount - steps) * route.stepM, offM);
   });
   return towns[distances.indexOf(Math.min(...distances))].name;
+}
+
+/** The towns on the covered route, in the order in which they were first passed. */
+export function townsPassed(lake: Lake, times: StepTimes): string[] {
+  return townsOn(routeOf(lake))
+    .filter(({ vertex, offM }) => offM <= PASSED_WITHIN_M && times[vertex] < Infinity)
+    .sort((a, b) => times[a.vertex] - times[b.vertex])
+    .map(({ name }) => name);
 }

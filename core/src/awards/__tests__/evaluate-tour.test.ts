@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { evaluateTour, medalsReached } from "..";
+import { evaluateTour, journeyOf, medalsReached, tourDays } from "..";
 import { budapestDate, MS_PER_DAY } from "../../calendar";
 import { metresBetween, offsetBy } from "../../geo";
 import { BUNDLED_LAKES, distanceToRoute, routeOf, vertexAt } from "../../lakes";
@@ -105,12 +105,15 @@ it("splits a night ride at Budapest's midnight", () => {
   expectNear(days[0].coveredKm, (9000 / LAP_M) * lake.routeLengthKm, 0.1);
 });
 
-it("gives forty days of scattered pieces a line each, and a repeat none", () => {
+it("gives forty days of scattered pieces a line each, and a repeat one that covers nothing", () => {
   const pieceM = LAP_M / 40;
   const pieces = Array.from({ length: 40 }, (_, day) =>
     ride(along(((day * 17) % 40) * pieceM - 30, pieceM + 60), MORNING_MS + 2 * day * MS_PER_DAY),
   );
   const { days } = evaluate([...pieces, ride(along(100, 400), MORNING_MS + MS_PER_DAY)]).certificate!;
+  const [repeat] = days.splice(1, 1);
+  expect(repeat).toMatchObject({ date: "2027-06-02", fromTown: "Pákozd", coveredKm: 0, lines: [] });
+  expectNear(repeat.distanceM, 400, 20);
   expect(days.map(({ date }) => date)).toEqual(pieces.map(({ timeline }) => budapestDate(timeline[0].timeMs)));
   for (const day of days) expectNear(day.coveredKm, 28.9 / 40, 0.1);
   expect(days.flatMap((day) => day.lines)).toHaveLength(40);
@@ -127,6 +130,60 @@ it("counts the way from the door but not the way home, and draws neither", () =>
   expectNear(movingSeconds, (LAP_M + accessM) / SPEED_MPS, 60);
   for (const point of [start, ...outline, ...days[0].lines.flat()])
     expect(distanceToRoute(route, point)).toBeLessThan(7);
+});
+
+it("takes a session whole, as its summary does, when it ends within a kilometre of the last new stretch", () => {
+  const lap = ride(along(SUKORO_M, LAP_M + 900));
+  const figures = { distanceM: Math.round(lap.distanceM / 10) * 10, movingSeconds: lap.movingSeconds };
+  expect(evaluate([lap]).certificate).toMatchObject({ ...figures, days: [figures] });
+  expectNear(evaluate([ride(along(SUKORO_M, LAP_M + 1100))]).certificate!.distanceM, lap.distanceM - 900, 50);
+});
+
+it("tells when a lap began and ended, which way it went and through which towns", () => {
+  const lapOf = (backwards) => evaluate([ride(along(SUKORO_M - 2000, LAP_M, backwards))]).certificate!.lap!;
+  // The route runs eastwards along the north shore.
+  const towns = ["Sukoró", "Velence", "Gárdony", "Agárd", "Pákozd"];
+  expect(lapOf(false)).toMatchObject({ direction: "clockwise", towns, bridgedM: 0 });
+  expect(lapOf(true)).toMatchObject({ direction: "anticlockwise", towns: towns.toReversed() });
+  expectNear(lapOf(true).startedAtMs, MORNING_MS, 5000);
+  expectNear(lapOf(true).endedAtMs, MORNING_MS + (LAP_M / SPEED_MPS) * 1000, 20_000);
+  const halves = [ride(along(0, LAP_M / 2)), ride(along(0, LAP_M / 2, true), MORNING_MS + MS_PER_DAY)];
+  expect(evaluate(halves).certificate!.lap!.direction).toBe("both");
+});
+
+it("says how much was bridged, unless another phone earned that time", () => {
+  const plan = { speedKmh: SPEED_MPS * 3.6, startMs: MORNING_MS, reception: RECEPTION.perfect, intervalSeconds: 2 };
+  const fixes = simulateFixes({ ...plan, path: along(0, LAP_M) });
+  const lap = measureFixes(fixes.toSpliced(1000, 300), { mode: "bike", route });
+  expectNear(evaluate([lap]).certificate!.lap!.bridgedM, 600 * SPEED_MPS, 50);
+  expect(evaluate([lap]).certificate!.lap!.bridgedM).toBe(lap.holes[0].distanceM);
+  expectNear(evaluate([lap, ride(along(0, LAP_M), MORNING_MS - 700)]).certificate!.lap!.bridgedM, 0, 20);
+});
+
+it("an unfinished tour has days too, also off the route", () => {
+  const door = offsetBy(along(SUKORO_M, 10)[0], 4000, 0);
+  const sessions = [ride([door, offsetBy(door, 1500, 0)]), ride(along(SUKORO_M, 9300), MORNING_MS + MS_PER_DAY)];
+  expect(tourDays({ lake, measurements: [] })).toEqual([]);
+  expect(tourDays({ lake, measurements: sessions })).toMatchObject([
+    {
+      date: "2027-06-01",
+      fromTown: null,
+      toTown: null,
+      distanceM: 1500,
+      movingSeconds: sessions[0].movingSeconds,
+      covered: [],
+    },
+    { date: "2027-06-02", fromTown: "Sukoró", toTown: "Gárdony", covered: evaluate(sessions).covered },
+  ]);
+});
+
+it("a day's line never leads from a town to itself", () => {
+  const kindOf = (fromTown, toTown, coveredKm) =>
+    journeyOf([{ date: "2027-06-01", fromTown, toTown, coveredKm, lines: [] }], 28.9).kind;
+  expect(kindOf("Agárd", "Pákozd", 9)).toBe("oneWay");
+  expect(kindOf("Pákozd", "Pákozd", 28)).toBe("roundTrip");
+  expect(kindOf("Pákozd", "Pákozd", 1)).toBe("near");
+  expect(kindOf("", "", 0)).toBe("offRoute");
 });
 
 it("counts a lap recorded on two phones once", () => {
@@ -213,6 +270,9 @@ describe("whatever the sessions", () => {
         expect(days.reduce((km, day) => km + day.coveredKm, 0)).toBeCloseTo(coveredKm, 9);
         expect(days.map(({ date }) => date)).toEqual([...new Set(days.map(({ date }) => date))].sort());
         expect(certificate!.distanceM).toBeLessThanOrEqual(distanceM + 1e-6);
+        for (const total of ["distanceM", "movingSeconds"]) {
+          expect(days.reduce((sum, day) => sum + day[total], 0)).toBe(certificate![total]);
+        }
         expect(JSON.parse(JSON.stringify(certificate))).toEqual(certificate);
       }),
       { ...runs, numRuns: 20 },

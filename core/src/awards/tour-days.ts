@@ -1,0 +1,127 @@
+import { budapestDayNumber, dateOfDayNumber, inCountingOrder, movesBeyond, MS_PER_HOUR } from "../calendar";
+import type { LatLon } from "../geo";
+import { routeOf, type RouteSpan, stepsIn, vertexAt } from "../lakes";
+import { kilometresOf, nearestTown, type StepTimes } from "../progress";
+import { type MeasuredTour, timesOn, type TourCoverage, tourCoverage } from "./tour-standing";
+
+/**
+ * Days are rounded to the 0.01 km that is shown, so that they add up as shown. Rounding to the millimetre comes first, or
+ * a sum's float error could put 1,235 m under the half that its summary rounds up.
+ */
+const asShown = (metres: number): number => Math.round(Math.round(metres * 1000) / 10_000) * 10;
+
+/** A Budapest calendar day on which a tour moved. */
+export interface TourDay {
+  /** As 2027-06-30. */
+  date: string;
+  /** The day's first and last movement. */
+  startedAtMs: number;
+  endedAtMs: number;
+  /** Measured, as on the sessions' summaries. Time that two phones share counts once. */
+  distanceM: number;
+  movingSeconds: number;
+  /** At the first and last new stretch, or else at the first and last repeated one. Null for a day off the route. */
+  fromTown: string | null;
+  toTown: string | null;
+  /** Route first covered on this day, merged and in order. */
+  covered: RouteSpan[];
+  /** `covered` as a part of the official length. */
+  coveredKm: number;
+}
+
+type Movement = Pick<TourDay, "startedAtMs" | "endedAtMs" | "distanceM" | "movingSeconds">;
+
+/** By Budapest day number. Days are split as the leaderboard splits them. */
+function movementByDay({ measurements }: MeasuredTour): Map<number, Movement> {
+  const days = new Map<number, Movement>();
+  for (const { session, taken } of inCountingOrder(measurements)) {
+    for (const { fromMs, toMs, distanceM, movingSeconds } of movesBeyond(session.timeline, taken)) {
+      const dayNumber = budapestDayNumber(toMs);
+      const day = days.get(dayNumber) ?? { startedAtMs: fromMs, endedAtMs: toMs, distanceM: 0, movingSeconds: 0 };
+      days.set(dayNumber, {
+        startedAtMs: Math.min(day.startedAtMs, fromMs),
+        endedAtMs: Math.max(day.endedAtMs, toMs),
+        distanceM: day.distanceM + distanceM,
+        movingSeconds: day.movingSeconds + movingSeconds,
+      });
+    }
+  }
+  return days;
+}
+
+interface NewRoute {
+  spans: RouteSpan[];
+  firstStep: number;
+  lastStep: number;
+}
+
+/** By Budapest day number. */
+function newRouteByDay(times: StepTimes): Map<number, NewRoute> {
+  const days = new Map<number, NewRoute>();
+  // Budapest's midnight is on a full hour, and finding the day for each of 20,000 steps would be slow.
+  const dayOfHour = new Map<number, number>();
+  times.forEach((timeMs, step) => {
+    if (timeMs === Infinity) return;
+    const hour = Math.floor(timeMs / MS_PER_HOUR);
+    const dayNumber = dayOfHour.get(hour) ?? budapestDayNumber(timeMs);
+    dayOfHour.set(hour, dayNumber);
+    const day = days.get(dayNumber) ?? { spans: [], firstStep: step, lastStep: step };
+    days.set(dayNumber, day);
+    const span = day.spans[day.spans.length - 1];
+    if (span?.toIndex === step) span.toIndex++;
+    else day.spans.push({ fromIndex: step, toIndex: step + 1 });
+    if (timeMs < times[day.firstStep]) day.firstStep = step;
+    if (timeMs > times[day.lastStep]) day.lastStep = step;
+  });
+  return days;
+}
+
+/** The ends of the stretches that sessions covered on a day, new to the tour or not, in order of time. */
+function placesPassed({ byRoute }: TourCoverage, dayNumber: number): LatLon[] {
+  return byRoute
+    .flatMap(({ measuredOn, stretches }) =>
+      stretches.flatMap(({ fromIndex, toIndex, fromMs, toMs }) => [
+        { ...vertexAt(routeOf(measuredOn), fromIndex), timeMs: fromMs },
+        { ...vertexAt(routeOf(measuredOn), toIndex), timeMs: toMs },
+      ]),
+    )
+    .filter(({ timeMs }) => budapestDayNumber(timeMs) === dayNumber)
+    .sort((a, b) => a.timeMs - b.timeMs || a.lon - b.lon);
+}
+
+/** The days of a tour, complete or not, in order. Each session counts whole. */
+export function tourDays(tour: MeasuredTour): TourDay[] {
+  const { lake } = tour;
+  const route = routeOf(lake);
+  const coverage = tourCoverage(tour);
+  const times = timesOn(lake, coverage);
+  const newRoute = newRouteByDay(times);
+  const movement = movementByDay(tour);
+  // Route can be covered without any distance, on a fast descent.
+  for (const [dayNumber, { firstStep, lastStep }] of newRoute) {
+    const none = { startedAtMs: times[firstStep], endedAtMs: times[lastStep], distanceM: 0, movingSeconds: 0 };
+    if (!movement.has(dayNumber)) movement.set(dayNumber, none);
+  }
+  const townAt = (place: LatLon | undefined): string | null => (place ? nearestTown(lake, place) : null);
+
+  return [...movement]
+    .sort(([a], [b]) => a - b)
+    .map(([dayNumber, moved]): TourDay => {
+      const added = newRoute.get(dayNumber);
+      const covered = added?.spans ?? [];
+      const places = added
+        ? [vertexAt(route, added.firstStep), vertexAt(route, added.lastStep)]
+        : placesPassed(coverage, dayNumber);
+      return {
+        ...moved,
+        date: dateOfDayNumber(dayNumber),
+        distanceM: asShown(moved.distanceM),
+        movingSeconds: Math.round(moved.movingSeconds),
+        fromTown: townAt(places.at(0)),
+        toTown: townAt(places.at(-1)),
+        covered,
+        coveredKm: kilometresOf(route, stepsIn(covered)),
+      };
+    })
+    .filter(({ distanceM, covered }) => distanceM > 0 || covered.length > 0);
+}

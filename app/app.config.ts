@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withDangerousMod } from "expo/config-plugins";
+import { withDangerousMod, withEntitlementsPlist } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = process.env.APP_ID || "app.laketrail.tracker";
@@ -68,6 +68,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       // Expo's template asks to draw over other apps.
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // expo-notifications brings this for push messages, and the app's notifications are all local.
+      "com.google.android.c2dm.permission.RECEIVE",
       // The app only adds pictures, and Play rejects needless access to the whole gallery.
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_MEDIA_VIDEO",
@@ -86,6 +88,7 @@ const config: ExpoConfig = {
         androidForegroundServiceIcon: "./assets/notification-icon.png",
       },
     ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
     ["expo-media-library", { granularPermissions: [] }],
     ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: BRAND_COLOR }],
@@ -112,4 +115,11 @@ function withAddressCheck(unchecked: ExpoConfig, platform: "android" | "ios"): E
   ]);
 }
 
-export default withAddressCheck(withAddressCheck(config, "android"), "ios");
+/** expo-notifications' plugin always adds the push entitlement. This runs after it, since mods run last to first. */
+const withoutPush = (pushing: ExpoConfig): ExpoConfig =>
+  withEntitlementsPlist(pushing, (project) => {
+    delete project.modResults["aps-environment"];
+    return project;
+  });
+
+export default withAddressCheck(withAddressCheck(withoutPush(config), "android"), "ios");

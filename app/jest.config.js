@@ -4,7 +4,11 @@ module.exports = {
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   testTimeout: 180_000,
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+  moduleNameMapper: {
+    "^expo-notifications/build/": "<rootDir>/test/fakes/expo-notifications",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+  },
   transformIgnorePatterns: [
     "node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uqr)",
   ],

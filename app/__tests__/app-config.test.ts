@@ -54,6 +54,13 @@ describe("with no settings", () => {
     expect(build.ios.entitlements).not.toHaveProperty(["com.apple.developer.default-data-protection"]);
   });
 
+  test("notifications are local: they have an icon, and nothing asks for push", () => {
+    expect(build.metaData["expo.modules.notifications.default_notification_icon"]).toMatch(/^@drawable/);
+    expect(build.ios.entitlements).not.toHaveProperty(["aps-environment"]);
+    expect(build.plist.UIBackgroundModes).not.toContain("remote-notification");
+    expect(build.removed).toContain("com.google.android.c2dm.permission.RECEIVE");
+  });
+
   test("every iOS prompt has our own words, in both languages", () => {
     const { en, hu } = build.config.locales;
     const prompts = Object.keys(build.plist).filter((key) =>

@@ -7,8 +7,11 @@ interface Settings {
   currentUserId: string;
   /** The address of a user who was signed out without asking for it, until the next sign-in; otherwise empty. */
   lapsedEmail: string;
-  disclosureSeen: boolean;
+  /** The version of the location disclosure that was last accepted. */
+  disclosureVersion: number;
   optionalPermissionsAsked: boolean;
+  notificationsAsked: boolean;
+  alertsOn: boolean;
   /** How far the time on this phone's fixes was last ahead of its own clock. */
   fixClockAheadMs: number;
 }

@@ -1,10 +1,4 @@
-import { nativeCalls, phone } from "./phone";
-
-/** Bound at each call, since a test can build a new recorder without loading this module again. */
-const native =
-  (work: (...args: any[]) => any) =>
-  (...args: any[]) =>
-    nativeCalls()(work)(...args);
+import { native, phone, setAppState } from "./phone";
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
 export const ActivityType = { Other: 1, AutomotiveNavigation: 2, Fitness: 3, OtherNavigation: 4, Airborne: 5 };
@@ -17,7 +11,11 @@ function foreground() {
   const { foreground: status, precise } = phone.permissions;
   return phone.os === "ios"
     ? { ...response(status), ios: { accuracy: precise ? "full" : "reduced" } }
-    : { ...response(status), android: { accuracy: status !== "granted" ? "none" : precise ? "fine" : "coarse" } };
+    : {
+        ...response(status),
+        canAskAgain: status !== "denied" || phone.androidAsksAgain,
+        android: { accuracy: status !== "granted" ? "none" : precise ? "fine" : "coarse" },
+      };
 }
 
 export const hasServicesEnabledAsync = native(() => phone.servicesOn);
@@ -25,18 +23,26 @@ export const getForegroundPermissionsAsync = native(foreground);
 export const getBackgroundPermissionsAsync = native(() => response(phone.permissions.always));
 
 export const requestForegroundPermissionsAsync = native(() => {
-  if (phone.permissions.foreground === "undetermined") {
+  if (phone.permissions.foreground !== "granted" && foreground().canAskAgain) {
     const answer = phone.answers.foreground;
     phone.prompts.push("foreground");
+    phone.androidAsksAgain = phone.permissions.foreground === "undetermined";
     phone.permissions.foreground = answer === "denied" ? "denied" : "granted";
     phone.permissions.precise = answer !== "approximate";
     phone.allowedOnce = answer === "once";
+    if (phone.os === "ios") {
+      // The answer comes while the dialog is still closing.
+      setAppState("inactive");
+      setImmediate(() => setAppState("active"));
+    }
   }
   return foreground();
 });
 
 export const requestBackgroundPermissionsAsync = native(() => {
   if (phone.allowedOnce || phone.permissions.foreground !== "granted") return response("denied");
+  // iOS does not notice its own dialog unless the app was active when it opened, and answers for the user.
+  if (phone.os === "ios" && phone.appState !== "active") return response("denied");
   if (phone.permissions.always !== "granted") {
     phone.prompts.push("always");
     phone.permissions.always = phone.answers.always;

@@ -10,10 +10,12 @@ function createPhone() {
     appStateListeners: new Set<(state: string) => void>(),
 
     servicesOn: true,
-    permissions: { foreground: "granted", precise: true, always: "granted" },
+    permissions: { foreground: "granted", precise: true, always: "granted", notifications: "granted" },
     /** What the user taps when asked. `foreground` may also be "once" or "approximate". */
-    answers: { foreground: "granted", always: "granted" },
+    answers: { foreground: "granted", always: "granted", notifications: "granted" },
     allowedOnce: false,
+    /** Android goes on asking after a first refusal, and after "Only this time" has lapsed. Both read as denied. */
+    androidAsksAgain: false,
     /** The system prompts shown so far. */
     prompts: [] as string[],
     lastPosition: null as any,
@@ -25,6 +27,15 @@ function createPhone() {
     gpsRunning: false,
 
     vibrations: [] as string[],
+
+    /** The OS's, so they outlive a kill. Read them with `shownNotifications`. */
+    notifications: {
+      scheduled: new Map<string, any>(),
+      shown: [] as any[],
+      channels: new Map<string, any>(),
+      lastTap: null as any,
+      tapListeners: new Set<(response: any) => void>(),
+    },
 
     online: true,
     networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
@@ -61,6 +72,7 @@ export function killApp() {
   phone.definedTasks.clear();
   phone.appStateListeners.clear();
   phone.networkListeners.clear();
+  phone.notifications.tapListeners.clear();
   phone.sqlite.opens = 0;
   try {
     phone.sqlite.file?.exec("ROLLBACK");
@@ -89,3 +101,9 @@ export function nativeCalls() {
       return phone.runtime === boundIn ? result : new Promise(() => {});
     };
 }
+
+/** The same, bound at each call, since a test can build a new recorder without loading the module again. */
+export const native =
+  (work: (...args: any[]) => any) =>
+  (...args: any[]) =>
+    nativeCalls()(work)(...args);

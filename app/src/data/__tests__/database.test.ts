@@ -45,7 +45,7 @@ test("a transaction that fails takes nothing of another with it", async () => {
   const results = await Promise.allSettled([
     app.write((db) => settings.putSetting(db, "currentUserId", "anna")),
     app.write(async (db) => {
-      await settings.putSetting(db, "disclosureSeen", true);
+      await settings.putSetting(db, "alertsOn", true);
       throw new Error("changed its mind");
     }),
     app.write((db) => settings.putSetting(db, "optionalPermissionsAsked", true)),

@@ -1,4 +1,5 @@
 import account from "./account.json";
+import alerts from "./alerts.json";
 import certificate from "./certificate.json";
 import common from "./common.json";
 import coupons from "./coupons.json";
@@ -15,6 +16,7 @@ import sessions from "./sessions.json";
 
 export const hu = {
   account,
+  alerts,
   certificate,
   common,
   coupons,

@@ -1,10 +1,11 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
-import { AppState } from "react-native";
+import { Platform } from "react-native";
 import { i18n } from "@/i18n";
 import { reportError } from "../log";
 import { type FixSource, toReportedFix } from "./fix-source";
+import { untilInFront } from "./in-front";
 import { findObstacle } from "./permissions";
 
 /** The OS remembers this name across updates of the app: never change it. */
@@ -13,25 +14,8 @@ const TASK_NAME = "lake-trail-recording";
 /** In the background, fixes wait this long in the library's memory, where a kill loses them. */
 const BATCH_INTERVAL_MS = 5000;
 
-/** A permission dialog resolves a moment before the app is in front again. */
+/** Start holds up the recorder's queue while it waits for the app to be in front. */
 const FRONT_TIMEOUT_MS = 5000;
-
-/** Android refuses to start the service from the background, and iOS would not keep it running. */
-function untilInFront(): Promise<void> {
-  if (AppState.currentState === "active") return Promise.resolve();
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      subscription.remove();
-      reject(new Error("Recording can only start while the app is on screen."));
-    }, FRONT_TIMEOUT_MS);
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state !== "active") return;
-      clearTimeout(timer);
-      subscription.remove();
-      resolve();
-    });
-  });
-}
 
 const isStarted = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
 
@@ -50,11 +34,12 @@ export const deviceSource: FixSource = {
   },
 
   async start() {
-    await untilInFront();
+    // Android refuses to start the service from the background, and iOS would not keep it running.
+    await untilInFront(FRONT_TIMEOUT_MS);
     await Location.startLocationUpdatesAsync(TASK_NAME, {
       accuracy: Location.Accuracy.Highest,
-      // Without this, Android sends a fix only every 25 m.
-      distanceInterval: 0,
+      // Without this, Android sends a fix only every 25 m. With it, iOS has a filter, and may suspend the app.
+      ...(Platform.OS === "android" && { distanceInterval: 0 }),
       timeInterval: 1000,
       deferredUpdatesInterval: BATCH_INTERVAL_MS,
       deferredUpdatesDistance: 0,

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { Fix } from "@lake-trail/core/tracking";
 import type { Clock } from "../clock";
 
@@ -42,11 +43,14 @@ const METRE_PARTS = 100;
 
 const rounded = (value: number, parts: number): number => Math.round(value * parts) / parts;
 
+/** GPS counts only 1,024 weeks, so an old receiver dates its fixes that far back. No true fix is older than the app. */
+const WEEK_ROLLOVER = { ms: 1024 * 7 * MS_PER_DAY, forDatesBeforeMs: Date.UTC(2020, 0) };
+
 /** iOS gives fractions of a millisecond, and a negative speed when it knows none. */
 export function toReportedFix({ timestamp, coords, mocked = false }: Position): ReportedFix {
   const { latitude, longitude, accuracy, speed } = coords;
   return {
-    timeMs: Math.round(timestamp),
+    timeMs: Math.round(timestamp) + (timestamp < WEEK_ROLLOVER.forDatesBeforeMs ? WEEK_ROLLOVER.ms : 0),
     lat: rounded(latitude, DEGREE_PARTS),
     lon: rounded(longitude, DEGREE_PARTS),
     accuracyM: accuracy !== null && Number.isFinite(accuracy) ? rounded(accuracy, METRE_PARTS) : null,

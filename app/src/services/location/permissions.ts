@@ -1,16 +1,17 @@
 import * as Location from "expo-location";
-import { PermissionsAndroid, Platform } from "react-native";
 import type { LocationObstacle } from "./fix-source";
+import { untilInFront } from "./in-front";
 
-const ANDROID_13 = 33;
+/** Android reads the same after a first refusal as after a lapsed "Only this time", so the app remembers a refusal. */
+let refused = false;
 
 /** Read afresh each time: "Allow once" lapses, and Settings can change anything. */
 export async function findObstacle(): Promise<LocationObstacle | null> {
   // First, because iOS reports a denied permission while location is switched off.
   if (!(await Location.hasServicesEnabledAsync())) return "servicesOff";
-  const { status, android, ios } = await Location.getForegroundPermissionsAsync();
+  const { status, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
   if (status === Location.PermissionStatus.UNDETERMINED) return "undecided";
-  if (status === Location.PermissionStatus.DENIED) return "denied";
+  if (status === Location.PermissionStatus.DENIED) return canAskAgain && !refused ? "undecided" : "denied";
   return android?.accuracy === "fine" || ios?.accuracy === "full" ? null : "approximate";
 }
 
@@ -19,16 +20,11 @@ export async function hasAlways(): Promise<boolean> {
 }
 
 export async function askForeground(): Promise<void> {
-  await Location.requestForegroundPermissionsAsync();
+  refused = !(await Location.requestForegroundPermissionsAsync()).granted;
 }
 
 export async function askAlways(): Promise<void> {
+  // iOS notices its dialog only when the app stops being active, and otherwise answers "denied" by itself.
+  await untilInFront();
   await Location.requestBackgroundPermissionsAsync();
-}
-
-/** Without it Android records all the same, but hides the notification that says so. */
-export async function askNotifications(): Promise<void> {
-  if (Platform.OS === "android" && Platform.Version >= ANDROID_13) {
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-  }
 }

@@ -19,7 +19,6 @@ export async function askForeground(): Promise<void> {
   );
 }
 
-// A browser has one location permission, and shows no notification of ours.
+// A browser has one location permission.
 export const hasAlways = async (): Promise<boolean> => true;
 export const askAlways = async (): Promise<void> => undefined;
-export const askNotifications = async (): Promise<void> => undefined;

@@ -1,15 +1,16 @@
 import { launchApp, newPhone } from "@test/app";
 import { phone } from "@test/fakes/phone";
 
-let access, notificationPrompt;
+let access;
 async function freshInstall(os, answers = {}) {
   newPhone(os);
-  Object.assign(phone.permissions, { foreground: "undetermined", always: "undetermined" });
+  Object.assign(phone.permissions, {
+    foreground: "undetermined",
+    always: "undetermined",
+    notifications: "undetermined",
+  });
   Object.assign(phone.answers, answers);
   await launchApp();
-  const { PermissionsAndroid, Platform } = require("react-native");
-  jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
-  notificationPrompt = jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("denied");
   access = require("../access");
 }
 
@@ -21,12 +22,11 @@ test("launching and reading show no prompt", async () => {
 });
 
 test("foreground comes first, then 'always' and notifications, and refusing those two blocks nothing", async () => {
-  await freshInstall("android", { always: "denied" });
+  await freshInstall("android", { always: "denied", notifications: "denied" });
   await access.requestLocationAccess();
 
   expect(await access.requestLocationAccess()).toEqual({ disclosureSeen: true, obstacle: null, always: false });
-  expect(phone.prompts).toEqual(["foreground", "always"]);
-  expect(notificationPrompt).toHaveBeenCalledTimes(1);
+  expect(phone.prompts).toEqual(["foreground", "always", "notifications"]);
 });
 
 test.each([
@@ -47,5 +47,22 @@ test("'Allow once' is enough, and 'always' gets its turn after a lasting grant",
   phone.permissions.foreground = "undetermined";
   phone.answers.foreground = "granted";
   expect(await access.requestLocationAccess()).toMatchObject({ obstacle: null, always: true });
-  expect(phone.prompts).toEqual(["foreground", "foreground", "always"]);
+  expect(phone.prompts).toEqual(["foreground", "notifications", "foreground", "always"]);
+});
+
+test("iOS is asked for 'always' only once its first dialog has closed", async () => {
+  await freshInstall("ios");
+
+  expect((await access.requestLocationAccess()).always).toBe(true);
+  expect(phone.prompts).toEqual(["foreground", "always", "notifications"]);
+});
+
+test("Android's lapsed 'Only this time' is asked for again, and a refusal for good is not", async () => {
+  await freshInstall("android");
+  phone.permissions.foreground = "denied";
+  expect((await access.readLocationAccess()).obstacle).toBe("denied");
+
+  phone.androidAsksAgain = true;
+  expect((await access.readLocationAccess()).obstacle).toBe("undecided");
+  expect((await access.requestLocationAccess()).obstacle).toBeNull();
 });

@@ -50,7 +50,6 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
         "lake-trail-recording",
         expect.objectContaining({
           accuracy: 5,
-          distanceInterval: 0,
           timeInterval: 1000,
           deferredUpdatesInterval: 5000,
           deferredUpdatesDistance: 0,
@@ -61,6 +60,8 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
         }),
       ],
     ]);
+    // Android needs the 0, and iOS has no filter only without the option.
+    expect(phone.registeredTasks.get("lake-trail-recording").distanceInterval).toBe(os === "android" ? 0 : undefined);
   });
 
   test("a location error or an empty event does not end the recording", async () => {

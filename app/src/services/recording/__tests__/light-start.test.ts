@@ -2,7 +2,7 @@ import { alongRoute, launchApp, newPhone, newRuntime, rows, travel } from "@test
 
 /** What the task may load of the app's own code. */
 const RECORDER =
-  /^(services\/(recording\/(?!view|end-options)|location\/|clock|log|files|tours\/(evaluate-tour|open-tour))|data\/|atoms\/app|i18n\/|utils\/)/;
+  /^(services\/(recording\/(?!view|end-options)|location\/|notifications\/|clock|log|files|tours\/(evaluate-tour|open-tour))|data\/|atoms\/app|i18n\/|utils\/)/;
 const UI_LIBRARIES = /^(@react-navigation|@tanstack|@expo\/vector-icons|expo-font|react-native-(?!uuid))/;
 
 const loadedUnder = (folder: string) =>

@@ -1,8 +1,8 @@
 import type { LinePoint, Measurement, Totals } from "@lake-trail/core/tracking";
-import { and, eq, lte, type SQL, sum } from "drizzle-orm";
+import { and, eq, gte, inArray, lte, ne, type SQL, sum } from "drizzle-orm";
 import type { Db } from "./database";
-import { measurements, paths, sessions } from "./schema";
-import { updateSession } from "./sessions";
+import { measurements, paths, sessions, tours } from "./schema";
+import { type SessionOnLake, updateSession } from "./sessions";
 
 const finishedOf = (userId: string): SQL | undefined =>
   and(eq(sessions.userId, userId), eq(sessions.state, "finished"));
@@ -37,6 +37,17 @@ export function listMeasurements(db: Db, tourId: string): Promise<Measurement[]>
 /** Of the user's finished sessions. */
 export async function listTimelines(db: Db, userId: string): Promise<Totals[][]> {
   return (await selectMeasurements(db, finishedOf(userId))).map((measurement) => measurement.timeline);
+}
+
+/** Of the user's other finished sessions on this lake and in this mode, but for those that the server refused. */
+export function listComparableMeasurements(db: Db, session: SessionOnLake, leastM: number): Promise<Measurement[]> {
+  const { key, userId, lakeId, mode } = session;
+  const alike = db
+    .select({ id: tours.id })
+    .from(tours)
+    .where(and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode)));
+  const counts = and(finishedOf(userId), ne(sessions.syncState, "refused"), gte(sessions.distanceM, leastM));
+  return selectMeasurements(db, and(counts, ne(sessions.key, key), inArray(sessions.tourId, alike)));
 }
 
 /** Counts overlapping sessions twice. */

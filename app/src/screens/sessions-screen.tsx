@@ -9,6 +9,9 @@ import { SessionRow } from "@/components/sessions/session-row";
 import type { ScreenProps } from "@/constants/routes";
 import { usePastSessions } from "@/hooks/tours/useSessions";
 
+/** The default of 21 draws some 60 rows, and so reads two more pages, before anyone has scrolled. */
+const SCREENS_DRAWN = 3;
+
 export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactElement {
   const { t } = useTranslation();
   const query = usePastSessions();
@@ -20,6 +23,7 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
       tabIndex={0}
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
+      windowSize={SCREENS_DRAWN}
       onEndReached={loadMore}
       renderItem={({ item }) => (
         <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionKey: item.key })} />

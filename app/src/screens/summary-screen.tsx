@@ -1,3 +1,4 @@
+import { movingKmh } from "@lake-trail/core/tracking";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,16 +11,20 @@ import { QueryView } from "@/components/common/query-view";
 import { TapGuard } from "@/components/common/tap-guard";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
+import { BestLapRow } from "@/components/sessions/best-lap";
 import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { SessionCard } from "@/components/sessions/session-card";
+import { SpeedChart } from "@/components/sessions/speed-chart";
+import { SplitTable } from "@/components/sessions/split-table";
 import { TrackDownload } from "@/components/sessions/track-download";
 import { WhatCounted } from "@/components/sessions/what-counted";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
 import { useLakes } from "@/hooks/map/useLakes";
-import { type SessionSummary, useSessionPath, useSessionSummary } from "@/hooks/tours/useSessions";
+import { useSessionPath, useSessionSummary } from "@/hooks/tours/useSessions";
+import type { SessionSummary } from "@/services/session-summary";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const { t } = useTranslation();
@@ -39,16 +44,18 @@ export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   );
 }
 
-function Summary({ session, tour, earned, gaps }: SessionSummary): ReactElement {
+function Summary(summary: SessionSummary): ReactElement {
+  const { session, tour, earned, gaps, splits, speedProfile, bestLap } = summary;
   const { t } = useTranslation();
   const lake = useLakes()[session.lakeId];
   const path = useSessionPath(session.id).data;
   const abandoned = tour.status === "abandoned";
   return (
     <>
-      <NewAwards lakeId={lake.id} earned={earned} />
-      <SessionCard lake={lake} session={session} path={path} />
+      <SessionCard lake={lake} summary={{ ...summary, path: path ?? summary.path }} />
       {path === null && <TrackDownload session={session} />}
+      {bestLap && <BestLapRow session={session} lap={bestLap} />}
+      <NewAwards lakeId={lake.id} earned={earned} />
       <WhatCounted gaps={gaps} />
       <Card>
         <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
@@ -56,6 +63,8 @@ function Summary({ session, tour, earned, gaps }: SessionSummary): ReactElement 
         {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
       </Card>
       {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}
+      <SpeedChart profile={speedProfile} averageKmh={movingKmh(session)} />
+      <SplitTable splits={splits} mode={session.mode} />
       <ExportButton session={session} />
     </>
   );

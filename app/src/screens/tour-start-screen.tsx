@@ -15,6 +15,7 @@ import { LocationQuestions } from "@/components/location/location-questions";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
+import { RouteExport } from "@/components/tours/route-export";
 import { TourOverview } from "@/components/tours/tour-overview";
 import type { ScreenProps } from "@/constants/routes";
 import { DemoCard } from "@/demo";
@@ -86,6 +87,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
                 onPress={() => navigation.navigate("Missing", { lakeId, mode })}
               />
             )}
+            <RouteExport lake={lake} />
             {tour && <PrintedNameNotice percent={tour.percent} />}
             {tour && !openHere && <AbandonTour tourId={tour.id} />}
           </>

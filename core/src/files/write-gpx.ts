@@ -1,3 +1,4 @@
+import type { Lake } from "../lakes";
 import type { Fix, Mode } from "../tracking";
 
 const EXTENSION_NAMESPACE = "urn:lake-trail-tracker:gpx:1";
@@ -26,6 +27,20 @@ function pointXml({ lat, lon, timeMs, accuracyM, speedMps }: Fix): string {
   );
 }
 
+function gpxDocument(name: string, detailXml: string, pointsXml: string[]): string {
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Lake Trail Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:lt="${EXTENSION_NAMESPACE}">
+  <trk>
+    <name>${escaped(name)}</name>
+    ${detailXml}
+    <trkseg>
+${pointsXml.join("\n")}
+    </trkseg>
+  </trk>
+</gpx>
+`;
+}
+
 /** A GPX 1.1 track of fixes in any order, with a new track segment wherever their `segment` changes. */
 export function writeGpx({ name, mode, fixes }: { name: string; mode: Mode; fixes: readonly Fix[] }): string {
   const inOrder = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
@@ -34,15 +49,15 @@ export function writeGpx({ name, mode, fixes }: { name: string; mode: Mode; fixe
       ? `    </trkseg>\n    <trkseg>\n${pointXml(fix)}`
       : pointXml(fix),
   );
-  return `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Lake Trail Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:lt="${EXTENSION_NAMESPACE}">
-  <trk>
-    <name>${escaped(name)}</name>
-    <type>${TRACK_TYPES[mode]}</type>
-    <trkseg>
-${points.join("\n")}
-    </trkseg>
-  </trk>
-</gpx>
-`;
+  return gpxDocument(name, `<type>${TRACK_TYPES[mode]}</type>`, points);
+}
+
+/**
+ * A lake's circuit as one closed track, with the credit that its licence asks for. More watches and bike computers read a
+ * track than a GPX route, and none plans a way of its own between a track's points.
+ */
+export function writeRouteGpx({ waypoints, credits }: Lake, name: string): string {
+  const ring = [...waypoints, waypoints[0]];
+  const points = ring.map(({ lat, lon }) => `      <trkpt lat="${decimal(lat)}" lon="${decimal(lon)}"/>`);
+  return gpxDocument(name, `<src>${escaped(credits.route)}</src>`, points);
 }

@@ -8,12 +8,10 @@ import { showMessage } from "@/atoms/app";
 import type { SessionOnLake } from "@/data/sessions";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useTourName } from "@/hooks/tours/useTours";
+import { shareGpx } from "@/services/gpx-export";
 import { sessionGpx } from "@/services/session-track";
-import { shareTextFile } from "@/services/share-file";
 import { downloadTrack } from "@/services/sync/track";
 import { ActionButton } from "../common/action-button";
-
-const GPX = { mimeType: "application/gpx+xml", uti: "com.topografix.gpx" };
 
 export function ExportButton({ session }: { session: SessionOnLake }): ReactElement {
   const { id, lakeId, mode, startedAtMs } = session;
@@ -26,7 +24,7 @@ export function ExportButton({ session }: { session: SessionOnLake }): ReactElem
       const gpx = await sessionGpx(id, `${nameOf(session)} · ${formats.date(startedAtMs)}`);
       if (gpx === null) throw new Error("The session has no track.");
       const started = `${budapestDate(startedAtMs)}-${formats.time(startedAtMs).replace(/\D/g, "")}`;
-      await shareTextFile({ ...GPX, name: `${lakeId}-${mode}-${started}.gpx` }, gpx);
+      await shareGpx(`${lakeId}-${mode}-${started}`, gpx);
     },
     onError: (error) => showMessage(error instanceof CallFailure ? describeFailure(error) : t("sessions.exportFailed")),
   });

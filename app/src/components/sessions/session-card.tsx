@@ -1,59 +1,92 @@
-import { boundsOf } from "@lake-trail/core/geo";
-import type { Lake } from "@lake-trail/core/lakes";
-import { KMH_PER_MPS } from "@lake-trail/core/tracking";
+import { boundsOf, type LatLon } from "@lake-trail/core/geo";
+import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
+import { nearestTown } from "@lake-trail/core/progress";
+import { movingKmh, SPLIT_LENGTH_M } from "@lake-trail/core/tracking";
+import type { TFunction } from "i18next";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { Lines } from "@/atoms/recording";
 import { SPACE } from "@/constants/layout";
-import type { SessionOnLake } from "@/data/sessions";
+import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useTourName } from "@/hooks/tours/useTours";
+import type { SessionSummary } from "@/services/session-summary";
 import { Card } from "../common/card";
 import { Figures } from "../common/figures";
-import { Muted } from "../common/typography";
+import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
 import { SyncState } from "./sync-state";
 
-interface Props {
-  lake: Lake;
-  session: SessionOnLake;
-  path: Lines | null | undefined;
+/** Only the lake's towns are known, so a place further from the route than this goes unnamed. */
+const NAMED_WITHIN_M = 3000;
+
+/** Where a path began and ended, in words. */
+function journeyTitle(lake: Lake, points: LatLon[], isLap: boolean, t: TFunction): string {
+  const [from, to] = [points[0], points[points.length - 1]].map((end) =>
+    distanceToRoute(routeOf(lake), end) <= NAMED_WITHIN_M ? nearestTown(lake, end) : null,
+  );
+  if (!from) return to ? t("sessions.journey.to", { to }) : t("sessions.journey.offRoute");
+  if (!to) return t("sessions.journey.from", { from });
+  return t(`sessions.journey.${from !== to ? "oneWay" : isLap ? "roundTrip" : "near"}`, { from, to });
 }
 
-/** A session's path and figures. */
-export function SessionCard({ lake, session, path }: Props): ReactElement {
-  const { distanceM, movingSeconds } = session;
+/** A session's journey, path and figures. */
+export function SessionCard({ lake, summary }: { lake: Lake; summary: SessionSummary }): ReactElement {
+  const { session, path, splits, isLap } = summary;
+  const { mode, startedAtMs, distanceM, movingSeconds } = session;
   const { t } = useTranslation();
+  const { ink } = useTrailTheme().lakes[lake.id];
   const formats = useFormats();
   const nameOf = useTourName();
-  const frame = useMemo(() => (path?.length ? boundsOf(path.flat()) : undefined), [path]);
-  const averageKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
+  const journey = useMemo(() => {
+    const points = path?.flat() ?? [];
+    return points.length > 0 ? { frame: boundsOf(points), title: journeyTitle(lake, points, isLap, t) } : undefined;
+  }, [lake, path, isLap, t]);
+
+  // A session that is open on another phone has no end yet.
+  const endedAtMs = session.endedAtMs ?? session.lastFixMs ?? startedAtMs;
+  const elapsedSeconds = Math.max(movingSeconds, Math.round((endedAtMs - startedAtMs) / 1000));
+  const figures = [
+    { label: t("recording.distance"), value: formats.km(distanceM / 1000) },
+    { label: t("recording.movingTime"), value: formats.duration(movingSeconds) },
+    { label: t("sessions.elapsed"), value: formats.duration(elapsedSeconds) },
+    { label: t("sessions.stopped"), value: formats.duration(elapsedSeconds - movingSeconds) },
+    { label: t("sessions.averageSpeed"), value: formats.speed(movingKmh(session)) },
+  ];
+  const wholeSplits = splits.filter((split) => split.distanceM === SPLIT_LENGTH_M[mode]);
+  if (mode !== "bike") figures.push({ label: t("sessions.pace"), value: formats.pace(movingKmh(session)) });
+  else if (wholeSplits.length > 0) {
+    figures.push({
+      label: t("sessions.fastestSplit", { length: formats.statedKm(SPLIT_LENGTH_M[mode] / 1000) }),
+      value: formats.duration(Math.min(...wholeSplits.map((split) => split.movingSeconds))),
+    });
+  }
+
   return (
     <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="labelLarge" style={{ color: ink }}>
+          {nameOf(session)}
+        </Text>
+        {journey && <Headline>{journey.title}</Headline>}
+        <Muted>
+          {formats.dateTime(startedAtMs)} – {formats.moment(endedAtMs, startedAtMs)}
+        </Muted>
+      </View>
+      <LakeMap still lake={lake} frame={journey?.frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
       <View style={styles.body}>
-        <View>
-          <Text variant="titleMedium">{nameOf(session)}</Text>
-          <Muted>{formats.dateTime(session.startedAtMs)}</Muted>
-        </View>
-        <Figures
-          figures={[
-            { label: t("recording.distance"), value: formats.km(distanceM / 1000) },
-            { label: t("recording.movingTime"), value: formats.duration(movingSeconds) },
-            { label: t("sessions.averageSpeed"), value: formats.speed(averageKmh) },
-          ]}
-        />
+        <Figures inColumns figures={figures} />
         <SyncState session={session} />
       </View>
-      <LakeMap still lake={lake} frame={frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  heading: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   map: { height: 200 },
   body: { padding: SPACE.lg, gap: SPACE.md },
 });

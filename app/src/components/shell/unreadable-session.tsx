@@ -9,7 +9,7 @@ import { useStoredOptions } from "@/hooks/common/useStoredQuery";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTours";
-import { shareTextFile } from "@/services/share-file";
+import { shareGpx } from "@/services/gpx-export";
 import { discardUnreadableSession, findUnreadableSession, unreadableSessionGpx } from "@/services/unreadable-session";
 import { ActionButton } from "../common/action-button";
 import { Confirmation } from "../common/confirm-sheet";
@@ -32,11 +32,7 @@ function Offer({ session }: { session: BareSession }): ReactNode {
   const [step, setStep] = useState<"closed" | "offer" | "discard">("offer");
   const discard = useCommand(discardUnreadableSession);
   const share = useMutation({
-    mutationFn: async () =>
-      shareTextFile(
-        { name: `${session.lakeId}-${session.mode}.gpx`, mimeType: "application/gpx+xml", uti: "com.topografix.gpx" },
-        await unreadableSessionGpx(session, name),
-      ),
+    mutationFn: async () => shareGpx(`${session.lakeId}-${session.mode}`, await unreadableSessionGpx(session, name)),
     onError: () => showMessage(t("sessions.exportFailed")),
   });
   const title = t("common.unreadable.title");

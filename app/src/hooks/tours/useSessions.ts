@@ -1,34 +1,17 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import type { Lines } from "@/atoms/recording";
-import { type Earned, earnedBy } from "@/data/awards";
 import { read } from "@/data/database";
-import type { Tour } from "@/data/schema";
-import { getSessionByKey, listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
-import { getTour } from "@/data/tours";
-import { type SessionGaps, sessionGaps } from "@/services/session-gaps";
+import { listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
+import { sessionSummary, type SessionSummary } from "@/services/session-summary";
 import { sessionPath } from "@/services/session-track";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";
 
-export interface SessionSummary {
-  session: SessionOnLake;
-  /** As it stands now. */
-  tour: Tour;
-  earned: Earned;
-  gaps: SessionGaps;
-}
-
 /** Null if the user has no such session. */
 export function useSessionSummary(sessionKey: number): UseQueryResult<SessionSummary | null> {
-  return useStoredQuery(["summary", sessionKey], async (db, userId) => {
-    const session = await getSessionByKey(db, userId, sessionKey);
-    const tour = session && (await getTour(db, session.tourId));
-    if (!session || !tour) return null;
-    return { session, tour, earned: await earnedBy(db, session), gaps: await sessionGaps(db, sessionKey, tour) };
-  });
+  return useStoredQuery(["summary", sessionKey], (db, userId) => sessionSummary(db, userId, sessionKey));
 }
 
 /** Null for a restored session whose fixes have yet to be downloaded. */
-export function useSessionPath(sessionId: string): UseQueryResult<Lines | null> {
+export function useSessionPath(sessionId: string): UseQueryResult<SessionSummary["path"]> {
   return useQuery({ ...useStoredOptions(["path", sessionId]), queryFn: () => sessionPath(sessionId) });
 }
 

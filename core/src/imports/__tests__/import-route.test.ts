@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { describeRouteChange, readLines, withImportedRoute, withOtherWay } from "..";
+import { writeRouteGpx } from "../../files";
 import { offsetBy } from "../../geo";
 import { BUNDLED_LAKE_VERSIONS, BUNDLED_LAKES, routeOf, snapToRoute } from "../../lakes";
 import { progressOf } from "../../progress";
@@ -167,5 +168,13 @@ describe("another way", () => {
 
   it("is refused when it strays too far", () => {
     expect(() => withOtherWay(lake, [[...lap, offsetBy(leaves, 4000, 0)]])).toThrow("too far for a corridor");
+  });
+});
+
+describe("a route that the app exports", () => {
+  it.each(Object.values(BUNDLED_LAKES))("reads back as $id's closed ring, and credits its source", (lake) => {
+    const gpx = writeRouteGpx(lake, "Tó <&>");
+    expect(readLines(gpx).map(pairs)).toEqual([pairs([...lake.waypoints, lake.waypoints[0]])]);
+    expect(gpx).toContain(`<src>${lake.credits.route}</src>`);
   });
 });

@@ -86,9 +86,9 @@ function tourRows(lake: Lake, replayed: Replayed): ReportRow[] {
     [lake.name, `${progress.coveredKm.toFixed(2)} of ${lake.routeLengthKm} km, ${progress.percent} %`],
     ["Completed", progress.completed ? "yes" : `no, ${progress.neededKm.toFixed(2)} km to go`],
     ["Medals", String(medalsReached(lake.id, progress).length)],
-    ...missing.map(({ fromTown, toTown, km: missingKm }, index): ReportRow => [
+    ...missing.map(({ towns, metres }, index): ReportRow => [
       index === 0 ? "Missing" : "",
-      `${fromTown === toTown ? fromTown : `${fromTown} – ${toTown}`}, ${missingKm.toFixed(2)} km`,
+      `${towns.join(" – ")}, ${(metres / 1000).toFixed(2)} km`,
     ]),
   ];
 }

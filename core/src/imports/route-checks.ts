@@ -70,7 +70,7 @@ export function refuseUnfinishable(imported: Lake): void {
   if (percent >= MIN_TRIAL_PERCENT) return;
   const [longest] = missingStretches(imported, coverage);
   throw new FileError(
-    `the line runs over itself near ${longest.fromTown} (${coordinates(longest.line[0])}), so a full lap would ` +
+    `the line runs over itself near ${longest.towns[0]} (${coordinates(longest.line[0])}), so a full lap would ` +
       `cover only ${percent.toFixed(1)} % of it. Cut out the repeated stretch.`,
   );
 }

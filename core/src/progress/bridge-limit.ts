@@ -17,6 +17,25 @@ function partOn({ fromIndex, toIndex, fromMs, toMs }: CoveredStretch, span: Rout
   return { ...span, fromMs: timeAt(span.fromIndex), toMs: timeAt(span.toIndex), bridged: true };
 }
 
+const isBackwards = ({ fromMs, toMs }: CoveredStretch): boolean => fromMs > toMs;
+
+function earliestFirst(stretches: readonly CoveredStretch[]): CoveredStretch[] {
+  return [...stretches].sort((a, b) => Math.min(a.fromMs, a.toMs) - Math.min(b.fromMs, b.toMs));
+}
+
+/** One stretch for each bridge, where the tracker logs one for each minute. The same route counts, with rougher times. */
+export function wholeBridges(bridged: readonly CoveredStretch[]): CoveredStretch[] {
+  const bridges: CoveredStretch[] = [];
+  for (const stretch of earliestFirst(bridged)) {
+    const last = bridges.at(-1);
+    const [low, high] = isBackwards(stretch) ? [stretch, last] : [last, stretch];
+    if (low && high && low.toIndex === high.fromIndex && isBackwards(low) === isBackwards(high)) {
+      bridges[bridges.length - 1] = { ...low, toIndex: high.toIndex, toMs: high.toMs };
+    } else bridges.push(stretch);
+  }
+  return bridges;
+}
+
 /**
  * The bridged stretches that count, earliest first, until they add `share` of the route to `covered`, which is merged.
  * Going over a bridged stretch again frees its part of the share.
@@ -30,11 +49,12 @@ export function countedBridges(
   const limit = Math.floor(share * route.stepCount);
   const stretches: CoveredStretch[] = [];
   let [stepsLeft, stepsBridged] = [limit, 0];
-  for (const stretch of [...bridged].sort((a, b) => Math.min(a.fromMs, a.toMs) - Math.min(b.fromMs, b.toMs))) {
+  for (const stretch of earliestFirst(bridged)) {
     // What was within the limit when it was bridged keeps that date, even if it has been seen since.
     stepsBridged += stepsIn([stretch]);
     if (stepsBridged <= limit) stretches.push(stretch);
-    for (const span of subtractSpans(stretch, covered)) {
+    const unseen = subtractSpans(stretch, covered);
+    for (const span of isBackwards(stretch) ? unseen.reverse() : unseen) {
       const steps = Math.min(stepsLeft, stepsIn([span]));
       if (steps === 0) break;
       const part = firstSteps(partOn(stretch, span), steps);

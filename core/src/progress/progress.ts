@@ -16,6 +16,11 @@ export function kilometresOf(route: Route, steps: number): number {
   return (steps / route.stepCount) * route.lake.routeLengthKm;
 }
 
+/** The reverse of `kilometresOf`, not rounded. Times `stepM`, it is the real distance. */
+export function stepsOf(route: Route, kilometres: number): number {
+  return (kilometres / route.lake.routeLengthKm) * route.stepCount;
+}
+
 export function stepsToComplete(route: Route): number {
   return Math.ceil((route.stepCount * COMPLETION_PERCENT) / 100);
 }

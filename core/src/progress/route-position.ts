@@ -22,6 +22,8 @@ const MOVED_M = 40;
 const TURNED_M = 70;
 /** From further than this, the position before says too little of the way here, and the path is read instead. */
 const FOLLOWS_WITHIN_M = 200;
+/** The nearest vertex has leapt if it has moved this much further than the user. */
+const LEAP_STEPS = 2;
 /** As much of the path as is read: more than any street that the route takes out and back. */
 const TRAIL_M = 5000;
 
@@ -37,16 +39,25 @@ export function stepsAlong({ stepCount }: Route, fromIndex: number, toIndex: num
   return ((((toIndex - fromIndex) * direction) % stepCount) + stepCount) % stepCount;
 }
 
-/** Along the route to where it next passes nearest to `point`. Without a direction, by the shorter way round. */
-export function metresAlongRoute(
+/** Along the route to the first of the vertices. Without a direction, by the shorter way round. */
+export function metresToVertices(
   route: Route,
   { index, direction }: Pick<RoutePosition, "index" | "direction">,
-  point: LatLon,
+  vertices: readonly number[],
 ): number {
-  const steps = verticesNear(route, point).map((vertex) =>
+  const steps = vertices.map((vertex) =>
     direction ? stepsAlong(route, index, vertex, direction) : Math.abs(shorterArc(route, index, vertex)),
   );
   return Math.min(...steps) * route.stepM;
+}
+
+/** The same, to where the route passes nearest to `point`. */
+export function metresAlongRoute(
+  route: Route,
+  from: Pick<RoutePosition, "index" | "direction">,
+  point: LatLon,
+): number {
+  return metresToVertices(route, from, verticesNear(route, point));
 }
 
 function movedTo(route: Route, last: RoutePosition | null, point: LatLon): RoutePosition {
@@ -59,7 +70,7 @@ function movedTo(route: Route, last: RoutePosition | null, point: LatLon): Route
   const [index] = vertices.sort((a, b) => surprise(a) - surprise(b));
   const onward = { point, index, direction: last.direction, furthest: index };
   // Inside a bend and on a detour the nearest vertex leaps about, which says nothing of the way round.
-  const leapt = surprise(index) > 2 * movedSteps + FOLLOWS_WITHIN_M / route.stepM;
+  const leapt = Math.abs(shorterArc(route, last.index, index)) > movedSteps + LEAP_STEPS;
   if (leapt || (last.direction && !snapToRoute(route, point))) return onward;
 
   const steps = shorterArc(route, last.furthest, index);

@@ -1,6 +1,6 @@
 import { boundsOf } from "@lake-trail/core/geo";
 import type { Lake } from "@lake-trail/core/lakes";
-import { type MissingStretch, missingStretches } from "@lake-trail/core/progress";
+import { missingStretches } from "@lake-trail/core/progress";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
@@ -8,6 +8,7 @@ import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useDevice";
 import { usePosition } from "@/hooks/recording/useLocationAccess";
+import { gapName } from "@/i18n/route-words";
 import { Card } from "../common/card";
 import { EmptyState } from "../common/empty-state";
 import { LinkRow } from "../common/link-row";
@@ -16,9 +17,6 @@ import { SectionTitle } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { missingLines, useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
-
-/** Below this, one decimal would read 0.0 km. */
-const SHORT_KM = 0.1;
 
 /** What a tour lacks, on the map and as a list. Pressing a stretch moves the map to it. */
 export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): ReactElement {
@@ -31,8 +29,6 @@ export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): Re
   const missing = useMemo(() => (untouched ? [] : missingLines(lake, covered)), [lake, covered, untouched]);
   const lines = [...useCoveredLines(lake, covered), ...missing];
 
-  const titleOf = ({ fromTown: from, toTown: to, km }: MissingStretch): string =>
-    t(`home.missing.${from === to ? "near" : "between"}`, { from, to, length: formats.km(km, km < SHORT_KM ? 2 : 1) });
   const blank = untouched ? "whole" : "none";
 
   return (
@@ -60,7 +56,12 @@ export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): Re
           />
         }
         renderItem={({ item }) => (
-          <LinkRow icon="map-marker-distance" title={titleOf(item)} onPress={() => setFrame(boundsOf(item.line))} />
+          <LinkRow
+            icon="map-marker-distance"
+            title={gapName(item, t, formats)}
+            detail={formats.roughDistance(item.metres)}
+            onPress={() => setFrame(boundsOf(item.line))}
+          />
         )}
       />
     </>

@@ -51,7 +51,7 @@ describe("progress", () => {
         const { coveredKm, completed } = progressOf(velence, spans);
         expect(coveredKm).toBeCloseTo((steps.filter(Boolean).length / stepCount) * 28.9, 9);
         expect(completed).toBe(coveredKm >= 28.9 * 0.98);
-        const missing = missingStretches(velence, spans).map(({ km }) => km);
+        const missing = missingStretches(velence, spans).map(({ metres }) => (metres / route.stepM / stepCount) * 28.9);
         expect(missing.reduce((sum, km) => sum + km, coveredKm)).toBeCloseTo(28.9, 9);
         expect(missing).toEqual(missing.toSorted((a, b) => b - a));
       }),
@@ -64,8 +64,8 @@ describe("missing stretches", () => {
   it("are joined across the seam and named by their towns", () => {
     const missing = missingStretches(velence, [share(0.1, 0.55), share(0.69, 0.9)]);
     expect(missing).toMatchObject([
-      { fromTown: "Pákozd", toTown: "Pákozd", km: expect.closeTo(5.78, 1) },
-      { fromTown: "Gárdony", toTown: "Agárd", km: expect.closeTo(4.05, 1) },
+      { towns: ["Pákozd"], metres: expect.closeTo(5866, -2) },
+      { towns: ["Gárdony", "Agárd"], metres: expect.closeTo(4106, -2) },
     ]);
     expect(missing[0].line).toContainEqual({ lat: velence.waypoints[0].lat, lon: velence.waypoints[0].lon });
   });

@@ -1,0 +1,77 @@
+import { describe, expect, it } from "vitest";
+import { gapIfStartedAt, missingStretches, nearestGap, newGaps, pickUpSpot, spansLeftOut } from "..";
+import { offsetBy } from "../../geo";
+import { BUNDLED_LAKES, mergeSpans, routeOf, vertexAt } from "../../lakes";
+
+const { tisza, velence } = BUNDLED_LAKES;
+const route = routeOf(tisza);
+const { stepCount } = route;
+const spans = (...ends: [number, number][]) => mergeSpans(ends.map(([fromIndex, toIndex]) => ({ fromIndex, toIndex })));
+const about = (metres: number) => expect.closeTo(metres, -1);
+
+describe("a new gap", () => {
+  const before = spans([100, 1000]);
+
+  it("is not left by a first session, by going on from either end, or by a few metres", () => {
+    expect(newGaps(tisza, [], before)).toEqual([]);
+    expect(newGaps(tisza, [], spans([0, stepCount - 200]))).toEqual([]);
+    expect(newGaps(tisza, before, spans([0, 2000]))).toEqual([]);
+    expect(newGaps(tisza, before, spans([100, 1000], [1003, 2000]))).toEqual([]);
+  });
+
+  it("uses up the allowance together with the older ones, which are not new again", () => {
+    const second = spans([100, 1000], [1040, 2000]);
+    expect(newGaps(tisza, before, second)).toMatchObject([{ metres: about(400), allowanceLeftM: about(840) }]);
+    expect(newGaps(tisza, second, [...second, ...spans([2090, 3000])])).toMatchObject([
+      { metres: about(900), allowanceLeftM: about(-60) },
+    ]);
+  });
+
+  it("is found within a first session, and across the seam", () => {
+    const covered = spans([stepCount - 500, stepCount - 20], [20, 300]);
+    expect(newGaps(tisza, [], covered)).toMatchObject([{ metres: about(400) }]);
+    expect(newGaps(tisza, covered.slice(1), covered)).toMatchObject([{ metres: about(400) }]);
+  });
+
+  it("does not matter once the tour is complete", () => {
+    expect(newGaps(tisza, before, spans([0, 1000], [1040, stepCount - 20]))).toEqual([]);
+  });
+
+  it("is left behind only by going on from it, even where it is the longer piece", () => {
+    const covered = spans([0, 1000], [1100, 1120], [1160, stepCount]);
+    const leftOut = spansLeftOut(route, spans([0, 1000], [1160, stepCount]), covered);
+    expect(nearestGap(tisza, covered, leftOut, vertexAt(route, 1122))).toMatchObject({
+      metres: about(1000),
+      allowanceLeftM: about(240),
+      leftBehind: true,
+    });
+    const walkingBack = spans([100, 1000], [1500, 1600]);
+    const between = spansLeftOut(route, before, walkingBack);
+    expect(nearestGap(tisza, walkingBack, between, vertexAt(route, 1498))).toMatchObject({ leftBehind: false });
+  });
+
+  it("is foreseen at the start, but not on covered route or far from the lake", () => {
+    expect(gapIfStartedAt(tisza, before, vertexAt(route, 1040))).toMatchObject({ metres: about(400) });
+    expect(gapIfStartedAt(tisza, before, vertexAt(route, 990))).toBeNull();
+    expect(gapIfStartedAt(tisza, before, offsetBy(vertexAt(route, 1040), -20_000, 20_000))).toBeNull();
+  });
+});
+
+it("picks up at the end of the covered route that is nearest to where the user left off", () => {
+  const covered = spans([100, 900], [902, 1000]);
+  expect(pickUpSpot(tisza, covered, vertexAt(route, 100))).toMatchObject(vertexAt(route, 100));
+  expect(pickUpSpot(tisza, covered, vertexAt(route, 880))).toMatchObject(vertexAt(route, 1000));
+  expect(pickUpSpot(tisza, [], vertexAt(route, 0))).toBeNull();
+  expect(pickUpSpot(tisza, spans([50, stepCount]), vertexAt(route, 0))).toBeNull();
+});
+
+it("names apart the rest of the lake and two gaps on either side of one town", () => {
+  const steps = routeOf(velence).stepCount;
+  expect(
+    missingStretches(velence, spans([steps - 90, steps - 80], [steps - 30, steps], [0, 60], [80, 90])),
+  ).toMatchObject([
+    { towns: ["Pákozd", "Gárdony", "Pákozd"] },
+    { towns: ["Pákozd"], middle: { town: "Pákozd", towards: "Agárd", metres: about(690) } },
+    { towns: ["Pákozd"], middle: { town: "Pákozd", towards: "Sukoró", metres: about(560) } },
+  ]);
+});

@@ -36,6 +36,7 @@ export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | 
       <ThemeProvider theme={LIGHT_THEME}>
         <NavigationContainer>
           <Stack.Navigator initialRouteName={name} screenLayout={guardedScreen}>
+            <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
             <Stack.Screen name="Unreadable" component={UnreadableSession} />
             <Stack.Screen name="TourStart" component={TourStartScreen} initialParams={{ lakeId: "velence" }} />
             <Stack.Screen name="Recording" component={RecordingScreen} />
@@ -51,6 +52,7 @@ export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | 
   return {
     ...screen,
     fire,
+    choose: (label: string) => fire(screen.getByRole("radio", { name: label }), "press"),
     press: (label: string | RegExp) => fire(screen.getByRole("button", { name: label }), "press"),
   };
 }

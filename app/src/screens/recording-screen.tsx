@@ -6,6 +6,7 @@ import type { OpenRecording } from "@/atoms/recording";
 import { LiveAwards } from "@/components/recording/live-awards";
 import { LiveMap } from "@/components/recording/live-map";
 import { LiveProgress } from "@/components/recording/live-progress";
+import { CyclingQuestion } from "@/components/recording/mode-change";
 import { Readouts } from "@/components/recording/readouts";
 import { RecordingButtons } from "@/components/recording/recording-buttons";
 import { RecordingNotices } from "@/components/recording/recording-notices";
@@ -44,6 +45,7 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
           <LiveMap lake={lake} />
         </ErrorBoundary>
         <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]} tabIndex={0}>
+          {mode !== "bike" && <CyclingQuestion key={mode} recording={recording} />}
           <RecordingNotices recording={recording} problem={resume.problem} />
           <FarAtStart lake={lake} />
           <LiveAwards />

@@ -4,12 +4,6 @@ import type { Fix, Mode, TrackerOptions } from "./model";
 import { isUsable } from "./stages/outlier-filter";
 import { measureFixes } from "./tracker";
 
-export interface ModeSuggestion {
-  mode: Mode;
-  /** What the session measures in that mode. */
-  distanceM: number;
-}
-
 /** Over this long, GPS noise hardly changes a speed. */
 const LEG_MS = 30_000;
 /** Less is a dash for the ferry, not the wrong mode. */
@@ -32,9 +26,9 @@ export function looksLikeCycling(fixes: readonly Fix[], mode: Mode): boolean {
   return false;
 }
 
-/** The bike, if it would count clearly more than the session's `countedM`. `fixes` are in time order. */
-export function suggestMode(fixes: readonly Fix[], options: TrackerOptions, countedM: number): ModeSuggestion | null {
+/** What a session measures as a ride, if that is clearly more than its `countedM`. `fixes` are in time order. */
+export function distanceIfCycled(fixes: readonly Fix[], options: TrackerOptions, countedM: number): number | null {
   if (!looksLikeCycling(fixes, options.mode)) return null;
   const { distanceM } = measureFixes(fixes, { ...options, mode: "bike" });
-  return distanceM - countedM >= WORTH_ASKING_M ? { mode: "bike", distanceM } : null;
+  return distanceM - countedM >= WORTH_ASKING_M ? distanceM : null;
 }

@@ -13,8 +13,8 @@ interface Props<Value> {
   /** For screen readers. */
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
-  /** A single value makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
-  chosen: Value | readonly Value[];
+  /** A single value or none makes the options radio buttons, in a segmented control; a list makes them checkboxes. */
+  chosen: Value | null | readonly Value[];
   onPress: (value: Value) => void;
   /** For filters, which must leave room for what they filter: their text grows less. */
   compact?: boolean;
@@ -26,7 +26,7 @@ interface Props<Value> {
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
   const { label, options, chosen, onPress, compact } = props;
   const { colors } = useTrailTheme();
-  const single = typeof chosen === "string";
+  const single = chosen === null || typeof chosen === "string";
   const segmented = single && options.length <= MOST_SEGMENTS;
   const [fill, ink] =
     single && !props.quiet ? [colors.primary, colors.onPrimary] : [colors.primaryContainer, colors.onPrimaryContainer];

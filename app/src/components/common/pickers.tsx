@@ -6,7 +6,7 @@ import { MODE_ICONS } from "@/constants/icons";
 import { Choices } from "./choices";
 
 interface Props<Value> {
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

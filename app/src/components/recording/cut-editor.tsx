@@ -9,6 +9,7 @@ import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useLakes } from "@/hooks/map/useLakes";
 import { useFinish } from "@/hooks/recording/useCommand";
+import { clock } from "@/services/clock";
 import type { EndOptions } from "@/services/recording/end-options";
 import { ActionButton } from "../common/action-button";
 import { Figures } from "../common/figures";
@@ -34,7 +35,8 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
   const frame = useMemo(() => boundsOf([...options.lines.flat(), whole.position]), [options, whole]);
   const kept = options.previewAt(cutMs);
   const cuts = cutMs < toMs;
-  const endAt = t("recording.cut.endAt", { time: formats.time(cutMs) });
+  const time = formats.moment(cutMs, clock.now());
+  const endAt = t("recording.cut.endAt", { time });
   const loss =
     (whole.progress.completed && !kept.progress.completed && t("recording.cut.losesCompletion")) ||
     (kept.medals.length < whole.medals.length && t("recording.cut.losesMedal"));
@@ -62,8 +64,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
             </Text>
           ) : null}
           <Muted maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
-            {suggestion?.timeMs === cutMs &&
-              `${t(`recording.finishing.${suggestion.reason}`, { time: formats.time(cutMs) })} `}
+            {suggestion?.timeMs === cutMs && `${t(`recording.finishing.${suggestion.reason}`, { time })} `}
             {t(cuts ? "recording.cut.deletes" : "recording.cut.hint")}
           </Muted>
           <View style={styles.heading}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
+import { clock } from "@/services/clock";
 import { IconButton } from "../common/icon";
 
 /** A point of the slider is minutes of a long session, so the buttons do the fine work. */
@@ -32,7 +33,7 @@ export function CutSlider({ fromMs, toMs, valueMs, onChange }: Props): ReactElem
         aria-valuemin={0}
         aria-valuemax={secondsTo(toMs)}
         aria-valuenow={secondsTo(valueMs)}
-        aria-valuetext={formats.time(valueMs)}
+        aria-valuetext={formats.moment(valueMs, clock.now())}
         tapToSeek
         step={1}
         maximumValue={secondsTo(toMs)}

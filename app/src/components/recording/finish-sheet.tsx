@@ -2,33 +2,39 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { OpenRecording } from "@/atoms/recording";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand, useDiscard, useFinish } from "@/hooks/recording/useCommand";
 import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
+import { clock } from "@/services/clock";
 import { recorder } from "@/services/recording";
+import { SHORTEST_SESSION_M } from "@/services/recording/session-store";
 import { ActionButton } from "../common/action-button";
 import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
+import { CyclingOffer, OtherModes } from "./mode-change";
 
 interface Props {
-  sessionKey: number;
+  recording: OpenRecording;
   onDismiss: () => void;
 }
 
+type Step = "finishing" | "changingMode" | "discarding";
+
 /** Recording goes on beneath it, so a press in a pocket costs nothing. */
-export function FinishSheet({ sessionKey, onDismiss }: Props): ReactElement {
+export function FinishSheet({ recording, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<"finishing" | "discarding">("finishing");
+  const [step, setStep] = useState<Step>("finishing");
   const discard = useDiscard();
   // One sheet for both steps: iOS cannot present a modal while it is dismissing another.
   return (
     <Sheet visible title={t(`recording.${step}.title`)} onDismiss={onDismiss}>
-      {step === "finishing" ? (
-        <WaysToFinish sessionKey={sessionKey} onDismiss={onDismiss} onDiscard={() => setStep("discarding")} />
-      ) : (
+      {step === "finishing" && <WaysToFinish recording={recording} onDismiss={onDismiss} onStep={setStep} />}
+      {step === "changingMode" && <OtherModes recording={recording} onDone={() => setStep("finishing")} />}
+      {step === "discarding" && (
         <Confirmation
           destructive
           message={t("recording.discarding.message")}
@@ -43,17 +49,20 @@ export function FinishSheet({ sessionKey, onDismiss }: Props): ReactElement {
   );
 }
 
-function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
+function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step: Step) => void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const reading = useLiveReading();
-  const options = useEndOptions().data;
-  const suggestion = options?.suggestion;
+  const { data: options, isPending: measuring } = useEndOptions();
+  const cycledM = options?.cycledM ?? null;
+  // What a walk has left out as a drive may be the very ride that is on offer.
+  const suggestion = cycledM !== null && options?.suggestion?.reason === "leftOut" ? null : options?.suggestion;
   const urgesCut = suggestion && suggestion.reason !== "leftOut";
-  // The readout holds its highest value, which may include the first minutes of a drive.
-  const figures = options?.totalsWithoutDrives ?? reading;
-  const finish = useFinish(sessionKey);
+  // The readout holds its highest value, which may include the first minutes of a drive or a ride.
+  const figures = (cycledM === null ? options?.totalsWithoutDrives : options?.previewAt(options.toMs)) ?? reading;
+  const isEmpty = (figures?.distanceM ?? 0) < SHORTEST_SESSION_M;
+  const finish = useFinish(recording.sessionKey);
   const endEarlier = useCommand(async () => {
     onDismiss();
     await recorder.pause();
@@ -70,34 +79,56 @@ function WaysToFinish({ sessionKey, onDismiss, onDiscard }: Props & { onDiscard:
           ]}
         />
       )}
-      {suggestion && (
+      {cycledM !== null && <CyclingOffer recording={recording} cycledM={cycledM} />}
+      {isEmpty && !measuring && cycledM === null && <Notice message={t("recording.finishing.empty")} />}
+      {suggestion && !isEmpty && (
         <Notice
           tone={urgesCut ? "warning" : "info"}
-          message={t(`recording.finishing.${suggestion.reason}`, { time: formats.time(suggestion.timeMs) })}
+          message={t(`recording.finishing.${suggestion.reason}`, {
+            time: formats.moment(suggestion.timeMs, clock.now()),
+          })}
         />
       )}
-      <ActionButton
-        large
-        kind={urgesCut ? "secondary" : "primary"}
-        icon="flag-checkered"
-        label={t("recording.finishing.save")}
-        busy={finish.isPending}
-        onPress={() => finish.mutate({})}
-      />
-      <ActionButton
-        kind={urgesCut ? "primary" : "secondary"}
-        icon="content-cut"
-        label={t("recording.finishing.endEarlier")}
-        disabled={finish.isPending}
-        onPress={() => endEarlier.mutate()}
-      />
+      {/* An empty session is not saved, so one that may be a ride goes only by Discard, which asks first. */}
+      {!(isEmpty && cycledM !== null) && (
+        <ActionButton
+          large
+          kind={urgesCut || cycledM !== null ? "secondary" : "primary"}
+          icon="flag-checkered"
+          label={t(isEmpty ? "recording.finishing.withoutSaving" : "recording.finishing.save")}
+          // The mode is final at Finish, so a quick thumb must not get ahead of the offer.
+          disabled={measuring && recording.mode !== "bike"}
+          busy={finish.isPending}
+          onPress={() => finish.mutate({})}
+        />
+      )}
+      <View style={styles.row}>
+        {!isEmpty && (
+          <ActionButton
+            kind={urgesCut ? "primary" : "secondary"}
+            style={styles.half}
+            icon="content-cut"
+            label={t("recording.finishing.endEarlier")}
+            disabled={finish.isPending}
+            onPress={() => endEarlier.mutate()}
+          />
+        )}
+        <ActionButton
+          kind="secondary"
+          style={styles.half}
+          icon="swap-horizontal"
+          label={t("recording.mode.change")}
+          disabled={finish.isPending}
+          onPress={() => onStep("changingMode")}
+        />
+      </View>
       <View style={styles.row}>
         <ActionButton
           kind="danger"
           style={styles.half}
           label={t("recording.finishing.discard")}
           disabled={finish.isPending}
-          onPress={onDiscard}
+          onPress={() => onStep("discarding")}
         />
         <ActionButton kind="text" style={styles.half} label={t("recording.finishing.notYet")} onPress={onDismiss} />
       </View>

@@ -32,7 +32,7 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
         <ActionButton {...look} {...toggle} />
         <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => setFinishing(true)} />
       </TapGuard>
-      {finishing && <FinishSheet sessionKey={recording.sessionKey} onDismiss={() => setFinishing(false)} />}
+      {finishing && <FinishSheet recording={recording} onDismiss={() => setFinishing(false)} />}
       <LocationQuestions flow={resume} />
     </>
   );

@@ -7,6 +7,7 @@ import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
 import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
+import { clock } from "@/services/clock";
 import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
@@ -51,7 +52,10 @@ function StoredNotice({
   const formats = useFormats();
   const dismiss = useCommand(() => recorder.dismissNotice());
   const { kind } = notice;
-  const times = { time: formats.time(notice.atMs), until: "untilMs" in notice ? formats.time(notice.untilMs) : "" };
+  const times = {
+    time: formats.moment(notice.atMs, clock.now()),
+    until: "untilMs" in notice ? formats.moment(notice.untilMs, notice.atMs) : "",
+  };
 
   if (kind === "denied" || kind === "approximate" || kind === "servicesOff") {
     return <LocationLost problem={kind} consequence={t("recording.notice.locationLost", times)} />;

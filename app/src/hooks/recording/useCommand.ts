@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useIsMutating, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { showMessage } from "@/atoms/app";
+import { read } from "@/data/database";
+import { getSessionByKey } from "@/data/sessions";
 import { recorder } from "@/services/recording";
 import { RecordingError } from "@/services/recording/recorder";
+import { currentUserId } from "@/services/stored-data";
 
 const mutationKey = ["recordingCommand"];
 
@@ -25,11 +28,16 @@ export function useCommandRunning(): boolean {
   return useIsMutating({ mutationKey }) > 0;
 }
 
-/** Leads to the summary, with only Home behind it: there is no recording to go back to. */
+/** Leads to the summary, with only Home behind it: there is no recording to go back to. An empty session has none. */
 export function useFinish(sessionKey: number): UseMutationResult<void, Error, { cutAtMs?: number }> {
   const navigation = useNavigation();
+  const { t } = useTranslation();
   return useCommand(async ({ cutAtMs }) => {
     await recorder.finish(sessionKey, cutAtMs);
+    if (!(await read((db) => getSessionByKey(db, currentUserId(), sessionKey)))) {
+      navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+      return showMessage(t("recording.finishing.notSaved"));
+    }
     navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] });
   });
 }

@@ -22,6 +22,7 @@ import { type EndOptions, endOptionsOf } from "@/services/recording/end-options"
 
 type Part<Name extends keyof RecordingView> = RecordingView[Name] | null;
 
+export const END_OPTIONS_KEY = ["endOptions"];
 const TICK_MS = 1000;
 
 export const useOpenRecording = (): Part<"recording"> => useAtomValue(openRecordingAtom);
@@ -49,7 +50,7 @@ export function useLiveReading(): Part<"reading"> {
 /** Read once, when the component mounts, so pause first. Null if there is nothing to cut. */
 export function useEndOptions(): UseQueryResult<EndOptions | null> {
   return useQuery({
-    queryKey: ["endOptions"],
+    queryKey: END_OPTIONS_KEY,
     queryFn: () => recorder.withOwnSession(endOptionsOf),
     staleTime: Infinity,
     gcTime: 0,

@@ -6,6 +6,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { liveCoveredAtom, liveProgressAtom, openRecordingAtom } from "@/atoms/recording";
 import type { Tour } from "@/data/schema";
+import { getLastMode } from "@/data/sessions";
 import { listActiveTours, listCompletedCircuits, listCoveredSpans } from "@/data/tours";
 import { useStoredQuery } from "../common/useStoredQuery";
 
@@ -14,6 +15,8 @@ type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: (
 export interface Tours {
   /** Newest first. Their progress includes the open recording. */
   active: Tour[];
+  /** Null before the first session. */
+  lastMode: Mode | null;
   /** The active tour's; without one, 100 for a circuit that has been completed and otherwise 0. */
   percentOf(lakeId: LakeId, mode: Mode): number;
 }
@@ -21,6 +24,7 @@ export interface Tours {
 export function useTours(): Query<Tours> {
   const { data, isError, refetch } = useStoredQuery(["tours"], async (db, userId) => ({
     active: await listActiveTours(db, userId),
+    lastMode: await getLastMode(db, userId),
     completed: await listCompletedCircuits(db, userId),
   }));
   const liveTourId = useAtomValue(openRecordingAtom)?.tourId;
@@ -45,7 +49,7 @@ export function useTours(): Query<Tours> {
       const matches = (tour: { lakeId: LakeId; mode: Mode }): boolean => tour.lakeId === lakeId && tour.mode === mode;
       return active.find(matches)?.percent ?? (data.completed.some(matches) ? 100 : 0);
     };
-    return { active, percentOf };
+    return { active, lastMode: data.lastMode, percentOf };
   }, [data, liveTourId, covered, store]);
   return { data: tours, isError, refetch };
 }

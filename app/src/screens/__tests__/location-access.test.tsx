@@ -23,6 +23,7 @@ test("our disclosure comes before the system's prompts, and refusing only always
   phone.permissions = { foreground: "undetermined", precise: true, always: "undetermined" };
   phone.answers.always = "denied";
   const screen = await showScreen("TourStart");
+  await screen.choose("Walk");
   await screen.press("Start new");
   await screen.press("Not now");
   expect(phone.prompts).toEqual([]);
@@ -43,6 +44,7 @@ test("each location problem disables Start, with its own explanation and way out
   phone.servicesOn = false;
   phone.permissions.precise = false;
   const screen = await showScreen("TourStart");
+  await screen.choose("Walk");
   const startDisabled = () => screen.queryByRole("button", { name: "Start new", disabled: true }) !== null;
   expect(screen.getByText("Location is switched off")).toBeTruthy();
   expect(startDisabled()).toBe(true);

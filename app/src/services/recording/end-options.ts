@@ -5,14 +5,13 @@ import {
   countUntil,
   type CoveredStretch,
   drawnLines,
+  distanceIfCycled,
   type EndSuggestion,
   firstSteps,
   type Fix,
   isUsable,
-  type ModeSuggestion,
   type PathPoint,
   suggestEnd,
-  suggestMode,
   type Totals,
   totalsAt,
 } from "@lake-trail/core/tracking";
@@ -41,8 +40,8 @@ export interface EndOptions {
   suggestion: { timeMs: number; reason: EndSuggestion["reason"] | "leftOut" } | null;
   /** Null unless a drive is left out. */
   totalsWithoutDrives: Totals | null;
-  /** Null unless another mode would count more. */
-  betterMode: ModeSuggestion | null;
+  /** What it measures by bike. Null unless that is clearly more. */
+  cycledM: number | null;
   /** The whole way, with the drive that ends it. */
   lines: Lines;
   /** Cheap enough for each move of a slider. Finish measures the cut exactly, which can differ by a few metres. */
@@ -97,7 +96,7 @@ export async function endOptionsOf(session?: OpenSession): Promise<EndOptions | 
     toMs,
     suggestion: isLeftOut ? { ...end, reason: "leftOut" } : end,
     totalsWithoutDrives: measurement.drives.some((drive) => drive.certain) ? totalsAt(timeline, toMs) : null,
-    betterMode: suggestMode(fixes, track.options, measurement.distanceM),
+    cycledM: distanceIfCycled(fixes, track.options, measurement.distanceM),
     lines: endsInDrive ? drawnLines(withDrive(path, fixes, end.timeMs)) : counted,
     previewAt(chosenMs) {
       const timeMs = cutTimeOf(measurement, chosenMs);

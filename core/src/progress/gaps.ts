@@ -36,12 +36,14 @@ export interface Gap {
   metres: number;
 }
 
-export interface NewGap extends Gap {
+export interface NewGap extends Pick<Gap, "span" | "metres"> {
+  /** The user has gone on from it. Otherwise they are at it, and may be closing it. */
+  leftBehind: boolean;
   /** What the tour may still leave out if this gap and its other short ones stay. Below 0, they cannot all stay. */
   allowanceLeftM: number;
 }
 
-function gapOf(lake: Lake, span: RouteSpan): Gap {
+export function gapOf(lake: Lake, span: RouteSpan): Gap {
   const route = routeOf(lake);
   const { fromIndex, toIndex } = span;
   const middle = spotAt(lake, Math.floor((fromIndex + toIndex) / 2));
@@ -80,11 +82,10 @@ function stepsOutside(route: Route, span: RouteSpan, index: number): number {
 const isWorthTelling = (route: Route, span: RouteSpan): boolean => stepsIn([span]) * route.stepM >= SHORTEST_GAP_M;
 
 /** Going on from where coverage ends only shortens what is missing. Going on from anywhere else cuts it in pieces. */
-export function spansLeftOut(route: Route, before: readonly RouteSpan[], covered: readonly RouteSpan[]): RouteSpan[] {
-  const [wasMissing, missing] = [missingSpans(route, before), missingSpans(route, covered)];
+function spansLeftOut(route: Route, wasMissing: readonly RouteSpan[], missing: readonly RouteSpan[]): RouteSpan[] {
   const unchanged = new Map(wasMissing.map((span) => [span.fromIndex, span.toIndex]));
   const changed = missing.filter((span) => unchanged.get(span.fromIndex) !== span.toIndex);
-  if (changed.length < 2 || stepsIn(covered) >= stepsToComplete(route)) return [];
+  if (changed.length < 2) return [];
   return wasMissing.flatMap((whole) => {
     const pieces = changed.filter((span) => spanContains(route, whole, span) && isWorthTelling(route, span));
     if (pieces.length < 2) return [];
@@ -93,50 +94,43 @@ export function spansLeftOut(route: Route, before: readonly RouteSpan[], covered
   });
 }
 
-/** Gaps longer than the whole allowance must be covered anyway, and so use none of it; nor does the one at `userAt`. */
-function newGapOf(lake: Lake, covered: readonly RouteSpan[], span: RouteSpan, userAt: readonly number[]): NewGap {
-  const route = routeOf(lake);
-  const allowance = route.stepCount - stepsToComplete(route);
-  const others = missingSpans(route, covered)
-    .filter((other) => other.fromIndex !== span.fromIndex && stepsIn([other]) <= allowance)
-    .filter((other) => userAt.every((index) => stepsOutside(route, other, index) > 0));
-  return { ...gapOf(lake, span), allowanceLeftM: (allowance - stepsIn([span, ...others])) * route.stepM };
-}
-
-/** The gaps that a session has left in its tour, longest first. None once the tour is complete. */
-export function newGaps(lake: Lake, before: readonly RouteSpan[], covered: readonly RouteSpan[]): NewGap[] {
-  return spansLeftOut(routeOf(lake), before, covered)
-    .map((span) => newGapOf(lake, covered, span, []))
-    .sort((a, b) => b.metres - a.metres);
-}
-
-export interface NearestGap extends NewGap {
-  /** The user has gone on from it. Otherwise they are in it, and closing it. */
-  leftBehind: boolean;
-}
-
-/** Of the result of `spansLeftOut`, the gap to tell someone at `point` of: the nearest behind them, or the one that they are in. */
-export function nearestGap(
-  lake: Lake,
+/**
+ * The gaps that a session has left in its tour: nearest first to someone who has covered the route up to `point`, or else
+ * shortest first. None once the tour is complete.
+ */
+export function newGaps(
+  route: Route,
+  before: readonly RouteSpan[],
   covered: readonly RouteSpan[],
-  leftOut: readonly RouteSpan[],
-  point: LatLon,
-): NearestGap | null {
-  if (leftOut.length === 0) return null;
-  const route = routeOf(lake);
-  const userAt = verticesNear(route, point);
-  const byDistance = leftOut
-    .map((span) => ({ span, awayM: Math.min(...userAt.map((at) => stepsOutside(route, span, at))) * route.stepM }))
-    .sort((a, b) => a.awayM - b.awayM);
-  const behind = byDistance.find(({ awayM }) => awayM >= SHORTEST_GAP_M);
-  return { ...newGapOf(lake, covered, (behind ?? byDistance[0]).span, userAt), leftBehind: behind !== undefined };
+  point?: LatLon,
+): NewGap[] {
+  const missing = missingSpans(route, covered);
+  const spans = spansLeftOut(route, missingSpans(route, before), missing);
+  const allowance = route.stepCount - stepsToComplete(route);
+  if (spans.length === 0 || stepsIn(missing) <= allowance) return [];
+
+  const userAt = point ? verticesNear(route, point) : [];
+  const stepsAway = (span: RouteSpan): number => Math.min(...userAt.map((index) => stepsOutside(route, span, index)));
+  const isBehind = (span: RouteSpan): boolean => stepsAway(span) * route.stepM >= SHORTEST_GAP_M;
+  // A gap longer than the whole allowance must be covered anyway, and so uses none of it.
+  const skipped = missing.filter((span) => stepsIn([span]) <= allowance && isBehind(span));
+  const stepsLeft = allowance - stepsIn(skipped);
+  return spans
+    .sort((a, b) => (point ? stepsAway(a) - stepsAway(b) : stepsIn([a]) - stepsIn([b])))
+    .map((span) => ({
+      span,
+      metres: stepsIn([span]) * route.stepM,
+      allowanceLeftM: (stepsLeft - (skipped.includes(span) ? 0 : stepsIn([span]))) * route.stepM,
+      leftBehind: isBehind(span),
+    }));
 }
 
 /** The gap between the covered route and `point`, which going on from there would leave. Null far from the route. */
 export function gapIfStartedAt(lake: Lake, covered: readonly RouteSpan[], point: LatLon): NewGap | null {
-  const snap = snapToRoute(routeOf(lake), point, JOINS_WITHIN_M);
+  const route = routeOf(lake);
+  const snap = snapToRoute(route, point, JOINS_WITHIN_M);
   if (!snap) return null;
-  return newGaps(lake, covered, withSpan(covered, { fromIndex: snap.index, toIndex: snap.index + 1 })).at(-1) ?? null;
+  return newGaps(route, covered, withSpan(covered, { fromIndex: snap.index, toIndex: snap.index + 1 }))[0] ?? null;
 }
 
 /**

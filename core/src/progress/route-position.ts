@@ -18,8 +18,10 @@ export interface RoutePosition {
 
 /** A position is worked out again after this much movement, since no distance ahead is shown more finely. */
 const MOVED_M = 40;
-/** Going back this far along the route is turning round. Less is GPS noise, or fetching a dropped bottle. */
-const TURNED_M = 70;
+/** Going this far along the route sets a direction. Less may be GPS noise. */
+const SET_OFF_M = 70;
+/** Going back this far is turning round. Less may be the other side of a hairpin, or fetching a dropped bottle. */
+const TURNED_M = 130;
 /** From further than this, the position before says too little of the way here, and the path is read instead. */
 const FOLLOWS_WITHIN_M = 200;
 /** The nearest vertex has leapt if it has moved this much further than the user. */
@@ -75,7 +77,8 @@ function movedTo(route: Route, last: RoutePosition | null, point: LatLon): Route
 
   const steps = shorterArc(route, last.furthest, index);
   const direction = steps > 0 ? 1 : -1;
-  const isSure = direction === last.direction || Math.abs(steps) * route.stepM >= TURNED_M;
+  const isSure =
+    direction === last.direction || Math.abs(steps) * route.stepM >= (last.direction ? TURNED_M : SET_OFF_M);
   return isSure ? { ...onward, direction } : { ...onward, furthest: last.furthest };
 }
 

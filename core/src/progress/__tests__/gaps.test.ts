@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { gapIfStartedAt, missingStretches, nearestGap, newGaps, pickUpSpot, spansLeftOut } from "..";
+import { gapIfStartedAt, missingStretches, newGaps, pickUpSpot } from "..";
 import { offsetBy } from "../../geo";
 import { BUNDLED_LAKES, mergeSpans, routeOf, vertexAt } from "../../lakes";
 
@@ -13,41 +13,38 @@ describe("a new gap", () => {
   const before = spans([100, 1000]);
 
   it("is not left by a first session, by going on from either end, or by a few metres", () => {
-    expect(newGaps(tisza, [], before)).toEqual([]);
-    expect(newGaps(tisza, [], spans([0, stepCount - 200]))).toEqual([]);
-    expect(newGaps(tisza, before, spans([0, 2000]))).toEqual([]);
-    expect(newGaps(tisza, before, spans([100, 1000], [1003, 2000]))).toEqual([]);
+    expect(newGaps(route, [], before)).toEqual([]);
+    expect(newGaps(route, [], spans([0, stepCount - 200]))).toEqual([]);
+    expect(newGaps(route, before, spans([0, 2000]))).toEqual([]);
+    expect(newGaps(route, before, spans([100, 1000], [1003, 2000]))).toEqual([]);
   });
 
   it("uses up the allowance together with the older ones, which are not new again", () => {
     const second = spans([100, 1000], [1040, 2000]);
-    expect(newGaps(tisza, before, second)).toMatchObject([{ metres: about(400), allowanceLeftM: about(840) }]);
-    expect(newGaps(tisza, second, [...second, ...spans([2090, 3000])])).toMatchObject([
+    expect(newGaps(route, before, second)).toMatchObject([{ metres: about(400), allowanceLeftM: about(840) }]);
+    expect(newGaps(route, second, [...second, ...spans([2090, 3000])])).toMatchObject([
       { metres: about(900), allowanceLeftM: about(-60) },
     ]);
   });
 
   it("is found within a first session, and across the seam", () => {
     const covered = spans([stepCount - 500, stepCount - 20], [20, 300]);
-    expect(newGaps(tisza, [], covered)).toMatchObject([{ metres: about(400) }]);
-    expect(newGaps(tisza, covered.slice(1), covered)).toMatchObject([{ metres: about(400) }]);
+    expect(newGaps(route, [], covered)).toMatchObject([{ metres: about(400) }]);
+    expect(newGaps(route, covered.slice(1), covered)).toMatchObject([{ metres: about(400) }]);
   });
 
   it("does not matter once the tour is complete", () => {
-    expect(newGaps(tisza, before, spans([0, 1000], [1040, stepCount - 20]))).toEqual([]);
+    expect(newGaps(route, before, spans([0, 1000], [1040, stepCount - 20]))).toEqual([]);
   });
 
   it("is left behind only by going on from it, even where it is the longer piece", () => {
     const covered = spans([0, 1000], [1100, 1120], [1160, stepCount]);
-    const leftOut = spansLeftOut(route, spans([0, 1000], [1160, stepCount]), covered);
-    expect(nearestGap(tisza, covered, leftOut, vertexAt(route, 1122))).toMatchObject({
-      metres: about(1000),
-      allowanceLeftM: about(240),
-      leftBehind: true,
-    });
+    expect(newGaps(route, spans([0, 1000], [1160, stepCount]), covered, vertexAt(route, 1122))).toMatchObject([
+      { metres: about(400), leftBehind: false },
+      { metres: about(1000), allowanceLeftM: about(240), leftBehind: true },
+    ]);
     const walkingBack = spans([100, 1000], [1500, 1600]);
-    const between = spansLeftOut(route, before, walkingBack);
-    expect(nearestGap(tisza, walkingBack, between, vertexAt(route, 1498))).toMatchObject({ leftBehind: false });
+    expect(newGaps(route, before, walkingBack, vertexAt(route, 1498))).toMatchObject([{ leftBehind: false }]);
   });
 
   it("is foreseen at the start, but not on covered route or far from the lake", () => {

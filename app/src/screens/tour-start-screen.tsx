@@ -10,12 +10,14 @@ import { ModePicker } from "@/components/common/pickers";
 import { QueryView } from "@/components/common/query-view";
 import { TapGuard } from "@/components/common/tap-guard";
 import { SectionTitle } from "@/components/common/typography";
+import { GpsReadiness } from "@/components/location/gps-readiness";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
 import { LocationQuestions } from "@/components/location/location-questions";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
 import { RouteExport } from "@/components/tours/route-export";
+import { SeparateTourNotice } from "@/components/tours/separate-tour-notice";
 import { TourOverview } from "@/components/tours/tour-overview";
 import type { ScreenProps } from "@/constants/routes";
 import { DemoCard } from "@/demo";
@@ -38,12 +40,17 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const [chosenMode, setMode] = useState<Mode | undefined>(route.params.mode);
 
   const toursHere = tours.data?.active.filter((tour) => tour.lakeId === lakeId) ?? [];
-  const mode = chosenMode ?? toursHere[0]?.mode ?? "walk";
+  const lastMode = tours.data?.lastMode ?? null;
+  // A tour under way at this lake comes before the mode last used at another. A first tour has no mode to guess from.
+  const likelyTour = toursHere.find((active) => active.mode === lastMode) ?? toursHere.at(0);
+  const mode = chosenMode ?? likelyTour?.mode ?? lastMode;
   const tour = toursHere.find((active) => active.mode === mode);
   const openHere = open?.lakeId === lakeId && open.mode === mode;
 
   const showRecording = (): void => navigation.replace("Recording");
-  const flow = usePermissionFlow(() => recorder.start({ lakeId, mode }).then(showRecording));
+  const flow = usePermissionFlow(async () => {
+    if (mode) await recorder.start({ lakeId, mode }).then(showRecording);
+  });
   const resumeOpen = useCommand(() => recorder.resume().finally(showRecording));
   const { access, problem } = flow;
 
@@ -57,16 +64,22 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   ) : (
     <ActionButton
       large
-      icon="play"
-      label={t(tour ? "home.start.resume" : "home.start.new")}
-      disabled={problem !== null}
+      icon={mode ? "play" : undefined}
+      label={t(tour ? "home.start.resume" : mode ? "home.start.new" : "home.start.chooseMode")}
+      disabled={!mode || problem !== null}
       busy={flow.busy}
       onPress={flow.begin}
     />
   );
+  const footer = (
+    <>
+      {!open && access?.obstacle === null && <GpsReadiness />}
+      <TapGuard>{action}</TapGuard>
+    </>
+  );
 
   return (
-    <Page footer={tours.data && <TapGuard>{action}</TapGuard>}>
+    <Page footer={tours.data && footer}>
       {open && !openHere && (
         <Notice title={t("home.start.otherOpenTitle")} message={t("home.start.otherOpen", { tour: nameOf(open) })} />
       )}
@@ -78,13 +91,16 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
           <>
             <SectionTitle>{t("home.start.mode")}</SectionTitle>
             <ModePicker value={mode} onChange={setMode} />
-            {!open && <DemoCard lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />}
+            {mode && !tour && <SeparateTourNotice others={toursHere} />}
+            {mode && !open && (
+              <DemoCard lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />
+            )}
             <TourOverview lake={lake} tour={tour} />
             {tour && (
               <LinkRow
                 icon="map-marker-path"
                 title={t("home.missing.title")}
-                onPress={() => navigation.navigate("Missing", { lakeId, mode })}
+                onPress={() => navigation.navigate("Missing", { lakeId, mode: tour.mode })}
               />
             )}
             <RouteExport lake={lake} />

@@ -50,9 +50,10 @@ export const requestBackgroundPermissionsAsync = native(() => {
   return response(phone.permissions.always);
 });
 
-export const watchPositionAsync = native((_options, listener) => {
+export const watchPositionAsync = native((options, listener) => {
+  phone.watches.set(listener, options);
   if (phone.lastPosition) listener(phone.lastPosition);
-  return { remove() {} };
+  return { remove: () => phone.watches.delete(listener) };
 });
 
 export const hasStartedLocationUpdatesAsync = native((name) => phone.registeredTasks.has(name));

@@ -19,6 +19,12 @@ function toLocation(fix: any) {
   };
 }
 
+/** One fix, as the watches of the screens receive it. */
+export function showPosition(fix: any) {
+  phone.lastPosition = toLocation(fix);
+  for (const listener of [...phone.watches.keys()]) listener(phone.lastPosition);
+}
+
 /** One batch, as the task receives it. Nothing arrives unless the GPS is really running. */
 export async function deliver(fixes: any[]) {
   if (!phone.gpsRunning || !phone.servicesOn || phone.permissions.foreground !== "granted") return;

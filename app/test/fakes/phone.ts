@@ -19,6 +19,8 @@ function createPhone() {
     /** The system prompts shown so far. */
     prompts: [] as string[],
     lastPosition: null as any,
+    /** The listeners of `watchPositionAsync`, with their options. */
+    watches: new Map<(location: any) => void, any>(),
 
     /** Task name to options. Outlives kills, reboots and permissions, whether or not fixes come. */
     registeredTasks: new Map<string, any>(),
@@ -70,6 +72,7 @@ export function resetPhone() {
 export function killApp() {
   phone.runtime++;
   phone.definedTasks.clear();
+  phone.watches.clear();
   phone.appStateListeners.clear();
   phone.networkListeners.clear();
   phone.notifications.tapListeners.clear();

@@ -1,10 +1,9 @@
-import type { LatLon } from "@lake-trail/core/geo";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 import { i18n } from "@/i18n";
 import { reportError } from "../log";
-import { type FixSource, toReportedFix } from "./fix-source";
+import { type FixSource, type ReportedFix, toReportedFix } from "./fix-source";
 import { untilInFront } from "./in-front";
 import { findObstacle } from "./permissions";
 
@@ -60,11 +59,13 @@ export const deviceSource: FixSource = {
   },
 };
 
-/** Follows the phone for a map, on screen only and never for a recording. Returns the function that stops it. */
-export function watchPosition(onPosition: (position: LatLon) => void): () => void {
-  const subscription = Location.watchPositionAsync(
-    { accuracy: Location.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
-    ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude }),
+/** Follows the phone, on screen only and never for a recording. Returns the function that stops it. */
+export function watchPosition(onFix: (fix: ReportedFix) => void, { fullAccuracy = false } = {}): () => void {
+  const options = fullAccuracy
+    ? { accuracy: Location.Accuracy.Highest, distanceInterval: 0, timeInterval: 1000 }
+    : { accuracy: Location.Accuracy.High, distanceInterval: 5 };
+  const subscription = Location.watchPositionAsync({ ...options, mayShowUserSettingsDialog: false }, (position) =>
+    onFix(toReportedFix(position)),
   ).catch((error) => reportError("watchPosition", error));
   return () => void subscription.then((started) => started?.remove());
 }

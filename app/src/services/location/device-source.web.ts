@@ -1,5 +1,4 @@
-import type { LatLon } from "@lake-trail/core/geo";
-import { type FixReceiver, type FixSource, toReportedFix } from "./fix-source";
+import { type FixReceiver, type FixSource, type ReportedFix, toReportedFix } from "./fix-source";
 import { findObstacle } from "./permissions";
 
 let receiver: FixReceiver | undefined;
@@ -32,9 +31,9 @@ export const deviceSource: FixSource = {
   },
 };
 
-export function watchPosition(onPosition: (position: LatLon) => void): () => void {
-  const id = navigator.geolocation.watchPosition(({ coords }) =>
-    onPosition({ lat: coords.latitude, lon: coords.longitude }),
-  );
+export function watchPosition(onFix: (fix: ReportedFix) => void, { fullAccuracy = false } = {}): () => void {
+  const id = navigator.geolocation.watchPosition((position) => onFix(toReportedFix(position)), null, {
+    enableHighAccuracy: fullAccuracy,
+  });
   return () => navigator.geolocation.clearWatch(id);
 }

@@ -1,6 +1,5 @@
 // What lies between the app's `fetch` and a server, with a switch for each way in which it can fail.
 import { type EndpointName, ENDPOINTS, type ErrorCode, Refusal } from "@lake-trail/core/contracts";
-import type { Lake } from "@lake-trail/core/lakes";
 import { gunzipSync } from "node:zlib";
 import { phone } from "../fakes/phone";
 
@@ -25,10 +24,6 @@ export interface Reply {
 export interface Server {
   answer(call: Call): Promise<Reply>;
   codeSentTo(email: string): Promise<string>;
-  /** As an operator's import of a new route does. */
-  publishRoute(lake: Lake): Promise<void>;
-  /** Only the real one has production's rules. */
-  setProduction?(production: boolean): Promise<void>;
 }
 
 /** `down`: the request never arrives. `lostReply`: it is carried out. `silence`: nothing happens. Or another's answer. */

@@ -1,16 +1,32 @@
-import { createFakeServer } from "./fake";
+import { idle } from "../app";
+import { killApp } from "../fakes/phone";
+import { createFakeServer } from "./fake-server";
 import { connectTo, type Server } from "./network";
-import { startRealServer } from "./real-server";
+import { type RealServer, startRealServer } from "./real-server";
 
-export const SERVER_KINDS = ["fake", "real"] as const;
+/** Connects each test of the enclosing block to the real server, which is as new for each. */
+export function serverForTests(): RealServer {
+  const server = {} as RealServer;
+  let started: RealServer, emptyBackup: string;
+  beforeAll(async () => {
+    started = await startRealServer();
+    emptyBackup = await started.backUp();
+  });
+  // Each test gets the methods anew, since it may wrap them.
+  beforeEach(() => connectTo(Object.assign(server, started)));
+  afterEach(async () => {
+    killApp();
+    await idle();
+    await started.setProduction(false);
+    await started.restore(emptyBackup);
+  });
+  afterAll(() => started.stop());
+  return server;
+}
 
-/** Connects each test of the enclosing block to a server. The fake is new for each test; the real one is shared. */
-export function serverForTests(kind: (typeof SERVER_KINDS)[number] = "fake"): Server {
-  const server = {} as Server & { stop?(): Promise<unknown> };
-  if (kind === "real") {
-    beforeAll(async () => void Object.assign(server, await startRealServer()), 120_000);
-    afterAll(() => server.stop?.());
-  }
-  beforeEach(() => connectTo(kind === "fake" ? Object.assign(server, createFakeServer()) : server));
+/** The same with the fake, which takes no time to start. */
+export function fakeServerForTests(): Server {
+  const server = {} as Server;
+  beforeEach(() => connectTo(Object.assign(server, createFakeServer())));
   return server;
 }

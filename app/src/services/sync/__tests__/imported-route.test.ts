@@ -30,7 +30,7 @@ function arcOf(ring: LatLon[], from: LatLon, to: LatLon, behind: LatLon) {
 }
 
 (existsSync(SHARED_RIDE) ? describe : describe.skip)("a route imported in mid-tour", () => {
-  const server = serverForTests("real");
+  const server = serverForTests();
 
   test.each(["synced", "finished, unsynced", "running"])(
     "keeps a %s session's kilometres, and the tour completes",

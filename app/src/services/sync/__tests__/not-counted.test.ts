@@ -7,14 +7,14 @@ import { phone, setOnline } from "@test/fakes/phone";
 import { BIKE, expectInStep, launchAsNewUser, signInOnAnotherPhone, syncStates } from "@test/online-app";
 import { newTour, ride, upload } from "../../../../../backend/test/rides";
 
-const server = serverForTests("real");
+const server = serverForTests();
 const LAP = { lengthM: 29_100, intervalSeconds: 20 };
 const reasons = () => rows("select refusal from sessions order by key").map((row) => JSON.parse(row.refusal)?.code);
 const awardCounts = () =>
   ["medal_awards", "certificates", "coupons"].map((name) => rows(`select * from ${name}`).length);
 const tours = () => rows("select status, percent from tours order by started_at_ms");
 
-beforeAll(() => server.setProduction!(true));
+beforeEach(() => server.setProduction(true));
 
 test("a mocked lap stays with its reason, also on a new phone, and leaves no award behind", async () => {
   const { app, email } = await launchAsNewUser(server);

@@ -27,10 +27,10 @@ async function expectSamePoints(user, ids: string[]) {
   }
 }
 
-let server, app, email;
+const server = serverForTests();
+let app, email;
 
-async function begin(on) {
-  server = on;
+async function begin() {
   ({ app, email } = await launchAsNewUser(server));
 }
 
@@ -45,7 +45,7 @@ const PROPERTY = "whatever is done, and wherever replies are lost or the app is 
 const RUNS = Number(process.env.SYNC_RUNS ?? 3);
 const LONG_MS = RUNS * 30_000;
 
-async function expectNothingLost(on, seed: number) {
+async function expectNothingLost(seed: number) {
   const mishap = fc.constantFrom("none", "none", "none", "lostReply", "down", "fails", "killed", "killedStoring");
   const step = fc.record({
     lengthM: fc.constantFrom(300, 3000, 16_000),
@@ -72,7 +72,7 @@ async function expectNothingLost(on, seed: number) {
   }
 
   const property = fc.asyncProperty(fc.array(step, { minLength: 3, maxLength: 6 }), async (steps) => {
-    await begin(on);
+    await begin();
     setOnline(false);
     const kept = new Map<string, unknown>();
     const finish = async (cutAtMs?: number) => {
@@ -105,134 +105,126 @@ async function expectNothingLost(on, seed: number) {
   await fc.assert(property, { seed, numRuns: RUNS, endOnFailure: true });
 }
 
-describe("against the real server", () => {
-  const real = serverForTests("real");
-  beforeEach(() => begin(real));
+beforeEach(begin);
 
-  test("with the first reply to every step lost, phone and server end up with the phone's own figures", async () => {
-    await app.discardAndAbandonOffline();
-    await app.rename("Anna", "Kőszegi Anna");
-    const lap = await app.record({ lengthM: 30_000, intervalSeconds: 1 }, (fixes) => fixes.at(-100).timeMs);
-    const offline = onPhone(app.currentUserId());
+test("with the first reply to every step lost, phone and server end up with the phone's own figures", async () => {
+  await app.discardAndAbandonOffline();
+  await app.rename("Anna", "Kőszegi Anna");
+  const lap = await app.record({ lengthM: 30_000, intervalSeconds: 1 }, (fixes) => fixes.at(-100).timeMs);
+  const offline = onPhone(app.currentUserId());
 
-    const lost = new Set<string>();
-    network.fault = ({ name, body = "" }) => {
-      const step = `${name} ${/"fromSeq":\d+/.exec(body) ?? ""}`.trim();
-      return !lost.has(step) && lost.add(step) && "lostReply";
-    };
-    await app.reconnect();
-    for (let rounds = 0; app.failure() && rounds < 20; rounds++) await app.sync();
+  const lost = new Set<string>();
+  network.fault = ({ name, body = "" }) => {
+    const step = `${name} ${/"fromSeq":\d+/.exec(body) ?? ""}`.trim();
+    return !lost.has(step) && lost.add(step) && "lostReply";
+  };
+  await app.reconnect();
+  for (let rounds = 0; app.failure() && rounds < 20; rounds++) await app.sync();
 
-    expect([...lost]).toEqual([
-      ...["refreshTokens", "pull", "updateMe", "discardSession", "abandonTour"],
-      ...['uploadSession "fromSeq":0', 'uploadSession "fromSeq":5000', "getMe", "listLakes"],
-    ]);
-    network.fault = () => undefined;
-    const { user, sessions, tours, medals, certificates, coupons } = await expectInStep(server, email);
-    expect({ sessions, tours, medals }).toEqual({
-      sessions: offline.sessions,
-      tours: offline.tours,
-      medals: offline.medals,
-    });
-    expect(certificates).toEqual([{ ...offline.certificates[0], serial: expect.stringMatching(/^VEL-/) }]);
-    expect(coupons).toHaveLength(1);
-    await expectSamePoints(user, [lap]);
-    const { me } = await user.call("getLeaderboard", { query: { lake: "velence" } });
-    expect(me!.totalKm).toBeCloseTo(rows("select sum(distance_m) / 1000 as km from sessions")[0].km, 1);
+  expect([...lost]).toEqual([
+    ...["refreshTokens", "pull", "updateMe", "discardSession", "abandonTour"],
+    ...['uploadSession "fromSeq":0', 'uploadSession "fromSeq":5000', "getMe", "listLakes"],
+  ]);
+  network.fault = () => undefined;
+  const { user, sessions, tours, medals, certificates, coupons } = await expectInStep(server, email);
+  expect({ sessions, tours, medals }).toEqual({
+    sessions: offline.sessions,
+    tours: offline.tours,
+    medals: offline.medals,
   });
-
-  test("two phones' halves of a lap merge into one tour with one certificate", async () => {
-    const first = await takeNewPhone();
-    setOnline(false);
-    await app.record({ lengthM: 15_000 });
-    const second = switchPhone(first);
-    app = await launchOnline(server);
-    await app.record({ fromM: 14_800, lengthM: 15_000 });
-
-    switchPhone({ ...second, online: true });
-    app = await launchOnline(server);
-    const onSecond = await expectInStep(server, email);
-    expect(onSecond).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
-    switchPhone(first);
-    app = await launchOnline(server);
-    await expectInStep(server, email);
-  });
-
-  test("after a reinstall in mid-session, the progress is back at once and the tour goes on to its certificate", async () => {
-    const whole = await app.record({ lengthM: 10_000 });
-    const points = ownPoints(whole);
-    await app.ride({ fromM: 9800, lengthM: 10_000 });
-    await app.sync();
-    const { percent } = app.shown("liveProgress");
-
-    await takeNewPhone();
-    expect(rows("select percent, status from tours")).toEqual([{ percent, status: "active" }]);
-    expect([app.shown("openRecording"), callsOf("closeSession"), callsOf("getTrack")]).toEqual([null, [], []]);
-    await require("../track").downloadTrack(whole);
-    expect(ownPoints(whole)).toEqual(points);
-
-    setOnline(false);
-    await app.record({ fromM: 19_600, lengthM: 10_000 });
-    expect(onPhone(app.currentUserId()).certificates).toMatchObject([{ serial: null }]);
-    await app.record({ lengthM: 500 });
-    await app.reconnect();
-    const { tours, certificates } = await expectInStep(server, email);
-    expect([tours.map((tour) => tour.status).sort(), certificates.length]).toEqual([["active", "completed"], 1]);
-  });
-
-  test("a session that another phone closed after a day goes on, on the phone that recorded it", async () => {
-    await app.ride({ lengthM: 1000 });
-    await app.pauseRecording();
-    await app.quiet();
-    skip(MS_PER_DAY);
-    const first = await takeNewPhone();
-    expect((await onServer(server, email)).records.sessions).toMatchObject([{ state: "finished" }]);
-
-    const second = switchPhone(first);
-    app = await launchOnline(server);
-    expect(app.shown("openRecording")).toMatchObject({ state: "paused" });
-    await app.record({ fromM: 1000, lengthM: 1000 });
-    switchPhone(second);
-    app = await launchOnline(server);
-    expect((await expectInStep(server, email)).sessions[0].measurement.distanceM / 1000).toBeCloseTo(2, 1);
-  });
-
-  test("a phone set up from a backup goes on with a session that was finished since, and keeps that ride", async () => {
-    await app.ride({ lengthM: 1000 });
-    await app.pauseRecording();
-    await app.quiet();
-    const backup = phone.sqlite.file.export();
-    await app.record({ fromM: 1000, lengthM: 1000 });
-
-    switchPhone();
-    phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
-    app = await launchOnline(server);
-    await app.signInAs(email);
-    await app.record({ fromM: 2000, lengthM: 3000 });
-    const { user, tours } = await expectInStep(server, email);
-    expect(tours[0].km).toBeCloseTo(5, 0);
-    expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).me!.totalKm).toBeCloseTo(5, 0);
-  });
-
-  test(PROPERTY, () => expectNothingLost(real, 2), LONG_MS);
-
-  test("a lap finished offline keeps its certificate, though a new route has a diversion", async () => {
-    setOnline(false);
-    await app.record({ lengthM: 29_000 });
-    const { velence } = BUNDLED_LAKES;
-    const waypoints = velence.waypoints.map((point, at) =>
-      at >= 10 && at < 20 ? { ...point, lat: point.lat + 0.02 } : point,
-    );
-    await server.publishRoute({ ...velence, waypoints });
-    await app.reconnect();
-    await server.publishRoute(velence);
-    await app.sync();
-    const held = await expectInStep(server, email);
-    expect(held).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
-  });
+  expect(certificates).toEqual([{ ...offline.certificates[0], serial: expect.stringMatching(/^VEL-/) }]);
+  expect(coupons).toHaveLength(1);
+  await expectSamePoints(user, [lap]);
+  const { me } = await user.call("getLeaderboard", { query: { lake: "velence" } });
+  expect(me!.totalKm).toBeCloseTo(rows("select sum(distance_m) / 1000 as km from sessions")[0].km, 1);
 });
 
-describe("against the fake", () => {
-  const fake = serverForTests();
-  test(PROPERTY, () => expectNothingLost(fake, 1), LONG_MS);
+test("two phones' halves of a lap merge into one tour with one certificate", async () => {
+  const first = await takeNewPhone();
+  setOnline(false);
+  await app.record({ lengthM: 15_000 });
+  const second = switchPhone(first);
+  app = await launchOnline(server);
+  await app.record({ fromM: 14_800, lengthM: 15_000 });
+
+  switchPhone({ ...second, online: true });
+  app = await launchOnline(server);
+  const onSecond = await expectInStep(server, email);
+  expect(onSecond).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
+  switchPhone(first);
+  app = await launchOnline(server);
+  await expectInStep(server, email);
+});
+
+test("after a reinstall in mid-session, the progress is back at once and the tour goes on to its certificate", async () => {
+  const whole = await app.record({ lengthM: 10_000 });
+  const points = ownPoints(whole);
+  await app.ride({ fromM: 9800, lengthM: 10_000 });
+  await app.sync();
+  const { percent } = app.shown("liveProgress");
+
+  await takeNewPhone();
+  expect(rows("select percent, status from tours")).toEqual([{ percent, status: "active" }]);
+  expect([app.shown("openRecording"), callsOf("closeSession"), callsOf("getTrack")]).toEqual([null, [], []]);
+  await require("../track").downloadTrack(whole);
+  expect(ownPoints(whole)).toEqual(points);
+
+  setOnline(false);
+  await app.record({ fromM: 19_600, lengthM: 10_000 });
+  expect(onPhone(app.currentUserId()).certificates).toMatchObject([{ serial: null }]);
+  await app.record({ lengthM: 500 });
+  await app.reconnect();
+  const { tours, certificates } = await expectInStep(server, email);
+  expect([tours.map((tour) => tour.status).sort(), certificates.length]).toEqual([["active", "completed"], 1]);
+});
+
+test("a session that another phone closed after a day goes on, on the phone that recorded it", async () => {
+  await app.ride({ lengthM: 1000 });
+  await app.pauseRecording();
+  await app.quiet();
+  skip(MS_PER_DAY);
+  const first = await takeNewPhone();
+  expect((await onServer(server, email)).records.sessions).toMatchObject([{ state: "finished" }]);
+
+  const second = switchPhone(first);
+  app = await launchOnline(server);
+  expect(app.shown("openRecording")).toMatchObject({ state: "paused" });
+  await app.record({ fromM: 1000, lengthM: 1000 });
+  switchPhone(second);
+  app = await launchOnline(server);
+  expect((await expectInStep(server, email)).sessions[0].measurement.distanceM / 1000).toBeCloseTo(2, 1);
+});
+
+test("a phone set up from a backup goes on with a session that was finished since, and keeps that ride", async () => {
+  await app.ride({ lengthM: 1000 });
+  await app.pauseRecording();
+  await app.quiet();
+  const backup = phone.sqlite.file.export();
+  await app.record({ fromM: 1000, lengthM: 1000 });
+
+  switchPhone();
+  phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
+  app = await launchOnline(server);
+  await app.signInAs(email);
+  await app.record({ fromM: 2000, lengthM: 3000 });
+  const { user, tours } = await expectInStep(server, email);
+  expect(tours[0].km).toBeCloseTo(5, 0);
+  expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).me!.totalKm).toBeCloseTo(5, 0);
+});
+
+test.each([1, 2])(`${PROPERTY} (seed %i)`, expectNothingLost, LONG_MS);
+
+test("a lap finished offline keeps its certificate, though a new route has a diversion", async () => {
+  setOnline(false);
+  await app.record({ lengthM: 29_000 });
+  const { velence } = BUNDLED_LAKES;
+  const waypoints = velence.waypoints.map((point, at) =>
+    at >= 10 && at < 20 ? { ...point, lat: point.lat + 0.02 } : point,
+  );
+  await server.publishRoute({ ...velence, waypoints });
+  await app.reconnect();
+  await server.publishRoute(velence);
+  await app.sync();
+  const held = await expectInStep(server, email);
+  expect(held).toMatchObject({ tours: [{ status: "completed" }], certificates: [{}], coupons: [{}] });
 });

@@ -4,7 +4,7 @@ import { rows } from "@test/app";
 import { killApp, phone, setOnline } from "@test/fakes/phone";
 import { expectInStep, launchAsNewUser, launchOnline } from "@test/online-app";
 
-const server = serverForTests("real");
+const server = serverForTests();
 let app, email;
 
 test.each([

@@ -4,7 +4,7 @@ import { rows } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
 import { launchAsNewUser, syncStates } from "@test/online-app";
 
-const server = serverForTests("real");
+const server = serverForTests();
 const statuses = () => rows("select status from tours order by started_at_ms").map((tour) => tour.status);
 const serials = () => rows("select serial from certificates").map((certificate) => certificate.serial);
 

@@ -1,10 +1,10 @@
 import { callsOf, failOnce, network, refusal } from "@test/api/network";
-import { serverForTests } from "@test/api/servers";
+import { fakeServerForTests } from "@test/api/servers";
 import { alongRoute, launchHeadless, rows, travel, wait } from "@test/app";
 import { setAppState, setOnline } from "@test/fakes/phone";
 import { launchAsNewUser, syncStates } from "@test/online-app";
 
-const server = serverForTests();
+const server = fakeServerForTests();
 let app;
 
 beforeEach(async () => {

@@ -7,9 +7,8 @@ import { expectInStep, launchAsNewUser, launchOnline, onPhone, switchPhone } fro
 import fc from "fast-check";
 
 const server = serverForTests();
-let app, email, restoreEmptyServer;
+let app, email, emptyBackup;
 
-const backUp = () => (server as any).backUp();
 const toursShown = () => rows("select status, round(covered_km) km from tours order by started_at_ms");
 const abandonActiveTour = () => app.abandonTour(rows("select id from tours where status = 'active'")[0].id);
 
@@ -22,38 +21,38 @@ async function takePhone(which?: object) {
 }
 
 beforeEach(async () => {
-  restoreEmptyServer = backUp();
+  emptyBackup = await server.backUp();
   ({ app, email } = await launchAsNewUser(server));
 });
 
 test("a server that was restored from a backup gets back the sessions that it lost", async () => {
   await app.record({ lengthM: 3000 });
-  const restoreBackup = backUp();
+  const backup = await server.backUp();
   await app.record({ fromM: 2900, lengthM: 26_500 });
   await app.record({ lengthM: 500 });
   const { sessions, tours } = onPhone(app.currentUserId());
-  restoreBackup();
+  await server.restore(backup);
   await app.sync();
   expect(await expectInStep(server, email)).toMatchObject({ sessions, tours, certificates: [{}] });
 });
 
 test("a restored server is noticed even when the phone has new sessions to send", async () => {
   await app.record({ lengthM: 3000 });
-  const restoreBackup = backUp();
+  const backup = await server.backUp();
   await app.record({ fromM: 2900, lengthM: 26_500 });
   setOnline(false);
   for (let fromM = 0; fromM < 3000; fromM += 500) await app.record({ fromM, lengthM: 500 });
   const { tours } = onPhone(app.currentUserId());
-  restoreBackup();
+  await server.restore(backup);
   await app.reconnect();
   expect(await expectInStep(server, email)).toMatchObject({ tours, certificates: [{}] });
 });
 
 test("so is one that another phone has added to since", async () => {
   await app.record({ lengthM: 3000 });
-  const restoreBackup = backUp();
+  const backup = await server.backUp();
   await app.record({ fromM: 3000, lengthM: 1000 });
-  restoreBackup();
+  await server.restore(backup);
 
   const first = await takePhone();
   for (let fromM = 4000; fromM < 7000; fromM += 1000) await app.record({ fromM, lengthM: 1000 });
@@ -65,20 +64,20 @@ test("so is one that another phone has added to since", async () => {
 
 test("a certificate that is issued again has the name chosen after the backup", async () => {
   await app.record({ lengthM: 500 });
-  const restoreBackup = backUp();
+  const backup = await server.backUp();
   await app.rename("Anna", "Kovács Anna");
   await app.record({ fromM: 400, lengthM: 29_000 });
-  restoreBackup();
+  await server.restore(backup);
   await app.sync();
   expect((await expectInStep(server, email)).certificates).toMatchObject([{ facts: { name: "Kovács Anna" } }]);
 });
 
 test("the lap is sent again with the serial and address that may have been printed", async () => {
   await app.record({ lengthM: 500 });
-  const restoreBackup = backUp();
+  const backup = await server.backUp();
   await app.record({ fromM: 400, lengthM: 29_000 });
   const [printed] = rows("select serial, verify_url verifyUrl from certificates");
-  restoreBackup();
+  await server.restore(backup);
   await app.sync();
   expect(JSON.parse(callsOf("uploadSession").at(-1)!.body!).tour.certificate).toEqual(printed);
 });
@@ -87,11 +86,11 @@ describe("the next tour does not merge into one that ended after the backup", ()
   test("if that was abandoned, and recorded on an earlier phone", async () => {
     await app.record({ lengthM: 20_000 });
     await takePhone();
-    const restoreBackup = backUp();
+    const backup = await server.backUp();
     await abandonActiveTour();
     await app.record({ fromM: 19_900, lengthM: 9500 });
     const before = toursShown();
-    restoreBackup();
+    await server.restore(backup);
     await app.sync();
     expect([(await expectInStep(server, email)).certificates, toursShown()]).toEqual([[], before]);
   });
@@ -99,13 +98,13 @@ describe("the next tour does not merge into one that ended after the backup", ()
   test("if another phone completed that, and syncs later", async () => {
     await app.record({ lengthM: 3000 });
     const first = await takePhone();
-    const restoreBackup = backUp();
+    const backup = await server.backUp();
     const second = await takePhone(first);
     await app.record({ fromM: 2900, lengthM: 26_500 });
     const finisher = await takePhone(second);
     await app.record({ lengthM: 10_000 });
     const before = toursShown();
-    restoreBackup();
+    await server.restore(backup);
     await app.sync();
     expect(toursShown().map((tour) => tour.status)).toEqual(["completed", "active"]);
 
@@ -116,12 +115,12 @@ describe("the next tour does not merge into one that ended after the backup", ()
 
   test.each(["pull", "abandonTour", "uploadSession"])("if the server fails once on %s", async (failing) => {
     await app.record({ lengthM: 3000 });
-    const restoreBackup = backUp();
+    const backup = await server.backUp();
     await app.record({ fromM: 2900, lengthM: 26_500 });
     setOnline(false);
     await app.record({ lengthM: 10_000 });
     const before = toursShown();
-    restoreBackup();
+    await server.restore(backup);
     failOnce(failing, refusal("internal"));
     await app.reconnect();
     await app.sync();
@@ -157,13 +156,13 @@ test(
       async (kept, lost, unsent, faults) => {
         ({ app, email } = await launchAsNewUser(server));
         await go(kept);
-        const restoreBackup = backUp();
+        const backup = await server.backUp();
         await go(lost);
         setOnline(false);
         await go(unsent);
         const { tours, sessions } = onPhone(app.currentUserId());
 
-        restoreBackup();
+        await server.restore(backup);
         const left = [...faults];
         network.fault = () => left.shift();
         await app.reconnect();
@@ -178,7 +177,7 @@ test(
 
 describe("an account that is younger than the backup", () => {
   async function loseAccount() {
-    restoreEmptyServer();
+    await server.restore(emptyBackup);
     await app.sync();
     await app.quiet();
     expect(app.currentUserId()).toBe("local");

@@ -24,7 +24,7 @@ export async function launchOnline(server: Server) {
     ...base,
     ...account,
     ...require("@/api/request"),
-    ...require("@/services/tours/active-tour"),
+    ...require("@/services/tours/abandon-tour"),
     isAlive: () => phone.runtime === runtime,
     failure: () => base.store.get(syncStatusAtom).failure,
 

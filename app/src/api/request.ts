@@ -2,7 +2,7 @@ import { type EndpointName, ENDPOINTS, type InputOf, type ResponseOf } from "@la
 import { getDefaultStore } from "jotai";
 import { currentUserIdAtom } from "@/atoms/app";
 import { hasErrorCode } from "./call-failure";
-import { exchange } from "./exchange";
+import { fetchEndpoint } from "./http";
 import { accessTokenFor } from "./tokens";
 
 /**
@@ -14,12 +14,12 @@ export async function request<Name extends EndpointName>(
   input: InputOf<Name>,
   userId = getDefaultStore().get(currentUserIdAtom),
 ): Promise<ResponseOf<Name>> {
-  if (ENDPOINTS[name].access === "public") return exchange(name, input);
+  if (ENDPOINTS[name].access === "public") return fetchEndpoint(name, input);
   const token = await accessTokenFor(userId);
   try {
-    return await exchange(name, input, token);
+    return await fetchEndpoint(name, input, token);
   } catch (error) {
     if (!hasErrorCode(error, "unauthorized")) throw error;
-    return exchange(name, input, await accessTokenFor(userId, token));
+    return fetchEndpoint(name, input, await accessTokenFor(userId, token));
   }
 }

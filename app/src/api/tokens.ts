@@ -2,7 +2,7 @@ import type { Tokens } from "@lake-trail/core/contracts";
 import { jwtDecode } from "jwt-decode";
 import { createQueue, createSignal } from "@/utils/async";
 import { CallFailure, hasErrorCode } from "./call-failure";
-import { exchange } from "./exchange";
+import { fetchEndpoint } from "./http";
 import { keychain } from "./keychain";
 
 /** An access token this close to its expiry might not outlive a slow upload. */
@@ -52,7 +52,7 @@ export function saveTokens(tokens: Tokens): Promise<void> {
 export function revokeDroppedTokens(): Promise<void> {
   return revocationInTurn(async () => {
     for (const refreshToken of await inTurn(tokensToRevoke)) {
-      await exchange("signOut", { body: { refreshToken } });
+      await fetchEndpoint("signOut", { body: { refreshToken } });
       await inTurn(async () => keepToRevoke((await tokensToRevoke()).filter((token) => token !== refreshToken)));
     }
   });
@@ -73,7 +73,7 @@ async function refresh(userId: string): Promise<string> {
     // As on a phone set up from a backup, which brings the database and not the keychain.
     if (!refreshToken)
       throw new CallFailure("refused", { code: "refresh_refused", message: "This phone has no token." });
-    const tokens = await exchange("refreshTokens", { body: { refreshToken } });
+    const tokens = await fetchEndpoint("refreshTokens", { body: { refreshToken } });
     await unlessReplaced(() => store(tokens));
     return tokens.accessToken;
   } catch (error) {

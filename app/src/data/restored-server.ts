@@ -6,7 +6,7 @@ import type { Db } from "./database";
 import { isOver } from "./outbox";
 import { getProfile, getProfileOf, putProfile } from "./profiles";
 import { fixes, profiles, sessions, tours } from "./schema";
-import { deleteEmptyTours } from "./server-tours";
+import { deleteEmptyTours } from "./server-records";
 
 /** Has everything sent and pulled again. A session that the server still holds costs one request. */
 export async function syncAfresh(db: Db, userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { budapestDate } from "@lake-trail/core/calendar";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import { ActionButton } from "@/components/common/action-button";
 import { FieldMessage } from "@/components/common/labelled-input";
 import { Notice } from "@/components/common/notice";

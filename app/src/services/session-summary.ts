@@ -14,7 +14,7 @@ import { getMeasurement, getPath, listComparableMeasurements } from "@/data/meas
 import type { Tour } from "@/data/schema";
 import { getSessionByKey, type SessionOnLake } from "@/data/sessions";
 import { getTour } from "@/data/tours";
-import { type SessionGaps, sessionGaps } from "./session-gaps";
+import { type HolesAndDrives, readHolesAndDrives } from "./holes-and-drives";
 
 /** No session that is shorter than this share of the stated length is a lap, so its measurement need not be read. */
 const SHORTEST_LAP_SHARE = 0.5;
@@ -32,7 +32,7 @@ export interface SessionSummary {
   /** As it stands now. */
   tour: Tour;
   earned: Earned;
-  gaps: SessionGaps;
+  gaps: HolesAndDrives;
   /** Null for a restored session until it is downloaded. */
   path: LinePoint[][] | null;
   splits: Split[];
@@ -77,7 +77,7 @@ export async function sessionSummary(db: Db, userId: string, sessionKey: number)
     session,
     tour,
     earned: await earnedBy(db, session),
-    gaps: await sessionGaps(db, sessionKey, tour),
+    gaps: await readHolesAndDrives(db, sessionKey, tour),
     path: await getPath(db, sessionKey),
     splits: measurement ? splitsOf(measurement, SPLIT_LENGTH_M[session.mode]) : [],
     speedProfile: measurement ? speedProfileOf(measurement) : [],

@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000;
 let app, email;
 
 const getMe = (userId?: string) => app.request("getMe", {}, userId);
-const sentence = (work) => work.catch(require("../describe-failure").describeFailure);
+const sentence = (work) => work.catch(require("../call-failure").describeFailure);
 const names = () => network.calls.map((call) => call.name);
 
 async function signIn(server) {

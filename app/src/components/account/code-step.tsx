@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { describeFailure, describeWait } from "@/api/describe-failure";
+import { describeFailure, describeWait } from "@/api/call-failure";
 import { showMessage } from "@/atoms/app";
 import { COMPACT_TEXT_SCALE } from "@/constants/layout";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import { showMessage } from "@/atoms/app";
 import { useOnline } from "@/hooks/common/useDevice";
 import { eraseAccount } from "@/services/account";

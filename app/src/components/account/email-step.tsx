@@ -3,7 +3,7 @@ import { codeRequestSchema } from "@lake-trail/core/contracts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useDevice";
 import { ActionButton } from "../common/action-button";

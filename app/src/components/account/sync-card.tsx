@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import { syncStatusAtom } from "@/atoms/app";
 import { useUnsynced } from "@/hooks/account/useAccount";
 import { syncNow } from "@/services/sync/scheduler";

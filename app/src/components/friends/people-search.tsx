@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import { SPACE } from "@/constants/layout";
 import { useOnline } from "@/hooks/common/useDevice";
 import { usePeopleSearch } from "@/hooks/social/useSocialLists";

@@ -2,15 +2,14 @@ import { budapestDate } from "@lake-trail/core/calendar";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CallFailure } from "@/api/call-failure";
-import { describeFailure } from "@/api/describe-failure";
+import { CallFailure, describeFailure } from "@/api/call-failure";
 import { showMessage } from "@/atoms/app";
 import type { SessionOnLake } from "@/data/sessions";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useTourName } from "@/hooks/tours/useTours";
 import { shareGpx } from "@/services/gpx-export";
 import { sessionGpx } from "@/services/session-track";
-import { downloadTrack } from "@/services/sync/track";
+import { downloadTrack } from "@/services/sync/download";
 import { ActionButton } from "../common/action-button";
 
 export function ExportButton({ session }: { session: SessionOnLake }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { describeRefusal } from "@/api/describe-failure";
+import { describeRefusal } from "@/api/call-failure";
 import type { Session } from "@/data/schema";
 import { Tag } from "../common/tag";
 import { Muted } from "../common/typography";

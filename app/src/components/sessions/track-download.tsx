@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import type { Session } from "@/data/schema";
 import { useOnline } from "@/hooks/common/useDevice";
 import { SERVER_KEY } from "@/services/server-data";
-import { downloadTrack } from "@/services/sync/track";
+import { downloadTrack } from "@/services/sync/download";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
 

@@ -9,7 +9,7 @@ import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats, useLargeText } from "@/hooks/common/useDevice";
 import type { Formats } from "@/i18n/formats";
-import type { SessionGaps } from "@/services/session-gaps";
+import type { HolesAndDrives } from "@/services/holes-and-drives";
 import { Card } from "../common/card";
 import { Icon } from "../common/icon";
 import { Muted, SectionTitle } from "../common/typography";
@@ -21,7 +21,7 @@ interface Row {
   counts?: boolean;
 }
 
-function rowsOf({ holeGroups, overLimitM, drives }: SessionGaps, t: TFunction, formats: Formats): Row[] {
+function rowsOf({ holeGroups, overLimitM, drives }: HolesAndDrives, t: TFunction, formats: Formats): Row[] {
   const lengthOf = (parts: (Hole | Drive)[]): { distance: string } => ({
     distance: formats.roughDistance(parts.reduce((sum, part) => sum + part.distanceM, 0)),
   });
@@ -67,7 +67,7 @@ function rowsOf({ holeGroups, overLimitM, drives }: SessionGaps, t: TFunction, f
 }
 
 /** What was bridged, lost or left out of a session, and why. Nothing for a session without any of that. */
-export function WhatCounted({ gaps }: { gaps: SessionGaps }): ReactElement | null {
+export function WhatCounted({ gaps }: { gaps: HolesAndDrives }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const largeText = useLargeText();

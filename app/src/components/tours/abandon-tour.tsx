@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/recording/useCommand";
-import { abandonTour } from "@/services/tours/active-tour";
+import { abandonTour } from "@/services/tours/abandon-tour";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
 

@@ -1,6 +1,6 @@
 import type { EndpointName, FriendList, InputOf, PlanList, ResponseOf } from "@lake-trail/core/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { describeFailure } from "@/api/describe-failure";
+import { describeFailure } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/app";
 import { refreshServerData, replaceAnswer } from "@/services/server-data";

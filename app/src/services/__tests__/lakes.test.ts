@@ -35,7 +35,7 @@ async function askServerWith(lake: Lake) {
   };
   connectTo({ answer } as any);
   phone.online = true;
-  await require("@/services/sync/lakes").updateLakes();
+  await require("@/services/sync/download").updateLakes();
 }
 
 beforeEach(() => phoneOfRelease());

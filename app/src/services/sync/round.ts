@@ -7,15 +7,14 @@ import { type Db, read } from "@/data/database";
 import { deleteDiscard, overtakenTourOf, readOutbox } from "@/data/outbox";
 import { getProfile, putProfile } from "@/data/profiles";
 import { syncAfresh } from "@/data/restored-server";
-import { listLeftOpen } from "@/data/server-sessions";
+import { listLeftOpen } from "@/data/server-records";
 import { updateTour } from "@/data/tours";
 import { clock } from "../clock";
 import { reportError } from "../log";
 import { refreshServerData } from "../server-data";
 import { refreshStoredData, syncTriggers } from "../stored-data";
-import { updateLakes } from "./lakes";
-import { pullProfile, pushProfile } from "./profile";
-import { storeRecords } from "./records";
+import { storeRecords, updateLakes } from "./download";
+import { pullProfile, pushProfile } from "../profile";
 import { uploadSession } from "./upload";
 
 /** Until then, the phone that recorded an open session may still want to discard it or end it earlier. */

@@ -6,12 +6,12 @@ import { type Db, read } from "@/data/database";
 import { LASTING_REFUSALS, markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
 import { putProfile } from "@/data/profiles";
 import type { Session } from "@/data/schema";
-import { withdrawUnconfirmed } from "@/data/server-tours";
+import { withdrawUnconfirmed } from "@/data/server-records";
 import { renameSession, updateSession } from "@/data/sessions";
 import { refreshStoredData } from "../stored-data";
 import { updateStanding } from "../tours/evaluate-tour";
-import { pushProfile } from "./profile";
-import { storeRecords } from "./records";
+import { pushProfile } from "../profile";
+import { storeRecords } from "./download";
 
 /** Says whether the server wants more. */
 async function sendChunk(userId: string, { body, session }: NextUpload): Promise<boolean> {

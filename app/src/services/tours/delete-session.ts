@@ -3,8 +3,7 @@ import { deletePendingCouponsExcept, deleteMedalsOfSession, getCertificate } fro
 import { type Db, write } from "@/data/database";
 import { summedDistanceM } from "@/data/measurements";
 import type { Session, Tour } from "@/data/schema";
-import { deletePendingCertificate } from "@/data/server-awards";
-import { reopenTour } from "@/data/server-tours";
+import { deletePendingCertificate, reopenTour } from "@/data/server-records";
 import { discardSession, getSessionByKey, listUnsyncedFinishes } from "@/data/sessions";
 import { deleteTourIfEmpty, getTour, listCompletedCircuits, redateTour, updateTour } from "@/data/tours";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";

@@ -12,7 +12,7 @@ async function linesFor(parts) {
     const measurement = { routeVersion: null, distanceM: 0, movingSeconds: 0, coverage: [], timeline: [], ...parts };
     await require("@/data/measurements").putMeasurement(db, sessionKey, measurement);
     const tour = await require("@/data/tours").getTour(db, tourId);
-    return require("@/services/session-gaps").sessionGaps(db, sessionKey, tour);
+    return require("@/services/holes-and-drives").readHolesAndDrives(db, sessionKey, tour);
   });
   require("@/i18n");
   const { WhatCounted } = require("../what-counted");

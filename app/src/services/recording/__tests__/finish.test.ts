@@ -136,7 +136,7 @@ test("Discard leaves only a tombstone, and keeps a tour that has other sessions"
 });
 
 test("an abandoned tour keeps its medal, and the next starts from nothing", async () => {
-  const { abandonTour } = require("../../tours/active-tour");
+  const { abandonTour } = require("../../tours/abandon-tour");
   await ride({ lengthM: 4000 });
   const { tourId } = app.shown("openRecording");
   await expect(abandonTour(tourId)).rejects.toMatchObject({ reason: "alreadyOpen" });

@@ -166,7 +166,7 @@ test("after a reinstall in mid-session, the progress is back at once and the tou
   await takeNewPhone();
   expect(rows("select percent, status from tours")).toEqual([{ percent, status: "active" }]);
   expect([app.shown("openRecording"), callsOf("closeSession"), callsOf("getTrack")]).toEqual([null, [], []]);
-  await require("../track").downloadTrack(whole);
+  await require("../download").downloadTrack(whole);
   expect(ownPoints(whole)).toEqual(points);
 
   setOnline(false);

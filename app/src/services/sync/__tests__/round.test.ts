@@ -150,7 +150,7 @@ test("a track's download goes on where it was cut off, and mends a hole", async 
   const id = await app.record({ lengthM: 29_000, intervalSeconds: 1 });
   const fixes = rows("select * from fixes");
   ({ app } = await signInOnAnotherPhone(server, email));
-  const { downloadTrack } = require("../track");
+  const { downloadTrack } = require("../download");
   duringNext("getTrack", () => failOnce("getTrack", "down"));
   await expect(downloadTrack(id)).rejects.toMatchObject({ kind: "unreachable" });
   await downloadTrack(id);

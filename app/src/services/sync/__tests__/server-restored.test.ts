@@ -214,7 +214,7 @@ describe("an account that is younger than the backup", () => {
   test("gets a session of an earlier phone back from a phone that holds its track", async () => {
     const id = await app.record({ lengthM: 29_000 });
     await takePhone();
-    await require("../track").downloadTrack(id);
+    await require("../download").downloadTrack(id);
     await loseAccount();
     await app.signInAs(email);
     expect(await expectInStep(server, email)).toMatchObject({ sessions: [{ id }], certificates: [{}], coupons: [{}] });

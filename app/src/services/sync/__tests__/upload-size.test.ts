@@ -1,4 +1,4 @@
-import { exchange } from "@/api/exchange";
+import { fetchEndpoint } from "@/api/http";
 import { normalSource } from "../../../../../core/src/simulation/random";
 import { batchOf, newTour, ride } from "../../../../../backend/test/rides";
 import { toReportedFix } from "../../location/fix-source";
@@ -19,7 +19,7 @@ test("a 10-hour ride is sent in under 1 MB, though the phone reports every figur
   }) as any;
 
   for (let seq = 0; seq < session.pointCount; seq += 5000)
-    await exchange("uploadSession", { body: batchOf(session, seq) });
+    await fetchEndpoint("uploadSession", { body: batchOf(session, seq) });
   expect(session.pointCount).toBeGreaterThan(36_000);
   expect(bytes).toBeLessThan(1e6);
 });

@@ -1,4 +1,4 @@
-import { HOLE_OUTCOMES, type Drive, type Hole, type HoleOutcome } from "@lake-trail/core/tracking";
+import { type Drive, type Hole, HOLE_OUTCOMES, type HoleOutcome } from "@lake-trail/core/tracking";
 import type { Db } from "@/data/database";
 import { getLake, getLakeVersion } from "@/data/lakes";
 import { getMeasurement } from "@/data/measurements";
@@ -6,7 +6,7 @@ import type { Tour } from "@/data/schema";
 import { metresOverLimit } from "./tours/open-tour";
 
 /** Where a session's figures are not simply what the GPS saw. */
-export interface SessionGaps {
+export interface HolesAndDrives {
   /** One group for each outcome that occurred. */
   holeGroups: { outcome: HoleOutcome; holes: Hole[] }[];
   /** Of its bridges, what the tour still lacks. 0 once the tour is over. */
@@ -15,7 +15,7 @@ export interface SessionGaps {
   drives: Drive[];
 }
 
-export async function sessionGaps(db: Db, sessionKey: number, tour: Tour): Promise<SessionGaps> {
+export async function readHolesAndDrives(db: Db, sessionKey: number, tour: Tour): Promise<HolesAndDrives> {
   const { holes = [], drives = [], coverage = [], routeVersion } = (await getMeasurement(db, sessionKey)) ?? {};
   const bridged = tour.status === "active" ? coverage.filter((stretch) => stretch.bridged) : [];
   const measuredOn = bridged.length > 0 && (await getLakeVersion(db, tour.lakeId, routeVersion ?? 0));

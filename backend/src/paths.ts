@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { dirname, join, resolve } from "node:path";
 
 function packageRootAbove(folder: string): string {
   if (existsSync(join(folder, "backend/migrations"))) return folder;
@@ -15,4 +15,9 @@ export const MIGRATIONS_FOLDER = join(PACKAGE_ROOT, "backend/migrations");
 /** The browser app's static export. Only the demo's has the ride simulator. */
 export function webFolder(production: boolean): string {
   return join(PACKAGE_ROOT, "dist", production ? "web" : "web-demo");
+}
+
+/** npm runs scripts in the project's root, while a path on the command line is meant from where the user stands. */
+export function userPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? "", path);
 }

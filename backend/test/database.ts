@@ -4,8 +4,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, renameSync, rmSync } fro
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
-import { openDatabase } from "../src/db/open";
 import { MIGRATIONS_FOLDER } from "../src/paths";
+import { openDatabase } from "../src/services/database";
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 

@@ -1,3 +1,4 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import {
   coordinates,
   CORRIDOR_M,
@@ -10,17 +11,16 @@ import {
   withImportedRoute,
   withOtherWay,
 } from "@lake-trail/core/imports";
-import type { LatLon } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type Lake, type LakeId, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
 import { readDatabaseUrl } from "../config";
 import type { Db } from "../db/database";
 import { FolderInUseError } from "../db/folder-lock";
-import { openDatabase } from "../db/open";
 import { OperatorError } from "../operator-error";
+import { userPath } from "../paths";
+import { openDatabase } from "../services/database";
 import { storePartners, storePlaces, storeRoute } from "../services/imports";
 import { readUserFile } from "./read-file";
 import { noteRows, printReport, type ReportRow } from "./report";
-import { userPath } from "./user-path";
 
 interface ImportOptions {
   data: string;

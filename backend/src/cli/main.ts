@@ -17,7 +17,7 @@ program
   .option("--port <number>", "0 takes any free one (default: PORT, or 8080)")
   .addOption(dataOption)
   .option("--demo", "run the demo, with its simulator, even with DATABASE_URL, SMTP_URL or a HOST beyond loopback")
-  .action(async (options) => (await import("./serve")).serve(options));
+  .action(async (options) => (await import("./server")).serve(options));
 
 program
   .command("replay")

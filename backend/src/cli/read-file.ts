@@ -1,7 +1,7 @@
 import { FileError, MAX_FILE_BYTES } from "@lake-trail/core/files";
 import { createReadStream } from "node:fs";
 import { OperatorError } from "../operator-error";
-import { userPath } from "./user-path";
+import { userPath } from "../paths";
 
 const CAUSES: Record<string, string> = {
   ENOENT: "there is no such file.",

@@ -1,16 +1,13 @@
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
-import { eq } from "drizzle-orm";
-import type { Config } from "../config";
-import type { Db } from "../db/database";
-import { openDatabase } from "../db/open";
-import { partners } from "../db/schema";
+import { type Config, readConfig } from "../config";
 import { OperatorError } from "../operator-error";
+import { userPath } from "../paths";
 import { buildApp } from "../routes/app";
 import { logFailure } from "../routes/errors";
 import type { Context } from "../services/context";
+import { deleteExpired, generatedSecret, openDatabase, refuseSamplePartners } from "../services/database";
 import { fillInMailboxes } from "../services/mailboxes";
 import { createMailer } from "../services/mailer";
-import { deleteExpired, generatedSecret } from "../services/upkeep";
 
 /** How long requests under way may take to finish at shutdown. Phones repeat whatever is cut off. */
 const SHUTDOWN_GRACE_MS = 5_000;
@@ -19,15 +16,6 @@ export interface RunningServer {
   url: string;
   context: Context;
   stop(): Promise<void>;
-}
-
-async function refuseSamplePartners(db: Db): Promise<void> {
-  const samples = await db.select().from(partners).where(eq(partners.sample, true));
-  if (!samples.length) return;
-  const challenges = samples.map(({ challengeId }) => challengeId).join(", ");
-  throw new OperatorError(
-    `Production mode needs real partners, and these have samples: ${challenges}. Run import-partners.`,
-  );
 }
 
 /** Tests bring their own clock and mailbox as `standIns`, and can have production's rules without its settings. */
@@ -46,7 +34,7 @@ export async function startServer(
       secret: config.secret ?? (await generatedSecret(db)),
       now: Date.now,
       publicUrl: () => config.publicUrl ?? url,
-      routes: new Map(),
+      lakeCache: new Map(),
       ...standIns,
     };
     await fillInMailboxes(context);
@@ -70,4 +58,18 @@ export async function startServer(
     await close();
     throw error;
   }
+}
+
+export async function serve({ data, ...options }: { port?: string; data: string; demo?: boolean }): Promise<void> {
+  const config = readConfig(process.env, { ...options, dataDir: userPath(data) });
+  const server = await startServer(config);
+  const stopped = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+
+  console.log(`Lake Trail Tracker is listening on ${server.url}`);
+  if (!config.production)
+    console.log(`This is a demo, with its data in ${config.databaseUrl ? "PostgreSQL" : config.dataDir}`);
+  if (!config.smtpUrl) console.log("No mail is sent: sign-in codes appear here.");
+
+  await stopped;
+  await server.stop();
 }

@@ -1,4 +1,5 @@
-import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import type { PgColumn, PgDatabase, PgQueryResultHKT, PgTable } from "drizzle-orm/pg-core";
 
 /**
  * The database, or a transaction on it. Inside a transaction use only that: the embedded database has one connection,
@@ -9,4 +10,44 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 export interface OpenDatabase {
   db: Db;
   close(): Promise<void>;
+}
+
+/** What stands for each of a prepared query's values while it is built. */
+export type Placeholders<Values> = { [Name in keyof Values]: SQL<Values[Name]> };
+
+interface Statement<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+const mapValues = (values: object, map: (value: unknown, name: string) => unknown): Record<string, unknown> =>
+  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, map(value, name)]));
+
+const toParameter = (value: unknown): unknown =>
+  value && typeof value === "object" && !ArrayBuffer.isView(value) ? JSON.stringify(value) : value;
+
+/**
+ * A query that is built once for each connection, since building one costs more CPU than running it. For those of every
+ * upload and pull. Lists and objects are sent as JSON. The statement has no name, so it passes a connection pooler.
+ */
+export function prepared<Values extends object, Result>(
+  build: (db: Db, values: Placeholders<Values>) => { prepare(name: string): Statement<Result> },
+): (db: Db, values: Values) => Promise<Result> {
+  const statements = new WeakMap<object, Statement<Result>>();
+  return (db, values) => {
+    if (!statements.has(db._.session)) {
+      const placeholders = mapValues(values, (_, name) => sql`${sql.placeholder(name)}`) as Placeholders<Values>;
+      statements.set(db._.session, build(db, placeholders).prepare(""));
+    }
+    return statements.get(db._.session)!.execute(mapValues(values, toParameter));
+  };
+}
+
+/** `inArray` for a prepared query. */
+export const inList = (column: PgColumn, list: SQL<string[]>): SQL =>
+  sql`${column} = any(array(select json_array_elements_text(${list}::text::json))::${sql.raw(column.getSQLType())}[])`;
+
+/** Selects any number of whole rows from one value, for a prepared insert. */
+export function rowsOf<Table extends PgTable>(table: Table, rows: SQL<Table["$inferSelect"][]>): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(([name, column]) => `"${name}" ${column.getSQLType()}`);
+  return sql`select * from json_to_recordset(${rows}::text::json) as (${sql.raw(columns.join())})`;
 }

@@ -1,4 +1,4 @@
-import { drizzle } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -12,14 +12,14 @@ const CONNECT_TIMEOUT_MS = 20_000;
 /** How long closing waits for queries under way. The database undoes whatever is cut off. */
 const CLOSE_GRACE_MS = 1_000;
 
-/** The second stores any bytes as they come. The others cannot hold every name. */
+/** SQL_ASCII stores any bytes as they come. Encodings other than these cannot hold every name. */
 const ENCODINGS = ["UTF8", "SQL_ASCII"];
 
 /** A dropped connection fails the query that uses it and is then replaced. Unheard, its event would end the process. */
 const ignore = (): void => {};
 
-/** On a connection of its own, with no time limit: a migration, or the wait for another process's, may take long. */
-async function prepare(connectionString: string): Promise<void> {
+/** Migrates on a connection of its own, with no time limit: that, or the wait for another process's, may take long. */
+async function checkAndMigrate(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
   client.on("error", ignore);
   try {
@@ -61,10 +61,14 @@ function createPool(connectionString: string, timeoutMs: number, sockets: Set<So
 function drizzleOn(pool: pg.Pool): Db {
   const options = { casing: "snake_case" } as const;
   const db = drizzle(pool, options);
-  // Drizzle's own never hands a connection back if BEGIN fails, so ten dead connections would empty the pool for good.
+  // One Drizzle for each connection, which keeps its prepared queries.
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  // Drizzle's `transaction` never hands a connection back if BEGIN fails, so ten dead ones would empty the pool for good.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return drizzle(client, options)
+    if (!connections.has(client)) connections.set(client, drizzle(client, options));
+    return connections
+      .get(client)!
       .transaction(work, config)
       .finally(() => client.release());
   };
@@ -73,7 +77,7 @@ function drizzleOn(pool: pg.Pool): Db {
 
 /** A `timeoutMs` of 0 lets a query take any time. */
 export async function openPostgres(connectionString: string, timeoutMs = 0): Promise<OpenDatabase> {
-  await prepare(connectionString).catch((error: Error) => {
+  await checkAndMigrate(connectionString).catch((error: Error) => {
     const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException;
     throw new OperatorError(`Cannot use the database at DATABASE_URL: ${message || code}.`);
   });

@@ -4,22 +4,13 @@ import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Config } from "../config";
 import type { Context } from "../services/context";
-import { checkDatabase } from "../services/upkeep";
-import { accountRoutes } from "./accounts";
+import { serveApi } from "./api";
 import { handleBodies } from "./bodies";
-import { couponRoutes } from "./coupons";
-import { OK, routeOn } from "./endpoint";
+import { checkByContracts, endpointsOn } from "./endpoint";
 import { sendError } from "./errors";
-import { lakeRoutes } from "./lakes";
-import { leaderboardRoutes } from "./leaderboard";
-import { pageRoutes } from "./pages";
-import { checkByContracts } from "./schemas";
-import { socialRoutes } from "./social";
-import { syncRoutes } from "./sync";
+import { servePages } from "./pages";
 import { takeTurns } from "./turns";
 import { serveWebApp } from "./web-app";
-
-const RESOURCES = [accountRoutes, lakeRoutes, syncRoutes, leaderboardRoutes, couponRoutes, socialRoutes];
 
 /** Lets a full upload through on a weak signal, and frees a connection that has stalled. */
 const STALLED_REQUEST_MS = 120_000;
@@ -56,9 +47,7 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
   });
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
 
-  const route = routeOn(app, context, waitForTurn);
-  route("health", () => checkDatabase(context).then(() => OK));
-  for (const addRoutes of RESOURCES) addRoutes(route, context);
-  await app.register(async (scope) => pageRoutes(scope, context, config.operatorContact));
+  serveApi(endpointsOn(app, context, waitForTurn), context);
+  await app.register(async (scope) => servePages(scope, context, config.operatorContact));
   return app;
 }

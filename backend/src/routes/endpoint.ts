@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import {
   type Endpoint,
   type EndpointName,
@@ -7,8 +8,9 @@ import {
   type RequestOf,
   type ResponseOf,
 } from "@lake-trail/core/contracts";
-import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { z } from "zod";
 import type { Context } from "../services/context";
 import { authenticate } from "../services/tokens";
 import type { WaitForTurn } from "./turns";
@@ -20,16 +22,14 @@ type Caller<Name extends EndpointName> = Endpoints[Name]["access"] extends "priv
 type Handler<Name extends EndpointName> = (request: RequestOf<Name> & Caller<Name>) => Promise<ResponseOf<Name>>;
 
 /** Serves one row of the endpoint table, which gives it its path, guard, size limit, validation and documentation. */
-export type Route = <Name extends EndpointName>(name: Name, handler: Handler<Name>) => void;
-
-export const OK = { ok: true } as const;
+export type ServeEndpoint = <Name extends EndpointName>(name: Name, handler: Handler<Name>) => void;
 
 /** Whom a limit counts: one IPv4 address, or one IPv6 network, whose owner has addresses without end. */
 export function networkOf(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-export function routeOn(app: FastifyInstance, context: Context, waitForTurn: WaitForTurn): Route {
+export function endpointsOn(app: FastifyInstance, context: Context, waitForTurn: WaitForTurn): ServeEndpoint {
   app.decorateRequest("userId", "");
   const guard = async (request: FastifyRequest): Promise<void> => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
@@ -63,4 +63,22 @@ export function routeOn(app: FastifyInstance, context: Context, waitForTurn: Wai
       },
     });
   };
+}
+
+/** Compiles a schema at its first use, which keeps the start short. It then checks a batch of points many times faster. */
+function lazilyCompiled(schema: z.ZodType): () => z.ZodType {
+  let compiled: z.ZodType | undefined;
+  return () => (compiled ??= z.compile(schema));
+}
+
+/** A reply is parsed too: that drops every field which the contract does not name, such as a row's private ones. */
+export function checkByContracts(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>((route) => {
+    const schema = lazilyCompiled(route.schema);
+    return (data) => validatorCompiler({ ...route, schema: schema() })(data);
+  });
+  app.setSerializerCompiler<z.ZodType>((route) => {
+    const schema = lazilyCompiled(route.schema);
+    return (data) => JSON.stringify(schema().parse(data));
+  });
 }

@@ -42,7 +42,7 @@ async function answerDeletionForm(context: Context, request: FastifyRequest, for
 }
 
 /** What people open in a browser. It takes forms in place of JSON, so it needs a scope of its own. */
-export function pageRoutes(app: FastifyInstance, context: Context, operatorContact: string | undefined): void {
+export function servePages(app: FastifyInstance, context: Context, operatorContact: string | undefined): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("application/x-www-form-urlencoded", { parseAs: "string" }, (_, text, done) =>
     done(null, new URLSearchParams(text as string)),

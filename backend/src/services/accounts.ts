@@ -1,17 +1,11 @@
-import { nameKey, type Profile, Refusal, type SignedIn, type User } from "@lake-trail/core/contracts";
+import { nameKey, type Profile, type SignedIn, type User } from "@lake-trail/core/contracts";
 import { eq, sql } from "drizzle-orm";
 import { hash } from "node:crypto";
 import { deletedAccounts, users } from "../db/schema";
-import { type Context, inTransaction } from "./context";
+import { type Context, inTransaction, requireUser } from "./context";
 import { mailboxOf, rememberCoupons } from "./mailboxes";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { addDevice } from "./tokens";
-
-/** For an account that was deleted while one of its requests was under way. */
-export function existing<Row>(user: Row | undefined): Row {
-  if (!user) throw new Refusal("unauthorized", "This account was deleted.");
-  return user;
-}
 
 export async function signIn(context: Context, email: string, code: string): Promise<SignedIn> {
   await spendCode(context, "signIn", email, code);
@@ -25,7 +19,7 @@ export async function signIn(context: Context, email: string, code: string): Pro
 
 export async function getUser({ db }: Context, userId: string): Promise<User> {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
-  return existing(user);
+  return requireUser(user);
 }
 
 export async function updateProfile({ db }: Context, userId: string, profile: Profile): Promise<User> {
@@ -34,7 +28,7 @@ export async function updateProfile({ db }: Context, userId: string, profile: Pr
     .set({ ...profile, nameKey: nameKey(profile.displayName) })
     .where(eq(users.id, userId))
     .returning();
-  return existing(user);
+  return requireUser(user);
 }
 
 /** Not keyed: the id is random, and a deletion must outlast a change of the secret. */

@@ -1,15 +1,14 @@
 import { evaluateTour, type MeasuredTour, type TourResult, tourStanding } from "@lake-trail/core/awards";
 import type { Lake } from "@lake-trail/core/lakes";
 import type { Measurement } from "@lake-trail/core/tracking";
-import { eq, type SQL, sql } from "drizzle-orm";
-import { type MeasuredSession, readMeasurements } from "../db/measurements";
-import { queryRows } from "../db/raw-sql";
-import { medals, type RouteCoverage, tours } from "../db/schema";
+import { and, eq, gt } from "drizzle-orm";
+import { type Placeholders, prepared } from "../db/database";
+import { lakeVersions, medals, type RouteCoverage, sessions, tours } from "../db/schema";
 import { issueCertificate } from "./certificates";
-import { type Change, changeRecords } from "./change";
-import type { Context } from "./context";
+import { type Change, changeRecords, type Context } from "./context";
 import { issueCoupons } from "./coupons";
 import { lakeWithRoute } from "./lakes";
+import { type MeasuredSession, readMeasurements, SESSION_SIZE } from "./session-pages";
 import { kindOf, readTourCoverage, uniteCoverage } from "./tour-coverage";
 import { ownTour, type Tour } from "./tours";
 
@@ -28,7 +27,8 @@ async function measuredTour(context: Context, lake: Lake, measurements: Measurem
 
 async function readFinished({ db }: Change, tour: Tour): Promise<Measurement[]> {
   const measurements = [];
-  for await (const page of readMeasurements(db, sql`tour_id = ${tour.id} and state = 'finished'`)) {
+  const isFinished = and(eq(sessions.tourId, tour.id), eq(sessions.state, "finished"));
+  for await (const page of readMeasurements(db, await db.select(SESSION_SIZE).from(sessions).where(isFinished))) {
     measurements.push(...page.map(({ measurement }) => measurement));
   }
   return measurements;
@@ -57,7 +57,7 @@ async function issueAwards(
 }
 
 interface TourChange {
-  /** On its newest route. */
+  /** The tour's lake, on its newest route. */
   lake: Lake;
   /** The session that was just stored, if any. */
   session?: MeasuredSession;
@@ -92,14 +92,17 @@ export async function updateTour(change: Change, tour: Tour, what: TourChange): 
   await issueCoupons(change);
 }
 
-/** Selects the ids of the user's tours whose lake has had a new route since they were evaluated. */
-export const toursOnOldRoutes = (userId: string): SQL => sql`
-  select id from tours where user_id = ${userId}
-  and exists (select from lake_versions where lake_id = tours.lake_id and route_version > tours.route_version)`;
+const toursOnOldRoutes = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .selectDistinct({ id: tours.id })
+    .from(tours)
+    .innerJoin(lakeVersions, eq(lakeVersions.lakeId, tours.lakeId))
+    .where(and(eq(tours.userId, userId), gt(lakeVersions.routeVersion, tours.routeVersion))),
+);
 
 /** Evaluates the user's tours on any route imported since. Doing so for all users in the import would take minutes. */
 export async function carryProgressOver(context: Context, userId: string): Promise<void> {
-  for (const { id } of await queryRows<{ id: string }>(context.db, toursOnOldRoutes(userId))) {
+  for (const { id } of await toursOnOldRoutes(context.db, { userId })) {
     await changeRecords(context, userId, async (change) => {
       const tour = await ownTour(change, userId, id);
       await updateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId) });

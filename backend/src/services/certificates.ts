@@ -3,8 +3,7 @@ import { toBudapestClock } from "@lake-trail/core/calendar";
 import type { PrintedCertificate } from "@lake-trail/core/contracts";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { certificates, finisherCounts, printedCertificates, tours } from "../db/schema";
-import type { Change } from "./change";
-import { type Context, keyedHash } from "./context";
+import { type Change, type Context, keyedHash } from "./context";
 import { readableCode } from "./coupons";
 
 const LAKE_LETTERS = 3;
@@ -14,7 +13,7 @@ const TOKEN_LENGTH = 24;
 /** Release 0.1.0 made tokens up at random. They are shorter, so a phone cannot pass off a derived one as such. */
 const RANDOM_TOKEN = /^[\w-]{22}$/;
 
-/** Derived and not drawn, so that a certificate which is issued again after a restore has the address that was printed. */
+/** The token is derived, so that a certificate issued again after a restore has the address that was printed. */
 const tokenFor = (change: Change, tourId: string): string =>
   keyedHash(change, "certificate", change.user.email, tourId).slice(0, TOKEN_LENGTH);
 
@@ -27,7 +26,7 @@ function withCheckLetters(change: Change, tourId: string, number: string): strin
   return `${number}-${readableCode(hash.subarray(0, CHECK_LETTERS))}`;
 }
 
-/** As VEL-2027-0042. Counted in the issuing transaction, so that the numbers have no gaps. */
+/** The next finisher's number, as VEL-2027-0042. Counted in the issuing transaction, so that none is skipped. */
 async function nextNumber({ db }: Change, { lakeId, completedAtMs }: CertificateFacts): Promise<string> {
   const { year } = toBudapestClock(completedAtMs);
   const [{ finishers }] = await db

@@ -3,12 +3,11 @@ import { type Coupon, partnerSchema, Refusal, type ResponseOf } from "@lake-trai
 import { and, desc, eq, gt, isNull, ne, notInArray, sum } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import { coupons, partners, sessionDays, sessions, tours } from "../db/schema";
-import { type Change, changeRecords } from "./change";
-import type { Context } from "./context";
+import { type Change, changeRecords, type Context } from "./context";
 import { mailboxHadCoupon } from "./mailboxes";
 import { couponAt } from "./records";
 
-/** Without 0, O, 1 and I, which staff would misread. */
+/** Codes have no 0, O, 1 or I, which staff would misread. */
 const CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ";
 const CODE_LENGTH = 8;
 

@@ -4,6 +4,7 @@ import {
   emailSchema,
   FRIEND_REQUESTS_PER_USER,
   type FriendList,
+  MAX_SEARCH_MATCHES,
   nameKey,
   type Person,
   Refusal,
@@ -16,28 +17,61 @@ import {
   type NamedUser,
   personOf,
 } from "@lake-trail/core/social";
-import { between, countFriends, findPeople, lockPeople, readFriendships } from "../db/friends";
-import { cancelUnacceptedInvites } from "../db/plans";
-import { friendships } from "../db/schema";
-import { existing } from "./accounts";
-import { type Context, inTransaction } from "./context";
-import { spendAllowance } from "./rate-limits";
+import { and, desc, eq, inArray, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { friendships, plannedTours, tourInvites, users } from "../db/schema";
+import { type Context, inTransaction, requireUser } from "./context";
+import { countUse } from "./limits";
 
+const { requesterId, addresseeId, status } = friendships;
+
+export const NAMED_USER = { id: users.id, displayName: users.displayName };
+
+const involving = (userId: string): SQL | undefined => or(eq(requesterId, userId), eq(addresseeId, userId));
+
+function isPair(oneId: string, otherId: string): SQL | undefined {
+  return or(
+    and(eq(requesterId, oneId), eq(addresseeId, otherId)),
+    and(eq(requesterId, otherId), eq(addresseeId, oneId)),
+  );
+}
+
+function countFriends(db: Db, userId: string): Promise<number> {
+  return db.$count(friendships, and(involving(userId), eq(status, "accepted")));
+}
+
+/** The owner of an address comes before anyone who took that address as a name. */
 export async function searchPeople(context: Context, userId: string, query: string): Promise<Person[]> {
   const { data: email } = emailSchema.safeParse(query);
-  if (email)
-    await spendAllowance(context, { what: "searches by e-mail address", who: userId, ...EMAIL_SEARCHES_PER_USER });
-  return (await findPeople(context.db, userId, { nameKey: nameKey(query), email: email ?? "" })).map(personOf);
+  if (email) await countUse(context, { what: "searches by e-mail address", who: userId, ...EMAIL_SEARCHES_PER_USER });
+  const hasAddress = eq(users.email, email ?? "");
+  const found = await context.db
+    .select(NAMED_USER)
+    .from(users)
+    .where(and(or(hasAddress, eq(users.nameKey, nameKey(query))), ne(users.id, userId), isNotNull(users.displayName)))
+    .orderBy(desc(hasAddress), desc(users.createdAtMs), users.id)
+    .limit(MAX_SEARCH_MATCHES);
+  return found.map(personOf);
 }
 
 export async function listFriends({ db }: Context, userId: string): Promise<FriendList> {
-  return friendListOf(userId, await readFriendships(db, userId));
+  const otherId = sql`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
+  const rows = await db
+    .select({ requesterId, addresseeId, status, other: NAMED_USER })
+    .from(friendships)
+    .innerJoin(users, eq(users.id, otherId))
+    .where(involving(userId));
+  return friendListOf(userId, rows);
 }
 
-/** Locks the caller and the others, and returns the others whom people can find. Only a named user may act. */
+/**
+ * Makes other changes to these users' friends and plans wait for this transaction, and returns the others whom people can
+ * find. Only a named user may act. Rows are locked in order of id, so that two transactions cannot wait for each other.
+ */
 export async function lockWithOthers({ db }: Context, userId: string, otherIds: string[]): Promise<NamedUser[]> {
-  const people = await lockPeople(db, [userId, ...otherIds]);
-  if (!existing(people.find(({ id }) => id === userId)).displayName) {
+  const isInvolved = inArray(users.id, [userId, ...otherIds]);
+  const people = await db.select(NAMED_USER).from(users).where(isInvolved).orderBy(users.id).for("no key update");
+  if (!requireUser(people.find(({ id }) => id === userId)).displayName) {
     throw new Refusal("profile_required", "Set a display name first.");
   }
   return people.filter(({ id, displayName }) => id !== userId && displayName);
@@ -52,7 +86,7 @@ async function changePair(
   await inTransaction(outer, async (context) => {
     const [other] = await lockWithOthers(context, userId, [otherId]);
     if (!other) throw new Refusal("not_found", "There is no other user with this id.");
-    const [friendship] = await context.db.select().from(friendships).where(between(userId, otherId));
+    const [friendship] = await context.db.select().from(friendships).where(isPair(userId, otherId));
     await change(context, friendship);
   });
   return listFriends(outer, userId);
@@ -60,7 +94,7 @@ async function changePair(
 
 async function setAnswer({ db }: Context, userId: string, otherId: string, status: Answer): Promise<void> {
   if (status === "accepted") checkRoomForFriend([await countFriends(db, userId), await countFriends(db, otherId)]);
-  await db.update(friendships).set({ status }).where(between(userId, otherId));
+  await db.update(friendships).set({ status }).where(isPair(userId, otherId));
 }
 
 export function requestFriend(outer: Context, userId: string, otherId: string): Promise<FriendList> {
@@ -71,8 +105,8 @@ export function requestFriend(outer: Context, userId: string, otherId: string): 
 
     const { db, now } = context;
     checkRoomForFriend([await countFriends(db, userId)]);
-    await spendAllowance(context, { what: "friend requests", who: userId, ...FRIEND_REQUESTS_PER_USER });
-    await db.delete(friendships).where(between(userId, otherId));
+    await countUse(context, { what: "friend requests", who: userId, ...FRIEND_REQUESTS_PER_USER });
+    await db.delete(friendships).where(isPair(userId, otherId));
     await db
       .insert(friendships)
       .values({ requesterId: userId, addresseeId: otherId, status: "pending", createdAtMs: now() });
@@ -94,14 +128,22 @@ export function withdrawRequest(outer: Context, userId: string, otherId: string)
     if (friendship?.requesterId !== userId || friendship.status !== "pending") {
       throw new Refusal("not_found", "No request to this user is waiting.");
     }
-    await db.delete(friendships).where(between(userId, otherId));
+    await db.delete(friendships).where(isPair(userId, otherId));
   });
+}
+
+async function cancelUnacceptedInvites(db: Db, ownerId: string, inviteeId: string): Promise<void> {
+  const { userId, status, plannedTourId } = tourInvites;
+  const planIds = db.select({ id: plannedTours.id }).from(plannedTours).where(eq(plannedTours.ownerId, ownerId));
+  await db
+    .delete(tourInvites)
+    .where(and(eq(userId, inviteeId), ne(status, "accepted"), inArray(plannedTourId, planIds)));
 }
 
 export function dropFriend(outer: Context, userId: string, otherId: string): Promise<FriendList> {
   return changePair(outer, [userId, otherId], async ({ db }, friendship) => {
     if (friendship?.status !== "accepted") throw new Refusal("not_found", "This user is not a friend.");
-    await db.delete(friendships).where(between(userId, otherId));
+    await db.delete(friendships).where(isPair(userId, otherId));
     await cancelUnacceptedInvites(db, userId, otherId);
     await cancelUnacceptedInvites(db, otherId, userId);
   });

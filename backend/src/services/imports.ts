@@ -11,8 +11,8 @@ import {
 import { eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Db } from "../db/database";
-import { changeLake, putLake } from "../db/lakes";
 import { partners } from "../db/schema";
+import { changeLake, putLake } from "./lakes";
 
 /** They are the same object when the import held nothing new, so that phones download nothing. */
 interface LakeUpdate {

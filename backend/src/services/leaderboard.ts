@@ -5,13 +5,26 @@ import {
   type LeaderboardFilter,
   type LeaderboardRow,
 } from "@lake-trail/core/contracts";
-import { and, desc, eq, sql } from "drizzle-orm";
-import { standings, users } from "../db/schema";
-import { rankOf, type Standing } from "../db/standings";
+import { and, desc, eq, gt, gte, lt, min, sql, sum } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { standingCounts, standings, users } from "../db/schema";
 import type { Context } from "./context";
-import { METRES_PER_SCORE } from "./counting";
+import { METRES_PER_SCORE, type Standing } from "./standings";
 
 const { userId, board, score, reachedAtMs } = standings;
+
+const MAX_SCORE = 2 ** 31 - 1;
+
+/** The users in higher bands are known, so only those in the user's own band are counted. */
+export async function rankOf(db: Db, own: Standing): Promise<number> {
+  const [higher] = await db
+    .select({ users: sum(standingCounts.users), fromScore: min(standingCounts.band) })
+    .from(standingCounts)
+    .where(and(eq(standingCounts.board, own.board), gt(standingCounts.band, own.score)));
+  const isInBand = and(eq(board, own.board), gte(score, own.score), lt(score, higher.fromScore ?? MAX_SCORE));
+  const isAhead = sql`(${score} > ${own.score} or (${reachedAtMs}, ${userId}) < (${own.reachedAtMs}, ${own.userId}))`;
+  return 1 + Number(higher.users) + (await db.$count(standings, and(isInBand, isAhead)));
+}
 
 export async function getLeaderboard(
   context: Context,

@@ -22,7 +22,7 @@ const PROVIDERS = [
 /** Fastmail delivers anything@anna.fastmail.com to anna@fastmail.com. */
 const SUBDOMAIN_ADDRESS = /^.*@([^.]+)\.(fastmail\.\w+)$/;
 
-/** The same for all addresses that are known to share a mailbox. It is for comparing: no mail is sent to it. */
+/** A mailbox's name, the same for all addresses known to share it. It is for comparing: no mail is sent to it. */
 export function mailboxOf(email: string): string {
   const [typedName, typedDomain] = email.split("@");
   // As mail is routed: a domain has many spellings in Unicode, and one in the DNS.
@@ -46,9 +46,11 @@ export async function fillInMailboxes({ db }: Context): Promise<void> {
       .limit(USERS_PER_BATCH);
     if (!batch.length) return;
     const found = JSON.stringify(batch.map(({ id, email }) => ({ id, mailbox: mailboxOf(email) })));
-    await db.execute(sql`
-      update ${users} set mailbox = found.mailbox
-      from json_to_recordset(${found}::text::json) as found (id uuid, mailbox text) where ${users.id} = found.id`);
+    await db
+      .update(users)
+      .set({ mailbox: sql`found.mailbox` })
+      .from(sql`json_to_recordset(${found}::text::json) as found (id uuid, mailbox text)`)
+      .where(eq(users.id, sql`found.id`));
   }
 }
 

@@ -14,7 +14,7 @@ import { randomInt } from "node:crypto";
 import { mailedCodes } from "../db/schema";
 import { CODE_PURPOSES, codeMail, type CodePurpose } from "../views/code-mail";
 import { type Context, inTransaction, keyedHash } from "./context";
-import { refundAllowance, spendAllowance } from "./rate-limits";
+import { countUse, refundUse } from "./limits";
 
 interface CodeRequest {
   purpose: CodePurpose;
@@ -28,9 +28,9 @@ interface CodeRequest {
 export async function mailCode(context: Context, { purpose, email, language, network }: CodeRequest): Promise<void> {
   // In one transaction, so that a request which one limit refuses uses up none of the others.
   const uses = await inTransaction(context, async (tx) => [
-    await spendAllowance(tx, { ...MAILS_PER_ADDRESS, what: "codes for this address today", who: email }),
-    await spendAllowance(tx, { ...MAILS_PER_IP, what: "codes from this network", who: network }),
-    await spendAllowance(tx, { ...MAILS_PER_ADDRESS_BURST, what: "codes for this address in a minute", who: email }),
+    await countUse(tx, { ...MAILS_PER_ADDRESS, what: "codes for this address today", who: email }),
+    await countUse(tx, { ...MAILS_PER_IP, what: "codes from this network", who: network }),
+    await countUse(tx, { ...MAILS_PER_ADDRESS_BURST, what: "codes for this address in a minute", who: email }),
   ]);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
@@ -38,7 +38,7 @@ export async function mailCode(context: Context, { purpose, email, language, net
     await context.mailer({ to: email, code, ...codeMail(purpose, language, code) });
   } catch (cause) {
     // An outage of the mail server must not lock anyone out.
-    for (const use of uses) await refundAllowance(context, use);
+    for (const use of uses) await refundUse(context, use);
     throw Object.assign(new Refusal("mail_failed", "The mail server did not take the message."), { cause });
   }
 
@@ -64,7 +64,7 @@ export async function spendCode(context: Context, purpose: CodePurpose, email: s
       .returning();
     if (!live)
       throw new Refusal("code_expired", "The code has expired, was used or is out of tries. Ask for a new one.");
-    await spendAllowance(tx, { ...CODE_TRIES_PER_ADDRESS, what: "tries for this address today", who: email });
+    await countUse(tx, { ...CODE_TRIES_PER_ADDRESS, what: "tries for this address today", who: email });
     if (live.codeHash !== keyedHash(context, key, code)) return false;
     await tx.db.delete(mailedCodes).where(eq(mailedCodes.key, key));
     return true;

@@ -12,12 +12,12 @@ import {
 } from "@lake-trail/core/tracking";
 import { setImmediate as otherRequests } from "node:timers/promises";
 import type { ResumePoint, sessions } from "../db/schema";
-import { readPoints } from "../db/tracks";
 import type { Context } from "./context";
 import { lakeWithRoute } from "./lakes";
 import type { Tour } from "./tours";
+import { readPoints } from "./tracks";
 
-/** By the clock and not by count, since a fix after a hole takes far longer than most. */
+/** How long measuring runs before others are served. It is a time, since a fix after a hole takes far longer. */
 const SLICE_MS = 4;
 const POINTS_PER_CLOCK_READ = 16;
 
@@ -80,7 +80,7 @@ async function pointsToMeasure(
   return { from: START, points: await pointsFrom(context, track, 0) };
 }
 
-/** One that needs no earlier ones. No figure depends on the path, which is most of the log. */
+/** A checkpoint that needs no earlier ones. No figure depends on the path, which is most of the log. */
 function wholeCheckpoint(tracker: Tracker): TrackerCheckpoint {
   const logFrom = { path: 0, coverage: 0, timeline: 0, holes: 0, drives: 0 };
   return { ...tracker.checkpoint(), log: { ...tracker.log, path: [] }, logFrom };
@@ -100,7 +100,7 @@ async function pushAll(tracker: Tracker, points: TrackPoint[], pauses: Pause[]):
 }
 
 /**
- * On the newest route, or on the older one that the phone showed if the track covers more of that. In production, mocked
+ * Measures on the newest route, or on the one that the phone showed if that is covered more. In production, mocked
  * fixes are as good as none. Call it outside a transaction: a long track takes a while, and others are served in between.
  */
 export async function measureTrack(

@@ -1,19 +1,94 @@
 import { type Answer, PAST_PLANS_LISTED_MS, type PlanDraft, type PlanList, Refusal } from "@lake-trail/core/contracts";
-import { checkDraft, checkUpcoming, planAsSeenBy, revisionAfter } from "@lake-trail/core/social";
-import { and, eq, sql } from "drizzle-orm";
+import {
+  checkDraft,
+  checkUpcoming,
+  type Invite,
+  planAsSeenBy,
+  revisionAfter,
+  type StoredPlan,
+} from "@lake-trail/core/social";
+import { and, eq, gt, inArray, ne, notInArray, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
-import { countOtherPlans, type PlanWithInvites, readCalendar, readPlan, writePlan } from "../db/plans";
-import { plannedTours, tourInvites } from "../db/schema";
+import type { Db } from "../db/database";
+import { plannedTours, tourInvites, users } from "../db/schema";
 import { type Context, inTransaction } from "./context";
-import { listFriends, lockWithOthers } from "./friends";
+import { listFriends, lockWithOthers, NAMED_USER } from "./friends";
 
-/** The same for an unknown id and for another user's. */
-const noSuchPlan = (): Refusal => new Refusal("not_found", "You have no such plan or invitation.");
+type PlanWithInvites = { plan: StoredPlan; invites: Invite[] };
 
-export async function listPlans({ db, now }: Context, userId: string): Promise<PlanList> {
-  const calendar = await readCalendar(db, userId, now() - PAST_PLANS_LISTED_MS);
-  return { plans: calendar.map(({ plan, invites }) => planAsSeenBy(userId, plan, invites)) };
+async function readPlans(db: Db, which: SQL | undefined): Promise<PlanWithInvites[]> {
+  const { id, lakeId, mode, startsAtMs, meetLat: lat, meetLon: lon, note, revision } = plannedTours;
+  const plans = await db
+    .select({ id, owner: NAMED_USER, lakeId, mode, startsAtMs, meetingPoint: { lat, lon }, note, revision })
+    .from(plannedTours)
+    .innerJoin(users, eq(users.id, plannedTours.ownerId))
+    .where(which)
+    .orderBy(startsAtMs, id);
+  if (plans.length === 0) return [];
+
+  const { plannedTourId, status, seenRevision } = tourInvites;
+  const invites = await db
+    .select({ plannedTourId, user: NAMED_USER, status, seenRevision })
+    .from(tourInvites)
+    .innerJoin(users, eq(users.id, tourInvites.userId))
+    .innerJoin(plannedTours, eq(id, plannedTourId))
+    .where(which);
+  const byId = new Map(plans.map((plan): [string, PlanWithInvites] => [plan.id, { plan, invites: [] }]));
+  for (const invite of invites) byId.get(invite.plannedTourId)?.invites.push(invite);
+  return [...byId.values()];
 }
+
+async function readPlan(db: Db, id: string): Promise<PlanWithInvites | undefined> {
+  return (await readPlans(db, eq(plannedTours.id, id)))[0];
+}
+
+/** What the user planned or is invited to. A union uses both indexes, where an `or` would read the whole table. */
+export async function listPlans({ db, now }: Context, userId: string): Promise<PlanList> {
+  const invitedTo = db
+    .select({ id: tourInvites.plannedTourId })
+    .from(tourInvites)
+    .where(eq(tourInvites.userId, userId));
+  const ids = db
+    .select({ id: plannedTours.id })
+    .from(plannedTours)
+    .where(eq(plannedTours.ownerId, userId))
+    .unionAll(invitedTo);
+  const isRecent = gt(plannedTours.startsAtMs, now() - PAST_PLANS_LISTED_MS);
+  const listed = await readPlans(db, and(inArray(plannedTours.id, ids), isRecent));
+  return { plans: listed.map(({ plan, invites }) => planAsSeenBy(userId, plan, invites)) };
+}
+
+function countOtherPlans(db: Db, ownerId: string, planId: string, afterMs: number): Promise<number> {
+  const { id, startsAtMs } = plannedTours;
+  return db.$count(plannedTours, and(eq(plannedTours.ownerId, ownerId), ne(id, planId), gt(startsAtMs, afterMs)));
+}
+
+/** Invitees who stay keep their answers. Returns false, with nothing written, if the id is another user's. */
+async function writePlan(
+  db: Db,
+  plan: { id: string; ownerId: string; revision: number },
+  { lakeId, mode, startsAtMs, meetingPoint, note, inviteeIds }: PlanDraft,
+  invitedBefore: string[],
+): Promise<boolean> {
+  const row = { ...plan, lakeId, mode, startsAtMs, meetLat: meetingPoint.lat, meetLon: meetingPoint.lon, note };
+  const written = await db
+    .insert(plannedTours)
+    .values(row)
+    .onConflictDoUpdate({ target: plannedTours.id, set: row, setWhere: eq(plannedTours.ownerId, plan.ownerId) })
+    .returning({ id: plannedTours.id });
+  if (written.length === 0) return false;
+
+  await db
+    .delete(tourInvites)
+    .where(and(eq(tourInvites.plannedTourId, plan.id), notInArray(tourInvites.userId, inviteeIds)));
+  const invite = { plannedTourId: plan.id, status: "pending", seenRevision: plan.revision } as const;
+  const invites = inviteeIds.filter((id) => !invitedBefore.includes(id)).map((userId) => ({ ...invite, userId }));
+  if (invites.length > 0) await db.insert(tourInvites).values(invites);
+  return true;
+}
+
+/** The refusal is the same for an unknown id and for another user's. */
+const noSuchPlan = (): Refusal => new Refusal("not_found", "You have no such plan or invitation.");
 
 /** Saves what `draftOf` makes of the plan as it stands. The people named are locked, so no friendship ends meanwhile. */
 async function savePlan(

@@ -8,21 +8,20 @@ import {
 } from "@lake-trail/core/contracts";
 import type { Lake } from "@lake-trail/core/lakes";
 import { measureFixes } from "@lake-trail/core/tracking";
-import { eq } from "drizzle-orm";
-import { incomingValues } from "../db/raw-sql";
-import { discardedSessions, sessions, tours, users } from "../db/schema";
-import { lastPointTimeMs, readPoints } from "../db/tracks";
-import { existing } from "./accounts";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import { type Placeholders, prepared } from "../db/database";
+import { discardedSessions, sessions, users } from "../db/schema";
 import { updateTour } from "./awards";
-import { type Change, changeRecords, changeRecordsAt } from "./change";
-import type { Context } from "./context";
-import { recountDays } from "./counting";
+import { type Change, changeRecords, changeRecordsIfCurrent, type Context, requireUser } from "./context";
 import { claimTime, earnableCoverage } from "./earned-time";
 import { lakeWithRoute } from "./lakes";
+import { chargeAllowance } from "./limits";
 import { type MeasuredTrack, measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
+import { recountDays } from "./session-days";
 import { ownTour, type Tour } from "./tours";
-import { chargeAllowance } from "./upload-allowance";
+import { lastPointTimeMs, readPoints } from "./tracks";
 
 export type Session = typeof sessions.$inferSelect;
 
@@ -30,7 +29,7 @@ const MOCKED: NotCounted = { code: "mocked_fixes", message: "Mocked fixes earn n
 
 export const noSuchSession = (): Refusal => new Refusal("not_found", "You have no session with this id.");
 
-/** Another user's is refused. */
+/** Another user's session is refused. */
 async function findSession({ db }: Context, userId: string, id: string): Promise<Session | undefined> {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, id));
   if (session && session.userId !== userId) throw noSuchSession();
@@ -43,7 +42,7 @@ async function ownSession(context: Context, userId: string, id: string): Promise
   return session;
 }
 
-/** For the change that follows the user's present revision. Until its points are all there, it is open and unmeasured. */
+/** A session's row, for the user's next revision. Until its points are all there, it is open and unmeasured. */
 export function newSession(user: { id: string; revision: number }, upload: SessionUpload): Session {
   const { id, tour, startedAtMs, pauses } = upload;
   const { path: _, ...measurement } = measureFixes([], { mode: tour.mode });
@@ -54,15 +53,20 @@ export function newSession(user: { id: string; revision: number }, upload: Sessi
   };
 }
 
-const INCOMING = incomingValues(sessions, "id");
+const upsertSession = prepared((db, session: Placeholders<Session>) => {
+  // The update takes the inserted values, so that a measurement is not sent twice.
+  const names = Object.keys(getTableColumns(sessions)).filter((name) => name !== "id");
+  const set = Object.fromEntries(names.map((name) => [name, sql.raw(`excluded.${toSnakeCase(name)}`)]));
+  return db
+    .insert(sessions)
+    .values(session)
+    .onConflictDoUpdate({ target: sessions.id, set, setWhere: eq(sessions.userId, session.userId) })
+    .returning({ id: sessions.id });
+});
 
 /** Refuses an id that another user has taken since it was looked up. */
 export async function putSession({ db }: Change, session: Session): Promise<Session> {
-  const written = await db
-    .insert(sessions)
-    .values(session)
-    .onConflictDoUpdate({ target: sessions.id, set: INCOMING, setWhere: eq(sessions.userId, session.userId) })
-    .returning({ id: sessions.id });
+  const written = await upsertSession(db, session);
   if (!written.length) throw noSuchSession();
   return session;
 }
@@ -103,7 +107,7 @@ export async function closeSession(context: Context, userId: string, id: string)
     const track = { ...session, added: [], cutAtMs: null, routeVersion: session.measurement.routeVersion };
     const result = await measureTrack(context, { lake, mode: tour.mode }, track);
     const endedAtMs = (await lastPointTimeMs(context.db, id)) ?? session.startedAtMs;
-    await changeRecordsAt(context, existing(user), async (change) => {
+    await changeRecordsIfCurrent(context, requireUser(user), async (change) => {
       // Never refused, but charged: reopening and closing in turn could otherwise have a track measured without end.
       await chargeAllowance(change, result.repeatedPoints);
       await storeResult(change, { tour, lake }, { ...session, state: "finished", endedAtMs }, result);
@@ -126,8 +130,8 @@ export function discardSession(context: Context, userId: string, id: string): Pr
     if (session) await deleteSession(change, session);
     await change.db.insert(discardedSessions).values({ userId, id, revision: change.revision }).onConflictDoNothing();
     return loadRecords(change, userId, {
-      discardedSessionIds: eq(discardedSessions.id, id),
-      tours: session && eq(tours.id, session.tourId),
+      discardedSessionIds: { id },
+      tours: session && { id: session.tourId },
     });
   });
 }

@@ -1,14 +1,14 @@
 // A tour's coverage in a form whose size depends on the route, not on the number of its sessions.
 import type { CoveredStretch } from "@lake-trail/core/tracking";
-import { sql } from "drizzle-orm";
-import type { Db } from "../db/database";
-import { type MeasuredSession, readMeasurements } from "../db/measurements";
-import type { RouteCoverage } from "../db/schema";
+import { and, eq, not, or } from "drizzle-orm";
+import { type Db, type Placeholders, prepared } from "../db/database";
+import { type RouteCoverage, sessions } from "../db/schema";
+import { type MeasuredSession, readMeasurements, SESSION_SIZE } from "./session-pages";
 import type { Tour } from "./tours";
 
 const startOf = ({ fromMs, toMs }: CoveredStretch): number => Math.min(fromMs, toMs);
 
-/** Those that were first on some step. Bridged ones compete only with each other, since not all of them may count. */
+/** The stretches that were first on some step. Bridged ones compete only with each other, since not all may count. */
 function firstStretches(stretches: CoveredStretch[]): CoveredStretch[] {
   const stepCount = stretches.reduce((most, { toIndex }) => Math.max(most, toIndex), 0);
   const [ordinary, bridged] = [new Uint8Array(stepCount), new Uint8Array(stepCount)];
@@ -22,7 +22,7 @@ function firstStretches(stretches: CoveredStretch[]): CoveredStretch[] {
     });
 }
 
-/** One entry for each route that any of them was measured on. */
+/** United coverage has one entry for each route that a part was measured on. */
 export function uniteCoverage(parts: RouteCoverage[]): RouteCoverage[] {
   return [...new Set(parts.map(({ routeVersion }) => routeVersion))].map((routeVersion) => {
     const onRoute = parts.filter((part) => part.routeVersion === routeVersion);
@@ -30,18 +30,25 @@ export function uniteCoverage(parts: RouteCoverage[]): RouteCoverage[] {
   });
 }
 
-/** `closed` is finished and not final. */
+/** Coverage by kind of session. A `closed` one is finished and not final. */
 export type TourCoverage = Record<"final" | "closed" | "open", RouteCoverage[]>;
 
 export const kindOf = ({ state, final }: Pick<MeasuredSession, "state" | "final">): keyof TourCoverage =>
   final ? "final" : state === "finished" ? "closed" : "open";
 
-/** Of all the tour's sessions but one. Final ones are read only if the tour has yet to gather their coverage. */
+const listSessions = prepared((db, { tourId, withFinal }: Placeholders<{ tourId: string; withFinal: boolean }>) =>
+  db
+    .select(SESSION_SIZE)
+    .from(sessions)
+    .where(and(eq(sessions.tourId, tourId), or(withFinal, not(sessions.final)))),
+);
+
+/** The coverage of all the tour's sessions but one. Final ones are read only if the tour has yet to gather theirs. */
 export async function readTourCoverage(db: Db, tour: Tour, exceptId: string | null): Promise<TourCoverage> {
   const coverage: TourCoverage = { final: tour.finalCoverage ?? [], closed: [], open: [] };
-  const isUngathered = tour.finalCoverage ? sql`not final` : sql`true`;
-  const where = sql`tour_id = ${tour.id} and ${isUngathered} and id is distinct from ${exceptId}`;
-  for await (const page of readMeasurements(db, where)) {
+  const listed = await listSessions(db, { tourId: tour.id, withFinal: !tour.finalCoverage });
+  const others = listed.filter(({ id }) => id !== exceptId);
+  for await (const page of readMeasurements(db, others)) {
     for (const kind of new Set(page.map(kindOf))) {
       const measurements = page.filter((session) => kindOf(session) === kind).map(({ measurement }) => measurement);
       coverage[kind] = uniteCoverage([...coverage[kind], ...measurements]);

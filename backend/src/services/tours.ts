@@ -1,8 +1,7 @@
 import { Refusal, type SessionUpload, type SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { mergedTours, tours } from "../db/schema";
-import { type Change, changeRecords } from "./change";
-import type { Context } from "./context";
+import { type Change, changeRecords, type Context } from "./context";
 import { loadRecords } from "./records";
 
 export type Tour = typeof tours.$inferSelect;
@@ -10,7 +9,7 @@ export type Tour = typeof tours.$inferSelect;
 export const noSuchTour = (): Refusal => new Refusal("not_found", "You have no tour with this id.");
 
 /** Picks the tour that an id stands for, after any merge. */
-export const isTourNamed = (id: string): SQL =>
+export const isTourNamed = (id: string | SQL<string>): SQL =>
   eq(tours.id, sql`coalesce((select tour_id from ${mergedTours} where id = ${id}), ${id})`);
 
 export async function ownTour({ db }: Context, userId: string, id: string): Promise<Tour> {
@@ -56,6 +55,6 @@ export function abandonTour(context: Context, userId: string, id: string): Promi
   return changeRecords(context, userId, async (change) => {
     const tour = await ownTour(change, userId, id);
     await markAbandoned(change, tour);
-    return loadRecords(change, userId, { tours: eq(tours.id, tour.id) });
+    return loadRecords(change, userId, { tours: { id: tour.id } });
   });
 }

@@ -9,50 +9,48 @@ import {
   type TrackPoint,
   type UploadReply,
 } from "@lake-trail/core/contracts";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, max, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
-import { columnsOf, jsonRow, queryRows } from "../db/raw-sql";
-import { discardedSessions, sessions, tours } from "../db/schema";
-import { appendPoints, countPointsAfter, deletePointsAfter, readPoints } from "../db/tracks";
-import { existing } from "./accounts";
-import { carryProgressOver, toursOnOldRoutes } from "./awards";
+import { type Placeholders, prepared } from "../db/database";
+import { discardedSessions, lakeVersions, sessions, tours, uploadedPoints, users } from "../db/schema";
+import { carryProgressOver } from "./awards";
 import { notePrintedCertificate } from "./certificates";
-import { type Change, changeRecords, changeRecordsAt } from "./change";
-import type { Context } from "./context";
+import { type Change, changeRecords, changeRecordsIfCurrent, type Context, requireUser } from "./context";
 import { lakeWithRoute } from "./lakes";
+import { chargeAllowance, checkAllowance } from "./limits";
 import { measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
 import { newSession, noSuchSession, putSession, type Session, storeResult } from "./sessions";
 import { addTour, isTourNamed, markAbandoned, noSuchTour, ownTour, type Tour } from "./tours";
-import { chargeAllowance, checkAllowance, pointsToday } from "./upload-allowance";
+import { appendPoints, countPointsAfter, deletePointsAfter, readPoints } from "./tracks";
+
+/** What an upload names is read in one statement, so that its parts are of one moment. */
+const selectHeld = prepared((db, sent: Placeholders<Record<"userId" | "id" | "tourId" | "lakeId", string>>) => {
+  const newest = db.select({ version: max(lakeVersions.routeVersion) }).from(lakeVersions);
+  return db
+    .select({
+      user: { id: users.id, displayName: users.displayName, revision: users.revision },
+      session: sessions,
+      tour: tours,
+      discardedId: discardedSessions.id,
+      usedPoints: uploadedPoints,
+      newestRoute: sql<number>`${newest.where(eq(lakeVersions.lakeId, sent.lakeId))}`,
+    })
+    .from(users)
+    .leftJoin(sessions, eq(sessions.id, sent.id))
+    .leftJoin(tours, isTourNamed(sent.tourId))
+    .leftJoin(discardedSessions, and(eq(discardedSessions.userId, users.id), eq(discardedSessions.id, sent.id)))
+    .leftJoin(uploadedPoints, eq(uploadedPoints.userId, users.id))
+    .where(eq(users.id, sent.userId));
+});
 
 /** All that the server holds of what an upload names. */
-interface Held {
-  user: Pick<Change["user"], "id" | "displayName" | "revision">;
-  session: Session | null;
-  tour: Tour | null;
-  isDiscarded: boolean;
-  hasToursOnOldRoutes: boolean;
-  newestRoute: number;
-  usedPoints: number;
-}
+type Held = Awaited<ReturnType<typeof selectHeld>>[number];
 
-const SESSION_COLUMNS = columnsOf(sessions);
-const TOUR_COLUMNS = columnsOf(tours);
-
-/** In one statement, so that its parts are of one moment. Other users' ids are refused. */
+/** Other users' ids are refused. */
 async function readHeld(context: Context, userId: string, { id, tour: sent }: SessionUpload): Promise<Held> {
-  const [held] = await queryRows<Held>(
-    context.db,
-    sql`select ${jsonRow(sql`select id, display_name as "displayName", revision from users where id = ${userId}`)} as user,
-      ${jsonRow(sql`select ${SESSION_COLUMNS} from sessions where id = ${id}`)} as session,
-      ${jsonRow(sql`select ${TOUR_COLUMNS} from tours where ${isTourNamed(sent.id)}`)} as tour,
-      exists (select from discarded_sessions where user_id = ${userId} and id = ${id}) as "isDiscarded",
-      exists (${toursOnOldRoutes(userId)}) as "hasToursOnOldRoutes",
-      (select max(route_version) from lake_versions where lake_id = ${sent.lakeId}) as "newestRoute",
-      ${pointsToday(context, userId)} as "usedPoints"`,
-  );
-  existing(held.user ?? undefined);
+  const [found] = await selectHeld(context.db, { userId, id, tourId: sent.id, lakeId: sent.lakeId });
+  const held = requireUser(found);
   const { session, tour } = held;
   if (tour && tour.userId !== userId) throw noSuchTour();
   if (session && session.userId !== userId) throw noSuchSession();
@@ -114,7 +112,7 @@ async function storeUpload(
   const track = { ...before, pauses, added, cutAtMs, routeVersion };
   const result = isReceiving(upload, after) ? null : await measureTrack(context, { lake, mode: sent.mode }, track);
 
-  return changeRecordsAt(context, held.user, async (change) => {
+  return changeRecordsIfCurrent(context, held.user, async (change) => {
     await chargeAllowance(change, added.length + pauses.length + (result?.repeatedPoints ?? 0));
     const tour = held.tour ?? (await addTour(change, sent, lake.routeVersion));
     await noteTourNews(change, tour, sent);
@@ -148,13 +146,10 @@ async function applyUpload(context: Context, held: Held, upload: SessionUpload):
 
 export async function uploadSession(context: Context, userId: string, upload: SessionUpload): Promise<UploadReply> {
   for (;;) {
+    await carryProgressOver(context, userId);
     const held = await readHeld(context, userId, upload);
-    if (held.hasToursOnOldRoutes) {
-      await carryProgressOver(context, userId);
-      continue;
-    }
-    if (held.isDiscarded) {
-      const records = await loadRecords(context, userId, { discardedSessionIds: eq(discardedSessions.id, upload.id) });
+    if (held.discardedId) {
+      const records = await loadRecords(context, userId, { discardedSessionIds: { id: upload.id } });
       return { status: "discarded", nextSeq: upload.fromSeq, tourId: upload.tour.id, records };
     }
     const session = await applyUpload(context, held, upload);
@@ -164,7 +159,7 @@ export async function uploadSession(context: Context, userId: string, upload: Se
     if (session.final || !isReceiving(upload, session)) {
       return { status: "measured", nextSeq, tourId, records: await sessionRecords(context, session) };
     }
-    const records = await loadRecords(context, userId, { tours: eq(tours.id, tourId) });
+    const records = await loadRecords(context, userId, { tours: { id: tourId } });
     return { status: "receiving", nextSeq, tourId, records };
   }
 }

@@ -1,6 +1,5 @@
 import { CODE_LIFETIME_MS, type Language } from "@lake-trail/core/contracts";
-import { html } from "./html";
-import { PALETTE } from "./palette";
+import { html, PALETTE } from "./html";
 
 export const CODE_PURPOSES = ["signIn", "deleteAccount"] as const;
 export type CodePurpose = (typeof CODE_PURPOSES)[number];

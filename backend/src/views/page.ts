@@ -1,6 +1,5 @@
 import type { Language } from "@lake-trail/core/contracts";
-import { type Html, html } from "./html";
-import { PALETTE } from "./palette";
+import { type Html, html, PALETTE } from "./html";
 
 export const PRIVACY_PATH = "/privacy";
 export const DELETION_PATH = "/delete-account";

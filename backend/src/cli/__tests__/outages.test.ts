@@ -11,7 +11,7 @@ import { createTestDatabase, POSTGRES_URL, type TestDatabase } from "../../../te
 import { spawnServer } from "../../../test/process";
 import { readConfig } from "../../config";
 import { users } from "../../db/schema";
-import { changeRecords } from "../../services/change";
+import { changeRecords } from "../../services/context";
 import { startServer } from "../server";
 
 let database: TestDatabase;

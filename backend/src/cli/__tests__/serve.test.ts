@@ -11,8 +11,8 @@ import { clientOf } from "../../../test/client";
 import { createTestDatabase, POSTGRES_URL, type TestDatabase } from "../../../test/database";
 import { type ServerProcess, spawnServer } from "../../../test/process";
 import { batchOf, download, measured, newTour, restore, ride, upload } from "../../../test/rides";
-import { openDatabase } from "../../db/open";
 import { partners } from "../../db/schema";
+import { openDatabase } from "../../services/database";
 
 /** A real server takes nothing that is over a year old. */
 const START = Date.now() - 40 * MS_PER_DAY;

@@ -5,8 +5,9 @@ import { describe, expect, test } from "vitest";
 import { measured, newTour, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 import { standings, users } from "../../db/schema";
-import { rankOf, setStandings } from "../../db/standings";
 import { eraseUser } from "../../services/accounts";
+import { rankOf } from "../../services/leaderboard";
+import { setStandings } from "../../services/standings";
 
 const server = testServer();
 const kmOf = (session) => Math.round(measured(session).distanceM / 10) / 100;

@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 import { ride, upload } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 import { deletedCoupons } from "../../db/schema";
+import { deleteExpired } from "../../services/database";
 import { mailboxOf } from "../../services/mailboxes";
-import { deleteExpired } from "../../services/upkeep";
 
 const DAY = 86_400_000;
 

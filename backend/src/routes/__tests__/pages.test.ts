@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 import { newTour, ride, upload } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 import * as schema from "../../db/schema";
-import { deleteExpired } from "../../services/upkeep";
+import { deleteExpired } from "../../services/database";
 
 const server = testServer();
 

@@ -9,7 +9,7 @@ import { describe, expect, test, vi } from "vitest";
 import { batchOf, cutAt, download, measured, newTour, restore, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 import { pullCursors, uploadedPoints, users } from "../../db/schema";
-import { CURSORS_KEPT } from "../../services/cursors";
+import { CURSORS_KEPT } from "../../services/pull";
 import { uniteCoverage } from "../../services/tour-coverage";
 
 const work = vi.hoisted(() => ({ fixes: 0, sessions: 0 }));
@@ -22,7 +22,7 @@ vi.mock("@lake-trail/core/tracking", async (original) => {
   };
   return { ...real, createTracker };
 });
-vi.mock("../../db/measurements", async (original) => {
+vi.mock("../../services/session-pages", async (original) => {
   const real: any = await original();
   async function* readMeasurements(...input) {
     for await (const page of real.readMeasurements(...input)) {

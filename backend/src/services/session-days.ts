@@ -1,54 +1,34 @@
 import {
   byCountingOrder,
   distancePerDay,
-  periodAt,
-  PERIODS,
   type TimeSpan,
   totalsBeyond,
   withMovingTime,
 } from "@lake-trail/core/calendar";
 import type { Totals } from "@lake-trail/core/tracking";
-import { inArray, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, lte, ne, sql } from "drizzle-orm";
 import { setImmediate as otherRequests } from "node:timers/promises";
-import { readMeasurements } from "../db/measurements";
-import { type Board, tours } from "../db/schema";
-import { addUpDays, type BoardScope, replaceDays, type SessionDay, setStandings } from "../db/standings";
-import type { Change } from "./change";
+import { type Placeholders, prepared } from "../db/database";
+import { sessions, tours } from "../db/schema";
+import type { Change } from "./context";
+import { readMeasurements, SESSION_SIZE } from "./session-pages";
+import { type SessionDay, storeDays } from "./standings";
 import type { Tour } from "./tours";
 
-/** A score counts hundredths of a kilometre. */
-export const METRES_PER_SCORE = 10;
-
-/** As `byCountingOrder`. */
-const COUNTING_ORDER = sql`timeline_from_ms, (measurement->>'distanceM')::float8 desc, id`;
+/** The user's other sessions that reach into a span of time, ordered as `byCountingOrder` does. */
+const listOverlapping = prepared((db, own: Placeholders<TimeSpan & { userId: string; id: string }>) => {
+  const { id, userId, timelineFromMs: fromMs, timelineToMs: toMs } = sessions;
+  return db
+    .select(SESSION_SIZE)
+    .from(sessions)
+    .where(and(eq(userId, own.userId), ne(id, own.id), gte(toMs, own.fromMs), lte(fromMs, own.toMs)))
+    .orderBy(fromMs, sql`(measurement->>'distanceM')::float8 desc`, id);
+});
 
 interface TimedSession {
   id: string;
   tour: Pick<Tour, "id" | "lakeId" | "mode">;
   timeline: Totals[];
-}
-
-/** Stores these sessions' days, and adds the user's days up anew for each board that this changes. */
-async function storeDays({ db, user }: Change, sessionIds: string[], days: SessionDay[]): Promise<void> {
-  const scopes = new Map<Board, BoardScope>();
-  for (const { lakeId, mode: dayMode, reachedAtMs } of await replaceDays(db, sessionIds, days)) {
-    for (const { key, firstDate, lastDate } of PERIODS.map((period) => periodAt(period, reachedAtMs))) {
-      for (const mode of [dayMode, "all"] as const) {
-        const board = `${lakeId} ${mode} ${key}` as const;
-        scopes.set(board, { board, lakeId, mode, firstDate, lastDate });
-      }
-    }
-  }
-  if (!scopes.size) return;
-  const due = (await addUpDays(db, user.id, [...scopes.values()])).map(({ board, distanceM, reachedAtMs }) => {
-    return { userId: user.id, board, reachedAtMs, score: Math.round(distanceM / METRES_PER_SCORE) };
-  });
-  await setStandings(
-    db,
-    user.id,
-    [...scopes.keys()],
-    due.filter(({ score }) => score > 0),
-  );
 }
 
 const comesBefore = (a: TimedSession, b: TimedSession): boolean =>
@@ -57,10 +37,9 @@ const comesBefore = (a: TimedSession, b: TimedSession): boolean =>
 /** A session, unless it never moved, among the user's others that reach into `span`, in counting order. */
 async function* withOverlapping(change: Change, own: TimedSession, span: TimeSpan): AsyncGenerator<TimedSession> {
   const { db, user } = change;
-  const overlaps = sql`user_id = ${user.id} and id <> ${own.id}
-    and timeline_to_ms >= ${span.fromMs} and timeline_from_ms <= ${span.toMs}`;
+  const overlapping = await listOverlapping(db, { userId: user.id, id: own.id, ...span });
   let isWaiting = own.timeline.length > 0;
-  for await (const page of readMeasurements(db, overlaps, COUNTING_ORDER)) {
+  for await (const page of readMeasurements(db, overlapping)) {
     const isNamed = inArray(tours.id, [...new Set(page.map(({ tourId }) => tourId))]);
     const named = await db.select({ id: tours.id, lakeId: tours.lakeId, mode: tours.mode }).from(tours).where(isNamed);
     for (const { id, tourId, measurement } of page) {

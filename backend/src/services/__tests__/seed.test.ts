@@ -6,9 +6,9 @@ import { eq } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
 import { newTour, restore, sessionOf, upload } from "../../../test/rides";
 import { testServer } from "../../../test/server";
-import { storePlaces, storeRoute } from "../../services/imports";
-import { lakeVersions } from "../schema";
-import { addBundledRoute, seedCatalogue } from "../seed";
+import { lakeVersions } from "../../db/schema";
+import { addBundledRoute, seedCatalogue } from "../database";
+import { storePlaces, storeRoute } from "../imports";
 
 const server = testServer();
 const first = BUNDLED_LAKE_VERSIONS.find(({ id }) => id === "velence")!;
@@ -33,10 +33,10 @@ function rideOn(lake: Lake, stretch = {}, tour = newTour()) {
 
 // Velence as 0.1.0 seeded it.
 beforeEach(async () => {
-  const { db, routes } = server.context;
+  const { db, lakeCache } = server.context;
   await db.delete(lakeVersions).where(eq(lakeVersions.lakeId, "velence"));
   await db.insert(lakeVersions).values({ lakeId: "velence", routeVersion: 1, placesVersion: 1, lake: first });
-  routes.clear();
+  lakeCache.clear();
 });
 
 test("the new route comes into force, progress carries over and awards stay", async () => {

@@ -1,15 +1,14 @@
-import { inArray, type SQL, sql } from "drizzle-orm";
+import { inArray, sql } from "drizzle-orm";
 import { setImmediate as otherRequests } from "node:timers/promises";
-import type { Db } from "./database";
-import { queryRows } from "./raw-sql";
-import { sessions } from "./schema";
+import type { Db } from "../db/database";
+import { sessions } from "../db/schema";
 
-/** Of sessions as they are stored, which is compressed: about 50 rides of an hour, and 10 ms of work. */
+/** The size of a page, as stored and so compressed: about 50 rides of an hour, and 10 ms of work. */
 const PAGE_BYTES = 256 * 1024;
 const PAGE_ROWS = 500;
 
-/** Known without reading the columns. */
-export const storedBytes = sql`pg_column_size(measurement) + pg_column_size(pauses)`;
+/** A session's size, which is known without reading its columns. */
+export const storedBytes = sql<number>`pg_column_size(measurement) + pg_column_size(pauses)`;
 
 /** Splits rows into pages of a bounded size, each with at least one row. */
 export function pagesOf<Row extends { bytes: number }>(rows: Row[]): Row[][] {
@@ -28,11 +27,16 @@ export function pagesOf<Row extends { bytes: number }>(rows: Row[]): Row[][] {
 
 export type MeasuredSession = Pick<typeof sessions.$inferSelect, "id" | "tourId" | "state" | "final" | "measurement">;
 
-/** Reads sessions a page at a time, and lets other requests in between, so that their number stalls nobody. */
-export async function* readMeasurements(db: Db, where: SQL, order = sql`id`): AsyncGenerator<MeasuredSession[]> {
+/** What a query selects to list sessions for `readMeasurements`. */
+export const SESSION_SIZE = { id: sessions.id, bytes: storedBytes };
+
+/** Reads the listed sessions a page at a time, and lets other requests in between, so that their number stalls nobody. */
+export async function* readMeasurements(
+  db: Db,
+  listed: { id: string; bytes: number }[],
+): AsyncGenerator<MeasuredSession[]> {
   const { id, tourId, state, final, measurement } = sessions;
-  const listed = sql`select id, ${storedBytes} as bytes from sessions where ${where} order by ${order}`;
-  for (const page of pagesOf(await queryRows<{ id: string; bytes: number }>(db, listed))) {
+  for (const page of pagesOf(listed)) {
     await otherRequests();
     const ids = page.map((row) => row.id);
     const rows = await db.select({ id, tourId, state, final, measurement }).from(sessions).where(inArray(id, ids));

@@ -24,7 +24,7 @@ import {
   updatePlan,
 } from "../services/plans";
 import { pull } from "../services/pull";
-import { closeSession, discardSession, getTrack } from "../services/sessions";
+import { closeSession, discardSession, getPath, getTrack } from "../services/sessions";
 import { refreshTokens, signOut } from "../services/tokens";
 import { abandonTour } from "../services/tours";
 import { uploadSession } from "../services/upload";
@@ -65,6 +65,7 @@ export function serveApi(serve: ServeEndpoint, context: Context): void {
   serve("pull", ({ userId, query }) => onNewestRoutes(pull, userId, query.since));
   serve("discardSession", ({ userId, params }) => discardSession(context, userId, params.id));
   serve("getTrack", ({ userId, params, query }) => getTrack(context, userId, params.id, query.fromSeq));
+  serve("getPath", ({ userId, params }) => getPath(context, userId, params.id));
 
   serve("getLeaderboard", ({ userId, query }) => getLeaderboard(context, userId, query));
 

@@ -4,6 +4,7 @@ import { progressOf } from "@lake-trail/core/progress";
 import {
   createTracker,
   type Measurement,
+  type PathPoint,
   type Pause,
   segmentAt,
   type Tracker,
@@ -86,6 +87,11 @@ function wholeCheckpoint(tracker: Tracker): TrackerCheckpoint {
   return { ...tracker.checkpoint(), log: { ...tracker.log, path: [] }, logFrom };
 }
 
+/** In production, mocked fixes are as good as none. */
+function countedPoints({ production }: Context, points: TrackPoint[]): TrackPoint[] {
+  return production ? points.filter(({ mocked }) => !mocked) : points;
+}
+
 async function pushAll(tracker: Tracker, points: TrackPoint[], pauses: Pause[]): Promise<void> {
   let sliceStartMs = performance.now();
   for (let index = 0; index < points.length; index++) {
@@ -100,8 +106,8 @@ async function pushAll(tracker: Tracker, points: TrackPoint[], pauses: Pause[]):
 }
 
 /**
- * Measures on the newest route, or on the one that the phone showed if that is covered more. In production, mocked
- * fixes are as good as none. Call it outside a transaction: a long track takes a while, and others are served in between.
+ * Measures on the newest route, or on the one that the phone showed if that is covered more.
+ * Call it outside a transaction: a long track takes a while, and others are served in between.
  */
 export async function measureTrack(
   context: Context,
@@ -110,7 +116,7 @@ export async function measureTrack(
 ): Promise<MeasuredTrack> {
   const lakes = await routesFor(context, lake, track.routeVersion);
   const { from, points } = await pointsToMeasure(context, track, lakes);
-  const trusted = context.production ? points.filter(({ mocked }) => !mocked) : points;
+  const trusted = countedPoints(context, points);
   const hasMockedFixes = from.hasMockedFixes || trusted.length < points.length;
 
   const trackers = lakes.map((one, at) => {
@@ -138,4 +144,18 @@ export async function measureTrack(
       checkpoints: trackers.map(wholeCheckpoint),
     }),
   };
+}
+
+/** The accepted points of a stored session. Only a bridge depends on the route, so most tracks are spared the snapping. */
+export async function measurePath(
+  context: Context,
+  { lakeId, mode }: Tour,
+  session: typeof sessions.$inferSelect,
+): Promise<PathPoint[]> {
+  const { holes, routeVersion } = session.measurement;
+  const lake = holes?.length && routeVersion ? await lakeWithRoute(context, lakeId, routeVersion) : undefined;
+  const tracker = createTracker({ mode, route: lake && routeOf(lake) });
+  const points = await pointsFrom(context, { ...session, added: [], cutAtMs: null }, 0);
+  await pushAll(tracker, countedPoints(context, points), session.pauses);
+  return tracker.measure().path;
 }

@@ -1,13 +1,15 @@
 import {
   MAX_POINTS_PER_REQUEST,
   type NotCounted,
+  PATHS_PER_USER,
   Refusal,
+  type ResponseOf,
   type SessionUpload,
   type SyncRecords,
   type TrackPage,
 } from "@lake-trail/core/contracts";
 import type { Lake } from "@lake-trail/core/lakes";
-import { measureFixes } from "@lake-trail/core/tracking";
+import { measureFixes, storedLines } from "@lake-trail/core/tracking";
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Placeholders, prepared } from "../db/database";
@@ -16,8 +18,8 @@ import { updateTour } from "./awards";
 import { type Change, changeRecords, changeRecordsIfCurrent, type Context, requireUser } from "./context";
 import { claimTime, earnableCoverage } from "./earned-time";
 import { lakeWithRoute } from "./lakes";
-import { chargeAllowance } from "./limits";
-import { type MeasuredTrack, measureTrack } from "./measuring";
+import { chargeAllowance, countUse } from "./limits";
+import { type MeasuredTrack, measurePath, measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
 import { recountDays } from "./session-days";
 import { ownTour, type Tour } from "./tours";
@@ -140,4 +142,10 @@ export async function getTrack(context: Context, userId: string, id: string, fro
   await ownSession(context, userId, id);
   const points = await readPoints(context.db, id, fromSeq, MAX_POINTS_PER_REQUEST + 1);
   return { points: points.slice(0, MAX_POINTS_PER_REQUEST), nextSeq: points.at(MAX_POINTS_PER_REQUEST)?.seq ?? null };
+}
+
+export async function getPath(context: Context, userId: string, id: string): Promise<ResponseOf<"getPath">> {
+  const session = await ownSession(context, userId, id);
+  await countUse(context, { what: "paths fetched", who: userId, ...PATHS_PER_USER });
+  return { lines: storedLines(await measurePath(context, await ownTour(context, userId, session.tourId), session)) };
 }

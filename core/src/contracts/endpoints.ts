@@ -6,7 +6,7 @@ import { lakeParamsSchema, lakeQuerySchema, lakeSchema, lakeVersionsSchema } fro
 import { leaderboardQuerySchema, leaderboardSchema } from "./leaderboard";
 import { MAX_UPLOAD_BYTES } from "./limits";
 import { deletionSchema, profileSchema, userSchema } from "./profile";
-import { sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
+import { sessionPathSchema, sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
 import { SOCIAL_ENDPOINTS } from "./social-endpoints";
 import { pullQuerySchema, pullReplySchema, recordsSchema, uploadReplySchema } from "./sync";
 
@@ -124,6 +124,14 @@ export const ENDPOINTS = {
     params: idParamsSchema,
     query: trackQuerySchema,
     response: trackPageSchema,
+  },
+  getPath: {
+    method: "GET",
+    path: "/sessions/:id/path",
+    access: "private",
+    summary: "A session's path, simplified for a map",
+    params: idParamsSchema,
+    response: sessionPathSchema,
   },
   abandonTour: {
     method: "POST",

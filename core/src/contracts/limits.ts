@@ -41,6 +41,8 @@ export const MAX_DAYS_PER_SESSION = 60;
 export const POINTS_PER_USER_AND_DAY = 5_000_000;
 /** What an upload counts as at least, so that empty ones have an end too. */
 export const LEAST_POINTS_PER_UPLOAD = 100;
+/** Each has a whole track measured. A phone keeps those that it has fetched. */
+export const PATHS_PER_USER: RateLimit = { max: 200, windowMs: MS_PER_HOUR };
 
 export const SESSIONS_PER_PULL = 50;
 export const LEADERBOARD_ROWS = 100;

@@ -119,3 +119,7 @@ export const trackPageSchema = z.object({
   nextSeq: z.int().nullable(),
 });
 export type TrackPage = z.infer<typeof trackPageSchema>;
+
+export const sessionPathSchema = z.object({
+  lines: z.array(z.array(latLonSchema.extend({ bridged: z.literal(true).optional() }))),
+});

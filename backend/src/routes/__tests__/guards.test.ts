@@ -103,11 +103,12 @@ test("another user's ids are not found, and nothing of theirs changes", async ()
     other.send("closeSession", { params: open }),
     other.send("discardSession", { params: open }),
     other.send("getTrack", { params: open }),
+    other.send("getPath", { params: open }),
     other.send("abandonTour", { params: open.tour }),
     other.send("abandonTour", { params: merged.tour }),
     other.send("redeemCoupon", { params: coupon, body: { idempotencyKey: randomUUID() } }),
   ]);
-  expect(replies.map(({ status }) => status)).toEqual(Array(9).fill(404));
+  expect(replies.map(({ status }) => status)).toEqual(Array(10).fill(404));
   expect(await restore(owner)).toEqual(before);
   expect(Object.values(await restore(other)).flat()).toEqual([]);
   expect(await other.call("listCoupons")).toEqual({ coupons: [] });

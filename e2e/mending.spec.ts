@@ -72,7 +72,7 @@ test("Discard asks first, and leaves neither session nor tour", async ({ phone }
 
 test("a tour lists what it lacks, longest first, and can be abandoned", async ({ phone }) => {
   const { page } = phone;
-  const stretches = button(phone, /, \d+\.\d.km$/);
+  const stretches = button(phone, / – .* \d+\.\d.km$/);
   await startTour(phone, { mode: "bike" });
   await travel(phone, { lengthM: 1000, speedKmh: 30 });
   await button(phone, "Pause").click();
@@ -80,15 +80,18 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { fromM: 4000, lengthM: 1000, speedKmh: 30 });
   await button(phone, "What is still missing").click();
-  await expect(stretches).toHaveText([/, 2\d\.\d.km/, /\S+ – \S+, [23]\.\d.km/]);
+  await expect(stretches).toHaveText([/Sukoró – \S+ – Pákozd2\d\.\d.km/, /Pákozd – Sukoró[23]\.\d.km/]);
   await expect(page.getByTestId("line-missing")).toHaveCount(3);
   await phone.photograph("missing");
   await button(phone, "Back").click();
   await finishSession(phone);
+  await page.getByText(/^New gap of [23]\.\d.km$/).scrollIntoViewIfNeeded();
+  await phone.photograph("summary-gap");
   await backToHome(phone);
 
   await openTourStart(phone, { mode: "bike" });
-  await expect(page.getByText(/^26\.\d\d.km more to reach the 98% needed$/).last()).toBeVisible();
+  await expect(page.getByText(/^26\.\d.km to go$/).last()).toBeVisible();
+  await expect(page.getByText(/^2\.\d.km from Sukoró towards Pákozd$/).last()).toBeVisible();
   await phone.photograph("tour-start");
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveCount(2);

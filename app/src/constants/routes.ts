@@ -1,5 +1,5 @@
 import type { Plan } from "@lake-trail/core/contracts";
-import type { LakeId } from "@lake-trail/core/lakes";
+import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
@@ -20,7 +20,8 @@ export type StackRoutes = {
   Settings: undefined;
 
   TourStart: { lakeId: LakeId; mode?: Mode };
-  Missing: { lakeId: LakeId; mode: Mode };
+  /** With `gap`, its map opens on that one. */
+  Missing: { lakeId: LakeId; mode: Mode; gap?: RouteSpan };
   Recording: undefined;
   EndEarlier: undefined;
   Summary: { sessionKey: number };

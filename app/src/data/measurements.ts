@@ -1,5 +1,5 @@
 import type { LinePoint, Measurement, Totals } from "@lake-trail/core/tracking";
-import { and, eq, gte, inArray, lte, ne, type SQL, sum } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, lte, ne, type SQL, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
 import { measurements, paths, sessions, tours } from "./schema";
 import { type SessionOnLake, updateSession } from "./sessions";
@@ -32,6 +32,18 @@ export async function getMeasurement(db: Db, sessionKey: number): Promise<Measur
 /** The session that is open on this phone has none yet. */
 export function listMeasurements(db: Db, tourId: string): Promise<Measurement[]> {
   return selectMeasurements(db, eq(sessions.tourId, tourId));
+}
+
+/** The tour's latest session that covered any of the route. */
+export function getLastCovering(db: Db, tourId: string): Promise<typeof measurements.$inferSelect | undefined> {
+  return db
+    .select({ sessionKey: measurements.sessionKey, measurement: measurements.measurement })
+    .from(sessions)
+    .innerJoin(measurements, eq(measurements.sessionKey, sessions.key))
+    .where(and(eq(sessions.tourId, tourId), sql`json_array_length(${measurements.measurement}, '$.coverage') > 0`))
+    .orderBy(desc(sessions.startedAtMs))
+    .limit(1)
+    .get();
 }
 
 /** Of the user's finished sessions. */

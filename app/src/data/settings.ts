@@ -3,7 +3,7 @@ import type { Db } from "./database";
 import { settings } from "./schema";
 
 /** What belongs to the phone, whoever is signed in. */
-interface Settings {
+export interface Settings {
   currentUserId: string;
   /** The address of a user who was signed out without asking for it, until the next sign-in; otherwise empty. */
   lapsedEmail: string;
@@ -12,6 +12,9 @@ interface Settings {
   optionalPermissionsAsked: boolean;
   notificationsAsked: boolean;
   alertsOn: boolean;
+  keepAwake: boolean;
+  /** The town that a day of a tour is heading for. Unless it `wasCovered` when chosen, covering it is reaching it. */
+  goal: { tourId: string; date: string; town: string | null; wasCovered: boolean };
   /** How far the time on this phone's fixes was last ahead of its own clock. */
   fixClockAheadMs: number;
 }

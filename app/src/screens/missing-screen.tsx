@@ -8,14 +8,14 @@ import { useLakes } from "@/hooks/map/useLakes";
 import { useTours } from "@/hooks/tours/useTours";
 
 export function MissingScreen({ route }: ScreenProps<"Missing">): ReactElement {
-  const { lakeId, mode } = route.params;
+  const { lakeId, mode, gap } = route.params;
   const { t } = useTranslation();
   const lake = useLakes()[lakeId];
   return (
     <QueryView query={useTours()}>
       {({ active }) => {
         const tour = active.find((candidate) => candidate.lakeId === lakeId && candidate.mode === mode);
-        if (tour) return <MissingStretches lake={lake} tour={tour} />;
+        if (tour) return <MissingStretches lake={lake} tour={tour} gap={gap} />;
         return (
           <EmptyState icon="flag-checkered" title={t("home.missing.noneTitle")} message={t("home.missing.none")} />
         );

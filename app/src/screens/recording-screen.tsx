@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
+import { NoticeStack } from "@/components/common/notice-stack";
+import { AheadLine } from "@/components/recording/ahead-line";
+import { KeepAwakeButton } from "@/components/recording/keep-awake-button";
 import { LiveAwards } from "@/components/recording/live-awards";
 import { LiveMap } from "@/components/recording/live-map";
 import { LiveProgress } from "@/components/recording/live-progress";
@@ -14,7 +17,7 @@ import { Strip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
 import { ErrorBoundary } from "@/components/shell/failures";
 import { FarAtStart } from "@/components/tours/far-warning";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
 import { useOnline } from "@/hooks/common/useDevice";
 import { useLakes } from "@/hooks/map/useLakes";
@@ -25,6 +28,8 @@ export function RecordingScreen(): ReactElement {
   return <WithOpenRecording>{(recording) => <Dashboard recording={recording} />}</WithOpenRecording>;
 }
 
+const headerRight = (): ReactElement => <KeepAwakeButton />;
+
 /** Reads nothing that changes with a fix: each part below follows what it shows. */
 function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
   const { lakeId, mode } = recording;
@@ -34,23 +39,29 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
   const online = useOnline();
   const resume = useResume(recording.state);
   const title = useTourName()(recording);
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => navigation.setOptions({ title, headerRight }), [navigation, title]);
 
   return (
     <>
       {!online && <Strip tone="neutral" icon="cloud-off-outline" text={t("recording.offline")} />}
-      {/* Notices take their room from the map, never from the figures and buttons. */}
+      <View style={styles.column}>
+        <ErrorBoundary quiet name="AheadLine">
+          <AheadLine lake={lake} />
+        </ErrorBoundary>
+      </View>
       <View style={styles.top}>
         <ErrorBoundary quiet name="LiveMap">
           <LiveMap lake={lake} />
         </ErrorBoundary>
-        <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.noticeList]} tabIndex={0}>
+        <NoticeStack style={[styles.column, styles.notices]}>
           {mode !== "bike" && <CyclingQuestion key={mode} recording={recording} />}
           <RecordingNotices recording={recording} problem={resume.problem} />
           <FarAtStart lake={lake} />
           <LiveAwards />
+        </NoticeStack>
+        <View style={styles.column}>
           <PlaybackNotice recording={recording} />
-        </ScrollView>
+        </View>
       </View>
       <View style={styles.column}>
         <Readouts recording={recording} />
@@ -64,6 +75,6 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
 const styles = StyleSheet.create({
   top: { flex: 1, flexDirection: "column-reverse" },
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
-  notices: { flexGrow: 0, flexShrink: 1 },
-  noticeList: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  // Notices take their room from the map, never from the figures and buttons, and scroll rather than take it all.
+  notices: { maxHeight: "55%" },
 });

@@ -14,6 +14,7 @@ import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { BestLapRow } from "@/components/sessions/best-lap";
 import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
+import { NewGaps } from "@/components/sessions/new-gaps";
 import { SessionCard } from "@/components/sessions/session-card";
 import { SpeedChart } from "@/components/sessions/speed-chart";
 import { SplitTable } from "@/components/sessions/split-table";
@@ -59,7 +60,8 @@ function Summary(summary: SessionSummary): ReactElement {
       <WhatCounted gaps={gaps} />
       <Card>
         <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
-        <TourProgress lake={lake} progress={tour} brief={abandoned} />
+        <TourProgress lake={lake} progress={tour} abandoned={abandoned} />
+        <NewGaps lake={lake} session={session} tour={tour} />
         {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
       </Card>
       {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}

@@ -16,6 +16,7 @@ import { LocationQuestions } from "@/components/location/location-questions";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
+import { GapWarning } from "@/components/tours/pick-up";
 import { RouteExport } from "@/components/tours/route-export";
 import { SeparateTourNotice } from "@/components/tours/separate-tour-notice";
 import { TourOverview } from "@/components/tours/tour-overview";
@@ -95,7 +96,8 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
             {mode && !open && (
               <DemoCard lake={lake} mode={mode} covered={tour?.covered ?? []} onStarted={showRecording} />
             )}
-            <TourOverview lake={lake} tour={tour} />
+            {tour && !open && position && <GapWarning lake={lake} tour={tour} position={position} />}
+            <TourOverview lake={lake} tour={tour} position={position} />
             {tour && (
               <LinkRow
                 icon="map-marker-path"

@@ -23,13 +23,22 @@ interface ButtonProps {
   /** For screen readers. */
   label: string;
   onPress: () => void;
+  /** Makes it a switch. */
+  checked?: boolean;
   color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, color, style }: ButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, checked, color, style }: ButtonProps): ReactElement {
   return (
-    <TouchableRipple borderless role="button" aria-label={label} onPress={onPress} style={[styles.button, style]}>
+    <TouchableRipple
+      borderless
+      role={checked === undefined ? "button" : "switch"}
+      aria-checked={checked}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} color={color} />
     </TouchableRipple>
   );

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
-import { CORNER, SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useAnnouncement, useLargeText } from "@/hooks/common/useDevice";
 import { Icon } from "./icon";
+import { Foldable, useIsInStack } from "./notice-stack";
 
 interface Props {
   message: string;
@@ -28,28 +29,31 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
       error: { fill: colors.errorContainer, color: colors.onErrorContainer, toneIcon: "alert-circle-outline" },
     } as const
   )[tone];
+  const words = { style: { color }, maxFontSizeMultiplier: useIsInStack() ? COMPACT_TEXT_SCALE : undefined };
 
   return (
-    <View
-      role={tone === "info" ? "status" : "alert"}
-      aria-live="polite"
-      style={[styles.frame, { backgroundColor: fill }]}
-    >
-      <View style={styles.row}>
-        {!largeText && <Icon name={icon ?? toneIcon} size={20} color={color} />}
-        <View style={styles.words}>
-          {title ? (
-            <Text variant="titleSmall" style={{ color }}>
-              {title}
+    <Foldable urgency={tone}>
+      <View
+        role={tone === "info" ? "status" : "alert"}
+        aria-live="polite"
+        style={[styles.frame, { backgroundColor: fill }]}
+      >
+        <View style={styles.row}>
+          {!largeText && <Icon name={icon ?? toneIcon} size={20} color={color} />}
+          <View style={styles.words}>
+            {title ? (
+              <Text variant="titleSmall" {...words}>
+                {title}
+              </Text>
+            ) : null}
+            <Text variant="bodyMedium" {...words}>
+              {message}
             </Text>
-          ) : null}
-          <Text variant="bodyMedium" style={{ color }}>
-            {message}
-          </Text>
+          </View>
         </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </Foldable>
   );
 }
 

@@ -1,4 +1,6 @@
 import type { Lake } from "@lake-trail/core/lakes";
+import type { Spot } from "@lake-trail/core/progress";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,10 +9,13 @@ import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { Tour } from "@/data/schema";
 import { useLargeText } from "@/hooks/common/useDevice";
+import { usePosition } from "@/hooks/recording/useLocationAccess";
+import { usePickUp } from "@/hooks/tours/usePickUp";
 import { useTourName } from "@/hooks/tours/useTours";
 import { Card } from "../common/card";
 import { Icon } from "../common/icon";
 import { CircuitBadge } from "../tours/circuit-badge";
+import { PickUpRow } from "../tours/pick-up";
 import { TourProgress } from "../tours/tour-progress";
 
 interface Props {
@@ -24,6 +29,7 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
   const { colors } = useTrailTheme();
   const nameOf = useTourName();
   const largeText = useLargeText();
+  const pickUp = usePickUp(lake, tour);
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
@@ -37,8 +43,14 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
         <Icon name="chevron-right" />
       </View>
       <TourProgress lake={lake} progress={tour} />
+      {pickUp && <PickUpFromHere spot={pickUp} />}
     </Card>
   );
+}
+
+/** Apart from the card, so that a new position redraws this row alone. */
+function PickUpFromHere({ spot }: { spot: Spot }): ReactElement {
+  return <PickUpRow spot={spot} position={usePosition(useIsFocused())} />;
 }
 
 const styles = StyleSheet.create({

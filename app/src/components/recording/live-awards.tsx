@@ -7,6 +7,7 @@ import { useTrailTheme } from "@/constants/theme";
 import { useMedalTitle } from "@/hooks/awards/useAwards";
 import { useLiveMedals, useLiveProgress } from "@/hooks/recording/useRecording";
 import { Icon, IconButton } from "../common/icon";
+import { Foldable } from "../common/notice-stack";
 import { Muted } from "../common/typography";
 import { MedalArt } from "../medals/medal-art";
 import { PrintedNameNotice } from "../profile/printed-name-notice";
@@ -28,26 +29,29 @@ export function LiveAwards(): ReactElement | null {
   if (!progress || !reached || reached === closed) return null;
 
   return (
-    <View style={styles.frame}>
-      <View role="status" aria-live="polite" style={styles.row}>
-        {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}
-        <View style={styles.words}>
-          {progress.completed && (
-            <Text variant="titleMedium" {...COMPACT}>
-              {t("home.completed")}
-            </Text>
-          )}
-          {medal && (
-            <Text variant="titleSmall" {...COMPACT} style={{ color: colors.tertiary }}>
-              {t("recording.newMedal", { title: titleOf(medal) })}
-            </Text>
-          )}
-          <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
+    // Once the tour is complete, no earlier warning matters as much.
+    <Foldable key={reached} urgency={progress.completed ? "warning" : "award"}>
+      <View style={styles.frame}>
+        <View role="status" aria-live="polite" style={styles.row}>
+          {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}
+          <View style={styles.words}>
+            {progress.completed && (
+              <Text variant="titleMedium" {...COMPACT}>
+                {t("home.completed")}
+              </Text>
+            )}
+            {medal && (
+              <Text variant="titleSmall" {...COMPACT} style={{ color: colors.tertiary }}>
+                {t("recording.newMedal", { title: titleOf(medal) })}
+              </Text>
+            )}
+            <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
+          </View>
+          <IconButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
         </View>
-        <IconButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
+        {progress.completed && <PrintedNameNotice percent={progress.percent} />}
       </View>
-      {progress.completed && <PrintedNameNotice percent={progress.percent} />}
-    </View>
+    </Foldable>
   );
 }
 

@@ -1,6 +1,6 @@
 import { boundsOf } from "@lake-trail/core/geo";
-import type { Lake } from "@lake-trail/core/lakes";
-import { missingStretches } from "@lake-trail/core/progress";
+import { type Lake, routeOf, type RouteSpan } from "@lake-trail/core/lakes";
+import { lineOf, missingStretches } from "@lake-trail/core/progress";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
@@ -19,10 +19,10 @@ import { missingLines, useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
 /** What a tour lacks, on the map and as a list. Pressing a stretch moves the map to it. */
-export function MissingStretches({ lake, tour }: { lake: Lake; tour: Tour }): ReactElement {
+export function MissingStretches({ lake, tour, gap }: { lake: Lake; tour: Tour; gap?: RouteSpan }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const [frame, setFrame] = useState(() => boundsOf(lake.waypoints));
+  const [frame, setFrame] = useState(() => boundsOf(gap ? lineOf(routeOf(lake), gap) : lake.waypoints));
   const { covered } = tour;
   const untouched = covered.length === 0;
   const listed = useMemo(() => (untouched ? [] : missingStretches(lake, covered)), [lake, covered, untouched]);

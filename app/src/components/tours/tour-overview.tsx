@@ -1,3 +1,4 @@
+import type { LatLon } from "@lake-trail/core/geo";
 import type { Lake } from "@lake-trail/core/lakes";
 import { COMPLETION_PERCENT } from "@lake-trail/core/progress";
 import type { ReactElement } from "react";
@@ -7,24 +8,49 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useDevice";
+import { usePickUp } from "@/hooks/tours/usePickUp";
+import { spotName } from "@/i18n/route-words";
+import { openInMapsApp } from "@/services/maps-app";
+import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
 import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
+import type { MapPin } from "../map/model";
+import { PICK_UP_ICON, PickUpRow } from "./pick-up";
 import { useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
+interface Props {
+  lake: Lake;
+  tour: Tour | undefined;
+  position: LatLon | null;
+}
+
 /** The circuit, with how far the active tour has got or, without one, how a tour works. */
-export function TourOverview({ lake, tour }: { lake: Lake; tour: Tour | undefined }): ReactElement {
+export function TourOverview({ lake, tour, position }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const pickUp = usePickUp(lake, tour);
+  const pins: MapPin[] = pickUp
+    ? [{ ...pickUp, id: "pick-up", label: t("home.pickUp.title"), face: PICK_UP_ICON }]
+    : [];
   return (
     <Card style={styles.card}>
-      <LakeMap still lake={lake} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
+      <LakeMap still {...{ lake, pins, position }} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
       <View style={styles.body}>
         {tour ? (
           <>
             <Text variant="titleSmall">{t("home.start.since", { date: formats.date(tour.startedAtMs) })}</Text>
             <TourProgress lake={lake} progress={tour} />
+            {pickUp && <PickUpRow spot={pickUp} position={position} />}
+            {pickUp && (
+              <ActionButton
+                kind="text"
+                icon="directions"
+                label={t("map.openInMaps")}
+                onPress={() => openInMapsApp(pickUp, spotName(pickUp, t, formats))}
+              />
+            )}
           </>
         ) : (
           <>

@@ -1,6 +1,6 @@
 import { MEDALS } from "@lake-trail/core/awards";
-import type { Lake } from "@lake-trail/core/lakes";
-import { COMPLETION_PERCENT, type Progress } from "@lake-trail/core/progress";
+import { type Lake, routeOf } from "@lake-trail/core/lakes";
+import { COMPLETION_PERCENT, type Progress, stepsOf } from "@lake-trail/core/progress";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,17 +13,23 @@ import { ProgressTrack } from "./progress-track";
 interface Props {
   lake: Lake;
   progress: Omit<Progress, "completed">;
-  /** Leaves out the distance still needed. */
+  /** Leaves out the share of the official length, which beside a measured distance looks like an error. */
   brief?: boolean;
+  /** Nothing is left to go. */
+  abandoned?: boolean;
   maxFontSizeMultiplier?: number;
 }
 
-/** How much of the circuit is covered, on a bar with a notch for each medal on the way. */
-export function TourProgress({ lake, progress, brief, maxFontSizeMultiplier }: Props): ReactElement {
+/** How much of the circuit is covered and the real distance to go, on a bar with a notch for each medal on the way. */
+export function TourProgress({ lake, progress, brief, abandoned, maxFontSizeMultiplier }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { coveredKm, percent, neededKm } = progress;
   const medalMarks = MEDALS[lake.id].slice(0, -1).map((medal) => (100 * medal.thresholdKm) / lake.routeLengthKm);
+  const route = routeOf(lake);
+  const official = t("home.official", { covered: formats.km(coveredKm), length: formats.statedKm(lake.routeLengthKm) });
+  const distance = formats.roughDistance(stepsOf(route, neededKm) * route.stepM);
+  const toGo = neededKm > 0 ? t("home.toGo", { distance }) : t("home.completed");
   return (
     <View style={styles.frame}>
       <View style={styles.row}>
@@ -32,18 +38,16 @@ export function TourProgress({ lake, progress, brief, maxFontSizeMultiplier }: P
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.figure, styles.covered]}
         >
-          {t("home.covered", { covered: formats.km(coveredKm), length: formats.statedKm(lake.routeLengthKm) })}
+          {abandoned ? official : toGo}
         </Text>
         <Text variant="titleMedium" maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.figure}>
           {t("home.percent", { percent })}
         </Text>
       </View>
       <ProgressTrack percent={percent} marks={medalMarks} />
-      {!brief && (
-        <Muted>
-          {neededKm > 0
-            ? t("home.needed", { needed: formats.km(neededKm), percent: COMPLETION_PERCENT })
-            : t("home.completed")}
+      {!brief && !abandoned && (
+        <Muted variant="bodySmall">
+          {neededKm > 0 ? `${official}. ${t("home.completesAt", { percent: COMPLETION_PERCENT })}` : official}
         </Muted>
       )}
     </View>

@@ -11,10 +11,24 @@ export type PauseCause = "interrupted" | "idle" | "denied" | "approximate" | "se
 
 export type RecordingNotice =
   | { kind: PauseCause; atMs: number }
+  /** The user has gone on along the route in a pause, or the pause has stopped watching for that. */
+  | { kind: "movedInPause" | "watchEnded"; atMs: number }
   /** No fixes came for a while, and recording went on. */
   | { kind: "signalGap"; atMs: number; untilMs: number }
   /** The session before this one was full, and was finished. */
   | { kind: "continued"; atMs: number };
+
+/** Something that keeps a running recording from counting. `tooFar`: too far off the route for a side way. */
+export type Trouble = "offRoute" | "tooFar" | "tooFast" | "weakSignal";
+
+/** What a session has told its user. It is stored, since Android may restart the app for each batch. */
+export interface AlertMemory {
+  newsKeys: string[];
+  trouble: { kind: Trouble; sinceMs: number } | null;
+  /** Told, and the route has not been counting since. */
+  unmended: Trouble[];
+  toldAtMs: Partial<Record<Trouble, number>>;
+}
 
 /** What became of a hole. `overLimit`: it was bridged, and the tour could not take all of its route. */
 export type GapOutcome = HoleOutcome | "overLimit";
@@ -38,6 +52,7 @@ export type Lines = readonly (readonly LinePoint[])[];
 
 /** Each part keeps its identity until it changes. */
 export interface RecordingView {
+  /** The current user, who may see it. After a lapsed sign-in that is nobody, and the recording stays in reach. */
   userId: string;
   recording: OpenRecording;
   reading: LiveReading;
@@ -56,7 +71,7 @@ export interface RecordingView {
 
 export const recordingViewAtom = atom<RecordingView | null>(null);
 
-/** One part, so that its readers sleep through changes to the others. Null for anyone but the recording's owner. */
+/** One part, so that its readers sleep through changes to the others. Null once another user has come. */
 function partAtom<Part extends keyof RecordingView>(part: Part): Atom<RecordingView[Part] | null> {
   return atom((get) => {
     const view = get(recordingViewAtom);

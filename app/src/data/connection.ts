@@ -20,6 +20,8 @@ export function createConnector(): () => Promise<SQLiteDatabase> {
       await migrate(handle);
       // Only now, since a migration that rebuilds a table would otherwise delete the rows that refer to it.
       await handle.execAsync("PRAGMA foreign_keys = ON");
+      // Otherwise deleted fixes, such as those of an uncounted pause, could still be read from the file.
+      await handle.execAsync("PRAGMA secure_delete = ON");
       prepared = true;
     }
     return handle;

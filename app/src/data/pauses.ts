@@ -1,5 +1,5 @@
 import type { Pause } from "@lake-trail/core/tracking";
-import { and, eq, gt, max } from "drizzle-orm";
+import { and, eq, gt, max, type SQL } from "drizzle-orm";
 import type { Db } from "./database";
 import { pauses } from "./schema";
 
@@ -15,12 +15,20 @@ export async function beginPause(db: Db, sessionKey: number, fromMs: number): Pr
   await db.insert(pauses).values({ sessionKey, fromMs });
 }
 
-export async function endLastPause(db: Db, sessionKey: number, toMs: number): Promise<void> {
+function isLastPause(db: Db, sessionKey: number): SQL {
   const last = db
     .select({ id: max(pauses.id) })
     .from(pauses)
     .where(eq(pauses.sessionKey, sessionKey));
-  await db.update(pauses).set({ toMs }).where(eq(pauses.id, last));
+  return eq(pauses.id, last);
+}
+
+export async function updateLastPause(db: Db, sessionKey: number, changes: Partial<Pause>): Promise<void> {
+  await db.update(pauses).set(changes).where(isLastPause(db, sessionKey));
+}
+
+export async function deleteLastPause(db: Db, sessionKey: number): Promise<void> {
+  await db.delete(pauses).where(isLastPause(db, sessionKey));
 }
 
 export async function deletePausesAfter(db: Db, sessionKey: number, timeMs: number): Promise<void> {

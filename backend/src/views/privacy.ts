@@ -12,7 +12,7 @@ const TEXTS = {
       ],
       [
         "When your location is used",
-        "It is stored only while you record, also with the screen locked or the app in the background. Outside a recording it shows you on the map and tells how far you are from a lake, and is not sent to our server.",
+        "It is stored only while a session is open, also with the screen locked or the app in the background. It stays on during a pause, until you have rested for up to six hours, in case you forget to resume. Of a pause, only positions along the route are kept, on your phone alone, and they are deleted unless you choose to count them. Outside a recording it shows you on the map and tells how far you are from a lake, and is not sent to our server.",
       ],
       [
         "Why",
@@ -46,7 +46,7 @@ const TEXTS = {
       ],
       [
         "Mikor használjuk a helyzetedet?",
-        "Csak rögzítés közben tároljuk, lezárt képernyőnél és a háttérben is. Rögzítésen kívül a térképen mutatja, hol vagy, és jelzi, milyen messze van a tó; ilyenkor nem kerül a szerverünkre.",
+        "Csak megkezdett szakasz közben tároljuk, lezárt képernyőnél és a háttérben is. A helymeghatározás szünetben is működik, legfeljebb hat óra pihenésig, hátha elfelejted folytatni a rögzítést. A szünetből csak az útvonal menti helyzeteket őrizzük meg, kizárólag a telefonodon, és ezek törlődnek, ha nem kéred a beszámításukat. Rögzítésen kívül a térképen mutatja, hol vagy, és jelzi, milyen messze van a tó; ilyenkor nem kerül a szerverünkre.",
       ],
       [
         "Milyen célból?",

@@ -37,6 +37,7 @@ test("a database with only the first migration opens whole", async () => {
   const before = held();
   delete before[0][0].deletion_asked_at_ms;
   delete before[1][0].session_id;
+  Object.assign(before[3][0], { resumed_at_ms: null, watched_from_ms: null, alerted: null });
   await app.read(async () => {});
   expect([held(), rows("pragma user_version")]).toEqual([before, [{ user_version: bundle.length }]]);
 });

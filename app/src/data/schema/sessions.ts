@@ -1,7 +1,7 @@
 import type { ErrorBody } from "@lake-trail/core/contracts";
 import type { LinePoint, Measurement, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import type { RecordingNotice } from "@/atoms/recording";
+import type { AlertMemory, RecordingNotice } from "@/atoms/recording";
 import { tours } from "./tours";
 
 export const sessions = sqliteTable(
@@ -26,6 +26,11 @@ export const sessions = sqliteTable(
     pointCount: integer().notNull().default(0),
     lastFixMs: integer(),
     notice: text({ mode: "json" }).$type<RecordingNotice>(),
+    /** The last Resume. A pause that counts is deleted, and so cannot date it. */
+    resumedAtMs: integer(),
+    /** Set while a pause keeps location on: its start, or the last movement along the route in it. */
+    watchedFromMs: integer(),
+    alerted: text({ mode: "json" }).$type<AlertMemory>(),
 
     // Copied from the measurement, for lists.
     distanceM: real().notNull().default(0),
@@ -61,6 +66,15 @@ export const pauses = sqliteTable(
   (table) => [index("pauses_by_session").on(table.sessionKey)],
 );
 
+const fixColumns = () => ({
+  timeMs: integer().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  accuracyM: real(),
+  speedMps: real(),
+  mocked: integer({ mode: "boolean" }).notNull(),
+});
+
 /** As they came, the unusable ones too. Every figure derives from them. */
 export const fixes = sqliteTable(
   "fixes",
@@ -68,18 +82,20 @@ export const fixes = sqliteTable(
     sessionKey: sessionKey(),
     /** The order of arrival. */
     seq: integer().notNull(),
-    timeMs: integer().notNull(),
-    lat: real().notNull(),
-    lon: real().notNull(),
-    accuracyM: real(),
-    speedMps: real(),
-    mocked: integer({ mode: "boolean" }).notNull(),
+    ...fixColumns(),
   },
   (table) => [
     primaryKey({ columns: [table.sessionKey, table.seq] }),
     uniqueIndex("fixes_by_time").on(table.sessionKey, table.timeMs),
   ],
 );
+
+/** Those of the open pause, until the user counts or drops them. No upload or export reads this table. */
+export const pausedFixes = sqliteTable("paused_fixes", { sessionKey: sessionKey(), ...fixColumns() }, (table) => [
+  primaryKey({ columns: [table.sessionKey, table.timeMs] }),
+]);
+
+export type PausedFix = Omit<typeof pausedFixes.$inferSelect, "sessionKey">;
 
 /** Only a shortcut to reopening an open session: any tail of them can be deleted and made again from the fixes. */
 export const checkpoints = sqliteTable(

@@ -11,9 +11,9 @@ import { currentUserId } from "@/services/stored-data";
 const mutationKey = ["recordingCommand"];
 
 /** Runs something that the user asked of a recording or a tour, and says why if it fails. */
-export function useCommand<Input = void>(
-  command: (input: Input) => Promise<void>,
-): UseMutationResult<void, Error, Input> {
+export function useCommand<Input = void, Result = void>(
+  command: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
   const { t } = useTranslation();
   const explain = (error: Error): string => {
     const reason = error instanceof RecordingError ? error.reason : "write";

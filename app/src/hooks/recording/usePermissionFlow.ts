@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { OpenRecording } from "@/atoms/recording";
 import { type LocationAccess, requestLocationAccess } from "@/services/location/access";
 import type { LocationObstacle } from "@/services/location/fix-source";
@@ -21,7 +21,7 @@ export interface PermissionFlow {
 }
 
 /** Leads to `record` through our disclosure, the system's prompts and, if "always" is refused there, a warning. */
-export function usePermissionFlow(record: () => Promise<void>): PermissionFlow {
+export function usePermissionFlow(record: () => Promise<unknown>): PermissionFlow {
   const { data: access, isPending: reading } = useLocationAccess();
   const queryClient = useQueryClient();
   const [question, setQuestion] = useState<PermissionFlow["question"]>(null);
@@ -42,6 +42,11 @@ export function usePermissionFlow(record: () => Promise<void>): PermissionFlow {
     await record();
   });
 
+  // iOS may report "always" as refused while its dialog is still open. The true answer comes when that closes.
+  const { mutate } = advance;
+  const isMoot = question === "notAlways" && access?.always;
+  useEffect(() => void (isMoot && mutate("notAlways")), [isMoot, mutate]);
+
   return {
     access,
     problem: access && access.obstacle !== "undecided" ? access.obstacle : null,
@@ -53,13 +58,25 @@ export function usePermissionFlow(record: () => Promise<void>): PermissionFlow {
   };
 }
 
+export interface ResumeFlow extends PermissionFlow {
+  /** How far the user went in the pause, while they are being asked whether it counts. */
+  pausedM: number | null;
+  answer: (countPause: boolean) => void;
+  leaveUnanswered: () => void;
+}
+
 /** Resumes, and begins the flow only if that is refused, since a playback needs no location. */
-export function useResume(state: OpenRecording["state"]): PermissionFlow {
+export function useResume(state: OpenRecording["state"]): ResumeFlow {
   const [refused, setRefused] = useState(false);
-  const flow = usePermissionFlow(() => recorder.resume());
-  const resume = useCommand(async () => {
+  const [pausedM, setPausedM] = useState<number | null>(null);
+  const answer = useRef<boolean>(undefined);
+  const attempt = async (): Promise<void> => setPausedM(await recorder.resume(answer.current));
+  const flow = usePermissionFlow(attempt);
+  const resume = useCommand(async (countPause: boolean | undefined) => {
+    answer.current = countPause;
+    setPausedM(null);
     try {
-      await recorder.resume();
+      await attempt();
     } catch (error) {
       if (!(error instanceof RecordingError) || error.reason === "startFailed") throw error;
       setRefused(true);
@@ -70,6 +87,9 @@ export function useResume(state: OpenRecording["state"]): PermissionFlow {
     ...flow,
     problem: refused && state === "paused" ? flow.problem : null,
     busy: flow.busy || resume.isPending,
-    begin: () => resume.mutate(),
+    begin: () => resume.mutate(undefined),
+    pausedM,
+    answer: resume.mutate,
+    leaveUnanswered: () => setPausedM(null),
   };
 }

@@ -1,39 +1,73 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { AppState, Vibration } from "react-native";
+import { i18n } from "@/i18n";
 import { reportError } from "../log";
+import { cancelNotification, dismissNotifications, notify, notifyLater } from "../notifications/device";
+import type { AlertMessage } from "../notifications/message";
+import { type Alert, alertsDue } from "./alert-rules";
 import type { OpenSession } from "./open-session";
+import type { SessionStore } from "./session-store";
 
-/** The least time between two alerts for leaving the route, so that a walk along the corridor's edge stays quiet. */
-const OFF_ROUTE_QUIET_MS = 2 * 60_000;
+/** The alarm is the one scheduled notification. It rings two to three minutes after the last fix. */
+const ALARM = { id: "silence", aheadSeconds: 180, indoorsSeconds: 900, putOffEveryMs: 60_000 } as const;
 
-/** What the user already knows of a session, so that each thing is told once. */
-export interface AlertState {
-  medalCount: number;
-  onRoute: boolean;
-  offRouteAtMs: number;
+function messageOf({ kind, medal }: Alert | { kind: typeof ALARM.id; medal?: never }): AlertMessage {
+  return {
+    id: medal?.id ?? kind,
+    title: i18n.t(`alerts.${kind}.title`, { medal: medal && i18n.t(`medals.titles.${medal.id}`) }),
+    body: i18n.t(`alerts.${kind}.body`),
+    isGoodNews: kind === "medal" || kind === "completed",
+  };
 }
 
-function vibrate(type: NotificationFeedbackType): void {
-  // iOS plays haptics only on screen, and the phone is mostly in a pocket.
-  if (AppState.currentState === "active") notificationAsync(type).catch((error) => reportError("vibrate", error));
-  else Vibration.vibrate();
+/** Whether the GPS has already gone silent since the user last moved, as it does again and again under a roof. */
+async function isIndoors(session: OpenSession): Promise<boolean> {
+  const { notice } = session.row;
+  if (notice?.kind !== "signalGap") return false;
+  const { tracker, newestMs } = await session.track();
+  return (tracker.read(newestMs).lastMovementMs ?? 0) <= notice.atMs;
 }
 
-/** Vibrates for a new medal and on leaving the route. The first call for a session only takes note of how it stands. */
-export async function alertUser(session: OpenSession): Promise<void> {
-  const track = await session.track();
-  const reading = track.tracker.read(track.newestMs);
-  const { status } = reading;
-  const medalCount = session.tourProgress(track, reading).medals.length;
-  const known = (session.alerted ??= { medalCount, onRoute: false, offRouteAtMs: 0 });
-  // What is reached now may be taken back in a minute, so it waits for the verdict.
-  if (status === "mayBeDriving") return;
+/** Tells the user what the open session has to say, and keeps an alarm set for the case that the app is killed. */
+export class Alerts {
+  /** The `lastAliveMs` that the alarm is set for; null if it is off. A new runtime does not know. */
+  private alarmForMs?: number | null;
+  /** What the shown notifications are about: a session since its last Resume, or null for none. */
+  private shownForMs?: number | null;
 
-  const leftRoute = status === "offRoute" && known.onRoute && track.newestMs - known.offRouteAtMs > OFF_ROUTE_QUIET_MS;
-  if (medalCount > known.medalCount) vibrate(NotificationFeedbackType.Success);
-  else if (leftRoute) vibrate(NotificationFeedbackType.Warning);
-  // A medal that a drive has taken back is news again when it is earned.
-  known.medalCount = medalCount;
-  if (leftRoute) known.offRouteAtMs = track.newestMs;
-  if (status === "counting" || status === "offRoute") known.onRoute = status === "counting";
+  constructor(private readonly store: SessionStore) {}
+
+  /** For the end of each turn. It never throws, since an alert must not cost a fix or a command. */
+  async follow(session?: OpenSession): Promise<void> {
+    const { alertsOn } = this.store;
+    // Each by itself: an iPhone may refuse to schedule when notifications are not allowed.
+    await this.dismissOutdated(session).catch((error) => reportError("alerts.dismiss", error));
+    await this.setAlarm(alertsOn ? session : undefined).catch((error) => reportError("alerts.alarm", error));
+    if (session) await this.tell(session, alertsOn).catch((error) => reportError("alerts.tell", error));
+  }
+
+  private async dismissOutdated(session?: OpenSession): Promise<void> {
+    const forMs = session?.resumedAtMs ?? null;
+    const outdated = forMs !== this.shownForMs && (this.shownForMs !== undefined || !session);
+    this.shownForMs = forMs;
+    if (outdated) await dismissNotifications();
+  }
+
+  private async setAlarm(session?: OpenSession): Promise<void> {
+    // A playback has no GPS to lose.
+    if (!session?.isRecording || session.source.clock) {
+      if (this.alarmForMs !== null) await cancelNotification(ALARM.id);
+      this.alarmForMs = null;
+    } else if (Math.abs(session.lastAliveMs - (this.alarmForMs ?? 0)) >= ALARM.putOffEveryMs) {
+      this.alarmForMs = session.lastAliveMs;
+      const seconds = (await isIndoors(session)) ? ALARM.indoorsSeconds : ALARM.aheadSeconds;
+      await notifyLater(messageOf({ kind: ALARM.id }), seconds);
+    }
+  }
+
+  private async tell(session: OpenSession, alertsOn: boolean): Promise<void> {
+    const { alerts, memory } = alertsDue(session, await session.track());
+    if (memory === session.alerted) return;
+    session.alerted = memory;
+    for (const alert of alertsOn ? alerts : []) await notify(messageOf(alert));
+    await this.store.saveAlerted(session);
+  }
 }

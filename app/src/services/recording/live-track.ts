@@ -95,12 +95,23 @@ export class LiveTrack {
   /** The result if the session had ended at `timeMs`. Changes nothing. */
   async measureUntil(timeMs: number, pauses: readonly Pause[]): Promise<ReturnType<Tracker["measure"]>> {
     if (timeMs >= this.newestMs) return this.tracker.measure();
+    return (await this.trackerAt(timeMs, pauses)).measure();
+  }
+
+  /** The result if these later fixes were added. Changes nothing. */
+  async measureWith(fixes: readonly Fix[], pauses: readonly Pause[]): Promise<ReturnType<Tracker["measure"]>> {
+    const tracker = await this.trackerAt(this.newestMs, pauses);
+    for (const fix of fixes) tracker.push(fix);
+    return tracker.measure();
+  }
+
+  private async trackerAt(timeMs: number, pauses: readonly Pause[]): Promise<Tracker> {
     const kept = this.checkpoints.filter((checkpoint) => checkpoint.timeMs <= timeMs);
     const tracker = createTracker(this.options, kept);
     for (const fix of await this.storedFixes(pauses, kept.at(-1)?.timeMs)) {
       if (fix.timeMs <= timeMs) tracker.push(fix);
     }
-    return tracker.measure();
+    return tracker;
   }
 
   private async feed(fixes: readonly Fix[]): Promise<void> {

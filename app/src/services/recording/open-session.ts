@@ -1,25 +1,30 @@
 import { type MeasuredTour, type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
 import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
-import type { Lake, RouteSpan } from "@lake-trail/core/lakes";
+import { distanceToRoute, type Lake, type RouteSpan } from "@lake-trail/core/lakes";
 import type { Progress } from "@lake-trail/core/progress";
 import { type CoveredStretch, type LiveReading, type Pause, segmentAt } from "@lake-trail/core/tracking";
-import type { PauseCause, RecordingNotice } from "@/atoms/recording";
+import type { AlertMemory, PauseCause, RecordingNotice } from "@/atoms/recording";
 import type { Database } from "@/data/database";
+import { listPausedFixes } from "@/data/paused-fixes";
 import type { SessionOnLake } from "@/data/sessions";
 import { CLOCK_CHECK_MS, type FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
 import { standingWith, undated } from "../tours/open-tour";
-import type { AlertState } from "./alerts";
 import { LiveTrack } from "./live-track";
+import { PauseWatch } from "./pause-watch";
 
 /** On screen, this long without a fix is a reason to see whether location is still on and allowed. */
 const SILENCE_MS = 10_000;
 /** Fixes come every second or so, also at rest. This long without one is a hole, and needs explaining. */
 const HOLE_MS = 2 * 60_000;
-/** Longer than any lunch: whoever has not moved for so long forgot to finish. */
-const IDLE_MS = 3 * MS_PER_HOUR;
+/** Whoever has not moved for so long forgot to finish. Near the route it may well be an afternoon on a beach. */
+const IDLE = { awayMs: 3 * MS_PER_HOUR, nearRouteMs: 6 * MS_PER_HOUR, nearM: 1000 };
+/** The pauses that were not the user's will. At Resume they become holes, which the tracker may bridge. */
+const INTERRUPTIONS: readonly RecordingNotice["kind"][] = ["interrupted", "denied", "approximate", "servicesOff"];
+/** A pause that resumes any nearer leaves no gap in the route, so there is nothing to ask. */
+const WORTH_COUNTING_M = 200;
 /** After a restart of the app, the batches that would fill a hole may still be queued. */
 export const QUEUED_BATCHES_WAIT_MS = 3000;
 
@@ -52,7 +57,10 @@ export class OpenSession {
   startedHere = false;
   /** When the user last paused it. */
   drainingSinceMs = -Infinity;
-  alerted?: AlertState;
+  /** Ahead of the row's, which is read only once. */
+  alerted: AlertMemory | null;
+  /** Of the open pause, once it has had a fix. */
+  loadedWatch: PauseWatch | null = null;
   private loadedTrack: LiveTrack | null = null;
   private inspectedAtMs = 0;
   private lastProgress?: Pick<LiveReading, "covered" | "bridged"> & { result: TourProgress };
@@ -64,13 +72,16 @@ export class OpenSession {
     public source: FixSource,
     private readonly fixClock: FixClock,
     private readonly database: Database,
-  ) {}
+  ) {
+    this.alerted = row.alerted;
+  }
 
   /** Takes a new copy from the database. */
   update(row: SessionOnLake, pauses: Pause[], before: TourBefore): this {
     // A write can report failure and still have gone through, and then the tracker lacks its fixes.
     if (row.pointCount !== this.row.pointCount) this.loadedTrack = null;
-    if (row.mode !== this.row.mode) this.loadedTrack = null;
+    if (row.mode !== this.row.mode) this.loadedTrack = this.loadedWatch = null;
+    if (pauses.at(-1)?.fromMs !== this.pauses.at(-1)?.fromMs || row.state !== "paused") this.loadedWatch = null;
     return Object.assign(this, { row, pauses, before, lastProgress: undefined });
   }
 
@@ -78,9 +89,15 @@ export class OpenSession {
     return this.row.state === "recording";
   }
 
+  /** Paused with location on, to notice a forgotten Resume. */
+  get isWatching(): boolean {
+    return this.row.watchedFromMs !== null;
+  }
+
   /** The last Start or Resume. */
   get resumedAtMs(): number {
-    return this.pauses.reduce((latest, pause) => Math.max(latest, pause.toMs ?? 0), this.row.startedAtMs);
+    const { resumedAtMs, startedAtMs } = this.row;
+    return resumedAtMs ?? this.pauses.reduce((latest, pause) => Math.max(latest, pause.toMs ?? 0), startedAtMs);
   }
 
   /** The last moment at which it is known to have been recording. */
@@ -96,13 +113,13 @@ export class OpenSession {
     return (this.source.clock ?? this.fixClock).now();
   }
 
-  /** Stopping the source drops the batches that are on their way, so after a pause it runs on for this much longer. */
+  /** Stopping the source drops the batches that are on their way, so Finish waits this much longer after a pause. */
   drainLeftMs(): number {
     return Math.max(0, this.source.drainMs - Math.abs(this.now() - this.drainingSinceMs));
   }
 
   needsFixes(): boolean {
-    return this.isRecording || this.drainLeftMs() > 0;
+    return this.isRecording || this.isWatching;
   }
 
   // Figures
@@ -137,15 +154,53 @@ export class OpenSession {
     return { progress, covered, medals: reached.filter((medal) => !this.before.medalIds.includes(medal.id)) };
   }
 
+  // The open pause
+
+  async watch(): Promise<PauseWatch> {
+    const { options } = await this.track();
+    return (this.loadedWatch ??= await PauseWatch.load(this.database, this.row.key, options, this.now()));
+  }
+
+  /** The distance that counting it would add, if that is worth asking about. */
+  async distanceInPause(): Promise<number | null> {
+    const kept = await this.database.read((db) => listPausedFixes(db, this.row.key));
+    if (kept.length === 0) return null;
+    const track = await this.track();
+    const fixes = kept.map((fix) => ({ ...fix, segment: this.pauses.length - 1 }));
+    const addedM = (await track.measureWith(fixes, this.pauses)).distanceM - track.tracker.measure().distanceM;
+    return addedM >= WORTH_COUNTING_M ? addedM : null;
+  }
+
+  /** Paused against the user's will. Once it has seen them ride on, it is a pause like any other, and asks. */
+  get isInterrupted(): boolean {
+    return this.row.notice !== null && INTERRUPTIONS.includes(this.row.notice.kind);
+  }
+
+  /** Whether the pause has watched for as long as a recording would wait. */
+  isWatchOver(nowMs: number): Promise<boolean> {
+    return this.isIdleFor(nowMs - (this.row.watchedFromMs ?? nowMs));
+  }
+
   // Fixes, and the holes between them
 
   /** The fixes that were taken while it was recording, in time order and one for each moment. */
   ownFixes(batch: readonly ReportedFix[]): ReportedFix[] {
+    return this.fixesWhen(batch, (timeMs) => segmentAt(timeMs, this.pauses) !== null);
+  }
+
+  /** The same for the open pause, if it is watching. */
+  watchedFixes(batch: readonly ReportedFix[]): ReportedFix[] {
+    return this.isWatching
+      ? this.fixesWhen(batch, (timeMs) => timeMs > this.pauses[this.pauses.length - 1].fromMs)
+      : [];
+  }
+
+  private fixesWhen(batch: readonly ReportedFix[], belongs: (timeMs: number) => boolean): ReportedFix[] {
     // The server refuses a whole session for one fix off the globe or in the future. Either clock may be the wrong one.
     const latestMs = Math.max(this.fixClock.phoneClock.now(), this.now()) + MAX_FIX_AHEAD_MS;
     return batch
       .filter(({ lat, lon, timeMs }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && timeMs <= latestMs)
-      .filter(({ timeMs }) => timeMs >= this.row.startedAtMs && segmentAt(timeMs, this.pauses) !== null)
+      .filter(({ timeMs }) => timeMs >= this.row.startedAtMs && belongs(timeMs))
       .sort((a, b) => a.timeMs - b.timeMs)
       .filter((fix, at, sorted) => fix.timeMs !== sorted[at - 1]?.timeMs);
   }
@@ -160,13 +215,15 @@ export class OpenSession {
   }
 
   /** The first hole that pauses the recording, so that the fixes after it do not count. */
-  endingHole(fixes: readonly ReportedFix[]): Hole | undefined {
-    const holes = this.holesBefore(fixes.map((fix) => fix.timeMs));
-    return holes.find((hole) => this.isInterruption(hole) || hole.toMs - hole.fromMs >= IDLE_MS);
+  async endingHole(fixes: readonly ReportedFix[]): Promise<Hole | undefined> {
+    for (const hole of this.holesBefore(fixes.map((fix) => fix.timeMs))) {
+      if (this.isInterruption(hole) || (await this.isIdleFor(hole.toMs - hole.fromMs))) return hole;
+    }
   }
 
   looksInterrupted(unsaved: readonly ReportedFix[]): boolean {
-    return !this.startedHere && this.isInterruption(this.endingHole(this.ownFixes(unsaved)));
+    if (this.startedHere) return false;
+    return this.isInterruption(this.holesBefore(this.ownFixes(unsaved).map((fix) => fix.timeMs))[0]);
   }
 
   private holesBefore(times: readonly number[]): Hole[] {
@@ -224,6 +281,13 @@ export class OpenSession {
   private async idlePause(nowMs: number): Promise<AutoPause | null> {
     const { tracker, newestMs } = await this.track();
     const atMs = Math.max(tracker.read(newestMs).lastMovementMs ?? 0, this.resumedAtMs);
-    return nowMs - atMs >= IDLE_MS ? { cause: "idle", atMs } : null;
+    return (await this.isIdleFor(nowMs - atMs)) ? { cause: "idle", atMs } : null;
+  }
+
+  async isIdleFor(stillMs: number): Promise<boolean> {
+    if (stillMs < IDLE.awayMs || stillMs >= IDLE.nearRouteMs) return stillMs >= IDLE.awayMs;
+    const { tracker, newestMs, options } = await this.track();
+    const position = this.loadedWatch?.position ?? tracker.read(newestMs).position;
+    return !position || distanceToRoute(options.route, position) > IDLE.nearM;
   }
 }

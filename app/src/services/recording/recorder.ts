@@ -8,7 +8,7 @@ import type { Clock } from "../clock";
 import { FixClock } from "../location/fix-clock";
 import type { FixSource, LocationObstacle, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
-import { alertUser } from "./alerts";
+import { Alerts } from "./alerts";
 import { type AutoPause, type OpenSession, QUEUED_BATCHES_WAIT_MS } from "./open-session";
 import { SessionStore } from "./session-store";
 
@@ -33,18 +33,22 @@ export class RecordingError extends Error {
 type Change = "start" | "pause" | "finish" | "discard";
 
 export interface RecorderListener {
-  /** Gets the current user's open session, if there is one, after each turn. */
-  show(session: OpenSession | undefined, saveFailed: boolean): Promise<void>;
+  /** Gets the open session that the current user may see, if there is one, after each turn. */
+  show(session: OpenSession | undefined, state: { userId: string; saveFailed: boolean }): Promise<void>;
   /** Apart from `show`, which needs the database that may be failing. */
   showSaveFailed(): void;
   changed(change: Change): Promise<void>;
 }
 
 /**
- * The state machine of recording. Each user of the phone has at most one open session, and only one is recording.
+ * The state machine of recording. Each user of the phone has at most one open session, and only the own one
+ * gets fixes: the current user's, or that of a user whose sign-in has lapsed.
  *
  *   none -- start --> recording -- pause, autoPause --> paused -- finish --> finished
  *                         ^------------- resume ----------'       discard, from either --> none
+ *
+ * A pause by the user or the OS begins by watching: location stays on, and Resume or Finish can count what it saw.
+ * Idleness or the user's leaving ends the watch.
  *
  * Each public method takes a `turn` in one queue, and the private ones run within that turn.
  */
@@ -54,6 +58,7 @@ export class Recorder {
   private readonly queue = createQueue();
   private readonly fixClock: FixClock;
   private readonly store: SessionStore;
+  private readonly alerts: Alerts;
   private readonly sources = new Set<FixSource>();
   private readonly unannounced: Change[] = [];
   private unsaved: ReportedFix[] = [];
@@ -67,6 +72,7 @@ export class Recorder {
   ) {
     this.fixClock = new FixClock(clock);
     this.store = new SessionStore(database, deviceSource, this.fixClock);
+    this.alerts = new Alerts(this.store);
     this.sources.add(deviceSource);
     deviceSource.listen((batch) => this.receive(this.fixClock.check(batch)));
     AppState.addEventListener("change", (state) => {
@@ -79,7 +85,7 @@ export class Recorder {
   /** Starts a session on the active tour of that lake and mode, or on a new tour. `source` is for that session only. */
   start({ lakeId, mode, source }: { lakeId: LakeId; mode: Mode; source?: FixSource }): Promise<void> {
     return this.command(async (own) => {
-      if (own?.row.lakeId === lakeId && own.row.mode === mode) return this.resumeIfPaused(own);
+      if (own?.row.lakeId === lakeId && own.row.mode === mode) return void (await this.resumeIfPaused(own));
       if (own) throw new RecordingError("alreadyOpen");
       source?.listen((batch) => this.receive(batch));
       await this.record(source ?? this.deviceSource, (atMs) => this.store.start(lakeId, mode, atMs));
@@ -87,8 +93,12 @@ export class Recorder {
     });
   }
 
-  resume(): Promise<void> {
-    return this.command((own) => this.resumeIfPaused(own));
+  /**
+   * `countPause` is the user's answer to whether the way that they went in the pause counts. If there is such a way
+   * and no answer, the session stays paused, and this gives the distance to ask about.
+   */
+  resume(countPause?: boolean): Promise<number | null> {
+    return this.command((own) => this.resumeIfPaused(own, countPause));
   }
 
   pause(): Promise<void> {
@@ -103,6 +113,15 @@ export class Recorder {
       if (!own || own.row.mode === mode) return;
       await this.store.changeMode(own, mode);
       this.unannounced.push("discard");
+    });
+  }
+
+  /** Adds the way that the user went in the open pause, which Finish would drop. The session stays paused. */
+  countPause(): Promise<void> {
+    return this.command(async (own) => {
+      if (own?.row.state !== "paused") return;
+      await this.store.countPause(own);
+      this.unannounced.push("pause");
     });
   }
 
@@ -150,32 +169,40 @@ export class Recorder {
     if (obstacle) throw new RecordingError(obstacle);
     this.sources.add(source);
     await source.start().catch((cause) => Promise.reject(new RecordingError("startFailed", { cause })));
-    await this.pauseIfLeftBehind();
     await save(atMs);
     await this.store.markStarted(source);
   }
 
-  private async resumeIfPaused(own?: OpenSession): Promise<void> {
-    if (own?.row.state === "paused") await this.record(own.source, (atMs) => this.store.resume(own, atMs));
+  private async resumeIfPaused(own?: OpenSession, answer?: boolean): Promise<number | null> {
+    if (own?.row.state !== "paused") return null;
+    // An interruption was never the user's pause, so it counts unasked.
+    const countPause = answer ?? own.isInterrupted;
+    const unaskedM = answer === undefined && !countPause ? await own.distanceInPause() : null;
+    if (unaskedM === null) await this.record(own.source, (atMs) => this.store.resume(own, atMs, countPause));
+    return unaskedM;
   }
 
   private async pauseIfRecording(own?: OpenSession): Promise<boolean> {
     if (!own?.isRecording) return false;
-    await this.store.pause(own, Math.max(own.now(), own.lastAliveMs));
+    await this.store.pause(own, { atMs: Math.max(own.now(), own.lastAliveMs), watch: true });
     own.drainingSinceMs = own.now();
-    if (own.source.drainMs > 0) setTimeout(() => this.attempt("recorder.drain"), own.source.drainMs);
     return true;
   }
 
-  /** If the phone has changed hands, its new holder's way must not go into another user's session. */
-  private async pauseIfLeftBehind(): Promise<void> {
-    const session = await this.store.recordingLeftBehind();
-    if (session) await this.store.pause(session, session.lastAliveMs);
+  private async autoPause(session: OpenSession, { cause, atMs }: AutoPause): Promise<void> {
+    const watch = cause === "interrupted" && !(await session.isIdleFor(session.now() - atMs));
+    await this.store.pause(session, { atMs, cause, watch });
+    this.unannounced.push("pause");
   }
 
-  private async autoPause(session: OpenSession, { cause, atMs }: AutoPause): Promise<void> {
-    await this.store.pause(session, atMs, cause);
-    this.unannounced.push("pause");
+  private endWatch(session: OpenSession): Promise<void> {
+    return this.store.endWatch(session, session.row.notice ?? { kind: "watchEnded", atMs: session.now() });
+  }
+
+  /** Its user has signed out or made way for another, whose way must not go into it. */
+  private leave(session: OpenSession): Promise<void> {
+    if (session.isWatching) return this.store.endWatch(session);
+    return this.store.pause(session, { atMs: session.lastAliveMs, watch: false });
   }
 
   // The way of a fix: it is received, stored and measured, and the end of its turn shows it.
@@ -210,12 +237,11 @@ export class Recorder {
   }
 
   private async saveBatch(batch: ReportedFix[]): Promise<void> {
-    await this.pauseIfLeftBehind();
-    let session = await this.store.receivingSession();
+    let session = await this.store.ownSession();
     if (!session) return;
     await this.store.correctClock(session);
     const all = session.ownFixes(batch);
-    const hole = session.endingHole(all);
+    const hole = await session.endingHole(all);
     const fixes = hole ? all.filter((fix) => fix.timeMs <= hole.fromMs) : all;
     for (let from = 0; from < fixes.length; from += FIXES_PER_WRITE) {
       const part = fixes.slice(from, from + FIXES_PER_WRITE);
@@ -227,6 +253,8 @@ export class Recorder {
     }
     const pause = await session.autoPauseAfterFixes(hole);
     if (pause) await this.autoPause(session, pause);
+    const watched = session.watchedFixes(batch);
+    if (watched.length > 0 && !(await this.store.addPausedFixes(session, watched))) await this.endWatch(session);
   }
 
   private async looksInterrupted(): Promise<boolean> {
@@ -240,9 +268,10 @@ export class Recorder {
     return this.turn(async () => {
       // A write that fails here must not keep the app from opening. The next check tries it again.
       await this.inspect().catch((error) => reportError("recorder.inspect", error));
-      const session = await this.store.recordingSession();
+      const session = await this.store.ownSession();
+      if (!session?.needsFixes() || AppState.currentState !== "active") return;
       // "Started" only means registered: a restart may have lost the task's options, or the request itself.
-      if (session && AppState.currentState === "active" && (!session.startedHere || session.isSilent())) {
+      if ((!session.startedHere || session.isSilent()) && !(await session.source.findObstacle())) {
         await session.source.start().catch((error) => reportError("recorder.restartSource", error));
       }
     });
@@ -266,9 +295,10 @@ export class Recorder {
       void setTimeout(() => this.attempt("recorder.inspect", () => this.inspect(waitMs)), waitMs);
     if (waitedMs === 0 && (await this.looksInterrupted())) return lookAgain(QUEUED_BATCHES_WAIT_MS);
     await this.saveFixes();
-    const session = await this.store.recordingSession();
-    const verdict = await session?.autoPauseWithoutFixes(waitedMs);
-    if (session && verdict) await ("waitMs" in verdict ? lookAgain(verdict.waitMs) : this.autoPause(session, verdict));
+    const session = await this.store.ownSession();
+    if (session?.isWatching && (await session.isWatchOver(session.now()))) return this.endWatch(session);
+    const verdict = session?.isRecording && (await session.autoPauseWithoutFixes(waitedMs));
+    if (verdict) await ("waitMs" in verdict ? lookAgain(verdict.waitMs) : this.autoPause(session, verdict));
   }
 
   // Turns
@@ -283,16 +313,17 @@ export class Recorder {
 
   /** Brings the sources, the alerts and the screens in line with the state, whatever the turn did. */
   private async endTurn(show: boolean): Promise<void> {
-    await this.pauseIfLeftBehind().catch((error) => reportError("recorder.pauseIfLeftBehind", error));
-    const sessions = await this.store.openSessions();
-    for (const source of this.sources) {
-      // A task that is left registered drains the battery, and iOS relaunches the app for it.
-      const needed = sessions.some((session) => session.source === source && session.needsFixes());
-      if (!needed) await source.stop().catch((error) => reportError("recorder.stopSource", error));
+    for (const session of await this.store.sessionsLeftRunning()) {
+      await this.leave(session).catch((error) => reportError("recorder.leave", error));
     }
     const own = await this.store.ownSession();
-    if (own?.isRecording) await alertUser(own);
-    if (show) await this.listener?.show(own, this.saveFailed);
+    for (const source of this.sources) {
+      // A task that is left registered drains the battery, and iOS relaunches the app for it.
+      const needed = own?.source === source && own.needsFixes();
+      if (!needed) await source.stop().catch((error) => reportError("recorder.stopSource", error));
+    }
+    await this.alerts.follow(own);
+    if (show) await this.listener?.show(own, { userId: this.store.currentUserId, saveFailed: this.saveFailed });
   }
 
   /** A turn for the user. The fixes that came before the tap are stored first. */

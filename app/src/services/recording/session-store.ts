@@ -10,7 +10,9 @@ import type { Database, Db } from "@/data/database";
 import { countFixes, deleteFixesAfter, fixTimesBetween, insertFixes } from "@/data/fixes";
 import { getLake } from "@/data/lakes";
 import { putMeasurement, putPath } from "@/data/measurements";
-import { beginPause, deletePausesAfter, endLastPause, listPauses } from "@/data/pauses";
+import { deletePausedFixes, insertPausedFixes, listPausedFixes } from "@/data/paused-fixes";
+import { beginPause, deleteLastPause, deletePausesAfter, listPauses, updateLastPause } from "@/data/pauses";
+import { getProfileOf } from "@/data/profiles";
 import {
   addTombstone,
   discardSession,
@@ -34,11 +36,21 @@ import { OpenSession } from "./open-session";
 /** A shorter session would read 0.00 km. */
 export const SHORTEST_SESSION_M = 5;
 
+interface NewPause {
+  atMs: number;
+  cause?: PauseCause;
+  /** Whether location stays on. */
+  watch: boolean;
+}
+
 /** The recorder's side of the database: a copy of the open sessions, and one transaction for each change to them. */
 export class SessionStore {
+  /** Who is signed in. */
+  currentUserId = "";
+  alertsOn = true;
   private sessions: OpenSession[] = [];
-  private userId = "";
-  private signInLapsed = false;
+  /** Whose recording may run: the current user's, or after a lapsed sign-in still that user's. */
+  private ownerId = "";
   private stale = true;
 
   constructor(
@@ -59,22 +71,18 @@ export class SessionStore {
   }
 
   async ownSession(): Promise<OpenSession | undefined> {
-    return (await this.openSessions()).find((session) => session.row.userId === this.userId);
+    return (await this.openSessions()).find((session) => session.row.userId === this.ownerId);
   }
 
+  /** The own session, if it is recording. */
   async recordingSession(): Promise<OpenSession | undefined> {
-    return (await this.openSessions()).find((session) => session.isRecording);
+    const own = await this.ownSession();
+    return own?.isRecording ? own : undefined;
   }
 
-  /** A recording whose user has signed out, or made way for another. After a lapsed sign-in nobody has left. */
-  async recordingLeftBehind(): Promise<OpenSession | undefined> {
-    const session = await this.recordingSession();
-    return session?.row.userId === this.userId || this.signInLapsed ? undefined : session;
-  }
-
-  /** The session that is recording, or else the last that was, since its late batches still count. */
-  async receivingSession(): Promise<OpenSession | undefined> {
-    return (await this.recordingSession()) ?? [...this.sessions].sort((a, b) => b.resumedAtMs - a.resumedAtMs)[0];
+  /** Those that still have location on, although their user has left. */
+  async sessionsLeftRunning(): Promise<OpenSession[]> {
+    return (await this.openSessions()).filter((session) => session.row.userId !== this.ownerId && session.needsFixes());
   }
 
   /** Has the copy read again before its next use. */
@@ -85,8 +93,8 @@ export class SessionStore {
   start(lakeId: LakeId, mode: Mode, startedAtMs: number): Promise<void> {
     return this.change(async (db) => {
       const lake = await getLake(db, lakeId);
-      const tourId = await activeTourId(db, this.userId, lake, mode, startedAtMs);
-      await insertRecording(db, lake, { userId: this.userId, tourId, startedAtMs });
+      const tourId = await activeTourId(db, this.ownerId, lake, mode, startedAtMs);
+      await insertRecording(db, lake, { userId: this.ownerId, tourId, startedAtMs });
     });
   }
 
@@ -98,12 +106,15 @@ export class SessionStore {
   }
 
   /** `atMs` may lie before fixes that are already stored: they stay, and no longer count. */
-  async pause(session: OpenSession, atMs: number, cause?: PauseCause): Promise<void> {
+  async pause(session: OpenSession, { atMs, cause, watch }: NewPause): Promise<void> {
     const { key } = session.row;
+    const notice = cause ? { kind: cause, atMs } : null;
+    // A source with a clock of its own stands still in a pause.
+    const watchedFromMs = watch && !session.source.clock ? atMs : null;
     await this.change(async (db) => {
       await beginPause(db, key, atMs);
       await deleteCheckpointsFrom(db, key, atMs + 1);
-      await reviseSession(db, key, { state: "paused", notice: cause ? { kind: cause, atMs } : null });
+      await reviseSession(db, key, { state: "paused", notice, watchedFromMs });
     });
     await session.updateTrack(async (track) => {
       if (atMs < track.newestMs) await track.replayFrom(atMs + 1, [...session.pauses, { fromMs: atMs, toMs: null }]);
@@ -111,8 +122,50 @@ export class SessionStore {
     await this.openSessions();
   }
 
-  resume(session: OpenSession, atMs: number): Promise<void> {
-    return this.change((db) => storeResume(db, session, atMs));
+  /** A pause that counts is deleted, so that phone and server both take any time without fixes in it for a hole. */
+  resume(session: OpenSession, atMs: number, countPause: boolean): Promise<void> {
+    return this.change(async (db) => {
+      if (countPause) await adoptPausedFixes(db, session);
+      await storeResume(db, session, atMs);
+      if (countPause) await deleteLastPause(db, session.row.key);
+    });
+  }
+
+  /** Keeps what may be kept of the open pause's fixes. False if the watch is over, and took none. */
+  async addPausedFixes(session: OpenSession, fixes: readonly ReportedFix[]): Promise<boolean> {
+    const { row } = session;
+    const watch = await session.watch();
+    const kept = watch.select(fixes);
+    const atMs = fixes[fixes.length - 1].timeMs;
+    if ((await session.isWatchOver(fixes[0].timeMs)) || !watch.hasRoomFor(kept, row)) return false;
+    if (kept.length === 0) return true;
+
+    await this.database.write((db) => insertPausedFixes(db, row.key, kept));
+    const { moved, forgotten } = watch.follow(kept);
+    const isNews = forgotten && row.notice?.kind !== "movedInPause";
+    if (moved || isNews) {
+      const changes = { watchedFromMs: atMs, notice: isNews ? ({ kind: "movedInPause", atMs } as const) : row.notice };
+      await this.database.write((db) => updateSession(db, row.key, changes));
+      Object.assign(row, changes);
+    }
+    return true;
+  }
+
+  /** Turns location off for the rest of a pause. What it has kept can still be counted. */
+  endWatch({ row }: OpenSession, notice = row.notice): Promise<void> {
+    return this.change((db) => updateSession(db, row.key, { watchedFromMs: null, notice }));
+  }
+
+  /** Counts the open pause up to its last fix, where it then begins. */
+  countPause(session: OpenSession): Promise<void> {
+    return this.change(async (db) => {
+      const lastFixMs = await adoptPausedFixes(db, session);
+      if (lastFixMs !== null) await updateLastPause(db, session.row.key, { fromMs: lastFixMs });
+    });
+  }
+
+  saveAlerted({ row, alerted }: OpenSession): Promise<void> {
+    return this.database.write((db) => updateSession(db, row.key, { alerted }));
   }
 
   /** Finishes a paused session, where it was paused or at `cutAtMs` if that is earlier. An empty one is discarded. */
@@ -170,7 +223,7 @@ export class SessionStore {
       await putSetting(db, "fixClockAheadMs", skew.aheadMs);
       if (lastFixMs === null) {
         await deletePausesAfter(db, key, -1);
-        await reviseSession(db, key, { startedAtMs: skew.sinceMs });
+        await reviseSession(db, key, { startedAtMs: skew.sinceMs, resumedAtMs: null });
         const beganTour = (await getTour(db, tourId))?.startedAtMs === startedAtMs;
         if (beganTour) await updateTour(db, tourId, { startedAtMs: skew.sinceMs });
       } else if (!session.hasFixSinceResume) await storeResume(db, session, skew.sinceMs);
@@ -185,7 +238,8 @@ export class SessionStore {
     const result = (await session.track()).tracker.measure();
     await this.change(async (db) => {
       const tourId = await storeFinish(db, session, atMs, result);
-      const next = { userId, tourId, startedAtMs: atMs + 1, notice: { kind: "continued", atMs } } as const;
+      const notice = { kind: "continued", atMs } as const;
+      const next = { userId, tourId, startedAtMs: atMs + 1, notice, alerted: session.alerted };
       await insertRecording(db, await getLake(db, lakeId), next);
     });
     return this.markStarted(session.source, session.startedHere);
@@ -227,8 +281,10 @@ export class SessionStore {
   }
 
   private async readSessions(db: Db): Promise<OpenSession[]> {
-    this.userId = (await getSetting(db, "currentUserId")) ?? LOCAL_USER_ID;
-    this.signInLapsed = this.userId === LOCAL_USER_ID && Boolean(await getSetting(db, "lapsedEmail"));
+    this.currentUserId = (await getSetting(db, "currentUserId")) ?? LOCAL_USER_ID;
+    const lapsedEmail = this.currentUserId === LOCAL_USER_ID && (await getSetting(db, "lapsedEmail"));
+    this.ownerId = (lapsedEmail && (await getProfileOf(db, lapsedEmail))?.userId) || this.currentUserId;
+    this.alertsOn = (await getSetting(db, "alertsOn")) ?? true;
     this.fixClock.set((await getSetting(db, "fixClockAheadMs")) ?? 0);
     const found: OpenSession[] = [];
     for (const row of await listOpenSessions(db)) {
@@ -254,15 +310,32 @@ async function activeTourId(db: Db, userId: string, lake: Lake, mode: Mode, nowM
   return id;
 }
 
-type NewSession = Pick<Parameters<typeof insertSession>[1], "userId" | "tourId" | "startedAtMs" | "notice">;
+type NewSession = Pick<Parameters<typeof insertSession>[1], "userId" | "tourId" | "startedAtMs" | "notice" | "alerted">;
 
 function insertRecording(db: Db, { routeVersion }: Lake, session: NewSession): Promise<void> {
   return insertSession(db, { ...session, id: uuid.v4(), state: "recording", routeVersion });
 }
 
-async function storeResume(db: Db, { row, pauses }: OpenSession, atMs: number): Promise<void> {
-  await endLastPause(db, row.key, Math.max(atMs, pauses[pauses.length - 1].fromMs, (row.lastFixMs ?? 0) + 1));
-  await reviseSession(db, row.key, { state: "recording", notice: null });
+/** Makes the open pause's fixes the session's own. Gives the time of the last, or null if there is none. */
+async function adoptPausedFixes(db: Db, { row }: OpenSession): Promise<number | null> {
+  const points = (await listPausedFixes(db, row.key)).map((fix, at) => ({ ...fix, seq: row.pointCount + at }));
+  if (points.length === 0) return null;
+  const lastFixMs = points[points.length - 1].timeMs;
+  await insertFixes(db, row.key, points);
+  await deletePausedFixes(db, row.key);
+  await reviseSession(db, row.key, { pointCount: row.pointCount + points.length, lastFixMs, notice: null });
+  return lastFixMs;
+}
+
+/** Also dates anew a Resume that has been stored, and the end of its pause if it left one. */
+async function storeResume(db: Db, session: OpenSession, atMs: number): Promise<void> {
+  const { key, lastFixMs } = session.row;
+  const last = session.pauses.at(-1);
+  const pause = last?.toMs === null || last?.toMs === session.resumedAtMs ? last : undefined;
+  const resumedAtMs = Math.max(atMs, pause?.fromMs ?? 0, (lastFixMs ?? 0) + 1);
+  if (pause) await updateLastPause(db, key, { toMs: resumedAtMs });
+  await deletePausedFixes(db, key);
+  await reviseSession(db, key, { state: "recording", notice: null, resumedAtMs, watchedFromMs: null });
 }
 
 /** Stores session, tour, medals, certificate and coupons together, so that a kill can neither lose nor double one. */
@@ -275,7 +348,8 @@ async function storeFinish(
   await deleteCheckpointsFrom(db, row.key, 0);
   await putMeasurement(db, row.key, measurement);
   await putPath(db, row.key, storedLines(path));
-  await reviseSession(db, row.key, { state: "finished", endedAtMs, notice: null });
+  await deletePausedFixes(db, row.key);
+  await reviseSession(db, row.key, { state: "finished", endedAtMs, notice: null, watchedFromMs: null, alerted: null });
   // The tour is read again, since a sync may have merged it into another.
   const { tourId } = (await getSession(db, row.userId, row.id)) ?? row;
   await evaluateStoredTour(db, tourId, row.id);

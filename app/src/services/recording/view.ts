@@ -21,7 +21,9 @@ function readingOf(session: OpenSession, { tracker, newestMs }: LiveTrack): Live
   const receiving = session.isRecording && newestMs >= session.resumedAtMs;
   if (receiving) return tracker.read(Math.max(newestMs, session.now()));
   // The tracker learns of a pause only from the next fix, so until then its clock is held at the last.
-  return { ...tracker.read(newestMs), status: "waiting", speedKmh: 0, offRouteM: null, sideWay: null };
+  const held = tracker.read(newestMs);
+  const position = session.loadedWatch?.position ?? held.position;
+  return { ...held, position, status: "waiting", speedKmh: 0, offRouteM: null, sideWay: null };
 }
 
 function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[] {
@@ -52,10 +54,10 @@ function hasBarelyGrown(drawn: readonly RouteSpan[], covered: readonly RouteSpan
 function viewOf(
   session: OpenSession,
   track: LiveTrack,
-  saveFailed: boolean,
+  { userId, saveFailed }: Parameters<RecorderListener["show"]>[1],
   shown: RecordingView | null,
 ): RecordingView {
-  const { key: sessionKey, userId, tourId, lakeId, mode, startedAtMs, notice } = session.row;
+  const { key: sessionKey, tourId, lakeId, mode, startedAtMs, notice } = session.row;
   const state = session.isRecording ? "recording" : "paused";
   const last = shown?.recording.sessionKey === sessionKey && shown.recording.mode === mode ? shown : null;
 
@@ -95,9 +97,9 @@ function viewOf(
 
 /** Passes what the recorder does on to the screens' atoms, their queries and sync. */
 const listener: RecorderListener = {
-  async show(session, saveFailed) {
+  async show(session, state) {
     const store = getDefaultStore();
-    const view = session ? viewOf(session, await session.track(), saveFailed, store.get(recordingViewAtom)) : null;
+    const view = session ? viewOf(session, await session.track(), state, store.get(recordingViewAtom)) : null;
     store.set(recordingViewAtom, view);
   },
   showSaveFailed() {

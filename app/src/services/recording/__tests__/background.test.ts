@@ -56,7 +56,7 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
           pausesUpdatesAutomatically: false,
           activityType: 3,
           showsBackgroundLocationIndicator: true,
-          foregroundService: expect.objectContaining({ notificationTitle: "Recording your trip" }),
+          foregroundService: expect.objectContaining({ notificationTitle: "Location is on for your trip" }),
         }),
       ],
     ]);

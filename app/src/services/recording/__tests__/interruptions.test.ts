@@ -1,4 +1,5 @@
 import { alongRoute, finished, headlessRecorder, launchRecorder, newPhone, rows, travel, wait } from "@test/app";
+import { shownNotifications } from "@test/fakes/expo-notifications";
 import { deliver } from "@test/fakes/gps";
 import { phone, setAppState } from "@test/fakes/phone";
 import { cleanReplay, storedMeasurement } from "@test/stored-session";
@@ -28,22 +29,26 @@ describe("after a kill", () => {
 
     expect(recording()).toMatchObject({ state: "paused", notice: { kind: "interrupted", atMs: lastFixMs } });
     expect(app.shown("liveReading").distanceM).toBe(distanceM);
-    expect(phone.registeredTasks.size).toBe(0);
 
     await app.resumeRecording();
     await travel(alongRoute({ fromM: 900, lengthM: 300 }));
     expect(recording().notice).toBeNull();
     await app.finish();
-    expect(Math.abs(storedMeasurement().distanceM - 800)).toBeLessThan(40);
+    expect(Math.abs(storedMeasurement().distanceM - 1200)).toBeLessThan(40);
+    expect(storedMeasurement().holes).toMatchObject([{ fromMs: lastFixMs, outcome: "bridged" }]);
   });
 
-  test("fixes that resume unasked somewhere else count for nothing", async () => {
+  test("fixes that resume unasked somewhere else count only at Resume, with no question", async () => {
     later(4 * MINUTE);
     headlessRecorder();
     await travel(alongRoute({ fromM: 800, lengthM: 100 }));
 
     expect(rows("select state, last_fix_ms from sessions")).toEqual([{ state: "paused", last_fix_ms: lastFixMs }]);
-    expect(phone.registeredTasks.size).toBe(0);
+    app = await launchRecorder();
+    expect(await app.resumeRecording()).toBeNull();
+    await app.finish();
+    expect(Math.abs(storedMeasurement().distanceM - 900)).toBeLessThan(40);
+    expect(storedMeasurement()).toEqual(cleanReplay());
   });
 
   test("a batch from before the kill does not hide the hole after it", async () => {
@@ -140,13 +145,24 @@ describe("without movement", () => {
   const standStill = (hours) =>
     alongRoute({ fromM: 500, lengthM: 1, intervalSeconds: 10, stops: [{ atM: 0, seconds: hours * 3600 }] });
 
-  test("a long lunch does not pause it", async () => {
-    await travel(standStill(2.9));
+  test("an afternoon by the route does not pause it", async () => {
+    await travel(standStill(5.9));
     expect(recording().state).toBe("recording");
   });
 
-  test("after three hours it pauses at the last movement and stops the task", async () => {
-    await travel(standStill(3.3));
+  test("three hours do, over a kilometre from it, and the user is told", async () => {
+    setAppState("background");
+    await travel(
+      standStill(3.2).map((fix) => ({ ...fix, lat: fix.lat + 0.2 })),
+      10,
+    );
+
+    expect(shownNotifications().at(-1)).toMatchObject({ title: "Recording has paused itself", vibrates: true });
+    expect(phone.registeredTasks.size).toBe(0);
+  });
+
+  test("after six hours it pauses at the last movement and stops the task", async () => {
+    await travel(standStill(6.3));
 
     expect(recording()).toMatchObject({ state: "paused", notice: { kind: "idle" } });
     expect(Math.abs(recording().notice.atMs - lastFixMs)).toBeLessThan(2 * MINUTE);

@@ -1,0 +1,47 @@
+import { and, count, eq, getTableColumns, gt, type SQL } from "drizzle-orm";
+import type { Db } from "./database";
+import { type PausedFix, pausedFixes } from "./schema";
+
+const ROWS_PER_INSERT = 500;
+
+const ofSession = (sessionKey: number): SQL => eq(pausedFixes.sessionKey, sessionKey);
+
+/** Skips a fix whose time is already held. */
+export async function insertPausedFixes(db: Db, sessionKey: number, fixes: readonly PausedFix[]): Promise<void> {
+  for (let from = 0; from < fixes.length; from += ROWS_PER_INSERT) {
+    const rows = fixes
+      .slice(from, from + ROWS_PER_INSERT)
+      .map((f) => [sessionKey, f.timeMs, f.lat, f.lon, f.accuracyM, f.speedMps, Number(f.mocked)]);
+    await db.raw(
+      `INSERT INTO paused_fixes (session_key, time_ms, lat, lon, accuracy_m, speed_mps, mocked)
+       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?)").join()} ON CONFLICT DO NOTHING`,
+      rows.flat(),
+    );
+  }
+}
+
+type Row = [number, number, number, number | null, number | null, 0 | 1];
+
+/** In time order. */
+export async function listPausedFixes(db: Db, sessionKey: number, afterMs = -1): Promise<PausedFix[]> {
+  const { timeMs, lat, lon, accuracyM, speedMps, mocked } = getTableColumns(pausedFixes);
+  // As bare values: Drizzle's mapping would cost more than measuring them does.
+  const rows = (await db
+    .select({ timeMs, lat, lon, accuracyM, speedMps, mocked })
+    .from(pausedFixes)
+    .where(and(ofSession(sessionKey), gt(timeMs, afterMs)))
+    .orderBy(timeMs)
+    .values()) as Row[];
+  return rows.map(([timeMs, lat, lon, accuracyM, speedMps, mocked]) => {
+    return { timeMs, lat, lon, accuracyM, speedMps, mocked: mocked === 1 };
+  });
+}
+
+export async function countPausedFixes(db: Db, sessionKey: number): Promise<number> {
+  const [{ held }] = await db.select({ held: count() }).from(pausedFixes).where(ofSession(sessionKey));
+  return held;
+}
+
+export async function deletePausedFixes(db: Db, sessionKey: number): Promise<void> {
+  await db.delete(pausedFixes).where(ofSession(sessionKey));
+}

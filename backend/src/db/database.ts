@@ -26,8 +26,8 @@ const toParameter = (value: unknown): unknown =>
   value && typeof value === "object" && !ArrayBuffer.isView(value) ? JSON.stringify(value) : value;
 
 /**
- * A query that is built once for each connection, since building one costs more CPU than running it. For those of every
- * upload and pull. Lists and objects are sent as JSON. The statement has no name, so it passes a connection pooler.
+ * A query that is built once for each connection, since building one costs more CPU than running it. Every call must give the
+ * same names of values; lists and objects are sent as JSON. The statement has no name, so it passes a connection pooler.
  */
 export function prepared<Values extends object, Result>(
   build: (db: Db, values: Placeholders<Values>) => { prepare(name: string): Statement<Result> },

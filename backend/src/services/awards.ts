@@ -1,8 +1,8 @@
 import { evaluateTour, type MeasuredTour, type TourResult, tourStanding } from "@lake-trail/core/awards";
 import type { Lake } from "@lake-trail/core/lakes";
 import type { Measurement } from "@lake-trail/core/tracking";
-import { and, eq, gt } from "drizzle-orm";
-import { type Placeholders, prepared } from "../db/database";
+import { and, eq, gt, sql } from "drizzle-orm";
+import { type Placeholders, prepared, rowsOf } from "../db/database";
 import { lakeVersions, medals, type RouteCoverage, sessions, tours } from "../db/schema";
 import { issueCertificate } from "./certificates";
 import { type Change, changeRecords, type Context } from "./context";
@@ -34,6 +34,10 @@ async function readFinished({ db }: Change, tour: Tour): Promise<Measurement[]> 
   return measurements;
 }
 
+const insertMedals = prepared((db, { reached }: Placeholders<{ reached: (typeof medals.$inferSelect)[] }>) =>
+  db.insert(medals).select(rowsOf(medals, reached)).onConflictDoNothing(),
+);
+
 /** `gathered` and `own` are all that the tour's finished sessions covered. Awards are only ever added. */
 async function issueAwards(
   change: Change,
@@ -52,9 +56,19 @@ async function issueAwards(
   const reached = earned.medals.map(({ medal: { id: medalId, lakeId }, reachedAtMs: awardedAtMs }) => {
     return { userId: user.id, medalId, lakeId, tourId: tour.id, awardedAtMs, revision };
   });
-  if (reached.length) await db.insert(medals).values(reached).onConflictDoNothing();
+  if (reached.length) await insertMedals(db, { reached });
   if (earned.certificate) await issueCertificate(change, tour.id, earned.certificate);
 }
+
+type TourProgress = Pick<Tour, "id" | "routeVersion" | "coveredKm" | "movingSeconds" | "finalCoverage" | "revision">;
+
+/** A `finalCoverage` of null leaves the stored one as it is. */
+const storeProgress = prepared((db, { id, finalCoverage, ...progress }: Placeholders<TourProgress>) =>
+  db
+    .update(tours)
+    .set({ ...progress, finalCoverage: sql`coalesce(${finalCoverage}, ${tours.finalCoverage})` })
+    .where(eq(tours.id, id)),
+);
 
 interface TourChange {
   /** The tour's lake, on its newest route. */
@@ -74,16 +88,14 @@ export async function updateTour(change: Change, tour: Tour, what: TourChange): 
   const own = session ? [session.measurement] : [];
   const all = withoutTimelines([...final, ...closed, ...open, ...own]);
   const finalCoverage = session && kindOf(session) === "final" ? uniteCoverage([...final, ...own]) : final;
-  await change.db
-    .update(tours)
-    .set({
-      routeVersion: lake.routeVersion,
-      coveredKm: tourStanding(await measuredTour(change, lake, all)).coveredKm,
-      movingSeconds: Math.max(0, tour.movingSeconds + addedSeconds),
-      finalCoverage: finalCoverage === tour.finalCoverage ? undefined : finalCoverage,
-      revision: change.revision,
-    })
-    .where(eq(tours.id, tour.id));
+  await storeProgress(change.db, {
+    id: tour.id,
+    routeVersion: lake.routeVersion,
+    coveredKm: tourStanding(await measuredTour(change, lake, all)).coveredKm,
+    movingSeconds: Math.max(0, tour.movingSeconds + addedSeconds),
+    finalCoverage: finalCoverage === tour.finalCoverage ? null : finalCoverage,
+    revision: change.revision,
+  });
 
   // An open session earns nothing, but a new route may complete what the finished ones have covered.
   const isOpen = session?.state !== "finished";

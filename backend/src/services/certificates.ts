@@ -2,9 +2,11 @@ import type { CertificateFacts } from "@lake-trail/core/awards";
 import { toBudapestClock } from "@lake-trail/core/calendar";
 import type { PrintedCertificate } from "@lake-trail/core/contracts";
 import { and, eq, ne, sql } from "drizzle-orm";
+import { type Placeholders, prepared } from "../db/database";
 import { certificates, finisherCounts, printedCertificates, tours } from "../db/schema";
 import { type Change, type Context, keyedHash } from "./context";
 import { readableCode } from "./coupons";
+import type { Tour } from "./tours";
 
 const LAKE_LETTERS = 3;
 const NUMBER_DIGITS = 4;
@@ -26,33 +28,47 @@ function withCheckLetters(change: Change, tourId: string, number: string): strin
   return `${number}-${readableCode(hash.subarray(0, CHECK_LETTERS))}`;
 }
 
+const countFinisher = prepared((db, count: Placeholders<{ lakeId: string; year: number }>) => {
+  const { lakeId, year, finishers } = finisherCounts;
+  return db
+    .insert(finisherCounts)
+    .values({ ...count, finishers: 1 })
+    .onConflictDoUpdate({ target: [lakeId, year], set: { finishers: sql`${finishers} + 1` } })
+    .returning();
+});
+
 /** The next finisher's number, as VEL-2027-0042. Counted in the issuing transaction, so that none is skipped. */
 async function nextNumber({ db }: Change, { lakeId, completedAtMs }: CertificateFacts): Promise<string> {
   const { year } = toBudapestClock(completedAtMs);
-  const [{ finishers }] = await db
-    .insert(finisherCounts)
-    .values({ lakeId, year, finishers: 1 })
-    .onConflictDoUpdate({
-      target: [finisherCounts.lakeId, finisherCounts.year],
-      set: { finishers: sql`${finisherCounts.finishers} + 1` },
-    })
-    .returning();
+  const [{ finishers }] = await countFinisher(db, { lakeId, year });
   return `${lakeId.slice(0, LAKE_LETTERS).toUpperCase()}-${year}-${String(finishers).padStart(NUMBER_DIGITS, "0")}`;
 }
+
+const completeTour = prepared((db, { id, ...set }: Placeholders<Pick<Tour, "id" | "completedAtMs" | "revision">>) =>
+  db
+    .update(tours)
+    .set({ ...set, status: "completed" })
+    .where(and(eq(tours.id, id), ne(tours.status, "completed")))
+    .returning({ id: tours.id }),
+);
+
+const findPrinted = prepared((db, { tourId }: Placeholders<{ tourId: string }>) =>
+  db.select().from(printedCertificates).where(eq(printedCertificates.tourId, tourId)),
+);
+
+const insertCertificate = prepared((db, row: Placeholders<typeof certificates.$inferInsert>) =>
+  db.insert(certificates).values(row),
+);
 
 /** Completes the tour and issues its certificate, unless that has been done. */
 export async function issueCertificate(change: Change, tourId: string, facts: CertificateFacts): Promise<void> {
   const { db, user, revision } = change;
-  const completed = await db
-    .update(tours)
-    .set({ status: "completed", completedAtMs: facts.completedAtMs, revision })
-    .where(and(eq(tours.id, tourId), ne(tours.status, "completed")))
-    .returning();
+  const completed = await completeTour(db, { id: tourId, completedAtMs: facts.completedAtMs, revision });
   if (!completed.length) return;
-  const [printed] = await db.select().from(printedCertificates).where(eq(printedCertificates.tourId, tourId));
+  const [printed] = await findPrinted(db, { tourId });
   // Also for a serial that comes back, since a restored count lacks this finisher.
   const number = await nextNumber(change, facts);
-  await db.insert(certificates).values({
+  await insertCertificate(db, {
     userId: user.id,
     tourId,
     serial: printed?.serial ?? withCheckLetters(change, tourId, number),

@@ -2,7 +2,7 @@ import { Refusal } from "@lake-trail/core/contracts";
 import type { Lake } from "@lake-trail/core/lakes";
 import { and, eq, sql } from "drizzle-orm";
 import { createHmac } from "node:crypto";
-import type { Db } from "../db/database";
+import { type Db, type Placeholders, prepared } from "../db/database";
 import { users } from "../db/schema";
 import type { Mailer } from "./mailer";
 
@@ -43,14 +43,18 @@ export interface Change extends Context {
   revision: number;
 }
 
+const raiseRevision = prepared((db, { id, from }: Placeholders<{ id: string; from: number | null }>) =>
+  db
+    .update(users)
+    .set({ revision: sql`${users.revision} + 1` })
+    .where(and(eq(users.id, id), eq(users.revision, sql`coalesce(${from}, ${users.revision})`)))
+    .returning(),
+);
+
 /** Locks the user's row, so that the changes of one user happen one at a time, whichever process makes them. */
 export function changeRecords<T>(context: Context, userId: string, work: (change: Change) => Promise<T>): Promise<T> {
   return inTransaction(context, async (tx) => {
-    const [row] = await tx.db
-      .update(users)
-      .set({ revision: sql`${users.revision} + 1` })
-      .where(eq(users.id, userId))
-      .returning();
+    const [row] = await raiseRevision(tx.db, { id: userId, from: null });
     const user = requireUser(row);
     return work({ ...tx, user, revision: user.revision });
   });
@@ -66,11 +70,7 @@ export function changeRecordsIfCurrent<T>(
   work: (change: Change) => Promise<T>,
 ): Promise<T | null> {
   return inTransaction(context, async (tx) => {
-    const [user] = await tx.db
-      .update(users)
-      .set({ revision: revision + 1 })
-      .where(and(eq(users.id, id), eq(users.revision, revision)))
-      .returning();
+    const [user] = await raiseRevision(tx.db, { id, from: revision });
     return user ? work({ ...tx, user, revision: user.revision }) : null;
   });
 }

@@ -1,8 +1,10 @@
 import { type ChallengeId, challengesMet, couponExpiresAtMs } from "@lake-trail/core/awards";
 import { type Coupon, partnerSchema, Refusal, type ResponseOf } from "@lake-trail/core/contracts";
-import { and, desc, eq, gt, isNull, ne, notInArray, sum } from "drizzle-orm";
+import type { LakeId } from "@lake-trail/core/lakes";
+import { and, desc, eq, gt, isNull, ne, not, sql, sum } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
-import { coupons, partners, sessionDays, sessions, tours } from "../db/schema";
+import { type Placeholders, prepared } from "../db/database";
+import { coupons, partners, sessionDays, sessions, tours, userDays } from "../db/schema";
 import { type Change, changeRecords, type Context } from "./context";
 import { mailboxHadCoupon } from "./mailboxes";
 import { couponAt } from "./records";
@@ -15,41 +17,53 @@ const CODE_LENGTH = 8;
 export const readableCode = (bytes: Uint8Array): string =>
   Array.from(bytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join("");
 
+const findPartner = prepared((db, { challengeId }: Placeholders<{ challengeId: ChallengeId }>) =>
+  db.select().from(partners).where(eq(partners.challengeId, challengeId)),
+);
+
+const insertCoupon = prepared((db, row: Placeholders<typeof coupons.$inferInsert>) =>
+  db.insert(coupons).values(row).onConflictDoNothing({ target: coupons.code }).returning({ id: coupons.id }),
+);
+
 async function issueCoupon({ db, user, revision, now }: Change, challengeId: ChallengeId): Promise<void> {
-  const [partner] = await db.select().from(partners).where(eq(partners.challengeId, challengeId));
+  const partner = partnerSchema.parse((await findPartner(db, { challengeId }))[0]);
   const issuedAtMs = now();
-  const coupon = { userId: user.id, challengeId, partner: partnerSchema.parse(partner), issuedAtMs, revision };
+  const coupon = { userId: user.id, challengeId, partner, issuedAtMs, expiresAtMs: couponExpiresAtMs(issuedAtMs) };
   let issued;
-  do {
-    issued = await db
-      .insert(coupons)
-      .values({ ...coupon, code: readableCode(randomBytes(CODE_LENGTH)), expiresAtMs: couponExpiresAtMs(issuedAtMs) })
-      .onConflictDoNothing({ target: coupons.code })
-      .returning();
-  } while (!issued.length);
+  do issued = await insertCoupon(db, { ...coupon, code: readableCode(randomBytes(CODE_LENGTH)), revision });
+  while (!issued.length);
 }
 
-/** One for each challenge that the user's finished sessions meet and whose coupon the user's mailbox has not had. */
-export async function issueCoupons(change: Change): Promise<void> {
-  const { db, user } = change;
-  const completed = await db
+const readAchievements = prepared((db, { userId }: Placeholders<{ userId: string }>) => {
+  const completed = db
     .selectDistinct({ lakeId: tours.lakeId })
     .from(tours)
-    .where(and(eq(tours.userId, user.id), eq(tours.status, "completed")));
-  const open = db
+    .where(and(eq(tours.userId, userId), eq(tours.status, "completed")));
+  const held = db.select({ challengeId: coupons.challengeId }).from(coupons).where(eq(coupons.userId, userId));
+  const openIds = db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(eq(sessions.userId, user.id), ne(sessions.state, "finished")));
-  const [{ distanceM }] = await db
+    .where(and(eq(sessions.userId, userId), not(sessions.final), ne(sessions.state, "finished")));
+  const openM = db
     .select({ distanceM: sum(sessionDays.distanceM) })
     .from(sessionDays)
-    .where(and(eq(sessionDays.userId, user.id), notInArray(sessionDays.sessionId, open)));
-  const held = await db.select({ challengeId: coupons.challengeId }).from(coupons).where(eq(coupons.userId, user.id));
+    .where(eq(sessionDays.sessionId, sql`any(array${openIds})`));
+  return db
+    .select({
+      completedLakeIds: sql<LakeId[]>`array${completed}`,
+      heldIds: sql<ChallengeId[]>`array${held}`,
+      distanceM: sql<number>`coalesce(${sum(userDays.distanceM)}, 0) - coalesce(${openM}, 0)`,
+    })
+    .from(userDays)
+    .where(eq(userDays.userId, userId));
+});
 
-  const met = challengesMet({ completedLakeIds: completed.map(({ lakeId }) => lakeId), distanceM: Number(distanceM) });
-  for (const { id } of met) {
-    const isHeld = held.some(({ challengeId }) => challengeId === id);
-    if (!isHeld && !(await mailboxHadCoupon(change, user.email, id))) await issueCoupon(change, id);
+/** Issues one for each challenge that the user's finished sessions meet and whose coupon the mailbox has not had. */
+export async function issueCoupons(change: Change): Promise<void> {
+  const { db, user } = change;
+  const [{ heldIds, ...achieved }] = await readAchievements(db, { userId: user.id });
+  for (const { id } of challengesMet(achieved)) {
+    if (!heldIds.includes(id) && !(await mailboxHadCoupon(change, user.email, id))) await issueCoupon(change, id);
   }
 }
 

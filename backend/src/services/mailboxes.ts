@@ -3,6 +3,7 @@ import type { ChallengeId } from "@lake-trail/core/awards";
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import { domainToASCII } from "node:url";
+import { type Placeholders, prepared } from "../db/database";
 import { coupons, deletedCoupons, users } from "../db/schema";
 import { type Context, keyedHash } from "./context";
 
@@ -57,29 +58,31 @@ export async function fillInMailboxes({ db }: Context): Promise<void> {
 const deletedCouponKey = (context: Context, email: string, challengeId: ChallengeId): string =>
   keyedHash(context, "coupon", mailboxOf(email), challengeId);
 
+/** Both tables are read in one statement, so that a deletion cannot move the coupon between two looks. */
+const findCoupons = prepared(
+  (db, wanted: Placeholders<{ mailbox: string; challengeId: ChallengeId; key: string; nowMs: number }>) => {
+    const isRemembered = and(eq(deletedCoupons.key, wanted.key), gt(deletedCoupons.expiresAtMs, wanted.nowMs));
+    return db
+      .select({ one: sql`1` })
+      .from(coupons)
+      .innerJoin(users, eq(users.id, coupons.userId))
+      .where(and(eq(users.mailbox, wanted.mailbox), eq(coupons.challengeId, wanted.challengeId)))
+      .unionAll(
+        db
+          .select({ one: sql`1` })
+          .from(deletedCoupons)
+          .where(isRemembered),
+      );
+  },
+);
+
 /** Call in the transaction that would issue the coupon. Until that ends, the mailbox's other accounts wait here. */
 export async function mailboxHadCoupon(context: Context, email: string, challengeId: ChallengeId): Promise<boolean> {
   const { db, now } = context;
   const mailbox = mailboxOf(email);
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail mailboxes'), hashtext(${mailbox}))`);
-  // In one statement, so that a deletion cannot move the coupon from one table to the other between two looks.
-  const found = await db
-    .select({ one: sql`1` })
-    .from(coupons)
-    .innerJoin(users, eq(users.id, coupons.userId))
-    .where(and(eq(users.mailbox, mailbox), eq(coupons.challengeId, challengeId)))
-    .unionAll(
-      db
-        .select({ one: sql`1` })
-        .from(deletedCoupons)
-        .where(
-          and(
-            eq(deletedCoupons.key, deletedCouponKey(context, email, challengeId)),
-            gt(deletedCoupons.expiresAtMs, now()),
-          ),
-        ),
-    );
-  return found.length > 0;
+  const key = deletedCouponKey(context, email, challengeId);
+  return (await findCoupons(db, { mailbox, challengeId, key, nowMs: now() })).length > 0;
 }
 
 /** Call in the transaction that deletes the account, with its row locked, so that no coupon is issued meanwhile. */

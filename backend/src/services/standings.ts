@@ -2,7 +2,7 @@ import { periodAt, PERIODS } from "@lake-trail/core/calendar";
 import type { LeaderboardFilter } from "@lake-trail/core/contracts";
 import { and, eq, max, sql, sum } from "drizzle-orm";
 import { type Db, inList, type Placeholders, prepared, rowsOf } from "../db/database";
-import { type Board, sessionDays, standings } from "../db/schema";
+import { type Board, sessionDays, standings, userDays } from "../db/schema";
 import type { Change } from "./context";
 
 export type Standing = typeof standings.$inferSelect;
@@ -58,11 +58,11 @@ function boardsOf(days: SessionDay[]): Map<Board, BoardScope> {
 
 /** The user's total on each of these boards that has a day of theirs. */
 const addUpBoards = prepared((db, own: Placeholders<{ userId: string; scopes: BoardScope[] }>) => {
-  const { userId, lakeId, mode, date, distanceM, reachedAtMs } = sessionDays;
+  const { userId, lakeId, mode, date, distanceM, reachedAtMs } = userDays;
   const board = sql<Board>`board`;
   return db
     .select({ board, distanceM: sum(distanceM).mapWith(Number), reachedAtMs: max(reachedAtMs).mapWith(Number) })
-    .from(sessionDays)
+    .from(userDays)
     .innerJoin(
       sql`json_to_recordset(${own.scopes}::text::json)
         as scope(board text, "lakeId" text, mode text, "firstDate" text, "lastDate" text)`,
@@ -80,12 +80,31 @@ const insertDays = prepared((db, { days }: Placeholders<{ days: SessionDay[] }>)
   db.insert(sessionDays).select(rowsOf(sessionDays, days)),
 );
 
+type UserDates = Placeholders<{ userId: string; dates: string[] }>;
+
+const deleteUserDays = prepared((db, { userId, dates }: UserDates) =>
+  db.delete(userDays).where(and(eq(userDays.userId, userId), inList(userDays.date, dates))),
+);
+
+const addUpUserDays = prepared((db, own: UserDates) => {
+  const { userId, lakeId, mode, date, distanceM, reachedAtMs } = sessionDays;
+  const sums = db
+    .select({ userId, lakeId, mode, date, distanceM: sum(distanceM).as("m"), reachedAtMs: max(reachedAtMs).as("ms") })
+    .from(sessionDays)
+    .where(and(eq(userId, own.userId), inList(date, own.dates)))
+    .groupBy(userId, lakeId, mode, date);
+  return db.insert(userDays).select(sums);
+});
+
 /** Makes `days` all that these sessions have, and adds the user's days up anew for each board that this touches. */
 export async function storeDays({ db, user }: Change, sessionIds: string[], days: SessionDay[]): Promise<void> {
   const gone = await deleteDays(db, { sessionIds });
   const touched = new Map([...gone, ...days].map((day) => [`${day.lakeId} ${day.mode} ${day.date}`, day]));
   if (!touched.size) return;
   await insertDays(db, { days });
+  const userDates = { userId: user.id, dates: [...touched.values()].map(({ date }) => date) };
+  await deleteUserDays(db, userDates);
+  await addUpUserDays(db, userDates);
 
   const boards = boardsOf([...touched.values()]);
   const due = (await addUpBoards(db, { userId: user.id, scopes: [...boards.values()] }))

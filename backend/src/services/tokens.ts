@@ -1,6 +1,7 @@
 import { ACCESS_TOKEN_LIFETIME_MS, REFRESH_TOKEN_LIFETIME_MS, Refusal, type Tokens } from "@lake-trail/core/contracts";
 import { and, eq, lte } from "drizzle-orm";
 import { errors, jwtVerify, SignJWT } from "jose";
+import { type Placeholders, prepared } from "../db/database";
 import { devices } from "../db/schema";
 import { type Context, keyedHash } from "./context";
 
@@ -47,12 +48,16 @@ export async function addDevice(context: Context, userId: string): Promise<Token
   return signTokens(context, { sub: userId, device: device.id, generation: device.generation });
 }
 
+const findDevice = prepared((db, { id }: Placeholders<{ id: string }>) =>
+  db.select({ userId: devices.userId }).from(devices).where(eq(devices.id, id)),
+);
+
 /** The user whom an access token stands for. The device is looked up, so that revoking it takes effect at once. */
 export async function authenticate(context: Context, accessToken: string | undefined): Promise<string> {
   if (!accessToken) throw new Refusal("unauthorized", "This call needs an access token.");
   const claims = await claimsOf(context, "access", accessToken);
   if (!claims) throw new Refusal("unauthorized", "The access token is invalid or has expired.");
-  const [device] = await context.db.select().from(devices).where(eq(devices.id, claims.device));
+  const [device] = await findDevice(context.db, { id: claims.device });
   if (!device) throw new Refusal("unauthorized", "This device was signed out.");
   return device.userId;
 }

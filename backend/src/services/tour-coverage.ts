@@ -36,17 +36,16 @@ export type TourCoverage = Record<"final" | "closed" | "open", RouteCoverage[]>;
 export const kindOf = ({ state, final }: Pick<MeasuredSession, "state" | "final">): keyof TourCoverage =>
   final ? "final" : state === "finished" ? "closed" : "open";
 
-const listSessions = prepared((db, { tourId, withFinal }: Placeholders<{ tourId: string; withFinal: boolean }>) =>
-  db
-    .select(SESSION_SIZE)
-    .from(sessions)
-    .where(and(eq(sessions.tourId, tourId), or(withFinal, not(sessions.final)))),
-);
+const listSessions = prepared((db, tour: Placeholders<{ id: string; userId: string; withFinal: boolean }>) => {
+  const { userId, tourId, final } = sessions;
+  const isWanted = and(eq(userId, tour.userId), eq(tourId, tour.id), or(tour.withFinal, not(final)));
+  return db.select(SESSION_SIZE).from(sessions).where(isWanted);
+});
 
 /** The coverage of all the tour's sessions but one. Final ones are read only if the tour has yet to gather theirs. */
 export async function readTourCoverage(db: Db, tour: Tour, exceptId: string | null): Promise<TourCoverage> {
   const coverage: TourCoverage = { final: tour.finalCoverage ?? [], closed: [], open: [] };
-  const listed = await listSessions(db, { tourId: tour.id, withFinal: !tour.finalCoverage });
+  const listed = await listSessions(db, { id: tour.id, userId: tour.userId, withFinal: !tour.finalCoverage });
   const others = listed.filter(({ id }) => id !== exceptId);
   for await (const page of readMeasurements(db, others)) {
     for (const kind of new Set(page.map(kindOf))) {

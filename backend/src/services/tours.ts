@@ -1,5 +1,6 @@
 import { Refusal, type SessionUpload, type SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, type SQL, sql } from "drizzle-orm";
+import { type Placeholders, prepared } from "../db/database";
 import { mergedTours, tours } from "../db/schema";
 import { type Change, changeRecords, type Context } from "./context";
 import { loadRecords } from "./records";
@@ -18,31 +19,40 @@ export async function ownTour({ db }: Context, userId: string, id: string): Prom
   return tour;
 }
 
+type NewTour = Omit<Tour, "completedAtMs" | "coveredKm" | "movingSeconds" | "finalCoverage">;
+
+const mergeIntoActive = prepared((db, { userId, lakeId, mode, startedAtMs, revision }: Placeholders<NewTour>) =>
+  db
+    .update(tours)
+    .set({ startedAtMs: sql`least(${tours.startedAtMs}, ${startedAtMs})`, revision })
+    .where(and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active")))
+    .returning(),
+);
+
+const insertTour = prepared((db, tour: Placeholders<NewTour>) =>
+  db
+    .insert(tours)
+    .values({ ...tour, finalCoverage: [] })
+    .returning(),
+);
+
 /** Adds a tour that a phone has started, or merges it into the one that is active for its lake and mode. */
 export async function addTour(
   { db, user, revision }: Change,
   sent: SessionUpload["tour"],
   routeVersion: number,
 ): Promise<Tour> {
-  const { id, lakeId, mode, startedAtMs, abandoned } = sent;
-  const isRival = and(eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active"));
-  const [survivor] = abandoned
-    ? []
-    : await db
-        .update(tours)
-        .set({ startedAtMs: sql`least(${tours.startedAtMs}, ${startedAtMs})`, revision })
-        .where(and(eq(tours.userId, user.id), isRival))
-        .returning();
-  if (survivor) {
-    await db.insert(mergedTours).values({ id, tourId: survivor.id });
-    return survivor;
-  }
-  const status = abandoned ? "abandoned" : "active";
-  const [tour] = await db
-    .insert(tours)
-    .values({ id, userId: user.id, lakeId, mode, status, startedAtMs, routeVersion, finalCoverage: [], revision })
-    .returning();
-  return tour;
+  const tour: NewTour = {
+    ...sent,
+    userId: user.id,
+    status: sent.abandoned ? "abandoned" : "active",
+    routeVersion,
+    revision,
+  };
+  const [survivor] = sent.abandoned ? [] : await mergeIntoActive(db, tour);
+  if (!survivor) return (await insertTour(db, tour))[0];
+  await db.insert(mergedTours).values({ id: sent.id, tourId: survivor.id });
+  return survivor;
 }
 
 /** A completed tour stays completed. */

@@ -2,7 +2,7 @@ import type { TrackPoint } from "@lake-trail/core/contracts";
 import { and, eq, gt, gte, lt, max, type SQL, sql } from "drizzle-orm";
 import { promisify } from "node:util";
 import { constants, deflate, inflate } from "node:zlib";
-import type { Db } from "../db/database";
+import { type Db, type Placeholders, prepared } from "../db/database";
 import { trackChunks } from "../db/schema";
 
 // A chunk is one byte that names its format, and then, deflated, each field of all its points as little-endian doubles,
@@ -33,10 +33,14 @@ async function unpackPoints(chunk: Uint8Array): Promise<TrackPoint[]> {
   });
 }
 
+const insertChunk = prepared((db, row: Placeholders<typeof trackChunks.$inferSelect>) =>
+  db.insert(trackChunks).values(row),
+);
+
 /** The points must be in order of seq, and above all that the session has. */
 export async function appendPoints(db: Db, sessionId: string, points: readonly TrackPoint[]): Promise<void> {
   if (!points.length) return;
-  await db.insert(trackChunks).values({
+  await insertChunk(db, {
     sessionId,
     lastSeq: points[points.length - 1].seq,
     pointCount: points.length,

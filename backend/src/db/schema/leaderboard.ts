@@ -8,6 +8,15 @@ import { sessions } from "./tours";
 /** Lake, mode and period in one short key, as "tisza bike 2027-06". */
 export type Board = `${LakeId} ${LeaderboardFilter["mode"]} ${string}`;
 
+const dayColumns = () => ({
+  userId: ownerId(),
+  lakeId: text().$type<LakeId>().notNull(),
+  mode: text().$type<Mode>().notNull(),
+  date: text().notNull(),
+  distanceM: doublePrecision().notNull(),
+  reachedAtMs: doublePrecision().notNull(),
+});
+
 /** What a session adds to the leaderboard on one Budapest day, once overlaps with others are taken off. */
 export const sessionDays = pgTable(
   "session_days",
@@ -15,15 +24,15 @@ export const sessionDays = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: "cascade" }),
-    userId: ownerId(),
-    lakeId: text().$type<LakeId>().notNull(),
-    mode: text().$type<Mode>().notNull(),
-    date: text().notNull(),
-    distanceM: doublePrecision().notNull(),
-    reachedAtMs: doublePrecision().notNull(),
+    ...dayColumns(),
   },
-  (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId)],
+  (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId, table.date)],
 );
+
+/** The sums of `sessionDays`, so that a user's total adds up days, however many sessions they had. */
+export const userDays = pgTable("user_days", dayColumns(), (table) => [
+  primaryKey({ columns: [table.userId, table.date, table.lakeId, table.mode] }),
+]);
 
 /** Each user's total on each board, kept up at upload so that reading a board adds nothing up. */
 export const standings = pgTable(

@@ -105,6 +105,9 @@ export const sessions = pgTable(
   (table) => [
     index().on(table.userId, table.revision),
     index("sessions_by_tour").on(table.tourId, table.final),
+    index("sessions_not_final")
+      .on(table.userId, table.tourId)
+      .where(sql`not final`),
     index("sessions_by_time").on(table.userId, table.timelineToMs, table.timelineFromMs),
   ],
 );

@@ -25,7 +25,7 @@ test("a simulated lap needs no location, pauses, and goes on from what the tour 
   await backToHome(phone);
 
   await simulateRoute(phone, { mode: "bike" });
-  await expect(page.getByText("Finish the session to get your certificate.")).toBeVisible();
+  await expect(page.getByText("No need to stop here.")).toBeVisible();
   await phone.photograph("recording-complete");
   await finishSession(phone);
   await expectFigure(phone, "Distance", 28.9 - firstKm, 0.9);

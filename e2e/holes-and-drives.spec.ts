@@ -41,7 +41,7 @@ test("a lap with a 15-minute hole and a side street ends in a confirmed certific
   await phone.photograph("recording-side-way");
   await travel(phone, { ...RIDE, path: [street[1], rejoins] });
   await travel(phone, { ...RIDE, fromM: 9200, lengthM: LAP_M - 9200 });
-  await says(phone, "Finish the session to get your certificate.");
+  await says(phone, "No need to stop here.");
 
   await finishSession(phone);
   await says(phone, "Synced");

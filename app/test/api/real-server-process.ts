@@ -27,7 +27,7 @@ async function serve() {
     mailer: async ({ to, code }) => void codes.set(to, code),
   });
 
-  const { db, routes } = server.context;
+  const { db, lakeCache } = server.context;
   const commands = {
     async answer({ url, method, headers, body: text, gzipBase64 }) {
       const body = gzipBase64 ? Buffer.from(gzipBase64, "base64") : text;
@@ -52,7 +52,7 @@ async function serve() {
         await transaction.execute(forEachTable("delete from %1$I"));
         await transaction.execute(forEachTable(`insert into %1$I overriding system value table ${backup}.%1$I`));
       });
-      routes.clear();
+      lakeCache.clear();
     },
   };
   process.on("message", async ({ id, command, argument, atMs }: any) => {

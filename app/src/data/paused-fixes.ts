@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gt, type SQL } from "drizzle-orm";
+import { and, count, eq, getTableColumns, gt, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { type PausedFix, pausedFixes } from "./schema";
 
@@ -44,4 +44,9 @@ export async function countPausedFixes(db: Db, sessionKey: number): Promise<numb
 
 export async function deletePausedFixes(db: Db, sessionKey: number): Promise<void> {
   await db.delete(pausedFixes).where(ofSession(sessionKey));
+}
+
+/** SQLite's log keeps the pages of deleted fixes until they happen to be overwritten. Call it outside a transaction. */
+export async function emptyWriteLog(db: Db): Promise<void> {
+  await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

@@ -7,6 +7,7 @@ import { TopBar } from "@/components/shell/top-bar";
 import type { StackRoutes } from "@/constants/routes";
 import { useTrailTheme } from "@/constants/theme";
 import { useAccountStage } from "@/hooks/account/useAccount";
+import { useAlerts } from "@/hooks/recording/useAlerts";
 import { CalendarScreen } from "@/screens/calendar-screen";
 import { CertificateScreen } from "@/screens/certificate-screen";
 import { CertificatesScreen } from "@/screens/certificates-screen";
@@ -42,6 +43,16 @@ export function RootStack(): ReactElement | null {
   const onCard = { contentStyle: { paddingBottom: bottom, backgroundColor: useTrailTheme().colors.surface } };
   const stage = useAccountStage();
   useEffect(() => startSync(), []);
+  useAlerts(stage === "ready");
+  // Sign-in leads to it too, for a recording whose user's sign-in has lapsed.
+  const endEarlier = (
+    <Stack.Screen
+      navigationKey={stage}
+      name="EndEarlier"
+      component={EndEarlierScreen}
+      options={{ ...onCard, title: t("recording.finishing.endEarlier") }}
+    />
+  );
 
   if (stage === "loading") return null;
   if (stage !== "ready") {
@@ -56,6 +67,7 @@ export function RootStack(): ReactElement | null {
             options={{ title: t("account.setup.title") }}
           />
         )}
+        {endEarlier}
       </Stack.Navigator>
     );
   }
@@ -70,11 +82,7 @@ export function RootStack(): ReactElement | null {
       />
       <Stack.Screen name="Missing" component={MissingScreen} options={{ title: t("home.missing.title") }} />
       <Stack.Screen name="Recording" component={RecordingScreen} options={{ ...onCard, title: t("recording.title") }} />
-      <Stack.Screen
-        name="EndEarlier"
-        component={EndEarlierScreen}
-        options={{ ...onCard, title: t("recording.finishing.endEarlier") }}
-      />
+      {endEarlier}
       <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />
       <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
 

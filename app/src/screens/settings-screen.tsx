@@ -7,6 +7,7 @@ import { LinkRow } from "@/components/common/link-row";
 import { Page } from "@/components/common/page";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { CreditsSheet } from "@/components/places/credits-sheet";
+import { AlertsBlockedWarning, AlertsSwitch } from "@/components/recording/alert-settings";
 import { ShareLogRow } from "@/components/shell/failures";
 import type { ScreenProps } from "@/constants/routes";
 import { useProfile } from "@/hooks/account/useAccount";
@@ -26,6 +27,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         detail={profile?.displayName ?? undefined}
         onPress={() => navigation.navigate("EditProfile")}
       />
+      <AlertsSwitch />
+      <AlertsBlockedWarning />
       <LinkRow icon="ruler" title={t("account.settings.units")} detail={t("account.settings.metric")} />
       <LinkRow icon="shield-lock-outline" title={t("account.settings.privacy")} onPress={openPrivacyNotice} />
       <LinkRow icon="map-outline" title={t("map.credits.title")} onPress={() => setCreditsShown(true)} />

@@ -9,19 +9,28 @@ import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
 import { Headline, Muted } from "@/components/common/typography";
+import { LapsedRecording } from "@/components/recording/lapsed-recording";
 import { CORNER } from "@/constants/layout";
 import { CodeHint } from "@/demo";
-import { useLeftBehind } from "@/hooks/account/useAccount";
+import { useLapsedEmail } from "@/hooks/account/useAccount";
 import { useLargeText, useOnline } from "@/hooks/common/useDevice";
+import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { openPrivacyNotice } from "@/services/privacy-notice";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const recording = useOpenRecording();
   const largeText = useLargeText();
   return (
     <Page>
-      {!largeText && (
+      {recording && (
+        <>
+          <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />
+          <LapsedRecording recording={recording} />
+        </>
+      )}
+      {!largeText && !recording && (
         <View style={styles.scene}>
           <LakeScene lakeId="balaton" height={132} />
         </View>
@@ -31,11 +40,10 @@ export function SignInScreen(): ReactElement {
       </Headline>
       <Muted>{t("account.signIn.tagline")}</Muted>
       {!online && <Notice tone="warning" icon="cloud-off-outline" message={t("account.signIn.offline")} />}
-      <QueryView query={useLeftBehind()}>
-        {({ lapsedEmail, recording }) => (
+      <QueryView query={useLapsedEmail()}>
+        {(lapsedEmail) => (
           <>
             {lapsedEmail ? <Notice message={t("account.signIn.lapsed")} /> : null}
-            {recording && <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />}
             <Card>
               <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} codeHint={<CodeHint />} />
             </Card>

@@ -13,6 +13,7 @@ import { SectionTitle } from "@/components/common/typography";
 import { GpsReadiness } from "@/components/location/gps-readiness";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
 import { LocationQuestions } from "@/components/location/location-questions";
+import { AlertsBlockedWarning } from "@/components/recording/alert-settings";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
@@ -86,6 +87,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       )}
       {problem && <LocationProblem problem={problem} onRetry={open ? undefined : flow.begin} />}
       {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
+      <AlertsBlockedWarning />
       <FarWarning lake={lake} position={position} />
       <QueryView query={tours}>
         {() => (

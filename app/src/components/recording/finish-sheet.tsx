@@ -15,6 +15,7 @@ import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
+import { CountPauseAnswers, useCountPauseTitle } from "./count-pause-sheet";
 import { CyclingOffer, OtherModes } from "./mode-change";
 
 interface Props {
@@ -22,16 +23,22 @@ interface Props {
   onDismiss: () => void;
 }
 
-type Step = "finishing" | "changingMode" | "discarding";
+type Step = "countingPause" | "finishing" | "changingMode" | "discarding";
 
 /** Recording goes on beneath it, so a press in a pocket costs nothing. */
-export function FinishSheet({ recording, onDismiss }: Props): ReactElement {
+export function FinishSheet({ recording, pausedM, onDismiss }: Props & { pausedM: number | null }): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<Step>("finishing");
+  const [step, setStep] = useState<Step>(pausedM === null ? "finishing" : "countingPause");
+  const pauseTitle = useCountPauseTitle(pausedM);
+  const answer = useCommand(async (count: boolean) => {
+    if (count) await recorder.countPause();
+    setStep("finishing");
+  });
   const discard = useDiscard();
-  // One sheet for both steps: iOS cannot present a modal while it is dismissing another.
+  // One sheet for all steps: iOS cannot present a modal while it is dismissing another.
   return (
-    <Sheet visible title={t(`recording.${step}.title`)} onDismiss={onDismiss}>
+    <Sheet visible title={step === "countingPause" ? pauseTitle : t(`recording.${step}.title`)} onDismiss={onDismiss}>
+      {step === "countingPause" && <CountPauseAnswers busy={answer.isPending} onAnswer={answer.mutate} />}
       {step === "finishing" && <WaysToFinish recording={recording} onDismiss={onDismiss} onStep={setStep} />}
       {step === "changingMode" && <OtherModes recording={recording} onDone={() => setStep("finishing")} />}
       {step === "discarding" && (
@@ -63,11 +70,10 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
   const figures = (cycledM === null ? options?.totalsWithoutDrives : options?.previewAt(options.toMs)) ?? reading;
   const isEmpty = (figures?.distanceM ?? 0) < SHORTEST_SESSION_M;
   const finish = useFinish(recording.sessionKey);
-  const endEarlier = useCommand(async () => {
+  const endEarlier = (): void => {
     onDismiss();
-    await recorder.pause();
     navigate("EndEarlier");
-  });
+  };
 
   return (
     <>
@@ -110,7 +116,7 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
             icon="content-cut"
             label={t("recording.finishing.endEarlier")}
             disabled={finish.isPending}
-            onPress={() => endEarlier.mutate()}
+            onPress={endEarlier}
           />
         )}
         <ActionButton

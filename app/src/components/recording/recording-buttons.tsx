@@ -4,21 +4,25 @@ import { StyleSheet } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useCommand } from "@/hooks/recording/useCommand";
-import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
+import type { ResumeFlow } from "@/hooks/recording/usePermissionFlow";
 import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
 import { TapGuard } from "../common/tap-guard";
 import { LocationQuestions } from "../location/location-questions";
+import { CountPauseSheet } from "./count-pause-sheet";
 import { FinishSheet } from "./finish-sheet";
 
 interface Props {
   recording: OpenRecording;
-  resume: PermissionFlow;
+  resume: ResumeFlow;
 }
 
 export function RecordingButtons({ recording, resume }: Props): ReactElement {
   const { t } = useTranslation();
-  const [finishing, setFinishing] = useState(false);
+  const [finishing, setFinishing] = useState<{ pausedM: number | null } | null>(null);
+  const askToFinish = useCommand(async () => {
+    setFinishing({ pausedM: await recorder.withOwnSession(async (own) => own?.distanceInPause() ?? null) });
+  });
   const pause = useCommand(() => recorder.pause());
   const look = { large: true, maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: styles.button };
   const toggle =
@@ -30,9 +34,10 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
     <>
       <TapGuard phase={recording.state} style={styles.row}>
         <ActionButton {...look} {...toggle} />
-        <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => setFinishing(true)} />
+        <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => askToFinish.mutate()} />
       </TapGuard>
-      {finishing && <FinishSheet recording={recording} onDismiss={() => setFinishing(false)} />}
+      {finishing && <FinishSheet recording={recording} {...finishing} onDismiss={() => setFinishing(null)} />}
+      <CountPauseSheet resume={resume} />
       <LocationQuestions flow={resume} />
     </>
   );

@@ -4,7 +4,6 @@ import { read } from "@/data/database";
 import { countUnsynced } from "@/data/outbox";
 import { getProfile } from "@/data/profiles";
 import type { StoredProfile } from "@/data/schema";
-import { listBareOpenSessions } from "@/data/sessions";
 import { getSetting } from "@/data/settings";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";
 
@@ -18,12 +17,9 @@ export function useAccountStage(): AccountStage {
   return profile?.displayName ? "ready" : "needsProfile";
 }
 
-/** What the last user left behind, for the sign-in screen to mention. */
-export function useLeftBehind(): UseQueryResult<{ lapsedEmail: string; recording: boolean }> {
-  return useStoredQuery(["leftBehind"], async (db) => ({
-    lapsedEmail: (await getSetting(db, "lapsedEmail")) ?? "",
-    recording: (await listBareOpenSessions(db)).some((session) => session.state === "recording"),
-  }));
+/** The address of a user whose sign-in has lapsed; otherwise empty. */
+export function useLapsedEmail(): UseQueryResult<string> {
+  return useStoredQuery(["lapsedEmail"], async (db) => (await getSetting(db, "lapsedEmail")) ?? "");
 }
 
 /** Read afresh whenever it is shown: a recording adds points without telling the stored queries. */

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useIsMutating, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { showMessage } from "@/atoms/app";
+import { LOCAL_USER_ID, showMessage } from "@/atoms/app";
 import { read } from "@/data/database";
 import { getSessionByKey } from "@/data/sessions";
 import { recorder } from "@/services/recording";
-import { RecordingError } from "@/services/recording/recorder";
+import { RecordingError } from "@/services/recording/recording-error";
 import { currentUserId } from "@/services/stored-data";
 
 const mutationKey = ["recordingCommand"];
@@ -28,6 +28,9 @@ export function useCommandRunning(): boolean {
   return useIsMutating({ mutationKey }) > 0;
 }
 
+/** Home, or Sign-in for a recording whose user's sign-in has lapsed. */
+const firstScreen = (): "SignIn" | "Tabs" => (currentUserId() === LOCAL_USER_ID ? "SignIn" : "Tabs");
+
 /** Leads to the summary, with only Home behind it: there is no recording to go back to. An empty session has none. */
 export function useFinish(sessionKey: number): UseMutationResult<void, Error, { cutAtMs?: number }> {
   const navigation = useNavigation();
@@ -35,8 +38,8 @@ export function useFinish(sessionKey: number): UseMutationResult<void, Error, { 
   return useCommand(async ({ cutAtMs }) => {
     await recorder.finish(sessionKey, cutAtMs);
     if (!(await read((db) => getSessionByKey(db, currentUserId(), sessionKey)))) {
-      navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
-      return showMessage(t("recording.finishing.notSaved"));
+      navigation.reset({ index: 0, routes: [{ name: firstScreen() }] });
+      return showMessage(t(`recording.finishing.${firstScreen() === "SignIn" ? "signedOut" : "notSaved"}`));
     }
     navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] });
   });
@@ -46,6 +49,6 @@ export function useDiscard(): UseMutationResult<void, Error, void> {
   const navigation = useNavigation();
   return useCommand(async () => {
     await recorder.discard();
-    navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
+    navigation.reset({ index: 0, routes: [{ name: firstScreen() }] });
   });
 }

@@ -4,7 +4,7 @@ import type { OpenRecording } from "@/atoms/recording";
 import { type LocationAccess, requestLocationAccess } from "@/services/location/access";
 import type { LocationObstacle } from "@/services/location/fix-source";
 import { recorder } from "@/services/recording";
-import { RecordingError } from "@/services/recording/recorder";
+import { RecordingError } from "@/services/recording/recording-error";
 import { useCommand } from "./useCommand";
 import { LOCATION_ACCESS_KEY, useLocationAccess } from "./useLocationAccess";
 

@@ -47,7 +47,7 @@ export function useLiveReading(): Part<"reading"> {
   return useAtomValue(liveReadingAtom);
 }
 
-/** Read once, when the component mounts, so pause first. Null if there is nothing to cut. */
+/** Read once, when the component mounts. Null if there is nothing to cut. */
 export function useEndOptions(): UseQueryResult<EndOptions | null> {
   return useQuery({
     queryKey: END_OPTIONS_KEY,

@@ -65,7 +65,7 @@ test("a failed write is shown for as long as it keeps failing", async () => {
   expect(screen.getByLabelText(/^Distance \(km\): 0\.(29|30|31)$/)).toBeTruthy();
 });
 
-test("a hole in the signal is told of, and so is pausing after three hours at rest", async () => {
+test("a hole in the signal is told of, and so is pausing after six hours at rest", async () => {
   await travel(alongRoute({ lengthM: 100 }));
   await wait(10 * 60_000);
   await travel(alongRoute({ fromM: 100, lengthM: 100 }));
@@ -74,8 +74,8 @@ test("a hole in the signal is told of, and so is pausing after three hours at re
   await screen.press("Close");
   expect(screen.queryByText(/^No GPS/)).toBeNull();
 
-  const rest = { stops: [{ atM: 0, seconds: 3.2 * 3600 }], intervalSeconds: 30 };
+  const rest = { stops: [{ atM: 0, seconds: 6.2 * 3600 }], intervalSeconds: 30 };
   await during(() => travel(alongRoute({ fromM: 200, lengthM: 0, ...rest }), 500));
-  expect(screen.getByText("Paused after three hours without movement")).toBeTruthy();
+  expect(screen.getByText("Paused after hours without movement")).toBeTruthy();
   expect(screen.getByRole("button", { name: "Resume" })).toBeTruthy();
 });

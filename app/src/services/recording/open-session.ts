@@ -163,6 +163,7 @@ export class OpenSession {
 
   /** The distance that counting it would add, if that is worth asking about. */
   async distanceInPause(): Promise<number | null> {
+    if (this.isRecording) return null;
     const kept = await this.database.read((db) => listPausedFixes(db, this.row.key));
     if (kept.length === 0) return null;
     const track = await this.track();

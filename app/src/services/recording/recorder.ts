@@ -6,10 +6,11 @@ import type { Database } from "@/data/database";
 import { createQueue, sleep } from "@/utils/async";
 import type { Clock } from "../clock";
 import { FixClock } from "../location/fix-clock";
-import type { FixSource, LocationObstacle, ReportedFix } from "../location/fix-source";
+import type { FixSource, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
 import { Alerts } from "./alerts";
 import { type AutoPause, type OpenSession, QUEUED_BATCHES_WAIT_MS } from "./open-session";
+import { RecordingError } from "./recording-error";
 import { SessionStore } from "./session-store";
 
 /** A runtime with no screen may be discarded once the task returns, so a failed write is first retried within it. */
@@ -17,17 +18,6 @@ const SAVE_DELAYS_MS = [0, 100, 500];
 const LATER_SAVE_MS = 5000;
 /** Bounds a transaction when many fixes have been waiting. */
 const FIXES_PER_WRITE = 1000;
-
-/** A command that was turned down, and changed nothing. Any other error is a failed read or write. */
-export class RecordingError extends Error {
-  constructor(
-    /** `alreadyOpen`: another recording is in the way. `startFailed`: the OS would not send fixes. */
-    readonly reason: LocationObstacle | "alreadyOpen" | "startFailed",
-    options?: ErrorOptions,
-  ) {
-    super(`Recording refused: ${reason}`, options);
-  }
-}
 
 /** A change that the lists on screen, or the server, should hear of. */
 type Change = "start" | "pause" | "finish" | "discard";

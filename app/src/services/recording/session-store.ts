@@ -1,6 +1,5 @@
-import type { Lake, LakeId } from "@lake-trail/core/lakes";
-import { progressOf } from "@lake-trail/core/progress";
-import { type Mode, segmentAt, storedLines, type Tracker } from "@lake-trail/core/tracking";
+import type { LakeId } from "@lake-trail/core/lakes";
+import { type Mode, segmentAt } from "@lake-trail/core/tracking";
 import uuid from "react-native-uuid";
 import { LOCAL_USER_ID } from "@/atoms/app";
 import type { PauseCause } from "@/atoms/recording";
@@ -9,15 +8,12 @@ import { deleteCheckpointsFrom } from "@/data/checkpoints";
 import type { Database, Db } from "@/data/database";
 import { countFixes, deleteFixesAfter, fixTimesBetween, insertFixes } from "@/data/fixes";
 import { getLake } from "@/data/lakes";
-import { putMeasurement, putPath } from "@/data/measurements";
-import { deletePausedFixes, insertPausedFixes, listPausedFixes } from "@/data/paused-fixes";
+import { emptyWriteLog, insertPausedFixes } from "@/data/paused-fixes";
 import { beginPause, deleteLastPause, deletePausesAfter, listPauses, updateLastPause } from "@/data/pauses";
 import { getProfileOf } from "@/data/profiles";
 import {
   addTombstone,
   discardSession,
-  getSession,
-  insertSession,
   listOpenSessions,
   renameSession,
   reviseFixTotals,
@@ -25,13 +21,15 @@ import {
   updateSession,
 } from "@/data/sessions";
 import { getSetting, putSetting } from "@/data/settings";
-import { deleteTourIfEmpty, getTour, insertTour, listActiveTours, updateTour } from "@/data/tours";
+import { deleteTourIfEmpty, getTour, updateTour } from "@/data/tours";
 import type { FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
-import { evaluateStoredTour, measuredTour } from "../tours/evaluate-tour";
+import { reportError } from "../log";
+import { measuredTour } from "../tours/evaluate-tour";
 import { coverageOnly } from "../tours/open-tour";
 import { cutTimeOf } from "./live-track";
 import { OpenSession } from "./open-session";
+import { activeTourId, adoptPausedFixes, insertRecording, storeFinish, storeResume } from "./session-writes";
 
 /** A shorter session would read 0.00 km. */
 export const SHORTEST_SESSION_M = 5;
@@ -185,6 +183,7 @@ export class SessionStore {
       }
       await storeFinish(db, session, endedAtMs, result);
     });
+    await this.database.read(emptyWriteLog).catch((error) => reportError("recorder.emptyWriteLog", error));
   }
 
   /** Deletes the session, and its tour if that has no other. */
@@ -298,60 +297,4 @@ export class SessionStore {
     }
     return found;
   }
-}
-
-/** The id of the user's active tour of that lake and mode, which is started if there is none. */
-async function activeTourId(db: Db, userId: string, lake: Lake, mode: Mode, nowMs: number): Promise<string> {
-  const active = (await listActiveTours(db, userId)).find((tour) => tour.lakeId === lake.id && tour.mode === mode);
-  if (active) return active.id;
-  const id = uuid.v4();
-  const { neededKm } = progressOf(lake, []);
-  await insertTour(db, { id, userId, lakeId: lake.id, mode, status: "active", startedAtMs: nowMs, neededKm });
-  return id;
-}
-
-type NewSession = Pick<Parameters<typeof insertSession>[1], "userId" | "tourId" | "startedAtMs" | "notice" | "alerted">;
-
-function insertRecording(db: Db, { routeVersion }: Lake, session: NewSession): Promise<void> {
-  return insertSession(db, { ...session, id: uuid.v4(), state: "recording", routeVersion });
-}
-
-/** Makes the open pause's fixes the session's own. Gives the time of the last, or null if there is none. */
-async function adoptPausedFixes(db: Db, { row }: OpenSession): Promise<number | null> {
-  const points = (await listPausedFixes(db, row.key)).map((fix, at) => ({ ...fix, seq: row.pointCount + at }));
-  if (points.length === 0) return null;
-  const lastFixMs = points[points.length - 1].timeMs;
-  await insertFixes(db, row.key, points);
-  await deletePausedFixes(db, row.key);
-  await reviseSession(db, row.key, { pointCount: row.pointCount + points.length, lastFixMs, notice: null });
-  return lastFixMs;
-}
-
-/** Also dates anew a Resume that has been stored, and the end of its pause if it left one. */
-async function storeResume(db: Db, session: OpenSession, atMs: number): Promise<void> {
-  const { key, lastFixMs } = session.row;
-  const last = session.pauses.at(-1);
-  const pause = last?.toMs === null || last?.toMs === session.resumedAtMs ? last : undefined;
-  const resumedAtMs = Math.max(atMs, pause?.fromMs ?? 0, (lastFixMs ?? 0) + 1);
-  if (pause) await updateLastPause(db, key, { toMs: resumedAtMs });
-  await deletePausedFixes(db, key);
-  await reviseSession(db, key, { state: "recording", notice: null, resumedAtMs, watchedFromMs: null });
-}
-
-/** Stores session, tour, medals, certificate and coupons together, so that a kill can neither lose nor double one. */
-async function storeFinish(
-  db: Db,
-  { row }: OpenSession,
-  endedAtMs: number,
-  { path, ...measurement }: ReturnType<Tracker["measure"]>,
-): Promise<string> {
-  await deleteCheckpointsFrom(db, row.key, 0);
-  await putMeasurement(db, row.key, measurement);
-  await putPath(db, row.key, storedLines(path));
-  await deletePausedFixes(db, row.key);
-  await reviseSession(db, row.key, { state: "finished", endedAtMs, notice: null, watchedFromMs: null, alerted: null });
-  // The tour is read again, since a sync may have merged it into another.
-  const { tourId } = (await getSession(db, row.userId, row.id)) ?? row;
-  await evaluateStoredTour(db, tourId, row.id);
-  return tourId;
 }

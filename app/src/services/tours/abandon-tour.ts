@@ -1,7 +1,7 @@
 import { write } from "@/data/database";
 import { listOpenSessions } from "@/data/sessions";
 import { getTour, updateTour } from "@/data/tours";
-import { RecordingError } from "../recording/recorder";
+import { RecordingError } from "../recording/recording-error";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
 
 /** Its sessions and medals stay. A session that is open on it must be finished or discarded first. */

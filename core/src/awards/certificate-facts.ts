@@ -143,7 +143,7 @@ export function factsOfTour(
   };
 }
 
-/** Days that end at the town they began at, and cover less of the route than this, stayed near that town. */
+/** Days that end at the town they began at, and are shorter than this share of the route, stayed near that town. */
 const NEAR_A_TOWN_SHARE = 0.15;
 
 /** What the picture and the public page print in a line of days. Each has its own words for the kinds. */
@@ -151,16 +151,26 @@ export interface Journey {
   kind: "oneWay" | "near" | "roundTrip" | "offRoute";
   from: string;
   to: string;
+  /** Measured. For a certificate of release 0.1.0 it is a part of the official length, and there is no time. */
   km: number;
+  movingSeconds: number | null;
 }
 
 /** For one day, or for consecutive ones that share a line. */
 export function journeyOf(days: readonly CertificateDay[], routeLengthKm: number): Journey {
   const km = sum(days.map(({ distanceM, coveredKm }) => distanceM ?? coveredKm * 1000)) / 1000;
+  const times = days.flatMap((day) => day.movingSeconds ?? []);
   const onRoute = days.filter(({ fromTown }) => fromTown);
   const [from, to] = [onRoute.at(0)?.fromTown ?? "", onRoute.at(-1)?.toTown ?? ""];
-  if (onRoute.length === 0) return { kind: "offRoute", from, to, km };
-  if (from !== to) return { kind: "oneWay", from, to, km };
-  const stayedNear = sum(days.map((day) => day.coveredKm)) < routeLengthKm * NEAR_A_TOWN_SHARE;
-  return { kind: stayedNear ? "near" : "roundTrip", from, to, km };
+  const journey = { from, to, km, movingSeconds: times.length > 0 ? sum(times) : null };
+  if (onRoute.length === 0) return { ...journey, kind: "offRoute" };
+  if (from !== to) return { ...journey, kind: "oneWay" };
+  return { ...journey, kind: km < routeLengthKm * NEAR_A_TOWN_SHARE ? "near" : "roundTrip" };
+}
+
+/** The lap of a tour that took one day, whose towns then run from its start to its finish. */
+export function oneDayLap({ days, lap }: CertificateFacts): CertificateLap | null {
+  if (!lap || days.length > 1) return null;
+  const [{ fromTown, toTown }] = days;
+  return { ...lap, towns: [fromTown, ...lap.towns.filter((town) => town !== fromTown && town !== toTown), toTown] };
 }

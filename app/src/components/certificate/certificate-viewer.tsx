@@ -1,16 +1,18 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio } from "react-native";
-import { SHEET_FORMATS, SHEET_PIXELS, type SheetFormat } from "@/constants/certificate";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import { type Printable, SHEET_FORMATS, SHEET_PIXELS, type SheetChoice } from "@/constants/certificate";
+import { SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useCertificateExport } from "@/hooks/awards/useCertificatePicture";
-import { useFormats } from "@/hooks/common/useDevice";
+import { useLanguage } from "@/hooks/common/useDevice";
+import { LANGUAGES } from "@/i18n";
 import { Choices } from "../common/choices";
 import { Notice } from "../common/notice";
 import { Skeleton } from "../common/query-view";
 import { CaptureCopy } from "./capture-copy";
 import { ExportActions } from "./export-actions";
 import type { WidthOf } from "./layout/model";
-import { layOutSheet, phrasesOf, type Printable } from "./layout/sheet-layout";
+import { layOutSheet, phrasesOf } from "./layout/sheet-layout";
 import { spokenText, type Wording, wordingOf } from "./layout/wording";
 import { CertificateSheet } from "./sheet/certificate-sheet";
 import { Measured } from "./sheet/measured";
@@ -18,41 +20,50 @@ import { ZoomWindow } from "./zoom-window";
 
 /** The certificate's fonts must be loaded first. */
 export function CertificateViewer({ certificate }: { certificate: Printable }): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const wording = useMemo(() => wordingOf(certificate.facts, t, formats), [certificate.facts, t, formats]);
+  const [chosen, setChosen] = useState<Partial<SheetChoice>>({});
+  const choice: SheetChoice = { format: "print", language: useLanguage(), ...chosen };
+  const onChoose = (change: Partial<SheetChoice>): void => setChosen({ ...chosen, ...change });
+  // Both languages are measured at once, so that the screen stays up when the other is chosen.
+  const wordings = useMemo(
+    () => ({ en: wordingOf(certificate, "en"), hu: wordingOf(certificate, "hu") }),
+    [certificate],
+  );
+  const phrases = LANGUAGES.flatMap((language) => phrasesOf(certificate.facts.lakeId, wordings[language]));
   return (
-    <Measured phrases={phrasesOf(certificate.facts.lakeId, wording)} fallback={<Skeleton />}>
-      {(widthOf) => <MeasuredViewer certificate={certificate} wording={wording} widthOf={widthOf} />}
+    <Measured phrases={phrases} fallback={<Skeleton />}>
+      {(widthOf) => (
+        <MeasuredViewer {...{ certificate, widthOf, choice, onChoose }} wording={wordings[choice.language]} />
+      )}
     </Measured>
   );
 }
 
-function MeasuredViewer(props: { certificate: Printable; wording: Wording; widthOf: WidthOf }): ReactElement {
-  const { certificate, wording, widthOf } = props;
+interface MeasuredProps {
+  certificate: Printable;
+  wording: Wording;
+  widthOf: WidthOf;
+  choice: SheetChoice;
+  onChoose: (change: Partial<SheetChoice>) => void;
+}
+
+function MeasuredViewer({ certificate, wording, widthOf, choice, onChoose }: MeasuredProps): ReactElement {
   const { t } = useTranslation();
-  const [format, setFormat] = useState<SheetFormat>("print");
-  const exporter = useCertificateExport(certificate.facts, format);
+  const exporter = useCertificateExport(certificate, choice);
   const layout = useMemo(
-    () => layOutSheet(certificate, wording, format, widthOf),
-    [certificate, wording, format, widthOf],
+    () => layOutSheet(certificate.facts, wording, choice.format, widthOf),
+    [certificate.facts, wording, choice.format, widthOf],
   );
 
   // One pixel of the view for each of the image: Android's capture only rescales what the view has.
-  const pixels = SHEET_PIXELS[format];
+  const pixels = SHEET_PIXELS[choice.format];
   const size = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
   const sheet = <CertificateSheet layout={layout} width={size.width} />;
-  const options = SHEET_FORMATS.map((value) => ({ value, label: t(`certificate.formats.${value}`) }));
-  const choose = (chosen: SheetFormat): void => setFormat(exporter.running ? format : chosen);
+  const tools = <SheetChoices choice={choice} onChoose={(change) => onChoose(exporter.running ? {} : change)} />;
 
   return (
     <>
-      {!certificate.serial && <Notice icon="timer-sand" message={t("certificate.pendingNote")} />}
-      <ZoomWindow
-        label={spokenText(wording, certificate.serial)}
-        picture={size}
-        tools={<Choices quiet label={t("certificate.format")} options={options} chosen={format} onPress={choose} />}
-      >
+      {wording.proof.kind === "pending" && <Notice icon="timer-sand" message={t("certificate.pendingNote")} />}
+      <ZoomWindow label={spokenText(wording)} picture={size} tools={tools}>
         {sheet}
       </ZoomWindow>
       <ExportActions {...exporter} />
@@ -64,3 +75,34 @@ function MeasuredViewer(props: { certificate: Printable; wording: Wording; width
     </>
   );
 }
+
+function SheetChoices({ choice, onChoose }: Pick<MeasuredProps, "choice" | "onChoose">): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.choices}>
+      <View style={styles.choice}>
+        <Choices
+          quiet
+          label={t("certificate.format")}
+          options={SHEET_FORMATS.map((value) => ({ value, label: t(`certificate.formats.${value}`) }))}
+          chosen={choice.format}
+          onPress={(format) => onChoose({ format })}
+        />
+      </View>
+      <View style={styles.choice}>
+        <Choices
+          quiet
+          label={t("certificate.language")}
+          options={LANGUAGES.map((value) => ({ value, label: t("certificate.languageName", { lng: value }) }))}
+          chosen={choice.language}
+          onPress={(language) => onChoose({ language })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  choice: { flexGrow: 1, minWidth: 2 * (TOUCH_TARGET + SPACE.md), maxWidth: "100%" },
+});

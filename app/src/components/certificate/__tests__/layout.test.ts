@@ -2,9 +2,9 @@ import { evaluateTour } from "@lake-trail/core/awards";
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { BUNDLED_LAKES, LAKE_IDS, routeOf } from "@lake-trail/core/lakes";
 import fc from "fast-check";
+import { completedTours, printedSum } from "../../../../../core/src/awards/__tests__/tours";
 import { SHEET_FORMATS } from "@/constants/certificate";
-import { i18n, LANGUAGES } from "@/i18n";
-import { formatsFor } from "@/i18n/formats";
+import { LANGUAGES } from "@/i18n";
 import { overlap } from "@/utils/plane";
 import { dayColors } from "../layout/day-table";
 import { fitName } from "../layout/name-lines";
@@ -19,15 +19,21 @@ function factsOf({ lakeId = "balaton" as any, days = 1, startShare = 0, firstDay
   const { stepCount } = routeOf(lake);
   const coverage = Array.from({ length: stepCount }, (_, done) => {
     const fromIndex = (done + Math.floor(startShare * stepCount)) % stepCount;
-    const fromMs = firstDayMs + Math.floor((done * days) / stepCount) * MS_PER_DAY + done;
+    const fromMs = firstDayMs + Math.floor((done * days) / stepCount) * MS_PER_DAY + done * 1000;
     return { fromIndex, toIndex: fromIndex + 1, fromMs, toMs: fromMs };
   });
-  const measurements = [{ coverage, timeline: [], routeVersion: lake.routeVersion }];
+  const timeline = Array.from({ length: days + 1 }, (_, done) => ({
+    timeMs: done ? firstDayMs + (done - 1) * MS_PER_DAY + stepCount * 1000 : firstDayMs,
+    distanceM: (210_450 * done) / days,
+    movingSeconds: (151_200 * done) / days,
+  }));
+  const measurements = [{ coverage, timeline, routeVersion: lake.routeVersion }];
   const { certificate } = evaluateTour({ lake, mode: "walk", name: "Kőszegi-Szűcs Őzike", measurements });
-  return { ...certificate!, distanceM: 210_450, movingSeconds: 151_200 };
+  return certificate!;
 }
 
-const worded = (facts, language: any = "en") => wordingOf(facts, i18n.getFixedT(language), formatsFor(language));
+const worded = (facts, language: any = "en", more = {}) =>
+  wordingOf({ facts, serial: null, verifyUrl: null, ...more }, language);
 
 describe("a name", () => {
   const linesOf = (name: string) => fitName(name, 800, widthOf).lines;
@@ -65,17 +71,43 @@ describe("a name", () => {
 test("each language has its own wording, dates and decimal mark", () => {
   const facts = factsOf({ days: 3 });
   expect(worded(facts)).toMatchObject({
-    deed: "walked all the way round Lake Balaton",
+    deed: "walked all the way round Lake Balaton, officially a 204\u00a0km circuit",
     date: "3 May 2027",
-    figures: [{ value: "204" }, { value: "210.45" }, { value: "42:00:00" }, { value: "5.0" }],
-    days: [{ date: "1 May", km: "68.0\u00a0km" }, {}, {}],
+    figures: [{ value: "210.45" }, { value: "42:00:00" }, { value: "5.0" }],
+    days: [{ date: "1 May", km: "70.15\u00a0km", time: "14:00:00" }, {}, {}],
   });
   expect(worded(facts, "hu")).toMatchObject({
-    deed: "körbegyalogolta a Balatont",
+    deed: "körbegyalogolta a Balatont a hivatalosan 204\u00a0km-es körön",
     date: "2027. május 3.",
-    figures: [{ value: "204" }, { value: "210,45" }, { value: "42:00:00" }, { value: "5,0" }],
-    days: [{ date: "máj. 1.", km: "68,0\u00a0km" }, {}, {}],
+    figures: [{ value: "210,45" }, { value: "42:00:00" }, { value: "5,0" }],
+    days: [{ date: "máj. 1.", km: "70,15\u00a0km", time: "14:00:00" }, {}, {}],
   });
+});
+
+test("the days add up to the totals as they are printed, with no small print", () => {
+  const addsUp = (facts, language) => {
+    const { days, figures, note } = worded(facts, language);
+    expect(printedSum(days.map(({ km }) => km))).toBe(printedSum([figures[0].value]));
+    expect(printedSum(days.map(({ time }) => time!))).toBe(printedSum([figures[1].value]));
+    expect(note).toBeNull();
+  };
+  fc.assert(fc.property(completedTours, fc.constantFrom(...LANGUAGES), addsUp), { seed: 4, numRuns: 40 });
+});
+
+test("a one-day lap tells its times, its direction and its main towns", () => {
+  expect(worded(factsOf({ lakeId: "velence" })).lap).toEqual({
+    times: "Start 10:00 · Finish 10:48 · Clockwise",
+    towns: ["Pákozd – Sukoró – Velence – Gárdony – Agárd – Pákozd"],
+  });
+  expect(worded(factsOf({ lakeId: "balaton" })).lap!.towns).toHaveLength(2);
+  expect(worded(factsOf({ days: 2 })).lap).toBeNull();
+});
+
+test("a companion's copy names both, and has neither the serial nor its address", () => {
+  const confirmed = { serial: "BAL-2027-0001-K7QX", verifyUrl: "https://example.com/verify/abc" };
+  const copy = worded(factsOf({}), "hu", { ...confirmed, companion: "Peti" });
+  expect(copy).toMatchObject({ name: "Peti", together: "Kőszegi-Szűcs Őzike társaságában" });
+  expect(JSON.stringify(copy)).not.toMatch(/K7QX|example\.com/);
 });
 
 test("days carry their year when a tour spans two, and share lines only past 80", () => {
@@ -102,13 +134,15 @@ test("any tour's sheet names its start and towns, with no text over another or o
     startShare: fc.integer({ min: 0, max: 99 }).map((percent) => percent / 100),
     format: fc.constantFrom(...SHEET_FORMATS),
     language: fc.constantFrom(...LANGUAGES),
+    companion: fc.constantFrom(undefined, "Peti"),
+    issuer: fc.constantFrom(undefined, "Tókör Egyesület", "W".repeat(80)),
   });
-  const isWellSet = ({ format, language, ...tour }) => {
+  const isWellSet = ({ format, language, companion, issuer, ...tour }) => {
     const facts = factsOf(tour);
-    const wording = worded(facts, language);
+    const wording = worded(facts, language, { companion, issuer });
     const measured = new Set(phrasesOf(facts.lakeId, wording).map(({ face, text }) => face + text));
     const onlyMeasured = (phrase) => (measured.has(phrase.face + phrase.text) ? widthOf(phrase) : NaN);
-    const layout = layOutSheet({ facts, serial: null, verifyUrl: null }, wording, format, onlyMeasured);
+    const layout = layOutSheet(facts, wording, format, onlyMeasured);
 
     const boxes = layout.captions.map(({ text, size, x, y, align }) => {
       const width = widthOf({ text }) * size;

@@ -1,6 +1,6 @@
 import type { CertificateFacts } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
+import type { LakeId, Town } from "@lake-trail/core/lakes";
 import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
 import type { Offset } from "@/utils/camera";
 import { type Box, boxAround, distance, nearestOf, pathThrough, pointsAlong, roundCorners } from "@/utils/plane";
@@ -8,9 +8,8 @@ import { badgeNumber, type DayBadge } from "./day-table";
 import { MapRoom } from "./map-labels";
 import type { Caption, Phrase, WidthOf } from "./model";
 import { projectionFor } from "./projection";
-import type { Wording } from "./wording";
+import { mainTowns, type Wording } from "./wording";
 
-const MOST_TOWNS = 12;
 const TOWN_SIZE = 17;
 const CORNER_RADIUS = 16;
 const START_RADIUS = 11;
@@ -42,7 +41,6 @@ interface Plan {
   numbered: boolean;
 }
 
-const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
 const townPhrase = ({ name }: Town): Phrase => ({ text: name, face: "italic" });
 const startPhrases = ({ start }: Wording): Phrase[] => start.map((text) => ({ text, face: "bold" }));
 
@@ -84,7 +82,7 @@ export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: P
   // Towns stand on the line like stations. One that finds no room for its name is left out.
   const towns: Offset[] = [];
   startPhrases(wording).some((phrase) => label(start, phrase, GOLD.light));
-  for (const town of mainTowns(facts.lakeId).filter(({ name }) => name !== facts.days[0].fromTown)) {
+  for (const town of mainTowns(facts.lakeId).filter(({ name }) => name !== wording.startTown)) {
     const station = nearestOf(route, place(town));
     if (
       [start, ...towns].every((other) => distance(other, station) > 2 * TOWN_SIZE) &&

@@ -1,10 +1,12 @@
 import type { LakeInks } from "@/constants/award-colors";
 import type { Box } from "@/utils/plane";
-import { type Caption, type Phrase, spacedCapitals, type WidthOf } from "./model";
+import { type Caption, fitted, type Phrase, ruleAround, spacedCapitals, type WidthOf } from "./model";
 import { fitName, namePhrase, settingsOf } from "./name-lines";
 import type { Wording } from "./wording";
 
-export const CITATION_HEIGHT = 304;
+const HEIGHT = 304;
+/** A companion's copy has a line for the owner where the deed would be, and all below it moves down. */
+const TOGETHER_HEIGHT = 36;
 /** From the top of the block. */
 const AT = { certifies: 20, nameMiddle: 86, deed: 169, date: 208, figures: 226 };
 /** Leaves room for stacked accents, and for Arabic's deep tails above them. */
@@ -17,8 +19,13 @@ interface Citation {
 }
 
 const datePhrase = ({ date }: Wording): Phrase => ({ text: date, face: "bold" });
+const deedPhrases = ({ together, deed }: Wording): Phrase[] =>
+  (together ? [together, deed] : [deed]).map((text) => ({ text, face: "italic" }));
+
+export const citationHeight = ({ together }: Wording): number => HEIGHT + (together ? TOGETHER_HEIGHT : 0);
 
 export const citationPhrases = (wording: Wording): Phrase[] => [
+  ...deedPhrases(wording),
   datePhrase(wording),
   ...settingsOf(wording.name).flatMap(({ lines }) => lines.map(namePhrase)),
 ];
@@ -32,7 +39,17 @@ export function layOutCitation(wording: Wording, box: Box, inks: LakeInks, width
     return { ...namePhrase(line), size, x, y: box.y + AT.nameMiddle + fromMiddle * size, color: inks.deep };
   });
 
-  const top = box.y + AT.figures;
+  const deed = deedPhrases(wording).map((phrase, line): Caption => {
+    return {
+      ...fitted(phrase, 26, box.width, widthOf),
+      x,
+      y: box.y + AT.deed + line * TOGETHER_HEIGHT,
+      color: inks.deep,
+    };
+  });
+
+  const shiftedY = box.y + box.height - HEIGHT;
+  const top = shiftedY + AT.figures;
   const cell = box.width / wording.figures.length;
   const figures = wording.figures.flatMap(({ label, value, unit }, index): Caption[] => {
     const middle = box.x + (index + 0.5) * cell;
@@ -43,16 +60,14 @@ export function layOutCitation(wording: Wording, box: Box, inks: LakeInks, width
   });
   const dividers = wording.figures.slice(1).map((_, index) => `M${box.x + (index + 1) * cell} ${top + 14}v48`);
 
-  const dateSize = 20;
-  const besideDate = (dateSize * widthOf(datePhrase(wording))) / 2 + 18;
-  const ruleY = box.y + AT.date - 5;
+  const date = { ...datePhrase(wording), size: 20, x, y: shiftedY + AT.date, color: inks.accent };
   return {
-    rules: `M${box.x} ${ruleY}H${x - besideDate}M${x + besideDate} ${ruleY}H${box.x + box.width}${dividers.join("")}`,
+    rules: ruleAround(date, box, widthOf) + dividers.join(""),
     captions: [
       { text: wording.certifies, face: "italic", size: 19, x, y: box.y + AT.certifies, color: inks.accent },
       ...name,
-      { text: wording.deed, face: "italic", size: 26, x, y: box.y + AT.deed, color: inks.deep },
-      { ...datePhrase(wording), size: dateSize, x, y: box.y + AT.date, color: inks.accent },
+      ...deed,
+      date,
       ...figures,
     ],
   };

@@ -21,10 +21,10 @@ export function dayColors(count: number): string[] {
 
 /** The more days, the more columns and the smaller the type. */
 const TABLES = [
-  { upToLines: 5, columns: 1, size: 17, rowHeight: 28, widthShare: 0.62 },
-  { upToLines: 16, columns: 2, size: 14, rowHeight: 22, widthShare: 1 },
-  { upToLines: 48, columns: 3, size: 10.5, rowHeight: 14.4, widthShare: 1 },
-  { upToLines: Infinity, columns: 4, size: 8, rowHeight: 10.8, widthShare: 1 },
+  { upToLines: 5, columns: 1, size: 17, rowHeight: 28, widthShare: 0.72, hasTimes: true },
+  { upToLines: 16, columns: 2, size: 14, rowHeight: 22, widthShare: 1, hasTimes: true },
+  { upToLines: 48, columns: 3, size: 10.5, rowHeight: 14.4, widthShare: 1, hasTimes: false },
+  { upToLines: Infinity, columns: 4, size: 8, rowHeight: 10.8, widthShare: 1, hasTimes: false },
 ];
 
 /** A day's number on a disc of its colour, in the table and on the map. */
@@ -44,7 +44,12 @@ const roman = (text: string): Phrase => ({ text, face: "roman" });
 const italic = (text: string): Phrase => ({ text, face: "italic" });
 
 export const dayTablePhrases = (days: DayLine[]): Phrase[] =>
-  days.flatMap(({ date, journey, km }) => [italic(date), roman(journey), roman(km)]);
+  days.flatMap(({ date, journey, km, time }) => [
+    italic(date),
+    roman(journey),
+    roman(km),
+    ...(time ? [italic(time)] : []),
+  ]);
 
 function tableFor(lineCount: number): (typeof TABLES)[number] & { rows: number } {
   const table = TABLES.find(({ upToLines }) => lineCount <= upToLines)!;
@@ -68,10 +73,12 @@ export function layOutDayTable(
   inks: LakeInks,
   widthOf: WidthOf,
 ): DayTable {
-  const { columns, rows, size, rowHeight, widthShare } = tableFor(days.length);
+  const { columns, rows, size, rowHeight, widthShare, hasTimes } = tableFor(days.length);
   const [gutter, space, radius] = [size * 2.2, size * 0.6, size * 0.6];
   const columnWidth = (box.width * widthShare - gutter * (columns - 1)) / columns;
   const dateWidth = size * Math.max(...days.map(({ date }) => widthOf(italic(date))));
+  const times = days.flatMap(({ time }) => (hasTimes && time ? italic(time) : []));
+  const timeWidth = Math.max(0, ...times.map((time) => size * widthOf(time) + space));
   const dayTable: DayTable = { badges: [], leaders: "", captions: [] };
 
   days.forEach(({ date, journey, km }, day) => {
@@ -81,7 +88,8 @@ export function layOutDayTable(
     const line = { y: middle + size * 0.3, size, color: inks.deep };
     const dateX = left + 2 * radius + space;
     const journeyX = dateX + dateWidth + space;
-    const roomUntil = left + columnWidth - size * widthOf(roman(km)) - space;
+    const kmX = left + columnWidth - timeWidth;
+    const roomUntil = kmX - size * widthOf(roman(km)) - space;
     const journeySize = Math.min(size, (roomUntil - journeyX) / widthOf(roman(journey)));
     const leaderFrom = journeyX + journeySize * widthOf(roman(journey)) + space;
 
@@ -91,8 +99,10 @@ export function layOutDayTable(
       badgeNumber(badge, day, inks.deep),
       { ...line, ...italic(date), x: dateX, align: "left", color: inks.accent },
       { ...line, ...roman(journey), x: journeyX, align: "left", size: journeySize },
-      { ...line, ...roman(km), x: left + columnWidth, align: "right" },
+      { ...line, ...roman(km), x: kmX, align: "right" },
     );
+    if (times[day])
+      dayTable.captions.push({ ...line, ...times[day], x: kmX + space, align: "left", color: inks.accent });
   });
   return dayTable;
 }

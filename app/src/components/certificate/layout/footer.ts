@@ -16,22 +16,16 @@ export interface Footer {
   captions: Caption[];
 }
 
-export function layOutFooter(wording: Wording, serial: string | null, box: Box, inks: LakeInks): Footer {
+export function layOutFooter(wording: Wording, box: Box, inks: LakeInks): Footer {
   const y = box.y + MARK_SIZE / 2;
   const [sealX, proofX] = [box.x + MARK_SIZE / 2 + 10, box.x + box.width - MARK_SIZE / 2 - 10];
   const pitch = Math.min(WIDEST_MEDAL_PITCH, (proofX - sealX - MARK_SIZE - 40) / wording.medals.length);
   const medalX = (index: number): number => box.x + box.width / 2 + (index - (wording.medals.length - 1) / 2) * pitch;
   const upper = { y: box.y + MARK_SIZE + 17, color: inks.deep };
   const lower = { y: box.y + FOOTER_HEIGHT, color: inks.accent, face: "italic", size: 11.5 } as const;
-  const proofCaptions: Caption[] = serial
-    ? [
-        { ...upper, x: proofX, text: serial, face: "plain", size: 9 },
-        { ...lower, x: proofX, text: wording.verify },
-      ]
-    : [
-        { ...upper, x: proofX, ...spacedCapitals(wording.pending), size: 11 },
-        { ...lower, x: proofX, text: wording.noSerial },
-      ];
+  const { kind, title, hint } = wording.proof;
+  const proofTitle =
+    kind === "serial" ? ({ text: title, face: "plain", size: 9 } as const) : { ...spacedCapitals(title), size: 11 };
 
   return {
     seal: boxAround({ x: sealX, y }, MARK_SIZE),
@@ -39,12 +33,13 @@ export function layOutFooter(wording: Wording, serial: string | null, box: Box, 
     proof: boxAround({ x: proofX, y }, MARK_SIZE),
     captions: [
       { ...upper, x: sealX, ...spacedCapitals(wording.mode), size: 11 },
-      { ...lower, x: sealX, text: wording.issuer },
-      ...wording.medals.flatMap(({ title, threshold }, index): Caption[] => [
-        { ...upper, x: medalX(index), text: title, face: "roman", size: 12 },
-        { ...lower, x: medalX(index), text: threshold },
+      { ...lower, x: sealX, text: wording.appName },
+      ...wording.medals.flatMap((medal, index): Caption[] => [
+        { ...upper, x: medalX(index), text: medal.title, face: "roman", size: 12 },
+        { ...lower, x: medalX(index), text: medal.threshold },
       ]),
-      ...proofCaptions,
+      { ...upper, x: proofX, ...proofTitle },
+      { ...lower, x: proofX, text: hint },
     ],
   };
 }

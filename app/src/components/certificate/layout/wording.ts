@@ -1,24 +1,44 @@
-import { type CertificateDay, type CertificateFacts, MEDALS } from "@lake-trail/core/awards";
+import { type CertificateDay, type CertificateFacts, journeyOf, MEDALS, oneDayLap } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { COMPLETION_PERCENT } from "@lake-trail/core/progress";
+import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
 import { KMH_PER_MPS } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
-import type { Formats } from "@/i18n/formats";
+import type { Printable } from "@/constants/certificate";
+import { i18n, type Language } from "@/i18n";
+import { type Formats, formatsFor } from "@/i18n/formats";
 
 /** What the densest table holds. A tour of more days shares each line among consecutive ones. */
 const MOST_LINES = 80;
-/** A day that ends at the town it began at, and covers less of the route than this, stayed near that town. */
-const NEAR_A_TOWN_SHARE = 0.15;
+const MOST_TOWNS = 12;
+const MOST_TOWNS_A_LINE = 7;
+
+/** Those that a certificate has room for. */
+export const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
 
 export interface DayLine {
   date: string;
   journey: string;
   km: string;
+  time: string | null;
   lines: LatLon[][];
 }
 
+export interface LapWording {
+  /** With the direction. */
+  times: string;
+  /** In lines. */
+  towns: string[];
+}
+
+/** The lower right corner. */
+export type Proof = { title: string; hint: string } & (
+  { kind: "serial"; verifyUrl: string } | { kind: "pending" | "companion" }
+);
+
 export interface Wording {
   name: string;
+  /** On a companion's copy, names the owner. */
+  together: string | null;
   heading: string;
   lake: string;
   certifies: string;
@@ -27,14 +47,16 @@ export interface Wording {
   mode: string;
   /** The longer is used where the map has room for it. */
   start: string[];
+  startTown: string;
   figures: { label: string; value: string; unit?: string }[];
   days: DayLine[];
+  /** Only for a tour of one day. */
+  lap: LapWording | null;
   medals: { title: string; threshold: string }[];
-  verify: string;
-  pending: string;
-  noSerial: string;
-  issuer: string;
-  /** Explains a total distance that is below the route's length. */
+  proof: Proof;
+  appName: string;
+  issuedBy: string | null;
+  /** Explains the days of a certificate of release 0.1.0, which were not measured. */
   note: string | null;
   credit: string;
 }
@@ -47,36 +69,67 @@ function dayLines({ days, routeLengthKm }: CertificateFacts, t: TFunction, forma
   return Array.from({ length: Math.ceil(days.length / daysPerLine) }, (_, line) => {
     const shared = days.slice(line * daysPerLine, (line + 1) * daysPerLine);
     const [first, last] = [shared[0], shared[shared.length - 1]];
-    const km = shared.reduce((sum, day) => sum + day.coveredKm, 0);
-    const stayedNear = first.fromTown === last.toTown && km < routeLengthKm * NEAR_A_TOWN_SHARE;
+    const { kind, from, to, km, movingSeconds } = journeyOf(shared, routeLengthKm);
     return {
       date: first === last ? dateOf(first) : `${dateOf(first)} – ${dateOf(last)}`,
-      journey: stayedNear
-        ? t("certificate.sheet.near", { town: first.fromTown })
-        : `${first.fromTown} – ${last.toTown}`,
-      km: formats.km(km, 1),
+      journey: t(`certificate.sheet.journeys.${kind}`, { from, to }),
+      km: formats.km(km),
+      time: movingSeconds === null ? null : formats.duration(movingSeconds),
       lines: shared.flatMap((day) => day.lines),
     };
   });
 }
 
-/** Every word and figure on a certificate, in the reader's language. */
-export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Formats): Wording {
-  const { lakeId, mode, distanceM, movingSeconds, routeLengthKm } = facts;
-  const km = distanceM / 1000;
-  const start = t("certificate.sheet.start");
+function lapWording(facts: CertificateFacts, t: TFunction, formats: Formats): LapWording | null {
+  const lap = oneDayLap(facts);
+  if (!lap) return null;
+  const main = mainTowns(facts.lakeId).map(({ name }) => name);
+  const towns = lap.towns.filter((town, index, all) => index === 0 || index === all.length - 1 || main.includes(town));
+  const half = Math.ceil(towns.length / 2);
+  const lines = towns.length > MOST_TOWNS_A_LINE ? [[...towns.slice(0, half), ""], towns.slice(half)] : [towns];
   return {
-    name: facts.name,
+    times: t("certificate.sheet.lap", {
+      start: formats.time(lap.startedAtMs),
+      finish: formats.time(lap.endedAtMs),
+      direction: t(`certificate.sheet.directions.${lap.direction}`),
+    }),
+    towns: lines.map((line) => line.join(" – ").trim()),
+  };
+}
+
+function proofOf({ serial, verifyUrl, companion }: Printable, t: TFunction): Proof {
+  if (companion)
+    return { kind: "companion", title: t("certificate.sheet.companion"), hint: t("certificate.sheet.copy") };
+  if (serial && verifyUrl) return { kind: "serial", verifyUrl, title: serial, hint: t("certificate.sheet.verify") };
+  return { kind: "pending", title: t("certificate.pending"), hint: t("certificate.sheet.noSerial") };
+}
+
+/** Every word and figure on a certificate. */
+export function wordingOf(certificate: Printable, language: Language): Wording {
+  const [t, formats] = [i18n.getFixedT(language), formatsFor(language)];
+  const { facts, issuer, companion } = certificate;
+  const { lakeId, mode, distanceM, movingSeconds, routeLengthKm } = facts;
+  const start = t("certificate.sheet.start");
+  const startTown = journeyOf(
+    facts.days.filter((day) => day.coveredKm > 0),
+    routeLengthKm,
+  ).from;
+  return {
+    name: companion ?? facts.name,
+    together: companion ? t("certificate.sheet.together", { name: facts.name }) : null,
     heading: t("certificate.sheet.heading"),
     lake: t(`common.lakes.${lakeId}`),
     certifies: t("certificate.sheet.certifies"),
-    deed: t(`certificate.sheet.deeds.${mode}`, { lake: t(`certificate.sheet.lakes.${lakeId}`) }),
+    deed: t(`certificate.sheet.deeds.${mode}`, {
+      lake: t(`certificate.sheet.lakes.${lakeId}`),
+      length: formats.statedKm(routeLengthKm),
+    }),
     date: formats.date(facts.completedAtMs),
     mode: t(`certificate.sheet.modes.${mode}`),
-    start: [`${start}: ${facts.days[0].fromTown}`, start],
+    start: [`${start}: ${startTown}`, start],
+    startTown,
     figures: [
-      { label: t("certificate.sheet.route"), value: formats.stated(routeLengthKm), unit: "km" },
-      { label: t("certificate.sheet.distance"), value: formats.number(km, 2), unit: "km" },
+      { label: t("certificate.sheet.distance"), value: formats.number(distanceM / 1000, 2), unit: "km" },
       { label: t("certificate.sheet.time"), value: formats.duration(movingSeconds) },
       {
         label: t("certificate.sheet.speed"),
@@ -85,21 +138,23 @@ export function wordingOf(facts: CertificateFacts, t: TFunction, formats: Format
       },
     ],
     days: dayLines(facts, t, formats),
+    lap: lapWording(facts, t, formats),
     medals: MEDALS[lakeId].map((medal) => ({
       title: t(`medals.titles.${medal.id}`),
       threshold: formats.statedKm(medal.thresholdKm),
     })),
-    verify: t("certificate.sheet.verify"),
-    pending: t("certificate.pending"),
-    noSerial: t("certificate.sheet.noSerial"),
-    issuer: t("common.appName"),
-    note: km < routeLengthKm ? t("certificate.sheet.note", { percent: COMPLETION_PERCENT }) : null,
+    proof: proofOf(certificate, t),
+    appName: t("common.appName"),
+    issuedBy: issuer ? t("certificate.sheet.issuedBy", { issuer }) : null,
+    note: facts.lap ? null : t("certificate.sheet.note"),
     credit: t("certificate.sheet.credit"),
   };
 }
 
 /** What a screen reader says in place of the picture. */
-export function spokenText({ heading, name, deed, date, figures, pending }: Wording, serial: string | null): string {
+export function spokenText(wording: Wording): string {
+  const { heading, name, together, deed, date, figures, lap, issuedBy, proof } = wording;
+  const sentence = [name, together, deed].filter(Boolean).join(" ");
   const spokenFigures = figures.map(({ label, value, unit = "" }) => `${label} ${value} ${unit}`.trim());
-  return [heading, `${name} ${deed}`, date, ...spokenFigures, serial ?? pending].join("; ");
+  return [heading, sentence, date, ...spokenFigures, lap?.times, issuedBy, proof.title].filter(Boolean).join("; ");
 }

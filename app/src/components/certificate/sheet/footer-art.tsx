@@ -26,6 +26,10 @@ const HOURGLASS: EmblemShape = {
   line: "M32 20h36M32 80h36M37 20c0 20 11 22 11 30S37 60 37 80M63 20c0 20-11 22-11 30s11 10 11 30",
   solid: "M43 33h14c-2 5-5 8-7 10-2-2-5-5-7-10zM41 77c1-5 5-8 9-11 4 3 8 6 9 11z",
 };
+const HAND_IN_HAND: EmblemShape = {
+  solid: `${disc(36, 20, 7)}${disc(66, 37, 6)}`,
+  line: "M36 32v25l-8 25M36 57l7 25M23 55l13-20 16 23 14-9 10 13M66 47v18l-6 17M66 65l6 17",
+};
 /** Chords that weave a ring, as on a banknote. */
 const GUILLOCHE = repeated(60, (index) => {
   const from = pointOnCircle(50, 50, 49, index / 60);
@@ -43,7 +47,7 @@ function QrCode({ address, box, color }: { address: string; box: Box; color: str
 }
 
 export function FooterArt({ layout }: { layout: SheetLayout }): ReactElement {
-  const { footer, lakeId, mode, verifyUrl } = layout;
+  const { footer, lakeId, mode, proof } = layout;
   const { deep, accent } = LAKE_INKS[lakeId];
   const centred = { x: 50, y: 50, ground: PAPER };
   return (
@@ -57,14 +61,14 @@ export function FooterArt({ layout }: { layout: SheetLayout }): ReactElement {
           <MedalFace medal={medal} />
         </G>
       ))}
-      {verifyUrl ? (
-        <QrCode address={verifyUrl} box={footer.proof} color={deep} />
+      {proof.kind === "serial" ? (
+        <QrCode address={proof.verifyUrl} box={footer.proof} color={deep} />
       ) : (
         <G transform={into(footer.proof)} fill="none" stroke={GOLD.dark} strokeLinecap="round">
           <Circle cx={50} cy={50} r={49} strokeWidth={0.6} />
           <Circle cx={50} cy={50} r={43} strokeWidth={1.6} strokeDasharray="0.1 4.403" />
           <G stroke="none">
-            <Emblem {...centred} shape={HOURGLASS} size={70} color={accent} />
+            <Emblem {...centred} shape={proof.kind === "pending" ? HOURGLASS : HAND_IN_HAND} size={70} color={accent} />
           </G>
         </G>
       )}

@@ -55,7 +55,8 @@ export interface RecordingView {
   /** The current user, who may see it. After a lapsed sign-in that is nobody, and the recording stays in reach. */
   userId: string;
   recording: OpenRecording;
-  reading: LiveReading;
+  /** `elapsedSeconds` runs from Start, through stops and pauses. */
+  reading: LiveReading & { elapsedSeconds: number };
   /** The tour's, with this session. */
   progress: Progress;
   /** The tour's, with this session. Costly to draw, so it moves in steps while recording. */

@@ -79,6 +79,7 @@ export function Readouts({ recording }: { recording: OpenRecording }): ReactElem
           </View>
         </View>
         <View style={styles.details}>
+          <Detail label={t("recording.elapsed")} value={formats.duration(reading.elapsedSeconds)} />
           <Detail label={t("recording.average")} value={formats.speed(averageKmh)} />
           {recording.mode !== "bike" && <Detail label={t("recording.pace")} value={formats.pace(averageKmh)} />}
         </View>

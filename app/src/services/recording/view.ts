@@ -23,7 +23,7 @@ function readingOf(session: OpenSession, { tracker, newestMs }: LiveTrack): Live
   // The tracker learns of a pause only from the next fix, so until then its clock is held at the last.
   const held = tracker.read(newestMs);
   const position = session.loadedWatch?.position ?? held.position;
-  return { ...held, position, status: "waiting", speedKmh: 0, offRouteM: null, sideWay: null };
+  return { ...held, position, status: "waiting", speedKmh: 0, offRouteM: null };
 }
 
 function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[] {
@@ -63,7 +63,9 @@ function viewOf(
 
   const fresh = readingOf(session, track);
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.
-  const reading = { ...fresh, distanceM: Math.max(fresh.distanceM, last?.reading.distanceM ?? 0) };
+  const distanceM = Math.max(fresh.distanceM, last?.reading.distanceM ?? 0);
+  const elapsedSeconds = Math.max(fresh.movingSeconds, Math.round((session.now() - startedAtMs) / 1000));
+  const reading = { ...fresh, distanceM, elapsedSeconds };
   const { progress, covered, medals } = session.tourProgress(track, reading);
   const redrawLater = last && state === "recording" && hasBarelyGrown(last.covered, covered);
   const gapOutcome = gapOutcomeOf(session, track, reading);

@@ -12,6 +12,7 @@ import { TapGuard } from "@/components/common/tap-guard";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { BestLapRow } from "@/components/sessions/best-lap";
+import { DeleteSession } from "@/components/sessions/delete-session";
 import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { NewGaps } from "@/components/sessions/new-gaps";
@@ -68,6 +69,7 @@ function Summary(summary: SessionSummary): ReactElement {
       <SpeedChart profile={speedProfile} averageKmh={movingKmh(session)} />
       <SplitTable splits={splits} mode={session.mode} />
       <ExportButton session={session} />
+      <DeleteSession session={session} tour={tour} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Medal } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
-import type { Progress, RoutePosition } from "@lake-trail/core/progress";
+import type { NewGap, Progress, RoutePosition } from "@lake-trail/core/progress";
 import type { HoleOutcome, LinePoint, LiveReading, Mode } from "@lake-trail/core/tracking";
 import { type Atom, atom } from "jotai";
 import { currentUserIdAtom } from "./app";
@@ -61,6 +61,8 @@ export interface RecordingView {
   progress: Progress;
   /** The tour's, with this session. Costly to draw, so it moves in steps while recording. */
   covered: readonly RouteSpan[];
+  /** Those that this session has left in the tour, nearest first. */
+  newGaps: readonly NewGap[];
   /** Reached and not yet held. They become final at Finish. */
   medals: readonly Medal[];
   /** On the lake's newest route. It moves in steps of some 40 m, and is null until the first fix. */
@@ -86,6 +88,7 @@ export const livePositionAtom = atom((get) => get(liveReadingAtom)?.position ?? 
 export const liveProgressAtom = partAtom("progress");
 export const liveCoveredAtom = partAtom("covered");
 export const liveMedalsAtom = partAtom("medals");
+export const newGapsAtom = partAtom("newGaps");
 export const routePositionAtom = partAtom("routePosition");
 export const pathPiecesAtom = partAtom("pathPieces");
 export const pathTailAtom = partAtom("pathTail");

@@ -2,7 +2,7 @@ import { COMPLETION_PERCENT, type Gap, type NewGap, type Spot } from "@lake-trai
 import type { TFunction } from "i18next";
 import type { Formats } from "./formats";
 
-// Spots and gaps in words, which are the same on every screen.
+// Spots and gaps in words, which are the same on every screen and in alerts.
 
 /** Nearer than this to a town's point of the route, a distance and a direction would only confuse. */
 const AT_TOWN_M = 100;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { NoticeStack } from "@/components/common/notice-stack";
 import { AheadLine } from "@/components/recording/ahead-line";
+import { NewGapNotice } from "@/components/recording/gap-notices";
 import { KeepAwakeButton } from "@/components/recording/keep-awake-button";
 import { LiveAwards } from "@/components/recording/live-awards";
 import { LiveMap } from "@/components/recording/live-map";
@@ -56,6 +57,11 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
         <NoticeStack style={[styles.column, styles.notices]}>
           {mode !== "bike" && <CyclingQuestion key={mode} recording={recording} />}
           <RecordingNotices recording={recording} problem={resume.problem} />
+          <NewGapNotice
+            lake={lake}
+            recording={recording}
+            onShow={(gap) => navigation.navigate("Missing", { lakeId, mode, gap })}
+          />
           <FarAtStart lake={lake} />
           <LiveAwards />
         </NoticeStack>

@@ -16,6 +16,7 @@ import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
 import { CountPauseAnswers, useCountPauseTitle } from "./count-pause-sheet";
+import { RejoinNotice } from "./gap-notices";
 import { CyclingOffer, OtherModes } from "./mode-change";
 
 interface Props {
@@ -95,6 +96,7 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
           })}
         />
       )}
+      {!isEmpty && <RejoinNotice recording={recording} />}
       {/* An empty session is not saved, so one that may be a ride goes only by Discard, which asks first. */}
       {!(isEmpty && cycledM !== null) && (
         <ActionButton

@@ -9,6 +9,7 @@ import {
   livePositionAtom,
   liveProgressAtom,
   liveReadingAtom,
+  newGapsAtom,
   openRecordingAtom,
   pathPiecesAtom,
   pathTailAtom,
@@ -30,6 +31,7 @@ export const useLivePosition = (): LatLon | null => useAtomValue(livePositionAto
 export const useLiveProgress = (): Part<"progress"> => useAtomValue(liveProgressAtom);
 export const useLiveCovered = (): Part<"covered"> => useAtomValue(liveCoveredAtom);
 export const useLiveMedals = (): Part<"medals"> => useAtomValue(liveMedalsAtom);
+export const useNewGaps = (): Part<"newGaps"> => useAtomValue(newGapsAtom);
 export const useRoutePosition = (): Part<"routePosition"> => useAtomValue(routePositionAtom);
 export const usePathPieces = (): Part<"pathPieces"> => useAtomValue(pathPiecesAtom);
 export const usePathTail = (): Part<"pathTail"> => useAtomValue(pathTailAtom);

@@ -1,5 +1,6 @@
 // What a session has to tell its user. To add an alert, add it to `newsOf`, and its texts to `alerts.json`.
 import type { Medal } from "@lake-trail/core/awards";
+import type { NewGap } from "@lake-trail/core/progress";
 import type { LiveReading } from "@lake-trail/core/tracking";
 import type { AlertMemory, RecordingNotice, Trouble } from "@/atoms/recording";
 import type { LiveTrack } from "./live-track";
@@ -8,13 +9,15 @@ import type { OpenSession } from "./open-session";
 export interface Alert {
   kind: Trouble | News["kind"];
   medal?: Medal;
+  gap?: NewGap;
 }
 
 /** Something that holds now. It is told when its key is new. */
 interface News {
   key: string;
-  kind: "medal" | "completed" | NonNullable<(typeof NOTICE_ALERTS)[RecordingNotice["kind"]]>;
+  kind: "medal" | "completed" | "gap" | NonNullable<(typeof NOTICE_ALERTS)[RecordingNotice["kind"]]>;
   medal?: Medal;
+  gap?: NewGap;
 }
 
 const NOTICE_ALERTS = {
@@ -39,9 +42,10 @@ const QUIET_MS = 5 * 60_000;
 /** Whoever starts away from the route has not left it. */
 const AT_START: AlertMemory = { newsKeys: [], trouble: null, unmended: ["offRoute", "tooFar"], toldAtMs: {} };
 
-function newsOf(session: OpenSession, { progress, medals }: ReturnType<OpenSession["tourProgress"]>): News[] {
+function newsOf(session: OpenSession, { progress, medals, gaps }: ReturnType<OpenSession["tourProgress"]>): News[] {
   const news: News[] = medals.map((medal) => ({ key: medal.id, kind: "medal", medal }));
   if (progress.completed) news.push({ key: "completed", kind: "completed" });
+  for (const gap of gaps) if (gap.leftBehind) news.push({ key: `gap ${gap.span.fromIndex}`, kind: "gap", gap });
   const { notice } = session.row;
   const kind = notice && NOTICE_ALERTS[notice.kind];
   if (kind) news.push({ key: `${kind} ${notice.atMs}`, kind });

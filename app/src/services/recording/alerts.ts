@@ -1,4 +1,6 @@
-import { i18n } from "@/i18n";
+import { i18n, type Language } from "@/i18n";
+import { formatsFor } from "@/i18n/formats";
+import { allowanceText } from "@/i18n/route-words";
 import { reportError } from "../log";
 import { cancelNotification, dismissNotifications, notify, notifyLater } from "../notifications/device";
 import type { AlertMessage } from "../notifications/message";
@@ -9,11 +11,19 @@ import type { SessionStore } from "./session-store";
 /** The alarm is the one scheduled notification. It rings two to three minutes after the last fix. */
 const ALARM = { id: "silence", aheadSeconds: 180, indoorsSeconds: 900, putOffEveryMs: 60_000 } as const;
 
-function messageOf({ kind, medal }: Alert | { kind: typeof ALARM.id; medal?: never }): AlertMessage {
+function messageOf({
+  kind,
+  medal,
+  gap,
+}: Omit<Alert, "kind"> & { kind: Alert["kind"] | typeof ALARM.id }): AlertMessage {
+  const formats = formatsFor(i18n.language as Language);
   return {
     id: medal?.id ?? kind,
-    title: i18n.t(`alerts.${kind}.title`, { medal: medal && i18n.t(`medals.titles.${medal.id}`) }),
-    body: i18n.t(`alerts.${kind}.body`),
+    title: i18n.t(`alerts.${kind}.title`, {
+      medal: medal && i18n.t(`medals.titles.${medal.id}`),
+      length: gap && formats.roughDistance(gap.metres),
+    }),
+    body: i18n.t(`alerts.${kind}.body`, { allowance: gap && allowanceText(gap, i18n.t, formats) }),
     isGoodNews: kind === "medal" || kind === "completed",
   };
 }

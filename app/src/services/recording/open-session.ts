@@ -1,8 +1,8 @@
 import { type MeasuredTour, type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
 import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
-import { distanceToRoute, type Lake, type RouteSpan } from "@lake-trail/core/lakes";
-import type { Progress } from "@lake-trail/core/progress";
+import { distanceToRoute, type Lake, routeOf, type RouteSpan } from "@lake-trail/core/lakes";
+import { type NewGap, newGaps, type Progress, progressOf } from "@lake-trail/core/progress";
 import { type CoveredStretch, type LiveReading, type Pause, segmentAt } from "@lake-trail/core/tracking";
 import type { AlertMemory, PauseCause, RecordingNotice } from "@/atoms/recording";
 import type { Database } from "@/data/database";
@@ -11,7 +11,7 @@ import type { SessionOnLake } from "@/data/sessions";
 import { CLOCK_CHECK_MS, type FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
-import { standingWith, undated } from "../tours/open-tour";
+import { LiveCoverage, standingWith } from "../tours/open-tour";
 import { LiveTrack } from "./live-track";
 import { PauseWatch } from "./pause-watch";
 
@@ -46,7 +46,7 @@ interface Hole {
 
 interface TourProgress {
   progress: Progress;
-  covered: RouteSpan[];
+  covered: readonly RouteSpan[];
   /** Reached, and not yet held. */
   medals: Medal[];
 }
@@ -63,7 +63,8 @@ export class OpenSession {
   loadedWatch: PauseWatch | null = null;
   private loadedTrack: LiveTrack | null = null;
   private inspectedAtMs = 0;
-  private lastProgress?: Pick<LiveReading, "covered" | "bridged"> & { result: TourProgress };
+  private coverage?: LiveCoverage;
+  private lastProgress?: TourProgress & { gaps: NewGap[] };
 
   constructor(
     public row: SessionOnLake,
@@ -82,7 +83,7 @@ export class OpenSession {
     if (row.pointCount !== this.row.pointCount) this.loadedTrack = null;
     if (row.mode !== this.row.mode) this.loadedTrack = this.loadedWatch = null;
     if (pauses.at(-1)?.fromMs !== this.pauses.at(-1)?.fromMs || row.state !== "paused") this.loadedWatch = null;
-    return Object.assign(this, { row, pauses, before, lastProgress: undefined });
+    return Object.assign(this, { row, pauses, before, coverage: undefined, lastProgress: undefined });
   }
 
   get isRecording(): boolean {
@@ -139,18 +140,24 @@ export class OpenSession {
   }
 
   /** The tour with this session's coverage. It is worked out again only when either has changed. */
-  tourProgress(track: LiveTrack, { covered, bridged }: LiveReading): TourProgress {
-    if (this.lastProgress?.covered !== covered || this.lastProgress.bridged !== bridged) {
-      const result = this.tourWith([...undated(covered), ...bridged], track.options.route.lake);
-      this.lastProgress = { covered, bridged, result };
+  tourProgress(track: LiveTrack, reading: LiveReading): TourProgress & { gaps: NewGap[] } {
+    this.coverage ??= new LiveCoverage(this.before, track.options.route.lake);
+    const covered = this.coverage.follow(reading);
+    if (this.lastProgress?.covered !== covered) {
+      // The path ends where the coverage does. The position is ahead of both, and may be past a gap that is being closed.
+      const gaps = newGaps(routeOf(this.before.lake), this.coverage.before, covered, track.tracker.log.path.at(-1));
+      this.lastProgress = { ...this.progressOn(covered), gaps };
     }
-    return this.lastProgress.result;
+    return this.lastProgress;
   }
 
   tourWith(coverage: CoveredStretch[], measuredOn: Lake): TourProgress {
-    const { covered, coveredKm, percent, completed, neededKm } = standingWith(this.before, coverage, measuredOn);
-    const progress = { coveredKm, percent, completed, neededKm };
-    const reached = medalsReached(measuredOn.id, progress);
+    return this.progressOn(standingWith(this.before, coverage, measuredOn).covered);
+  }
+
+  private progressOn(covered: readonly RouteSpan[]): TourProgress {
+    const progress = progressOf(this.before.lake, covered);
+    const reached = medalsReached(this.row.lakeId, progress);
     return { progress, covered, medals: reached.filter((medal) => !this.before.medalIds.includes(medal.id)) };
   }
 

@@ -66,7 +66,7 @@ function viewOf(
   const distanceM = Math.max(fresh.distanceM, last?.reading.distanceM ?? 0);
   const elapsedSeconds = Math.max(fresh.movingSeconds, Math.round((session.now() - startedAtMs) / 1000));
   const reading = { ...fresh, distanceM, elapsedSeconds };
-  const { progress, covered, medals } = session.tourProgress(track, reading);
+  const { progress, covered, medals, gaps } = session.tourProgress(track, reading);
   const redrawLater = last && state === "recording" && hasBarelyGrown(last.covered, covered);
   const gapOutcome = gapOutcomeOf(session, track, reading);
   const recording: OpenRecording = {
@@ -88,6 +88,7 @@ function viewOf(
     reading: replaceEqualDeep(last?.reading, reading),
     progress: replaceEqualDeep(last?.progress, progress),
     covered: redrawLater ? last.covered : replaceEqualDeep(last?.covered, covered),
+    newGaps: replaceEqualDeep(last?.newGaps, gaps),
     medals: replaceEqualDeep(last?.medals, medals),
     routePosition:
       reading.position &&

@@ -29,7 +29,10 @@ test("the Map tab clusters places, filters them and opens a place's sheet, offli
   await phone.photograph("map-velence");
 
   await page.getByRole("checkbox", { name: "Beach" }).click();
-  await page.getByRole("checkbox", { name: "Sight" }).click();
+  await expect.poll(placesOnMap).toBe(velence.places.filter((place) => place.category === "beach").length);
+  await page.getByRole("checkbox", { name: "Restaurant" }).click();
+  await expect.poll(placesOnMap).toBe(velence.places.filter((place) => place.category !== "sight").length);
+  await page.getByRole("checkbox", { name: "Beach" }).click();
   const restaurants = velence.places.filter((place) => place.category === "restaurant");
   await expect.poll(placesOnMap).toBe(restaurants.length);
 
@@ -41,7 +44,8 @@ test("the Map tab clusters places, filters them and opens a place's sheet, offli
   const shown = (await sheet.textContent())!;
   const place = restaurants.find(({ name }) => shown.includes(name))!;
   await expect(sheet).toContainText("Restaurant");
-  await expect(sheet).toContainText(place.address ?? "No address is on record.");
+  await expect(sheet).toContainText(place.address ?? "Near ");
+  await expect(sheet).toContainText(/\d\skm from you, along the route/);
   await expect(sheet).toContainText(place.position === "town" ? "Only the town is known" : "The pin is approximate");
   await phone.photograph("map-place");
   await sheet.getByRole("button", { name: "Close" }).click();

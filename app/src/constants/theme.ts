@@ -3,9 +3,12 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } 
 import { FONT } from "./fonts";
 import { CORNER } from "./layout";
 
+type MapGround = "land" | "grid" | "verge" | "shore" | "shallows" | "water" | "lakeName" | "casing";
+export type LineKind = "route" | "ahead" | "wayBack" | "covered" | "missing" | "path" | "cut";
+
 export interface TrailTheme extends MD3Theme {
   lakes: Record<LakeId, { ink: string; wash: string }>;
-  map: { land: string; water: string; route: string; covered: string; missing: string; path: string; cut: string };
+  map: Record<MapGround | LineKind, string>;
 }
 
 const fonts = configureFonts({
@@ -64,9 +67,17 @@ export const LIGHT_THEME: TrailTheme = {
     velence: { ink: "#8A570A", wash: "#F8ECD0" },
   },
   map: {
-    land: "#EDF1E8",
-    water: "#D3E7EF",
-    route: "#6C8790",
+    land: "#F1F3E8",
+    grid: "#E3E8D8",
+    verge: "#CDE3B9",
+    shore: "#7FB6CE",
+    shallows: "#DDF1F4",
+    water: "#A5D2E8",
+    lakeName: "#14658C",
+    casing: "#FFFFFF",
+    route: "#5F7D88",
+    ahead: "#1257D6",
+    wayBack: "#AE2368",
     covered: "#0B5560",
     missing: "#AE2368",
     path: "#E0620F",
@@ -118,9 +129,17 @@ export const DARK_THEME: TrailTheme = {
     velence: { ink: "#EDC170", wash: "#3A2E13" },
   },
   map: {
-    land: "#151F1E",
-    water: "#14303C",
-    route: "#6F8A94",
+    land: "#162120",
+    grid: "#1E2B29",
+    verge: "#254232",
+    shore: "#33718A",
+    shallows: "#1D566B",
+    water: "#0F344A",
+    lakeName: "#82C6E8",
+    casing: "#091113",
+    route: "#7F9AA4",
+    ahead: "#6DB4FF",
+    wayBack: "#FF8FC0",
     covered: "#86D3DC",
     missing: "#FF8FC0",
     path: "#FF9A4D",

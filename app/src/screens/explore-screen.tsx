@@ -1,6 +1,6 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from "@lake-trail/core/lakes";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Choices } from "@/components/common/choices";
@@ -18,10 +18,15 @@ import { useCoveredSpans } from "@/hooks/tours/useTours";
 export function ExploreScreen(): ReactElement {
   const { t } = useTranslation();
   const [lakeId, chooseLake] = useChosenLake();
-  const [categories, setCategories] = useState<PlaceCategory[]>([...PLACE_CATEGORIES]);
+  const [categories, setCategories] = useState<PlaceCategory[]>([]);
   const lake = useLakes()[lakeId];
   const position = usePosition(useIsFocused());
   const lines = useCoveredLines(lake, useCoveredSpans(lakeId).data);
+  // With no chip chosen, nothing is filtered out.
+  const places = useMemo(
+    () => lake.places.filter(({ category }) => categories.length === 0 || categories.includes(category)),
+    [lake.places, categories],
+  );
 
   const toggle = (category: PlaceCategory): void =>
     setCategories(PLACE_CATEGORIES.filter((each) => categories.includes(each) !== (each === category)));
@@ -43,7 +48,7 @@ export function ExploreScreen(): ReactElement {
         />
       </View>
       <View style={styles.map}>
-        <PlacesMap key={lakeId} lake={lake} categories={categories} lines={lines} position={position} />
+        <PlacesMap key={lakeId} lake={lake} places={places} lines={lines} position={position} />
         <MapActions lake={lake} />
       </View>
     </>

@@ -2,6 +2,8 @@ import type { Offset, Size } from "./camera";
 
 export interface Box extends Offset, Size {}
 
+const CIRCLE_SEARCH_STEPS = 20;
+
 export const distance = (a: Offset, b: Offset): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 const between = (a: Offset, b: Offset, share: number): Offset => ({
@@ -39,6 +41,20 @@ export function crossesBox(ring: readonly Offset[], { x, y, width, height }: Box
   return false;
 }
 
+/** How often the straight way between two points crosses the ring. */
+export function crossingsOf(ring: readonly Offset[], from: Offset, to: Offset): number {
+  const isLeftOf = (a: Offset, b: Offset, { x, y }: Offset): boolean =>
+    (b.x - a.x) * (y - a.y) > (b.y - a.y) * (x - a.x);
+  const [left, right] = [Math.min(from.x, to.x), Math.max(from.x, to.x)];
+  let crossings = 0;
+  for (let index = 0, a = ring[ring.length - 1]; index < ring.length; a = ring[index++]) {
+    const b = ring[index];
+    if ((a.x < left && b.x < left) || (a.x > right && b.x > right)) continue;
+    if (isLeftOf(from, to, a) !== isLeftOf(from, to, b) && isLeftOf(a, b, from) !== isLeftOf(a, b, to)) crossings++;
+  }
+  return crossings;
+}
+
 export function encloses(outer: Box, inner: Box): boolean {
   return contains(outer, inner) && contains(outer, { x: inner.x + inner.width, y: inner.y + inner.height });
 }
@@ -49,6 +65,22 @@ export function isInsideRing(ring: readonly Offset[], { x, y }: Offset): boolean
     return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
   });
   return crossings.length % 2 === 1;
+}
+
+/** About the largest circle that fits inside the ring, found among the points of a coarse grid. */
+export function widestCircleIn(ring: readonly Offset[]): Offset & { radius: number } {
+  const [xs, ys] = [ring.map(({ x }) => x), ring.map(({ y }) => y)];
+  const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
+  const step = Math.max(right - left, bottom - top) / CIRCLE_SEARCH_STEPS;
+  const edge = pointsAlong([...ring, ring[0]], step);
+  let widest = { ...ring[0], radius: 0 };
+  for (let x = left; x < right; x += step) {
+    for (let y = top; y < bottom; y += step) {
+      const radius = distance(nearestOf(edge, { x, y }), { x, y });
+      if (radius > widest.radius && isInsideRing(edge, { x, y })) widest = { x, y, radius };
+    }
+  }
+  return widest;
 }
 
 /** The line with each corner replaced by a short curve. Its ends stay. */

@@ -1,3 +1,5 @@
+import type { LatLon } from "../geo";
+import balatonShore from "./data/balaton-shore.json" with { type: "json" };
 import balaton from "./data/balaton.json" with { type: "json" };
 import tisza from "./data/tisza.json" with { type: "json" };
 import velenceRoute1 from "./data/velence-route-1.json" with { type: "json" };
@@ -12,3 +14,6 @@ export const BUNDLED_LAKE_VERSIONS: readonly Lake[] = [
   withRoute(BUNDLED_LAKES.velence, velenceRoute1),
   ...Object.values(BUNDLED_LAKES),
 ];
+
+/** The water's edge, where it is known. It is only drawn, so it is no part of a route's version. */
+export const SHORES: Partial<Record<LakeId, { credit: string; ring: LatLon[] }>> = { balaton: balatonShore };

@@ -4,3 +4,4 @@ export * from "./lake";
 export * from "./route";
 export * from "./snap";
 export * from "./spans";
+export * from "./turn-off";

@@ -1,11 +1,12 @@
 import type { LatLon } from "@lake-trail/core/geo";
-import type { ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { G } from "react-native-svg";
-import { metresFrom, type Offset, panned, placeAt, zoomed } from "@/utils/camera";
-import { DrawnLake, DrawnLine } from "./drawn-lines";
+import Svg, { G, Path } from "react-native-svg";
+import { useTrailTheme } from "@/constants/theme";
+import { type Offset, panned, placeAt, projection, scaleBarM, zoomed } from "@/utils/camera";
+import { DrawnLake, DrawnLand, DrawnLine } from "./drawn-lines";
 import { MARK_SIDE, PinMark, PositionMark } from "./map-marks";
 import type { SurfaceProps } from "./model";
 import { TownLabels } from "./town-labels";
@@ -13,24 +14,70 @@ import { TownLabels } from "./town-labels";
 /** Scrolling a mouse wheel by this many pixels doubles the zoom. */
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 
+type Viewport = Pick<SurfaceProps, "lake" | "size" | "camera">;
+
+const inView = ({ lake, camera, size }: Viewport, point: LatLon): Offset =>
+  projection(lake.waypoints[0], camera, size)(point);
+
+function markAt(view: Viewport, point: LatLon): ViewStyle {
+  const { x, y } = inView(view, point);
+  return { position: "absolute", left: x - MARK_SIDE / 2, top: y - MARK_SIDE / 2 };
+}
+
+/** The transform from metres, counted from the route's first corner, to the view. */
+function fromMetres(view: Viewport): string {
+  const { x, y } = inView(view, view.lake.waypoints[0]);
+  return `translate(${x} ${y}) scale(${1 / view.camera.metresPerPoint})`;
+}
+
+/** Squares of the scale bar's length, which give distance and movement to land with nothing else on it. */
+function gridOf(view: Viewport): string {
+  const { lake, camera, size } = view;
+  const step = scaleBarM(camera.metresPerPoint) / camera.metresPerPoint;
+  const { x, y } = inView(view, lake.waypoints[0]);
+  const across = (through: number, side: number): number[] =>
+    Array.from({ length: Math.ceil(side / step) + 1 }, (_, index) => Math.round((through % step) + index * step) + 0.5);
+  return [
+    ...across(x, size.width).map((at) => `M${at} 0V${size.height}`),
+    ...across(y, size.height).map((at) => `M0 ${at}H${size.width}`),
+  ].join("");
+}
+
+/** A picture of its own: a phone paints a whole SVG again when any line in it changes, as one does with each fix. */
+const Ground = memo(function Ground(view: Viewport): ReactElement {
+  const { lake, camera, size } = view;
+  return (
+    <Svg aria-hidden {...size} style={StyleSheet.absoluteFill}>
+      <Path d={gridOf(view)} stroke={useTrailTheme().map.grid} />
+      <G transform={fromMetres(view)}>
+        <DrawnLand lake={lake} metresPerPoint={camera.metresPerPoint} />
+        <DrawnLake origin={lake.waypoints[0]} lakeId={lake.id} metresPerPoint={camera.metresPerPoint} />
+      </G>
+    </Svg>
+  );
+});
+
+const Pins = memo(function Pins({ pins, ...view }: Viewport & Pick<SurfaceProps, "pins">): ReactNode {
+  return pins.map((pin) => (
+    <Pressable
+      key={pin.id}
+      role={pin.onPress ? "button" : "img"}
+      aria-label={pin.label}
+      disabled={!pin.onPress}
+      onPress={pin.onPress}
+      style={({ pressed }) => [markAt(view, pin), pressed && styles.pressed]}
+    >
+      <PinMark face={pin.face} />
+    </Pressable>
+  ));
+});
+
 /** The map without tiles: in a browser, or in a build with no Google Maps key. */
 export function DrawnSurface(props: SurfaceProps): ReactElement {
-  const { lake, size, camera, lines, pins, position, still, onMove, onPress } = props;
+  const { lake, size, camera, lines, pins, position, heading, still, onMove, onPress } = props;
   const { t } = useTranslation();
-  const origin = lake.waypoints[0];
-  const centre = metresFrom(origin, camera);
-  const scale = 1 / camera.metresPerPoint;
-  const shift = { x: size.width / 2 - centre.x * scale, y: size.height / 2 - centre.y * scale };
-
-  const toView = (point: LatLon): Offset => {
-    const { x, y } = metresFrom(origin, point);
-    return { x: shift.x + x * scale, y: shift.y + y * scale };
-  };
+  const view = { lake, size, camera };
   const fromMiddle = (x: number, y: number): Offset => ({ x: x - size.width / 2, y: y - size.height / 2 });
-  const placed = (point: LatLon): ViewStyle => {
-    const { x, y } = toView(point);
-    return { position: "absolute", left: x - MARK_SIDE / 2, top: y - MARK_SIDE / 2 };
-  };
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -51,30 +98,19 @@ export function DrawnSurface(props: SurfaceProps): ReactElement {
 
   const base = (
     <View collapsable={false} style={StyleSheet.absoluteFill} {...(!still && wheel)}>
-      <Svg aria-hidden {...size}>
-        <G transform={`translate(${shift.x} ${shift.y}) scale(${scale})`}>
-          <DrawnLake origin={origin} ring={lake.waypoints} />
+      <Ground {...view} />
+      <Svg aria-hidden {...size} style={StyleSheet.absoluteFill}>
+        <G transform={fromMetres(view)}>
           {lines.map((line) => (
-            <DrawnLine key={line.id} {...line} origin={origin} metresPerPoint={camera.metresPerPoint} />
+            <DrawnLine key={line.id} {...line} origin={lake.waypoints[0]} metresPerPoint={camera.metresPerPoint} />
           ))}
         </G>
       </Svg>
-      <TownLabels lake={lake} size={size} marks={position ? [...pins, position] : pins} still={still} toView={toView} />
-      {pins.map((pin) => (
-        <Pressable
-          key={pin.id}
-          role={pin.onPress ? "button" : "img"}
-          aria-label={pin.label}
-          disabled={!pin.onPress}
-          onPress={pin.onPress}
-          style={({ pressed }) => [placed(pin), pressed && styles.pressed]}
-        >
-          <PinMark face={pin.face} />
-        </Pressable>
-      ))}
+      <TownLabels {...view} pins={pins} still={still} />
+      <Pins {...view} pins={pins} />
       {position && (
-        <View role="img" aria-label={t("map.position")} style={[placed(position), styles.untouchable]}>
-          <PositionMark />
+        <View role="img" aria-label={t("map.position")} style={[markAt(view, position), styles.untouchable]}>
+          <PositionMark heading={heading} />
         </View>
       )}
     </View>

@@ -1,4 +1,5 @@
 import type { LatLon } from "@lake-trail/core/geo";
+import { useIsFocused } from "@react-navigation/native";
 import Constants from "expo-constants";
 import {
   type ComponentType,
@@ -16,7 +17,7 @@ import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE, type Region } 
 import { useTrailTheme } from "@/constants/theme";
 import { boundsInView, type Camera, metresFrom, type Size } from "@/utils/camera";
 import { PinMark, PositionMark } from "./map-marks";
-import { dashPatternOf, LINE_WIDTHS, type MapLine, type SurfaceProps } from "./model";
+import { type MapLine, type MapPin, strokeOf, type SurfaceProps } from "./model";
 
 /** A marker that tracks its view is redrawn without end, so it stops once its face has had time to draw. */
 const MARKER_DRAW_MS = 500;
@@ -39,40 +40,71 @@ interface LineProps extends MapLine {
   dashScale?: number;
 }
 
-const GoogleLine = memo(function GoogleLine({ kind, points, dashScale, order }: LineProps) {
+const GoogleLine = memo(function GoogleLine({ points, dashScale = 1, order, ...line }: LineProps) {
+  const { color, width, dashes } = strokeOf(line, useTrailTheme().map);
   return (
     <Polyline
       coordinates={useMemo(() => points.map(toLatLng), [points])}
-      strokeColor={useTrailTheme().map[kind]}
-      strokeWidth={LINE_WIDTHS[kind]}
-      lineDashPattern={dashScale ? dashPatternOf(kind).map((length) => length * dashScale) : undefined}
+      strokeColor={color}
+      strokeWidth={width}
+      lineDashPattern={dashes?.map((length) => length * dashScale)}
       // With round caps, Android draws each dash as a dot.
-      lineCap={dashScale ? "butt" : "round"}
+      lineCap={dashes ? "butt" : "round"}
       zIndex={order}
     />
   );
 });
 
-function GoogleMark(props: { at: LatLon; label: string; onPress?: () => void; children: ReactNode }): ReactElement {
-  const [drawing, setDrawing] = useState(true);
+interface MarkProps {
+  at: LatLon;
+  label: string;
+  /** Changes whenever the children look different. */
+  look: string;
+  onTop?: boolean;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+function GoogleMark({ at, label, look, onTop, onPress, children }: MarkProps): ReactElement {
+  const [drawn, setDrawn] = useState<string>();
+  if (drawn !== undefined && drawn !== look) setDrawn(undefined);
   useEffect(() => {
-    const timer = setTimeout(() => setDrawing(false), MARKER_DRAW_MS);
+    const timer = setTimeout(() => setDrawn(look), MARKER_DRAW_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [look]);
   return (
     <Marker
-      coordinate={toLatLng(props.at)}
+      coordinate={toLatLng(at)}
       anchor={{ x: 0.5, y: 0.5 }}
-      accessibilityLabel={props.label}
-      tracksViewChanges={drawing}
-      onPress={props.onPress}
+      accessibilityLabel={label}
+      tracksViewChanges={drawn !== look}
+      zIndex={onTop ? 1 : 0}
+      onPress={onPress}
     >
-      {props.children}
+      {children}
     </Marker>
   );
 }
 
-function GoogleMap({ size, camera, lines, pins, position, still, onMove, onPress }: SurfaceProps): ReactElement {
+const GooglePin = memo(function GooglePin({ pin }: { pin: MapPin }) {
+  return (
+    <GoogleMark at={pin} label={pin.label} look={String(pin.face)} onPress={pin.onPress}>
+      <PinMark face={pin.face} />
+    </GoogleMark>
+  );
+});
+
+function GoogleMap({
+  size,
+  camera,
+  lines,
+  pins,
+  position,
+  heading,
+  still,
+  onMove,
+  onPress,
+}: SurfaceProps): ReactElement {
   const { t } = useTranslation();
   const { dark } = useTrailTheme();
   const map = useRef<MapView>(null);
@@ -117,20 +149,24 @@ function GoogleMap({ size, camera, lines, pins, position, still, onMove, onPress
         />
       ))}
       {pins.map((pin) => (
-        <GoogleMark key={`${pin.id} ${pin.face} ${dark}`} at={pin} label={pin.label} onPress={pin.onPress}>
-          <PinMark face={pin.face} />
-        </GoogleMark>
+        <GooglePin key={pin.id} pin={pin} />
       ))}
       {position && (
-        <GoogleMark key={`position ${dark}`} at={position} label={t("map.position")}>
-          <PositionMark />
+        <GoogleMark onTop at={position} label={t("map.position")} look={String(heading)}>
+          <PositionMark heading={heading} />
         </GoogleMark>
       )}
     </MapView>
   );
 }
 
+/** On Android a map that is covered before it is ready never draws its lines, and a map keeps its first theme. */
+function FocusedMap(props: SurfaceProps): ReactNode {
+  const { dark } = useTrailTheme();
+  return useIsFocused() && <GoogleMap key={String(dark)} {...props} />;
+}
+
 /** Null in a build with no key for this platform: mounting the map there crashes Android. */
 export const GoogleSurface: ComponentType<SurfaceProps> | null = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]
-  ? GoogleMap
+  ? FocusedMap
   : null;

@@ -1,35 +1,46 @@
 import { type Bounds, boundsOf, type LatLon } from "@lake-trail/core/geo";
-import type { Lake } from "@lake-trail/core/lakes";
-import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { type Lake, type Place, SHORES } from "@lake-trail/core/lakes";
+import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTrailTheme } from "@/constants/theme";
 import { useCamera } from "@/hooks/map/useCamera";
-import { type Camera, cameraShowing, type Size } from "@/utils/camera";
+import type { Size } from "@/utils/camera";
 import { DrawnSurface } from "./drawn-surface";
 import { GoogleSurface } from "./google-surface";
 import { MapControls } from "./map-controls";
 import { MapLegend } from "./map-legend";
 import { type MapLine, type MapPin, routeLines } from "./model";
+import { usePlacePins } from "./place-pins";
 
 const Surface = GoogleSurface ?? DrawnSurface;
 /** On a shorter map the buttons would hide what it shows. */
 const MIN_HEIGHT_FOR_CONTROLS = 132;
-const CAMERA_IDLE_MS = 120;
 
 const isBridge = ({ kind, dashed }: MapLine): boolean => kind === "path" && dashed === true;
 
-/** A bridge mostly lies on the route, which would fill the gaps between its dashes. */
-function withBacking(line: MapLine): MapLine[] {
-  return isBridge(line) ? [{ id: `under-${line.id}`, kind: "land", points: line.points }, line] : [line];
+/** A casing lifts the route off the ground, and keeps what lies under a dashed line from filling its gaps. */
+function withCasing(line: MapLine): MapLine[] {
+  const { id, kind, points, dashed } = line;
+  const cased = dashed || kind === "route" || kind === "ahead";
+  return cased ? [{ id: `under-${id}`, kind, points, casing: true }, line] : [line];
 }
 
-interface Props {
+export interface LakeMapProps {
   lake: Lake;
   /** Drawn over the circuit, in this order. */
   lines?: readonly MapLine[];
+  /** A new array redraws the pins and the towns' names, so memoise it on a map that follows. */
   pins?: readonly MapPin[];
+  /** Shown as pins and clusters. Memoise it too. */
+  places?: readonly Place[];
+  /** A place was pressed, or a cluster that zooming cannot part. */
+  onOpenPlaces?: (places: Place[]) => void;
   position?: LatLon | null;
+  /** The direction of travel, as a bearing. */
+  heading?: number | null;
+  /** The point of the route to lead `position` back to. */
+  wayBack?: LatLon | null;
   /** Starts by following `position`. */
   follow?: boolean;
   /** What to show, the whole lake by default. A new array moves the map there, so memoise it. */
@@ -37,63 +48,71 @@ interface Props {
   /** A picture that takes no gestures, for use inside a scrolling page. */
   still?: boolean;
   onPress?: (point: LatLon) => void;
-  /** Called when the map has come to rest. */
-  onCameraIdle?: (view: { camera: Camera; size: Size }) => void;
   /** It fills its parent unless given a height. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The app's one map: Google's where the build has a key, otherwise drawn on a blank base. */
-export function LakeMap({ style, ...props }: Props): ReactElement {
+export function LakeMap({ style, ...props }: LakeMapProps): ReactElement {
   const { t } = useTranslation();
   const [size, setSize] = useState<Size | null>(null);
+  const frame = useRef<View>(null);
+  const resize = ({ width, height }: Size): void =>
+    setSize((old) => {
+      // A screen that another one covers is laid out with no size; the map keeps its last.
+      if (!width || !height) return old;
+      return old && Math.abs(old.width - width) < 1 && Math.abs(old.height - height) < 1 ? old : { width, height };
+    });
+  // `onLayout` comes only after an empty frame has been painted. Jest's views cannot be measured.
+  useLayoutEffect(() => {
+    const box = frame.current?.getBoundingClientRect?.();
+    if (box) resize(box);
+  }, []);
   return (
     <View
+      ref={frame}
       role="group"
       aria-label={t("map.of", { lake: t(`common.lakes.${props.lake.id}`) })}
       style={[styles.frame, { backgroundColor: useTrailTheme().map.land }, style]}
-      // A screen that another one covers is laid out with no size; the map keeps its last.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
       {size && <SizedMap {...props} size={size} />}
     </View>
   );
 }
 
-function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactElement {
-  const { lake, size, lines = [], pins = [], position, follow, frame, still, onPress, onCameraIdle } = props;
+function SizedMap(props: Omit<LakeMapProps, "style"> & { size: Size }): ReactElement {
+  const { lake, size, lines = [], position, heading, wayBack, follow, frame, still, onPress } = props;
   const circuit = useMemo(() => routeLines(lake.waypoints), [lake.waypoints]);
   const wholeLake = useMemo(() => boundsOf(lake.waypoints), [lake.waypoints]);
-  const control = useCamera({ size, frame: frame ?? wholeLake, position, follow });
+  const control = useCamera({ size, wholeLake, frame, follow, followed: position && { position, heading, wayBack } });
   const { camera } = control;
-  const { dark } = useTrailTheme();
+  const placePins = usePlacePins({ lake, size, control, places: props.places, onOpen: props.onOpenPlaces });
+  const pins = useMemo(() => [...placePins, ...(props.pins ?? [])], [placePins, props.pins]);
 
-  // A map that has only just appeared is at rest already.
-  const [firstCamera] = useState(camera);
-  useEffect(() => {
-    if (!onCameraIdle) return;
-    const timer = setTimeout(() => onCameraIdle({ camera, size }), camera === firstCamera ? 0 : CAMERA_IDLE_MS);
-    return () => clearTimeout(timer);
-  }, [camera, firstCamera, size, onCameraIdle]);
-
+  const back: MapLine = {
+    id: "way-back",
+    kind: "wayBack",
+    dashed: true,
+    points: position && wayBack ? [wayBack, position] : [],
+  };
   // Google's map on iOS keeps showing a line whose points are taken away, so such a line is unmounted.
-  const drawable = [...circuit, ...lines.flatMap(withBacking)].filter((line) => line.points.length > 1);
+  const drawable = [...circuit, ...lines, back].filter((line) => line.points.length > 1).flatMap(withCasing);
   return (
     <>
-      {/* Android fixes a map's theme when it creates it. */}
       <Surface
-        key={String(dark)}
-        {...{ lake, size, camera, pins, position, still, onPress }}
+        {...{ lake, size, camera, pins, position, heading, still, onPress }}
         lines={drawable}
         onMove={control.move}
       />
-      <MapLegend lake={lake} hasBridges={lines.some(isBridge)} />
+      <MapLegend
+        lake={lake}
+        metresPerPoint={camera.metresPerPoint}
+        hasBridges={lines.some(isBridge)}
+        shoreCredit={GoogleSurface ? undefined : SHORES[lake.id]?.credit}
+      />
       {!still && size.height >= MIN_HEIGHT_FOR_CONTROLS && (
-        <MapControls
-          control={control}
-          canFollow={Boolean(position)}
-          onWholeLake={() => control.move(() => cameraShowing(wholeLake, size))}
-        />
+        <MapControls control={control} canFollow={Boolean(position)} />
       )}
     </>
   );

@@ -7,15 +7,14 @@ import { IconButton } from "../common/icon";
 interface Props {
   icon: IconName;
   label: string;
-  lit?: boolean;
   onPress: () => void;
 }
 
 /** A round button that floats over a map. */
-export function MapButton({ lit, ...button }: Props): ReactElement {
+export function MapButton(button: Props): ReactElement {
   const { colors } = useTrailTheme();
-  const fill = { backgroundColor: lit ? colors.primary : colors.surface, borderColor: colors.outlineVariant };
-  return <IconButton {...button} color={lit ? colors.onPrimary : undefined} style={[styles.button, fill]} />;
+  const fill = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return <IconButton {...button} style={[styles.button, fill]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,34 +1,35 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
 import type { CameraControl } from "@/hooks/map/useCamera";
+import { zoomed } from "@/utils/camera";
 import { MapButton } from "./map-button";
 
 interface Props {
   control: CameraControl;
   canFollow: boolean;
-  onWholeLake: () => void;
 }
 
-export function MapControls({ control, canFollow, onWholeLake }: Props): ReactElement {
+/** A map that follows is glanced at on the move, so it has one button. The others come when it is moved by hand. */
+export const MapControls = memo(function MapControls({ control, canFollow }: Props): ReactElement {
   const { t } = useTranslation();
+  const zoom = (factor: number): void => control.move((camera) => zoomed(camera, factor));
   return (
     <View style={styles.column}>
-      <MapButton icon="plus" label={t("common.zoomIn")} onPress={() => control.zoom(2)} />
-      <MapButton icon="minus" label={t("common.zoomOut")} onPress={() => control.zoom(0.5)} />
-      <MapButton icon="arrow-expand-all" label={t("map.wholeLake")} onPress={onWholeLake} />
-      {canFollow && (
-        <MapButton
-          lit={control.following}
-          icon={control.following ? "crosshairs-gps" : "crosshairs"}
-          label={t("map.follow")}
-          onPress={control.startFollowing}
-        />
+      {!control.showsWholeLake && (
+        <MapButton icon="arrow-expand-all" label={t("map.wholeLake")} onPress={control.showWholeLake} />
+      )}
+      {!control.following && (
+        <>
+          <MapButton icon="plus" label={t("common.zoomIn")} onPress={() => zoom(2)} />
+          <MapButton icon="minus" label={t("common.zoomOut")} onPress={() => zoom(0.5)} />
+          {canFollow && <MapButton icon="crosshairs-gps" label={t("map.follow")} onPress={control.startFollowing} />}
+        </>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // On a short map the column wraps into a second one.

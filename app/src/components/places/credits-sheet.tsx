@@ -1,4 +1,4 @@
-import { BUNDLED_LAKES, type Lake } from "@lake-trail/core/lakes";
+import { BUNDLED_LAKES, type Lake, SHORES } from "@lake-trail/core/lakes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -8,6 +8,7 @@ import { Muted } from "../common/typography";
 
 export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
+  const shores = [...new Set(lakes.flatMap(({ id }) => SHORES[id]?.credit ?? []))].join("; ");
   // The others are names, or an operator's own words.
   const translated = (credit: string): string =>
     credit === BUNDLED_LAKES.balaton.credits.places ? t("map.credits.bundledPlaces") : credit;
@@ -20,6 +21,7 @@ export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: (
           })}
         </Text>
       ))}
+      <Text variant="bodyLarge">{shores ? t("map.credits.shore", { source: shores }) : t("map.credits.noShore")}</Text>
       <Muted>{t("map.credits.note")}</Muted>
       <ActionButton kind="secondary" label={t("common.close")} onPress={onDismiss} />
     </Sheet>

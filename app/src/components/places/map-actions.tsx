@@ -45,5 +45,5 @@ export function MapActions({ lake }: { lake: Lake }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", top: SPACE.xl, left: SPACE.sm, flexDirection: "row", gap: SPACE.xs },
+  row: { position: "absolute", top: SPACE.sm, right: SPACE.sm, flexDirection: "row", gap: SPACE.xs },
 });

@@ -11,7 +11,7 @@ const MARGIN = 4;
 /** The map's lines are too heavy at this size. */
 const LINE_SCALE = 0.6;
 
-/** The lake's outline in small, with the covered part drawn in. */
+/** The circuit in small, with the covered part drawn in. */
 export function CircuitBadge({ lake, covered }: { lake: Lake; covered: readonly RouteSpan[] }): ReactElement {
   const lines = useCoveredLines(lake, covered);
   const origin = lake.waypoints[0];
@@ -25,7 +25,7 @@ export function CircuitBadge({ lake, covered }: { lake: Lake; covered: readonly 
   const pen = { origin, metresPerPoint: metresPerPoint * LINE_SCALE };
   return (
     <Svg aria-hidden width={SIDE} height={SIDE} viewBox={box.join(" ")}>
-      <DrawnLake origin={origin} ring={lake.waypoints} />
+      <DrawnLake origin={origin} lakeId={lake.id} />
       <DrawnLine {...pen} id="route" kind="route" points={[...lake.waypoints, origin]} />
       {lines.map((line) => (
         <DrawnLine key={line.id} {...pen} {...line} />

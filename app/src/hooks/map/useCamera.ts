@@ -1,50 +1,75 @@
-import type { Bounds, LatLon } from "@lake-trail/core/geo";
-import { useMemo, useState } from "react";
-import { boundsInView, type Camera, cameraShowing, isWithin, type Size, zoomed } from "@/utils/camera";
+import type { Bounds } from "@lake-trail/core/geo";
+import { useCallback, useMemo, useState } from "react";
+import { type Camera, cameraFollowing, cameraShowing, type Followed, type Size } from "@/utils/camera";
 
-/** About a kilometre across a phone: the next turn and the route beside it. */
-const FOLLOW_METRES_PER_POINT = 3;
-/** While following, the map stays put until the position leaves this middle share of it, so most fixes move nothing. */
-const FOLLOW_SLACK = 0.4;
+/** Over two kilometres across a phone: the next turns, the shore and the nearest places. */
+const FOLLOW_METRES_PER_POINT = 6;
+/** Following keeps a zoom that the user chose, unless it is too far out to find one's way by. */
+const FARTHEST_FOLLOW_METRES_PER_POINT = 20;
 
 interface Options {
   size: Size;
-  frame: Bounds;
-  position?: LatLon | null;
+  wholeLake: Bounds;
+  frame?: Bounds;
+  followed?: Followed | null;
+  /** Starts by following. */
   follow?: boolean;
 }
 
+/** The same object until the camera changes. */
 export interface CameraControl {
   camera: Camera;
   following: boolean;
+  showsWholeLake: boolean;
   /** A move by the user, which ends following. */
   move: (change: (camera: Camera) => Camera) => void;
-  zoom: (factor: number) => void;
+  showWholeLake: () => void;
   startFollowing: () => void;
 }
 
-/** Shows `frame` until the user or the followed position moves the map. A new `frame` array takes over again. */
-export function useCamera({ size, frame, position, follow = false }: Options): CameraControl {
-  const [state, setState] = useState({ frame, following: follow, moved: null as Camera | null });
-  const framed = useMemo(() => cameraShowing(frame, size), [frame, size]);
-  const { following, moved } = state;
-  const camera = moved ?? framed;
+interface State {
+  /** What is shown until the map is moved. */
+  bounds: Bounds;
+  moved: Camera | null;
+  /** In metres a point. Null while not following. */
+  followZoom: number | null;
+}
 
-  if (state.frame !== frame) {
-    setState({ frame, following: false, moved: null });
-  } else if (following && position) {
-    const middle = boundsInView(camera, { width: size.width * FOLLOW_SLACK, height: size.height * FOLLOW_SLACK });
-    if (!moved || !isWithin(middle, position)) {
-      const metresPerPoint = moved?.metresPerPoint ?? FOLLOW_METRES_PER_POINT;
-      setState({ ...state, moved: { lat: position.lat, lon: position.lon, metresPerPoint } });
-    }
+const showing = (bounds: Bounds): State => ({ bounds, moved: null, followZoom: null });
+
+function followingFrom({ bounds, moved }: State): State {
+  const keepsZoom = moved && moved.metresPerPoint <= FARTHEST_FOLLOW_METRES_PER_POINT;
+  return { bounds, moved: null, followZoom: keepsZoom ? moved.metresPerPoint : FOLLOW_METRES_PER_POINT };
+}
+
+/** Shows `frame` until the user or the followed position moves the map. A new `frame` array takes over again. */
+export function useCamera({ size, wholeLake, frame = wholeLake, followed, follow }: Options): CameraControl {
+  const [state, setState] = useState(follow ? followingFrom(showing(frame)) : showing(frame));
+  const [lastFrame, setLastFrame] = useState(frame);
+  const { bounds, moved, followZoom } = state;
+  const framed = useMemo(() => cameraShowing(bounds, size), [bounds, size]);
+
+  if (lastFrame !== frame) {
+    setLastFrame(frame);
+    setState(showing(frame));
+  } else if (followZoom && followed) {
+    const next = cameraFollowing(moved, followed, size, followZoom);
+    if (next !== moved) setState({ ...state, moved: next });
   }
 
-  return {
-    camera,
-    following,
-    move: (change) => setState((old) => ({ ...old, following: false, moved: change(old.moved ?? framed) })),
-    zoom: (factor) => setState((old) => ({ ...old, moved: zoomed(old.moved ?? framed, factor) })),
-    startFollowing: () => setState((old) => ({ ...old, following: true, moved: null })),
-  };
+  const move = useCallback<CameraControl["move"]>(
+    (change) => setState((old) => ({ ...old, followZoom: null, moved: change(old.moved ?? framed) })),
+    [framed],
+  );
+  return useMemo(
+    () => ({
+      camera: moved ?? framed,
+      following: followZoom !== null,
+      showsWholeLake: !moved && bounds === wholeLake,
+      move,
+      showWholeLake: () => setState(showing(wholeLake)),
+      startFollowing: () => setState(followingFrom),
+    }),
+    [bounds, moved, framed, followZoom, wholeLake, move],
+  );
 }

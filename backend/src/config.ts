@@ -1,3 +1,4 @@
+import { CERTIFICATE_NAME_MAX_LENGTH, certificateNameSchema, NAME_MIN_LENGTH } from "@lake-trail/core/contracts";
 import { BlockList, isIPv6 } from "node:net";
 import { z } from "zod";
 import { OperatorError } from "./operator-error";
@@ -59,6 +60,14 @@ const settingsSchema = z.object({
       "must list IP addresses or ranges, or be loopback, linklocal or uniquelocal",
     )
     .optional(),
+  OPERATOR_NAME: z
+    .string()
+    .trim()
+    .refine(
+      (name) => certificateNameSchema.safeParse(name).success,
+      `must be one line of ${NAME_MIN_LENGTH} to ${CERTIFICATE_NAME_MAX_LENGTH} characters`,
+    )
+    .optional(),
   OPERATOR_CONTACT: z.string().optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info").optional(),
 });
@@ -81,6 +90,8 @@ export interface Config {
   publicUrl?: string;
   /** The addresses whose X-Forwarded-For is believed. */
   trustProxy: string | false;
+  /** Printed on certificates as their issuer. */
+  operatorName?: string;
   operatorContact?: string;
   logLevel: string;
 }
@@ -145,6 +156,7 @@ export function readConfig(env: NodeJS.ProcessEnv, options: CommandLine): Config
     publicUrl: settings.PUBLIC_URL,
     // Production runs behind a proxy that ends TLS; without this, all users would share that proxy's limit.
     trustProxy: settings.TRUST_PROXY ?? (production && "loopback"),
+    operatorName: settings.OPERATOR_NAME ?? (production ? undefined : "Lake Trail Demo"),
     operatorContact: settings.OPERATOR_CONTACT,
     logLevel: settings.LOG_LEVEL ?? (production ? "info" : "warn"),
   };

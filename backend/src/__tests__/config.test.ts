@@ -73,3 +73,10 @@ test.each([
 ])("%s=%s is refused by name, and its value is not repeated", (name, value) => {
   expect(() => read({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*${value})`));
 });
+
+test("the operator's name must fit a certificate", () => {
+  expect(read({ OPERATOR_NAME: " Tókör Egyesület " }).operatorName).toBe("Tókör Egyesület");
+  expect(() => read({ OPERATOR_NAME: "x".repeat(81) })).toThrow(
+    "OPERATOR_NAME must be one line of 2 to 80 characters.",
+  );
+});

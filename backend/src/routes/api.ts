@@ -1,5 +1,7 @@
+import type { Config } from "../config";
 import { eraseUser, getUser, signIn, updateProfile, wasDeleted } from "../services/accounts";
 import { carryProgressOver } from "../services/awards";
+import { renameCertificate } from "../services/certificates";
 import type { Context } from "../services/context";
 import { listCoupons, listPartners, redeemCoupon } from "../services/coupons";
 import { checkDatabase } from "../services/database";
@@ -33,7 +35,7 @@ import type { ServeEndpoint } from "./endpoint";
 const ok = () => ({ ok: true }) as const;
 
 /** Gives each row of the endpoint table its service. */
-export function serveApi(serve: ServeEndpoint, context: Context): void {
+export function serveApi(serve: ServeEndpoint, context: Context, { operatorName }: Config): void {
   serve("health", () => checkDatabase(context).then(ok));
 
   serve("requestCode", ({ body, network }) => mailCode(context, { purpose: "signIn", ...body, network }).then(ok));
@@ -46,7 +48,7 @@ export function serveApi(serve: ServeEndpoint, context: Context): void {
   serve("deleteMe", async ({ userId }) => eraseUser(context, (await getUser(context, userId)).email).then(ok));
   serve("checkDeletion", async ({ params }) => ({ deleted: await wasDeleted(context, params.id) }));
 
-  serve("listLakes", async () => ({ lakes: await listLakes(context) }));
+  serve("listLakes", async () => ({ lakes: await listLakes(context), issuer: operatorName }));
   serve("getLake", ({ params, query }) => getLake(context, params.id, query.routeVersion));
 
   /** Carries progress over first, for a call whose reply may hold a tour that the call itself does not evaluate. */
@@ -64,6 +66,7 @@ export function serveApi(serve: ServeEndpoint, context: Context): void {
   serve("abandonTour", ({ userId, params }) => onNewestRoutes(abandonTour, userId, params.id));
   serve("pull", ({ userId, query }) => onNewestRoutes(pull, userId, query.since));
   serve("discardSession", ({ userId, params }) => discardSession(context, userId, params.id));
+  serve("renameCertificate", ({ userId, params, body }) => renameCertificate(context, userId, params.id, body));
   serve("getTrack", ({ userId, params, query }) => getTrack(context, userId, params.id, query.fromSeq));
   serve("getPath", ({ userId, params }) => getPath(context, userId, params.id));
 

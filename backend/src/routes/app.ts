@@ -23,6 +23,8 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
     logger: { level: config.logLevel },
     // Fastify's own lines hold the caller's address and the full path, which may be a certificate's secret one.
     logController: new LogController({ disableRequestLogging: true }),
+    // People and apps add a slash to the links that they pass on.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   });
   app.addHook("onResponse", async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {
@@ -47,7 +49,7 @@ export async function buildApp(context: Context, config: Config): Promise<Fastif
   });
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
 
-  serveApi(endpointsOn(app, context, waitForTurn), context);
-  await app.register(async (scope) => servePages(scope, context, config.operatorContact));
+  serveApi(endpointsOn(app, context, waitForTurn), context, config);
+  await app.register(async (scope) => servePages(scope, context, config));
   return app;
 }

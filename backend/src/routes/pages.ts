@@ -1,5 +1,6 @@
 import { codeSchema, emailSchema, type Language, languageSchema, Refusal } from "@lake-trail/core/contracts";
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { Config } from "../config";
 import { eraseUser } from "../services/accounts";
 import { findCertificate } from "../services/certificates";
 import type { Context } from "../services/context";
@@ -42,17 +43,20 @@ async function answerDeletionForm(context: Context, request: FastifyRequest, for
 }
 
 /** What people open in a browser. It takes forms in place of JSON, so it needs a scope of its own. */
-export function servePages(app: FastifyInstance, context: Context, operatorContact: string | undefined): void {
+export function servePages(app: FastifyInstance, context: Context, { operatorName, operatorContact }: Config): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("application/x-www-form-urlencoded", { parseAs: "string" }, (_, text, done) =>
     done(null, new URLSearchParams(text as string)),
   );
 
-  app.get<{ Params: { token: string } }>(`${VERIFY_PATH}/:token`, UNLISTED, async (request, reply) => {
-    const certificate = await findCertificate(context, request.params.token);
+  app.get<{ Params: { token?: string } }>(`${VERIFY_PATH}/:token?`, UNLISTED, async (request, reply) => {
+    const certificate = await findCertificate(context, request.params.token ?? "");
     const language = languageOf(request);
     reply.header("x-robots-tag", "noindex").code(certificate ? 200 : 404);
-    return show(reply, certificate ? verificationPage(language, certificate) : noCertificatePage(language));
+    return show(
+      reply,
+      certificate ? verificationPage(language, certificate, operatorName) : noCertificatePage(language),
+    );
   });
 
   app.get(PRIVACY_PATH, UNLISTED, async (request, reply) =>

@@ -1,12 +1,13 @@
 import type { CertificateFacts } from "@lake-trail/core/awards";
 import { toBudapestClock } from "@lake-trail/core/calendar";
-import type { PrintedCertificate } from "@lake-trail/core/contracts";
+import { MAX_NAME_CORRECTIONS, type PrintedCertificate, Refusal, type SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { type Placeholders, prepared } from "../db/database";
 import { certificates, finisherCounts, printedCertificates, tours } from "../db/schema";
-import { type Change, type Context, keyedHash } from "./context";
+import { type Change, changeRecords, type Context, keyedHash } from "./context";
 import { readableCode } from "./coupons";
-import type { Tour } from "./tours";
+import { loadRecords } from "./records";
+import { ownTour, type Tour } from "./tours";
 
 const LAKE_LETTERS = 3;
 const NUMBER_DIGITS = 4;
@@ -107,6 +108,38 @@ export async function notePrintedCertificate(
   if (noted.length && isOwnSerial) {
     await db.update(certificates).set({ serial, revision }).where(eq(certificates.tourId, tourId));
   }
+}
+
+/**
+ * Puts another name on a certificate, under the same serial and address. The owner's correction has an idempotency key,
+ * and counts once however often it is sent. The operator's has none, and is neither counted nor limited.
+ */
+export function renameCertificate(
+  context: Context,
+  userId: string,
+  tourId: string,
+  { name, idempotencyKey }: { name: string; idempotencyKey?: string },
+): Promise<SyncRecords> {
+  return changeRecords(context, userId, async (change) => {
+    const { db, revision } = change;
+    const { id } = await ownTour(change, userId, tourId);
+    const [held] = await db.select().from(certificates).where(eq(certificates.tourId, id));
+    if (!held) throw new Refusal("not_found", "This tour has no certificate.");
+
+    const isDone = name === held.facts.name || held.correctionKeys.some((key) => key === idempotencyKey);
+    if (!isDone) {
+      const correctionKeys = held.correctionKeys.concat(idempotencyKey ?? []);
+      if (correctionKeys.length > MAX_NAME_CORRECTIONS) {
+        throw new Refusal(
+          "too_many_corrections",
+          `A certificate's name can be corrected ${MAX_NAME_CORRECTIONS} times.`,
+        );
+      }
+      const facts = { ...held.facts, name };
+      await db.update(certificates).set({ facts, correctionKeys, revision }).where(eq(certificates.id, held.id));
+    }
+    return loadRecords(change, userId, { certificates: { id } });
+  });
 }
 
 export type FoundCertificate = typeof certificates.$inferSelect & {

@@ -1,5 +1,5 @@
 import { couponStatusAt } from "@lake-trail/core/awards";
-import type { Coupon, SyncRecords } from "@lake-trail/core/contracts";
+import { type Coupon, MAX_NAME_CORRECTIONS, type SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, getTableColumns, gt, lte, or, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { type Db, inList, type Placeholders, prepared } from "../db/database";
@@ -76,6 +76,7 @@ export async function loadRecords(
     medals: await load("medals", readMedals),
     certificates: (await load("certificates", readCertificates)).map((row) => ({
       ...row,
+      correctionsLeft: MAX_NAME_CORRECTIONS - row.correctionKeys.length,
       verifyUrl: verifyAt + row.token,
     })),
     coupons: (await load("coupons", readCoupons)).map((row) => couponAt(row, now())),

@@ -34,7 +34,7 @@ button:active { opacity: 0.8 }
 dl { margin: 0; font-variant-numeric: tabular-nums }
 dl div { display: flex; flex-wrap: wrap; gap: 0 10px; padding: 10px 0; border-top: 1px solid ${line} }
 dt { flex: 1 1 0; color: ${muted}; overflow-wrap: normal }
-dd { margin: 0 0 0 auto; font-weight: 600 }
+dd { margin: 0 0 0 auto; font-weight: 600; text-align: right }
 svg { display: block; width: 100%; max-height: 180px; margin: 20px 0; overflow: visible }
 polygon { fill: ${tint}; stroke: ${primary}; stroke-width: 3px; stroke-linejoin: round; vector-effect: non-scaling-stroke }
 .centred { text-align: center }
@@ -43,7 +43,7 @@ polygon { fill: ${tint}; stroke: ${primary}; stroke-width: 3px; stroke-linejoin:
 .danger { background: ${danger} }`,
 };
 
-export function page(language: Language, title: string, content: Html): Html {
+export function page(language: Language, title: string, content: Html, head?: Html): Html {
   const { privacy, deletion, other, otherName } = TEXTS[language];
   return html`<!doctype html>
     <html lang="${language}">
@@ -51,6 +51,7 @@ export function page(language: Language, title: string, content: Html): Html {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Lake Trail Tracker</title>
+        ${head}
         <style>
           ${STYLE}
         </style>

@@ -1,7 +1,8 @@
-import type { CertificateFacts } from "@lake-trail/core/awards";
+import { type CertificateFacts, journeyOf, oneDayLap } from "@lake-trail/core/awards";
 import { formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from "@lake-trail/core/contracts";
 import { boundsOf, type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "@lake-trail/core/geo";
+import { KMH_PER_MPS } from "@lake-trail/core/tracking";
 import { type Html, html } from "./html";
 import { notice, page } from "./page";
 
@@ -13,12 +14,26 @@ const TEXTS = {
     lakes: { balaton: "Lake Balaton", tisza: "Lake Tisza", velence: "Lake Velence" },
     serial: "Serial",
     completed: "Completed",
-    route: "Route length",
+    length: (km: string) => `, officially a ${km} circuit`,
     distance: "Total distance",
     time: "Moving time",
     speed: "Average speed",
     issued: "Issued",
+    issuer: "Issued by",
+    bridged: "Bridged without GPS",
+    lap: "In one day",
+    start: "Start",
+    finish: "Finish",
+    direction: "Direction",
+    directions: { clockwise: "Clockwise", anticlockwise: "Anticlockwise", both: "In both directions" },
     days: "Day by day",
+    journeys: (from: string, to: string) => ({
+      oneWay: `${from} – ${to}`,
+      near: `Near ${from}`,
+      roundTrip: `Round trip from ${from}`,
+      offRoute: "Off the route",
+    }),
+    unmeasuredDays: "The total distance is measured; the days are parts of the official length.",
     newSerial: "This certificate was issued again after a fault of the server. A print may show an earlier serial.",
     missing: {
       title: "No such certificate",
@@ -32,12 +47,30 @@ const TEXTS = {
     lakes: { balaton: "Balatont", tisza: "Tisza-tavat", velence: "Velencei-tavat" },
     serial: "Sorszám",
     completed: "Teljesítve",
-    route: "Útvonal hossza",
+    length: (km: string) => ` a hivatalosan ${km}-es körön`,
     distance: "Megtett táv",
     time: "Mozgásidő",
     speed: "Átlagsebesség",
     issued: "Kiállítva",
+    issuer: "Kiállította",
+    bridged: "GPS nélkül áthidalva",
+    lap: "Egy nap alatt",
+    start: "Indulás",
+    finish: "Érkezés",
+    direction: "Irány",
+    directions: {
+      clockwise: "Az óramutató járása szerint",
+      anticlockwise: "Az óramutató járásával szemben",
+      both: "Mindkét irányban",
+    },
     days: "Napról napra",
+    journeys: (from: string, to: string) => ({
+      oneWay: `${from} – ${to}`,
+      near: `${from} környéke`,
+      roundTrip: `Körút, rajt és cél: ${from}`,
+      offRoute: "Az útvonalon kívül",
+    }),
+    unmeasuredDays: "A megtett táv mért adat, a napok távja a hivatalos hossz része.",
     newSerial: "Ezt az oklevelet szerverhiba miatt újra kiállítottuk. A nyomtatott példányon korábbi sorszám állhat.",
     missing: {
       title: "Nincs ilyen oklevél",
@@ -57,56 +90,99 @@ function circuit(outline: LatLon[]): Html {
   return html`<svg viewBox="0 0 ${xOf(east)} ${yOf(south)}" aria-hidden="true"><polygon points="${points}" /></svg>`;
 }
 
-function list(rows: (string | Html)[][]): Html {
+/** A row without a value is left out. */
+function list(rows: (string | Html | undefined)[][]): Html {
   return html`<dl>
-    ${rows.map(
-      ([label, value]) =>
-        html`<div>
-          <dt>${label}</dt>
-          <dd>${value}</dd>
-        </div>`,
-    )}
+    ${rows
+      .filter(([, value]) => value)
+      .map(
+        ([label, value]) =>
+          html`<div>
+            <dt>${label}</dt>
+            <dd>${value}</dd>
+          </div>`,
+      )}
   </dl>`;
 }
 
-export function verificationPage(
-  language: Language,
-  {
-    serial,
-    issuedAtMs,
-    facts,
-    hasNewSerial,
-  }: { serial: string; issuedAtMs: number; facts: CertificateFacts; hasNewSerial: boolean },
-): Html {
-  const texts = TEXTS[language];
-  const { format: date } = new Intl.DateTimeFormat(texts.locale, { dateStyle: "long", timeZone: "Europe/Budapest" });
-  const fixed = (value: number, decimals: number): string =>
-    value.toLocaleString(texts.locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+type Texts = (typeof TEXTS)[Language];
 
+const fixed = (value: number, decimals: number, { locale }: Texts): string =>
+  value.toLocaleString(locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+const kilometres = (km: number, texts: Texts): string => `${fixed(km, 2, texts)} km`;
+const inBudapest = (style: Intl.DateTimeFormatOptions, { locale }: Texts): ((timeMs: number) => string) =>
+  new Intl.DateTimeFormat(locale, { ...style, timeZone: "Europe/Budapest" }).format;
+
+/** The same days, or the same one-day lap, as on the picture. */
+function daysOrLap(facts: CertificateFacts, texts: Texts): Html {
+  const lap = oneDayLap(facts);
+  if (lap) {
+    const time = inBudapest({ hour: "2-digit", minute: "2-digit" }, texts);
+    const rows = [
+      [texts.start, time(lap.startedAtMs)],
+      [texts.finish, time(lap.endedAtMs)],
+      [texts.direction, texts.directions[lap.direction]],
+    ];
+    return html`<h2>${texts.lap}</h2>
+      <p>${lap.towns.join(" – ")}</p>
+      ${list(rows)}`;
+  }
+  const date = inBudapest({ dateStyle: "long" }, texts);
+  const days = facts.days.map((day) => {
+    const { kind, from, to, km, movingSeconds } = journeyOf([day], facts.routeLengthKm);
+    return [
+      html`${date(Date.parse(day.date))}<br />${texts.journeys(from, to)[kind]}`,
+      html`${kilometres(km, texts)}<br />${movingSeconds === null ? "" : formatDuration(movingSeconds)}`,
+    ];
+  });
+  return html`<h2>${texts.days}</h2>
+    ${list(days)} ${facts.lap ? "" : html`<p>${texts.unmeasuredDays}</p>`}`;
+}
+
+interface Verified {
+  serial: string;
+  issuedAtMs: number;
+  facts: CertificateFacts;
+  hasNewSerial: boolean;
+}
+
+export function verificationPage(language: Language, certificate: Verified, issuer?: string): Html {
+  const { serial, issuedAtMs, facts, hasNewSerial } = certificate;
+  const texts = TEXTS[language];
+  const date = inBudapest({ dateStyle: "long" }, texts);
+  const length = texts.length(`${facts.routeLengthKm.toLocaleString(texts.locale)}\u00a0km`);
+  const deed = `${texts.deeds[facts.mode]} ${texts.lakes[facts.lakeId]}${length}`;
   const figures = [
-    [texts.serial, serial],
     [texts.completed, date(facts.completedAtMs)],
-    [texts.route, `${facts.routeLengthKm.toLocaleString(texts.locale)} km`],
-    [texts.distance, `${fixed(facts.distanceM / 1000, 2)} km`],
+    [texts.distance, kilometres(facts.distanceM / 1000, texts)],
+    [texts.bridged, facts.lap && kilometres(facts.lap.bridgedM / 1000, texts)],
     [texts.time, formatDuration(facts.movingSeconds)],
-    [texts.speed, `${fixed(facts.movingSeconds && (facts.distanceM / facts.movingSeconds) * 3.6, 1)} km/h`],
+    [
+      texts.speed,
+      `${fixed(facts.movingSeconds && (facts.distanceM / facts.movingSeconds) * KMH_PER_MPS, 1, texts)} km/h`,
+    ],
+    [texts.serial, serial],
     [texts.issued, date(issuedAtMs)],
+    [texts.issuer, issuer],
   ];
-  const days = facts.days.map((day) => [
-    html`${date(Date.parse(day.date))}<br />${day.fromTown} – ${day.toTown}`,
-    `${fixed(day.coveredKm, 1)} km`,
-  ]);
+  const title = `${texts.valid}: ${facts.name}`;
+  const description = `${facts.name} ${deed} · ${date(facts.completedAtMs)}`;
   return page(
     language,
-    texts.valid,
+    title,
     html`<div class="centred">
         <p class="badge">✓ ${texts.valid}</p>
         <h1 dir="auto">${facts.name}</h1>
-        <p>${texts.deeds[facts.mode]} ${texts.lakes[facts.lakeId]}</p>
+        <p>${deed}</p>
       </div>
       ${circuit(facts.outline)} ${list(figures)} ${hasNewSerial ? html`<p>${texts.newSerial}</p>` : ""}
-      <h2>${texts.days}</h2>
-      ${list(days)}`,
+      ${daysOrLap(facts, texts)}`,
+    html`<meta name="robots" content="noindex" />
+      <meta name="description" content="${description}" />
+      <meta property="og:type" content="website" />
+      <meta property="og:site_name" content="Lake Trail Tracker" />
+      <meta property="og:title" content="${title}" />
+      <meta property="og:description" content="${description}" />`,
   );
 }
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { type CertificateFacts, DIRECTIONS, MEDAL_TIERS } from "../awards";
 import { idSchema, lakeIdSchema, latLonSchema, modeSchema, timeMsSchema } from "./common";
+import { certificateNameSchema } from "./profile";
 
 export const syncedMedalSchema = z.object({
   medalId: z.templateLiteral([lakeIdSchema, "-", z.literal(MEDAL_TIERS)]),
@@ -50,8 +51,15 @@ export const syncedCertificateSchema = z.object({
   verifyUrl: z.string(),
   issuedAtMs: timeMsSchema,
   facts: certificateFactsSchema,
+  correctionsLeft: z.int(),
 });
 export type SyncedCertificate = z.infer<typeof syncedCertificateSchema>;
+
+/** A form that asks for a name to print. */
+export const printedNameSchema = z.object({ name: certificateNameSchema });
+
+/** The key is made once for a correction, and sent again with each retry of it. */
+export const nameCorrectionSchema = printedNameSchema.extend({ idempotencyKey: idSchema });
 
 /** What may be on paper of a confirmed certificate. A server that was restored from a backup gives it back. */
 export const printedCertificateSchema = syncedCertificateSchema.pick({ serial: true, verifyUrl: true });

@@ -1,4 +1,5 @@
 import { codeAnswerSchema, codeRequestSchema, refreshTokenSchema, signedInSchema, tokensSchema } from "./auth";
+import { nameCorrectionSchema } from "./awards";
 import { idParamsSchema, okSchema } from "./common";
 import { couponListSchema, couponSchema, partnerListSchema, redeemSchema } from "./coupons";
 import type { Endpoint, EndpointInput, EndpointRequest, EndpointResponse } from "./endpoint";
@@ -139,6 +140,15 @@ export const ENDPOINTS = {
     access: "private",
     summary: "Give up an active tour",
     params: idParamsSchema,
+    response: recordsSchema,
+  },
+  renameCertificate: {
+    method: "PUT",
+    path: "/tours/:id/certificate/name",
+    access: "private",
+    summary: "Correct the name on a tour's certificate",
+    params: idParamsSchema,
+    body: nameCorrectionSchema,
     response: recordsSchema,
   },
   pull: {

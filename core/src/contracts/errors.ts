@@ -15,6 +15,7 @@ const ERROR_STATUS = {
   too_many_friends: 409,
   too_many_invitees: 409,
   too_many_plans: 409,
+  too_many_corrections: 409,
   coupon_expired: 410,
   cursor_unknown: 410,
   too_large: 413,

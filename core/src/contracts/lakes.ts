@@ -3,7 +3,11 @@ import { type Lake, PLACE_CATEGORIES, PLACE_POSITIONS } from "../lakes";
 import { lakeIdSchema, latLonSchema, queryIntSchema } from "./common";
 
 const lakeVersionSchema = z.object({ id: lakeIdSchema, routeVersion: z.int(), placesVersion: z.int() });
-export const lakeVersionsSchema = z.object({ lakes: z.array(lakeVersionSchema) });
+export const lakeVersionsSchema = z.object({
+  lakes: z.array(lakeVersionSchema),
+  /** Who certifies a lap of them. It is no part of a certificate's facts, so that a change reaches them all. */
+  issuer: z.string().optional(),
+});
 
 export const lakeParamsSchema = z.object({ id: lakeIdSchema });
 /** An earlier route is needed to carry over the coverage that was measured on it. */

@@ -6,6 +6,8 @@ const MINUTE_MS = 60_000;
 export const NAME_MIN_LENGTH = 2;
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const CERTIFICATE_NAME_MAX_LENGTH = 80;
+/** How often its owner can change the name on a confirmed certificate. */
+export const MAX_NAME_CORRECTIONS = 3;
 
 export const CODE_DIGITS = 8;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;

@@ -26,6 +26,7 @@ function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }):
 }
 
 export const displayNameSchema = nameSchema(DISPLAY_NAME_MAX_LENGTH, { mayBeEmpty: false });
+export const certificateNameSchema = nameSchema(CERTIFICATE_NAME_MAX_LENGTH, { mayBeEmpty: false });
 
 /** The profile form and the body of PUT /me. A blank certificate name becomes null. */
 export const profileSchema = z.object({

@@ -41,7 +41,10 @@ test("sessions, tracks, tours and awards are as they were stored", async () => {
     1780726183353, 1780726957364, 1780728266455, 1780729573360, 1780730770091,
   ]);
   expect([certificates, coupons]).toMatchObject([[CERTIFICATE], [COUPON]]);
-  expect(await (await fetch(`${server.url}/verify/g5AW9_6qw_DEBeMYmleyxQ`)).text()).toContain(CERTIFICATE.serial);
+  const page = await (await fetch(`${server.url}/verify/g5AW9_6qw_DEBeMYmleyxQ`)).text();
+  for (const text of [CERTIFICATE.serial, "Round trip from", "parts of the official length"])
+    expect(page).toContain(text);
+  expect(page).not.toContain("Bridged");
 });
 
 test("so are the profile, the friend, the plan and the leaderboard", async () => {

@@ -34,6 +34,8 @@ export const certificates = pgTable(
     token: text().notNull().unique(),
     issuedAtMs: doublePrecision().notNull(),
     facts: json().$type<CertificateFacts>().notNull(),
+    /** The idempotency key of each correction of the name that its owner has made. */
+    correctionKeys: json().$type<string[]>().notNull().default([]),
     revision: integer().notNull(),
   },
   (table) => [index().on(table.userId)],

@@ -1,3 +1,4 @@
+import { formatDuration } from "@lake-trail/core/calendar";
 import { getTableName, is, sql } from "drizzle-orm";
 import { PgTable } from "drizzle-orm/pg-core";
 import { randomUUID } from "node:crypto";
@@ -99,14 +100,45 @@ describe("the verification page", () => {
     expect(english.markup).not.toContain(user.email);
 
     const hungarian = await open(verifyUrl, { headers: { "accept-language": "hu-HU,en;q=0.8" } });
-    expect(hungarian.text).toContain(`2027. június 14. Útvonal hossza 28,9 km Megtett táv ${km.replace(".", ",")} km`);
+    expect(hungarian.text).toContain("a Velencei-tavat a hivatalosan 28,9 km-es körön");
+    expect(hungarian.text).toContain(`2027. június 14. Megtett táv ${km.replace(".", ",")} km`);
     expect((await open(`${verifyUrl}?lang=hu`)).text).toBe(hungarian.text);
+  });
+
+  test("names the official length once, and tells of a one-day lap what its summary does", async () => {
+    const lap = ride({ start: "2027-06-14T07:00:00Z" });
+    const isSilent = ({ timeMs }) => Math.abs(timeMs - Date.parse("2027-06-14T07:30:00Z")) < 300_000;
+    const points = lap.points.filter((point) => !isSilent(point)).map((point, seq) => ({ ...point, seq }));
+    const { records } = await upload(await server.signIn(), { ...lap, points, pointCount: points.length });
+    const { distanceM, movingSeconds, holes } = records.sessions[0].measurement;
+    const km = (metres: number) => `${(Math.round(metres / 10) / 100).toFixed(2)} km`;
+
+    const text = (await open(records.certificates[0].verifyUrl)).text;
+    expect(text.match(/28\.9 km/g)).toHaveLength(1);
+    expect(text).toContain(
+      `Total distance ${km(distanceM)} Bridged without GPS ${km(holes![0].distanceM)} Moving time ${formatDuration(movingSeconds)}`,
+    );
+    expect(text).toMatch(
+      /Pákozd – Sukoró – Velence – Gárdony – Agárd – Pákozd Start 09:00 Finish 10:\d\d Direction Clockwise/,
+    );
+    expect(text).toContain("Issued by Lake Trail Demo");
+  });
+
+  test("has a preview, keeps out of search engines, and opens with a closing slash", async () => {
+    const user = await server.signIn();
+    await user.call("updateMe", { body: { displayName: 'Anna "Őz"' } });
+    const { verifyUrl } = await finishLap(user);
+    const { markup } = await open(verifyUrl);
+    expect(markup).toContain('<meta property="og:title" content="Valid certificate: Anna &#34;Őz&#34;"');
+    expect(markup).toMatch(/"og:description" content="Anna &#34;Őz&#34; cycled [^"]* 14 June 2027"/);
+    expect(markup).toContain('<meta name="robots" content="noindex"');
+    expect(await open(`${verifyUrl}/`)).toMatchObject({ status: 200, markup });
   });
 
   test("is found only by its whole address, never by the serial", async () => {
     const { verifyUrl, serial } = await finishLap(await server.signIn());
     expect(verifyUrl).toMatch(/\/verify\/[\w-]{24}$/);
-    for (const url of [verifyUrl.slice(0, -1), `/verify/${serial}`, "/verify/%00"]) {
+    for (const url of [verifyUrl.slice(0, -1), `/verify/${serial}`, "/verify/%00", "/verify/"]) {
       expect(await open(url)).toMatchObject({ status: 404, text: expect.stringContaining("No such certificate") });
     }
   });

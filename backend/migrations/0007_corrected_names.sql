@@ -1,0 +1,1 @@
+ALTER TABLE "certificates" ADD COLUMN "correction_keys" json DEFAULT '[]'::json NOT NULL;

@@ -16,6 +16,7 @@ export async function launchOnline(server: Server) {
   const scheduler = require("@/services/sync/scheduler");
   const account = require("@/services/account");
   const { saveProfile } = require("@/services/profile");
+  const { deleteSession } = require("@/services/tours/delete-session");
   const { syncStatusAtom } = require("@/atoms/app");
   const runtime = phone.runtime;
   scheduler.startSync();
@@ -63,6 +64,7 @@ export async function launchOnline(server: Server) {
       await app.quiet();
       return id;
     },
+    deleteSession: (id: string) => deleteSession(rows(`select key from sessions where id = '${id}'`)[0].key),
     /** Goes offline, and leaves a discard and an abandoned tour that the server has yet to hear of. */
     async discardAndAbandonOffline() {
       await app.record({ lengthM: 500 });

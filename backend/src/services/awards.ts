@@ -88,10 +88,12 @@ export async function updateTour(change: Change, tour: Tour, what: TourChange): 
   const own = session ? [session.measurement] : [];
   const all = withoutTimelines([...final, ...closed, ...open, ...own]);
   const finalCoverage = session && kindOf(session) === "final" ? uniteCoverage([...final, ...own]) : final;
+  const { coveredKm } = tourStanding(await measuredTour(change, lake, all));
   await storeProgress(change.db, {
     id: tour.id,
     routeVersion: lake.routeVersion,
-    coveredKm: tourStanding(await measuredTour(change, lake, all)).coveredKm,
+    // A completed tour keeps its kilometres when a session of it is deleted.
+    coveredKm: tour.status === "completed" ? Math.max(coveredKm, tour.coveredKm) : coveredKm,
     movingSeconds: Math.max(0, tour.movingSeconds + addedSeconds),
     finalCoverage: finalCoverage === tour.finalCoverage ? null : finalCoverage,
     revision: change.revision,

@@ -22,7 +22,7 @@ import { chargeAllowance, countUse } from "./limits";
 import { type MeasuredTrack, measurePath, measureTrack } from "./measuring";
 import { loadRecords, sessionRecords } from "./records";
 import { recountDays } from "./session-days";
-import { ownTour, type Tour } from "./tours";
+import { ownTour, redateTour, type Tour } from "./tours";
 import { lastPointTimeMs, readPoints } from "./tracks";
 
 export type Session = typeof sessions.$inferSelect;
@@ -117,13 +117,15 @@ export async function closeSession(context: Context, userId: string, id: string)
   }
 }
 
-async function deleteSession(change: Change, { id, userId, tourId, final, measurement }: Session): Promise<void> {
-  if (final) throw new Refusal("session_conflict", "A finished session cannot be discarded.");
+/** Awards stay, and so does the time that it earned: sent again under another id, it earns nothing twice. */
+async function deleteSession(change: Change, { id, userId, tourId, measurement }: Session): Promise<void> {
   const tour = await ownTour(change, userId, tourId);
   // First it is counted as one that never moved, while its days are still there to be taken off their boards.
   const addedSeconds = await recountDays(change, { id, tour, timeline: [] }, measurement.timeline);
   await change.db.delete(sessions).where(eq(sessions.id, id));
-  await updateTour(change, tour, { lake: await lakeWithRoute(change, tour.lakeId), addedSeconds });
+  await redateTour(change, tour.id);
+  const lake = await lakeWithRoute(change, tour.lakeId);
+  await updateTour(change, { ...tour, finalCoverage: null }, { lake, addedSeconds });
 }
 
 export function discardSession(context: Context, userId: string, id: string): Promise<SyncRecords> {

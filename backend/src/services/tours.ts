@@ -7,6 +7,11 @@ import { loadRecords } from "./records";
 
 export type Tour = typeof tours.$inferSelect;
 
+/** Of the tour that a statement updates. Null if all its sessions were discarded. */
+const FIRST_SESSION_MS = sql`(select min(started_at_ms) from sessions where tour_id = tours.id)`;
+/** An emptied tour stays, since medals may name it, but it does not date the next. `least` ignores its null. */
+const START_UNLESS_EMPTY = sql`case when ${FIRST_SESSION_MS} is not null then ${tours.startedAtMs} end`;
+
 export const noSuchTour = (): Refusal => new Refusal("not_found", "You have no tour with this id.");
 
 /** Picks the tour that an id stands for, after any merge. */
@@ -24,7 +29,7 @@ type NewTour = Omit<Tour, "completedAtMs" | "coveredKm" | "movingSeconds" | "fin
 const mergeIntoActive = prepared((db, { userId, lakeId, mode, startedAtMs, revision }: Placeholders<NewTour>) =>
   db
     .update(tours)
-    .set({ startedAtMs: sql`least(${tours.startedAtMs}, ${startedAtMs})`, revision })
+    .set({ startedAtMs: sql`least(${START_UNLESS_EMPTY}, ${startedAtMs})`, revision })
     .where(and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active")))
     .returning(),
 );
@@ -35,6 +40,14 @@ const insertTour = prepared((db, tour: Placeholders<NewTour>) =>
     .values({ ...tour, finalCoverage: [] })
     .returning(),
 );
+
+/** Dates a tour by the first session that it has left. */
+export async function redateTour({ db }: Change, id: string): Promise<void> {
+  await db
+    .update(tours)
+    .set({ startedAtMs: sql`coalesce(${FIRST_SESSION_MS}, ${tours.startedAtMs})` })
+    .where(eq(tours.id, id));
+}
 
 /** Adds a tour that a phone has started, or merges it into the one that is active for its lake and mode. */
 export async function addTour(

@@ -1,5 +1,4 @@
 import { type ChallengeId, challengesMet, type MedalId } from "@lake-trail/core/awards";
-import type { LakeId } from "@lake-trail/core/lakes";
 import { and, eq, isNull, lte, notInArray } from "drizzle-orm";
 import type { Db } from "./database";
 import { summedDistanceM } from "./measurements";
@@ -52,42 +51,31 @@ export interface Earned {
   challengeIds: ChallengeId[];
 }
 
-/** What a session that was recorded elsewhere earned, going by the dates of the user's awards. */
-async function earnedDuring(db: Db, session: Session): Promise<Earned> {
-  const { userId, tourId, startedAtMs, endedAtMs } = session;
-  const isDuring = (timeMs: number): boolean => timeMs >= startedAtMs && timeMs <= (endedAtMs ?? 0);
-  const completedBy = (timeMs: number): Promise<{ lakeId: LakeId }[]> =>
-    db
-      .selectDistinct({ lakeId: tours.lakeId })
-      .from(tours)
-      .where(and(eq(tours.userId, userId), lte(tours.completedAtMs, timeMs)));
-  const metBy = async (timeMs: number): Promise<ChallengeId[]> => {
-    const completedLakeIds = (await completedBy(timeMs)).map((tour) => tour.lakeId);
-    return challengesMet({ completedLakeIds, distanceM: await summedDistanceM(db, userId, timeMs) }).map(
-      ({ id }) => id,
-    );
-  };
-  const [before, after] = [await metBy(startedAtMs), await metBy(endedAtMs ?? 0)];
-  const medals = (await listMedalAwards(db, userId)).filter(
-    (award) => award.tourId === tourId && isDuring(award.awardedAtMs),
-  );
-  const held = (await listCoupons(db, userId)).map((coupon) => coupon.challengeId);
-  return {
-    medalIds: medals.map((award) => award.medalId).sort(),
-    challengeIds: held.filter((id) => after.includes(id) && !before.includes(id)),
-  };
+async function challengesMetAt(db: Db, userId: string, timeMs: number): Promise<ChallengeId[]> {
+  const completed = await db
+    .selectDistinct({ lakeId: tours.lakeId })
+    .from(tours)
+    .where(and(eq(tours.userId, userId), lte(tours.completedAtMs, timeMs)));
+  const distanceM = await summedDistanceM(db, userId, timeMs);
+  return challengesMet({ completedLakeIds: completed.map((tour) => tour.lakeId), distanceM }).map(({ id }) => id);
 }
 
-export async function earnedBy(db: Db, session: Session): Promise<Earned> {
-  if (session.restored) return earnedDuring(db, session);
-  const { id, userId } = session;
-  const isIts = (award: { sessionId: string | null }): boolean => award.sessionId === id;
+/** An award belongs to the session whose Finish gave it on this phone, or else to the one in which it was reached. */
+export async function earnedBy(db: Db, { id, userId, tourId, startedAtMs, endedAtMs }: Session): Promise<Earned> {
+  const endMs = endedAtMs ?? 0;
+  const metBefore = await challengesMetAt(db, userId, startedAtMs);
+  const metDuring = (await challengesMetAt(db, userId, endMs)).filter((met) => !metBefore.includes(met));
+  const belongsHere = ({ sessionId }: { sessionId: string | null }, reachedHere: boolean): boolean =>
+    sessionId ? sessionId === id : reachedHere;
+
+  const medals = (await listMedalAwards(db, userId)).filter((medal) =>
+    belongsHere(medal, medal.tourId === tourId && medal.awardedAtMs >= startedAtMs && medal.awardedAtMs <= endMs),
+  );
   return {
-    medalIds: (await listMedalAwards(db, userId))
-      .filter(isIts)
-      .map((award) => award.medalId)
-      .sort(),
-    challengeIds: (await listCoupons(db, userId)).filter(isIts).map((coupon) => coupon.challengeId),
+    medalIds: medals.map((medal) => medal.medalId).sort(),
+    challengeIds: (await listCoupons(db, userId))
+      .filter((coupon) => belongsHere(coupon, metDuring.includes(coupon.challengeId)))
+      .map((coupon) => coupon.challengeId),
   };
 }
 

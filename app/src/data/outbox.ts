@@ -18,13 +18,14 @@ export interface Outbox {
   sessions: (Pick<Session, "id" | "refusal"> & { circuit: string })[];
 }
 
+/** A lake and a mode. A user has at most one active tour on each. */
 const circuit = sql<string>`${tours.lakeId} || ' ' || ${tours.mode}`;
 
 /**
- * Of a tour. A server that was restored from a backup may take it for active, and would merge the next into it. So it is
- * reported as abandoned, and its sessions can still complete it.
+ * A tour that is abandoned or has a confirmed certificate. A server restored from a backup may take it for active, and
+ * would merge the next tour into it. So it is reported as abandoned, and its sessions can still complete it.
  */
-export const isOver = sql`(${tours.status} = 'abandoned' OR EXISTS (
+export const isTourOver = sql`(${tours.status} = 'abandoned' OR EXISTS (
   SELECT 1 FROM ${certificates} WHERE ${certificates.tourId} = ${tours.id} AND ${certificates.serial} IS NOT NULL
 ))`.mapWith(Boolean);
 
@@ -58,11 +59,11 @@ export async function countUnsynced(db: Db, userId: string): Promise<{ waiting: 
 }
 
 /** No retry gets past these, so such a session will never earn anything. */
-export const LASTING_REFUSALS: ErrorCode[] = ["session_too_old", "too_many_days"];
+export const PERMANENT_REFUSALS: ErrorCode[] = ["session_too_old", "too_many_days"];
 
-/** Of a session: the server has refused it for good, or has taken it and counts none or only a part of it. */
+/** A session that the server has refused for good, or has taken without counting all of it. */
 export const isUncounted = sql`(${sessions.refusal} IS NOT NULL AND (${sessions.syncState} = 'synced'
-  OR json_extract(${sessions.refusal}, '$.code') IN ${LASTING_REFUSALS}))`;
+  OR json_extract(${sessions.refusal}, '$.code') IN ${PERMANENT_REFUSALS}))`;
 
 /** Whether the user, or one tour of theirs, has a Finish that the server has yet to count. */
 export async function hasUnsyncedFinish(db: Db, userId: string, tourId?: string): Promise<boolean> {
@@ -114,7 +115,7 @@ async function listPoints(db: Db, sessionKey: number, fromSeq: number): Promise<
 }
 
 /** A server that has lost a confirmed certificate needs these, to issue it again as it was printed. */
-async function printedOf(db: Db, tourId: string): Promise<PrintedCertificate | undefined> {
+async function printedCertificateOf(db: Db, tourId: string): Promise<PrintedCertificate | undefined> {
   const [held] = await db
     .select({ serial: certificates.serial, verifyUrl: certificates.verifyUrl })
     .from(certificates)
@@ -131,7 +132,7 @@ export interface NextUpload {
 /** Null once the session is synced or gone. */
 export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpload | null> {
   const [found] = await db
-    .select({ session: sessions, tour: tours, over: isOver })
+    .select({ session: sessions, tour: tours, over: isTourOver })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(and(eq(sessions.id, sessionId), ne(sessions.syncState, "synced")));
@@ -148,7 +149,7 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
       mode,
       startedAtMs: tour.startedAtMs,
       abandoned,
-      certificate: await printedOf(db, tour.id),
+      certificate: await printedCertificateOf(db, tour.id),
     },
     pauses: await listPauses(db, key),
     points: await listPoints(db, key, fromSeq),
@@ -156,7 +157,7 @@ export async function readNextUpload(db: Db, sessionId: string): Promise<NextUpl
   return { body, session };
 }
 
-/** Changes nothing if the session has changed since it was read: the server has yet to hear of that. */
+/** A session that has changed during its upload stays unsynced. */
 export async function markUploaded(db: Db, { key, revision }: Session, refusal: Session["refusal"]): Promise<void> {
   await db
     .update(sessions)

@@ -3,13 +3,13 @@ import type { User } from "@lake-trail/core/contracts";
 import { and, eq, gte, isNotNull } from "drizzle-orm";
 import { deleteUser, RECORD_TABLES } from "./accounts";
 import type { Db } from "./database";
-import { isOver } from "./outbox";
+import { isTourOver } from "./outbox";
 import { getProfile, getProfileOf, putProfile } from "./profiles";
 import { fixes, profiles, sessions, tours } from "./schema";
 import { deleteEmptyTours } from "./server-records";
 
-/** Has everything sent and pulled again. A session that the server still holds costs one request. */
-export async function syncAfresh(db: Db, userId: string): Promise<void> {
+/** Marks everything to be sent and pulled again. A session that the server still holds costs one request. */
+export async function resetSync(db: Db, userId: string): Promise<void> {
   const isFromElsewhere = and(eq(sessions.userId, userId), eq(sessions.restored, true));
   const hasWholeTrack = gte(db.$count(fixes, eq(fixes.sessionKey, sessions.key)), sessions.pointCount);
   await db
@@ -24,7 +24,7 @@ export async function syncAfresh(db: Db, userId: string): Promise<void> {
   await db
     .update(tours)
     .set({ abandonPending: true })
-    .where(and(eq(tours.userId, userId), isOver));
+    .where(and(eq(tours.userId, userId), isTourOver));
   await db
     .update(profiles)
     .set({ uploadPending: true })
@@ -42,7 +42,7 @@ export async function adoptLostAccount(db: Db, { id: userId, email, displayName 
   for (const table of RECORD_TABLES) await db.update(table).set({ userId }).where(eq(table.userId, lost.userId));
   await deleteUser(db, lost.userId);
   await putProfile(db, { ...lost, userId });
-  await syncAfresh(db, userId);
+  await resetSync(db, userId);
   // A name that the new account already has is the newer one.
   if (displayName !== null) await putProfile(db, { userId, uploadPending: false });
 }

@@ -25,17 +25,17 @@ import { getTour, updateTour } from "./tours";
 
 type Outcome = Pick<Tour, "status" | "completedAtMs" | "abandonPending">;
 
-/** The server's word holds, except over what it has yet to hear of or has lost. `held` are the phone's copies of the tour. */
-async function outcomeOf(db: Db, userId: string, tour: SyncedTour, held: Tour[]): Promise<Outcome> {
-  const servers = { status: tour.status, completedAtMs: tour.completedAtMs, abandonPending: false };
-  if (tour.status === "completed") return servers;
-  const abandonPending = held.some((copy) => copy.abandonPending);
-  const completed = held.find((copy) => copy.status === "completed");
+/** A tour takes the server's status, unless the server has yet to hear of its end, or has lost it. */
+async function outcomeOf(db: Db, userId: string, tour: SyncedTour, stored: Tour[]): Promise<Outcome> {
+  const onServer = { status: tour.status, completedAtMs: tour.completedAtMs, abandonPending: false };
+  if (tour.status === "completed") return onServer;
+  const abandonPending = stored.some((copy) => copy.abandonPending);
+  const completed = stored.find((copy) => copy.status === "completed");
   const isConfirmed = async (): Promise<boolean> => Boolean((await getCertificate(db, userId, tour.id))?.serial);
   if (completed && ((await hasUnsyncedFinish(db, userId, tour.id)) || (await isConfirmed()))) {
     return { status: "completed", completedAtMs: completed.completedAtMs, abandonPending };
   }
-  return abandonPending ? { ...servers, status: "abandoned", abandonPending } : servers;
+  return abandonPending ? { ...onServer, status: "abandoned", abandonPending } : onServer;
 }
 
 async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {
@@ -49,7 +49,7 @@ async function mergeTour(db: Db, id: string, tourId: string): Promise<void> {
 /** Also moves into it whatever the phone holds under the ids that were merged into it. */
 export async function putServerTour(db: Db, userId: string, tour: SyncedTour): Promise<void> {
   const { id, lakeId, mode, status, startedAtMs, completedAtMs, coveredKm, mergedIds } = tour;
-  const held = await db
+  const stored = await db
     .select()
     .from(tours)
     .where(inArray(tours.id, [id, ...mergedIds]));
@@ -57,10 +57,10 @@ export async function putServerTour(db: Db, userId: string, tour: SyncedTour): P
     .insert(tours)
     .values({ id, userId, lakeId, mode, status, startedAtMs, completedAtMs, coveredKm })
     .onConflictDoNothing();
-  if (held.length === 0) return;
-  for (const copy of held) if (copy.id !== id) await mergeTour(db, copy.id, id);
+  if (stored.length === 0) return;
+  for (const copy of stored) if (copy.id !== id) await mergeTour(db, copy.id, id);
 
-  const outcome = await outcomeOf(db, userId, tour, held);
+  const outcome = await outcomeOf(db, userId, tour, stored);
   await updateTour(db, id, { startedAtMs, coveredKm, ...outcome });
   if (outcome.status !== "completed") await deletePendingCertificate(db, id);
 }
@@ -134,18 +134,18 @@ function restoredColumns(session: SyncedSession): Omit<typeof sessions.$inferIns
 }
 
 /** A session of this phone's own takes only the server's result, and only once it is finished and synced. */
-async function updateHeldSession(db: Db, held: Session, sent: SyncedSession): Promise<void> {
-  const sessionKey = held.key;
-  if (held.restored) {
+async function updateStoredSession(db: Db, stored: Session, sent: SyncedSession): Promise<void> {
+  const sessionKey = stored.key;
+  if (stored.restored) {
     // A track that has grown or been cut is downloaded afresh when needed.
-    const outdated = held.pointCount === sent.pointCount ? [paths, pauses] : [paths, pauses, fixes];
+    const outdated = stored.pointCount === sent.pointCount ? [paths, pauses] : [paths, pauses, fixes];
     for (const table of outdated) await db.delete(table).where(eq(table.sessionKey, sessionKey));
-    await updateSession(db, sessionKey, { ...restoredColumns(sent), tourId: held.tourId });
+    await updateSession(db, sessionKey, { ...restoredColumns(sent), tourId: stored.tourId });
     await addPauses(
       db,
       sent.pauses.map((pause) => ({ sessionKey, ...pause })),
     );
-  } else if (held.state !== "finished" || held.syncState !== "synced" || sent.state !== "finished") return;
+  } else if (stored.state !== "finished" || stored.syncState !== "synced" || sent.state !== "finished") return;
   await putMeasurement(db, sessionKey, sent.measurement);
   if (sent.notCounted) await updateSession(db, sessionKey, { refusal: sent.notCounted });
 }
@@ -153,15 +153,15 @@ async function updateHeldSession(db: Db, held: Session, sent: SyncedSession): Pr
 /** Call after the tours, which moves the sessions of merged ones. */
 export async function putServerSessions(db: Db, userId: string, sent: SyncedSession[]): Promise<void> {
   if (sent.length === 0) return;
-  const unheld = new Map(sent.map((session) => [session.id, session]));
-  for (const held of await db
+  const unknown = new Map(sent.map((session) => [session.id, session]));
+  for (const stored of await db
     .select()
     .from(sessions)
-    .where(inArray(sessions.id, [...unheld.keys()]))) {
-    await updateHeldSession(db, held, unheld.get(held.id) as SyncedSession);
-    unheld.delete(held.id);
+    .where(inArray(sessions.id, [...unknown.keys()]))) {
+    await updateStoredSession(db, stored, unknown.get(stored.id) as SyncedSession);
+    unknown.delete(stored.id);
   }
-  if (unheld.size > 0) await addRestoredSessions(db, userId, [...unheld.values()]);
+  if (unknown.size > 0) await addRestoredSessions(db, userId, [...unknown.values()]);
 }
 
 /** Returns the ids of the tours that lost a session. */
@@ -195,19 +195,12 @@ export async function listLeftOpen(db: Db, userId: string, silentSinceMs: number
   return rows.map((row) => row.id);
 }
 
-/** Stores the server's awards over the phone's. `sessionId` is credited with those that the phone did not hold. */
-export async function putServerAwards(
-  db: Db,
-  userId: string,
-  records: SyncRecords,
-  sessionId: string | null,
-): Promise<void> {
-  const owner = { userId, sessionId };
+export async function putServerAwards(db: Db, userId: string, records: SyncRecords): Promise<void> {
   for (const { medalId, tourId, awardedAtMs } of records.medals) {
     const set = { tourId, awardedAtMs };
     await db
       .insert(medalAwards)
-      .values({ ...owner, medalId, ...set })
+      .values({ userId, medalId, ...set })
       .onConflictDoUpdate({ target: [medalAwards.userId, medalAwards.medalId], set });
   }
   for (const { tourId, serial, verifyUrl, issuedAtMs, facts } of records.certificates) {
@@ -220,7 +213,7 @@ export async function putServerAwards(
   for (const confirmed of records.coupons) {
     await db
       .insert(coupons)
-      .values({ ...owner, challengeId: confirmed.challengeId, earnedAtMs: confirmed.issuedAtMs, confirmed })
+      .values({ userId, challengeId: confirmed.challengeId, earnedAtMs: confirmed.issuedAtMs, confirmed })
       .onConflictDoUpdate({
         target: [coupons.userId, coupons.challengeId],
         set: { confirmed },

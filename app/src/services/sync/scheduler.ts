@@ -14,8 +14,8 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 
 let running: Promise<void> | null = null;
 /** What the next round should do. Null while none is wanted. */
-let wanted: { retryRefused: boolean } | null = null;
-let failures = 0;
+let nextRound: { retryRefused: boolean } | null = null;
+let failedRounds = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** The location task runs in the background, and nothing that it does may start a request. */
@@ -28,7 +28,7 @@ function retryLater(failure: unknown): void {
   if (kind === "offline") return;
   reportError("sync", failure);
   // The random part keeps all the phones that met one outage from coming back together.
-  const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (1 - Math.random() / 4);
+  const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failedRounds++, LONGEST_RETRY_MS) * (1 - Math.random() / 4);
   retryTimer = setTimeout(syncIfOnScreen, Math.max(backoffMs, retryAfterSeconds * 1000));
 }
 
@@ -36,29 +36,29 @@ async function runRounds(): Promise<void> {
   const store = getDefaultStore();
   store.set(syncStatusAtom, (status) => ({ ...status, running: true }));
   let failure: unknown = null;
-  while (wanted) {
-    const { retryRefused } = wanted;
-    wanted = null;
+  while (nextRound) {
+    const { retryRefused } = nextRound;
+    nextRound = null;
     const userId = currentUserId();
     const round = userId === LOCAL_USER_ID ? Promise.resolve() : syncRound(userId, retryRefused);
     failure = await round.then(
       () => null,
       (error: unknown) => (userId === currentUserId() ? error : null),
     );
-    // These are no concern of whoever holds the phone now, and the next round tries again.
+    // Cleaning up after earlier users must not show as a failed sync. The next round tries again.
     const cleanUps = [revokeDroppedTokens(), wipeDeletedAccounts()];
     await Promise.all(cleanUps.map((work) => work.catch((error) => reportError("sync.cleanUp", error))));
   }
   running = null;
   if (failure) retryLater(failure);
-  else failures = 0;
+  else failedRounds = 0;
   store.set(syncStatusAtom, { running: false, failure });
 }
 
 /** Runs a round, after the one under way if there is one. It never rejects: `syncStatusAtom` says how it went. */
 export function syncNow({ retryRefused = false } = {}): Promise<void> {
   clearTimeout(retryTimer);
-  wanted = { retryRefused: retryRefused || Boolean(wanted?.retryRefused) };
+  nextRound = { retryRefused: retryRefused || Boolean(nextRound?.retryRefused) };
   return (running ??= runRounds());
 }
 
@@ -74,7 +74,7 @@ export function startSync(): () => void {
     getDefaultStore().sub(currentUserIdAtom, () => void syncNow({ retryRefused: true })),
   ];
   // An update of the app or the server may have removed the cause of a refusal.
-  wanted = { retryRefused: true };
+  nextRound = { retryRefused: true };
   syncIfOnScreen();
   return () => stops.forEach((stop) => stop());
 }

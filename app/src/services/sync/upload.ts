@@ -1,17 +1,18 @@
-import uuid from "react-native-uuid";
 import { CallFailure, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
-import { LASTING_REFUSALS, markUploaded, type NextUpload, readNextUpload } from "@/data/outbox";
+import { markUploaded, type NextUpload, PERMANENT_REFUSALS, readNextUpload } from "@/data/outbox";
 import { putProfile } from "@/data/profiles";
 import type { Session } from "@/data/schema";
 import { withdrawUnconfirmed } from "@/data/server-records";
 import { renameSession, updateSession } from "@/data/sessions";
+import { pushProfile } from "../profile";
 import { refreshStoredData } from "../stored-data";
 import { updateStanding } from "../tours/evaluate-tour";
-import { pushProfile } from "../profile";
 import { storeRecords } from "./download";
+
+import uuid from "react-native-uuid";
 
 /** Says whether the server wants more. */
 async function sendChunk(userId: string, { body, session }: NextUpload): Promise<boolean> {
@@ -29,11 +30,11 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
     await writeAs(userId, advance);
     return true;
   }
-  const serversEndMs = records.sessions.find(({ id }) => id === session.id)?.endedAtMs ?? Infinity;
-  if (finished && serversEndMs !== body.endedAtMs && serversEndMs < (session.lastFixMs ?? 0))
+  const endOnServerMs = records.sessions.find(({ id }) => id === session.id)?.endedAtMs ?? Infinity;
+  if (finished && endOnServerMs !== body.endedAtMs && endOnServerMs < (session.lastFixMs ?? 0))
     throw new CallFailure("refused", { code: "session_conflict", message: "It was finished earlier elsewhere." });
   await storeRecords(userId, records, {
-    earnedBy: finished ? session.id : undefined,
+    finishedSessionId: finished ? session.id : undefined,
     async acknowledge(db) {
       await advance(db);
       await markUploaded(db, session, null);
@@ -46,7 +47,7 @@ async function sendChunk(userId: string, { body, session }: NextUpload): Promise
  * A phone that was set up from a backup can go on with a session that went on differently on the old phone. Both
  * versions are kept: this one gets a new id, and the time that they share counts once.
  */
-async function sendAsAnother(userId: string, session: Session): Promise<void> {
+async function uploadUnderNewId(userId: string, session: Session): Promise<void> {
   const id = uuid.v4();
   await writeAs(userId, async (db) => {
     await renameSession(db, session, id);
@@ -60,7 +61,7 @@ async function storeRefusal(userId: string, session: Session, failure: CallFailu
   const { code = "invalid_request", message } = failure;
   await writeAs(userId, async (db) => {
     await markUploaded(db, session, { code, message });
-    if (session.state !== "finished" || !LASTING_REFUSALS.includes(code)) return;
+    if (session.state !== "finished" || !PERMANENT_REFUSALS.includes(code)) return;
     await withdrawUnconfirmed(db, session);
     await updateStanding(db, session.tourId);
   });
@@ -77,7 +78,7 @@ export async function uploadSession(userId: string, sessionId: string, { mayHave
     } catch (error) {
       if (!isRequestRejected(error)) throw error;
       const hasForked = mayHaveForked && error.code === "session_conflict" && next.body.state === "finished";
-      if (hasForked) return sendAsAnother(userId, next.session);
+      if (hasForked) return uploadUnderNewId(userId, next.session);
       return storeRefusal(userId, next.session, error);
     }
   }

@@ -82,6 +82,25 @@ test("the lap is sent again with the serial and address that may have been print
   expect(JSON.parse(callsOf("uploadSession").at(-1)!.body!).tour.certificate).toEqual(printed);
 });
 
+test("a downloaded session's summary keeps its awards", async () => {
+  const id = await app.record({ lengthM: 29_000 });
+  const earned = () =>
+    app.read(async (db) => {
+      const session = await require("@/data/sessions").getSession(db, app.currentUserId(), id);
+      return require("@/data/awards").earnedBy(db, session);
+    });
+  const atFinish = await earned();
+  expect([atFinish.medalIds.length, atFinish.challengeIds]).toEqual([5, ["complete-velence"]]);
+
+  await takePhone();
+  const backup = await server.backUp();
+  await require("../download").downloadTrack(id);
+  await app.record({ lengthM: 500 });
+  await server.restore(backup);
+  await app.sync();
+  expect(await earned()).toEqual(atFinish);
+});
+
 describe("the next tour does not merge into one that ended after the backup", () => {
   test("if that was abandoned, and recorded on an earlier phone", async () => {
     await app.record({ lengthM: 20_000 });

@@ -1,7 +1,8 @@
+import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
-import { rows } from "@test/app";
+import { alongRoute, rows, travel } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
 import { expectInStep, launchAsNewUser, onPhone, onServer, signInOnAnotherPhone, syncStates } from "@test/online-app";
 import { randomUUID } from "node:crypto";
@@ -40,6 +41,7 @@ test("a session that makes the server fail holds up only its own circuit", async
   const poisoned = await app.record({ lengthM: 500 });
   await app.record({ fromM: 500, lengthM: 500 });
   await app.startRecording({ lakeId: "velence", mode: "walk" });
+  await travel(alongRoute({ lengthM: 200 }));
   await app.finish();
   network.fault = (call) => call.body?.includes(poisoned) && refusal("internal");
   await app.reconnect();
@@ -102,6 +104,7 @@ test.each(["updateMe", "discardSession", "abandonTour"])(
     await app.rename("Second");
     await app.record({ fromM: 9000, lengthM: 500 });
     await app.startRecording({ lakeId: "tisza", mode: "walk" });
+    await travel(alongRoute({ lake: BUNDLED_LAKES.tisza, lengthM: 200 }));
     await app.pauseRecording();
     network.fault = (call) => call.name === failing && refusal("internal");
     await app.reconnect();

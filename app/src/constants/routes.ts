@@ -22,6 +22,7 @@ export type StackRoutes = {
   TourStart: { lakeId: LakeId; mode?: Mode };
   /** With `gap`, its map opens on that one. */
   Missing: { lakeId: LakeId; mode: Mode; gap?: RouteSpan };
+  TourDays: { tourId: string };
   Recording: undefined;
   EndEarlier: undefined;
   Summary: { sessionKey: number };

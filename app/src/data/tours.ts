@@ -1,8 +1,8 @@
 import type { LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
-import { and, desc, eq, min, notExists } from "drizzle-orm";
+import { and, desc, eq, min, notExists, sql } from "drizzle-orm";
 import type { Db } from "./database";
-import { sessions, type Tour, tours } from "./schema";
+import { certificates, sessions, type Tour, tours } from "./schema";
 
 export async function getTour(db: Db, id: string): Promise<Tour | null> {
   return (await db.select().from(tours).where(eq(tours.id, id)).get()) ?? null;
@@ -22,6 +22,21 @@ export function listCompletedCircuits(db: Db, userId: string): Promise<{ lakeId:
     .selectDistinct({ lakeId: tours.lakeId, mode: tours.mode })
     .from(tours)
     .where(and(eq(tours.userId, userId), eq(tours.status, "completed")));
+}
+
+export interface CertifiedTour extends Pick<Tour, "id" | "lakeId" | "mode"> {
+  completedAtMs: number;
+}
+
+/** One for each lake and mode. Beside `max`, SQLite takes the other columns from the row that has the maximum. */
+export function listNewestCertifiedTours(db: Db, userId: string): Promise<CertifiedTour[]> {
+  const { id, lakeId, mode } = tours;
+  return db
+    .select({ id, lakeId, mode, completedAtMs: sql<number>`max(${tours.completedAtMs})` })
+    .from(tours)
+    .innerJoin(certificates, eq(certificates.tourId, id))
+    .where(and(eq(tours.userId, userId), eq(tours.status, "completed")))
+    .groupBy(lakeId, mode);
 }
 
 /** Of every tour, the abandoned ones too: the user has been there all the same. */

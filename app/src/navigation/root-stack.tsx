@@ -24,6 +24,7 @@ import { SessionsScreen } from "@/screens/sessions-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { SummaryScreen } from "@/screens/summary-screen";
+import { TourDaysScreen } from "@/screens/tour-days-screen";
 import { TourStartScreen } from "@/screens/tour-start-screen";
 import { startSync } from "@/services/sync/scheduler";
 import { Tabs } from "./tabs";
@@ -81,6 +82,7 @@ export function RootStack(): ReactElement | null {
         options={({ route }) => ({ title: t(`common.lakes.${route.params.lakeId}`) })}
       />
       <Stack.Screen name="Missing" component={MissingScreen} options={{ title: t("home.missing.title") }} />
+      <Stack.Screen name="TourDays" component={TourDaysScreen} options={{ title: t("sessions.days.title") }} />
       <Stack.Screen name="Recording" component={RecordingScreen} options={{ ...onCard, title: t("recording.title") }} />
       {endEarlier}
       <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />

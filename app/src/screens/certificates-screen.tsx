@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { CertificateRow } from "@/components/certificate/certificate-row";
 import { EmptyState } from "@/components/common/empty-state";
-import { FULL_PAGE_CONTENT } from "@/components/common/page";
+import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
 import type { ScreenProps } from "@/constants/routes";
 import { useCertificates } from "@/hooks/awards/useAwards";
 
 /** Each row has a drawn scene, so far fewer are kept ready than a list would by default. */
 const ROWS_IN_VIEW = 5;
-const SCREENS_DRAWN = 3;
 
 export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">): ReactElement {
   const { t } = useTranslation();

@@ -3,14 +3,11 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { EmptyState } from "@/components/common/empty-state";
-import { FULL_PAGE_CONTENT } from "@/components/common/page";
+import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
 import { SessionRow } from "@/components/sessions/session-row";
 import type { ScreenProps } from "@/constants/routes";
 import { usePastSessions } from "@/hooks/tours/useSessions";
-
-/** The default of 21 draws some 60 rows, and so reads two more pages, before anyone has scrolled. */
-const SCREENS_DRAWN = 3;
 
 export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
-import { Card } from "@/components/common/card";
+import { Card, JoinedCards } from "@/components/common/card";
 import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
@@ -21,6 +21,7 @@ import { SpeedChart } from "@/components/sessions/speed-chart";
 import { SplitTable } from "@/components/sessions/split-table";
 import { TrackDownload } from "@/components/sessions/track-download";
 import { WhatCounted } from "@/components/sessions/what-counted";
+import { TourDaysLink } from "@/components/tours/tour-days-link";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
@@ -59,12 +60,15 @@ function Summary(summary: SessionSummary): ReactElement {
       {bestLap && <BestLapRow session={session} lap={bestLap} />}
       <NewAwards lakeId={lake.id} earned={earned} />
       <WhatCounted gaps={gaps} />
-      <Card>
-        <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
-        <TourProgress lake={lake} progress={tour} abandoned={abandoned} />
-        <NewGaps lake={lake} session={session} tour={tour} />
-        {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
-      </Card>
+      <JoinedCards>
+        <Card>
+          <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
+          <TourProgress lake={lake} progress={tour} abandoned={abandoned} />
+          <NewGaps lake={lake} session={session} tour={tour} />
+          {abandoned && <Muted>{t("sessions.tourAbandoned")}</Muted>}
+        </Card>
+        {tour.covered.length > 0 && <TourDaysLink tourId={tour.id} />}
+      </JoinedCards>
       {tour.status === "active" && <PrintedNameNotice percent={tour.percent} />}
       <SpeedChart profile={speedProfile} averageKmh={movingKmh(session)} />
       <SplitTable splits={splits} mode={session.mode} />

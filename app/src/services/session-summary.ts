@@ -1,4 +1,4 @@
-import { tourStanding } from "@lake-trail/core/awards";
+import { lapSeconds } from "@lake-trail/core/awards";
 import {
   type LinePoint,
   type Measurement,
@@ -50,9 +50,7 @@ async function lapOf(
 ): Promise<Pick<SessionSummary, "isLap" | "bestLap">> {
   const secondsOf = async (measured: Measurement): Promise<number> => {
     const measuredOn = await getLakeVersion(db, session.lakeId, measured.routeVersion ?? 0);
-    return measuredOn && tourStanding({ lake: measuredOn, measurements: [measured] }).completed
-      ? measured.movingSeconds
-      : Infinity;
+    return (measuredOn && lapSeconds(measuredOn, measured)) ?? Infinity;
   };
   const seconds = measurement ? await secondsOf(measurement) : Infinity;
   const isLap = seconds < Infinity;

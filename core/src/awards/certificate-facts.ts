@@ -3,8 +3,8 @@ import { type LatLon, roundedPoint, simplifyLine } from "../geo";
 import { type Lake, type LakeId, routeOf, vertexAt } from "../lakes";
 import { spanLines, type StepTimes, townsPassed } from "../progress";
 import { type Mode, type Totals, totalsAt } from "../tracking";
-import { tourDays } from "./tour-days";
-import type { MeasuredTour } from "./tour-standing";
+import { type TourDay, tourDays } from "./tour-days";
+import { type MeasuredTour, timesOn, tourCoverage, tourStanding } from "./tour-standing";
 
 /** A line may move by this share of the circuit's length: about a pixel on the saved image. */
 const TOLERANCE_SHARE = 1 / 5000;
@@ -101,22 +101,16 @@ function directionOf({ waypoints }: Lake, times: StepTimes): Direction {
   return area * (forwards - backwards) > 0 ? "clockwise" : "anticlockwise";
 }
 
-/** What the certificate of a completed tour says of the way. `times` are on the route of `tour.lake`. */
-export function factsOfTour(
-  tour: MeasuredTour,
-  times: StepTimes,
-): Omit<CertificateFacts, "name" | "mode" | "completedAtMs"> {
-  const { lake } = tour;
+/** A tour's days on its circuit, and their sum. */
+export interface TourMap extends Omit<CertificateFacts, "name" | "mode" | "completedAtMs" | "lap"> {
+  days: Required<CertificateDay>[];
+}
+
+function mapOfDays(lake: Lake, times: StepTimes, days: TourDay[]): TourMap {
   const route = routeOf(lake);
   const drawn = (line: LatLon[]): LatLon[] =>
     simplifyLine(line, route.stepCount * route.stepM * TOLERANCE_SHARE).map(roundedPoint);
   const firstCoveredMs = times.reduce((first, timeMs) => Math.min(first, timeMs));
-  const lastCoveredMs = times.filter(Number.isFinite).reduce((last, timeMs) => Math.max(last, timeMs));
-  const measurements = tour.measurements.map((session) => ({
-    ...session,
-    timeline: withoutRidingOn(session.timeline, lastCoveredMs),
-  }));
-  const days = tourDays({ ...tour, measurements });
   return {
     lakeId: lake.id,
     routeLengthKm: lake.routeLengthKm,
@@ -133,6 +127,36 @@ export function factsOfTour(
       coveredKm,
       lines: spanLines(lake, covered).map(drawn),
     })),
+  };
+}
+
+/** Of a tour as it stands, with each session whole. Null until it has covered some of the route. */
+export function tourMap(tour: MeasuredTour): TourMap | null {
+  const times = timesOn(tour.lake, tourCoverage(tour));
+  return times.some(Number.isFinite) ? mapOfDays(tour.lake, times, tourDays(tour)) : null;
+}
+
+/** The moving time that a certificate for this session alone would print. Null unless it went round the lake. */
+export function lapSeconds(measuredOn: Lake, session: MeasuredTour["measurements"][number]): number | null {
+  if (!tourStanding({ lake: measuredOn, measurements: [session] }).completed) return null;
+  const lastCoveredMs = session.coverage.reduce((last, { fromMs, toMs }) => Math.max(last, fromMs, toMs), 0);
+  return withoutRidingOn(session.timeline, lastCoveredMs).at(-1)?.movingSeconds ?? null;
+}
+
+/** What the certificate of a completed tour says of the way. `times` are on the route of `tour.lake`. */
+export function factsOfTour(
+  tour: MeasuredTour,
+  times: StepTimes,
+): Omit<CertificateFacts, "name" | "mode" | "completedAtMs"> {
+  const { lake } = tour;
+  const lastCoveredMs = times.filter(Number.isFinite).reduce((last, timeMs) => Math.max(last, timeMs));
+  const measurements = tour.measurements.map((session) => ({
+    ...session,
+    timeline: withoutRidingOn(session.timeline, lastCoveredMs),
+  }));
+  const days = tourDays({ ...tour, measurements });
+  return {
+    ...mapOfDays(lake, times, days),
     lap: {
       startedAtMs: days[0].startedAtMs,
       endedAtMs: days[days.length - 1].endedAtMs,

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { Divider, TouchableRipple } from "react-native-paper";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 
@@ -30,7 +30,24 @@ export function Card({ children, onPress, label, style, testID }: Props): ReactE
   );
 }
 
+/** Cards joined into one, with a rule between them. Each stays a button of its own. */
+export function JoinedCards({ children }: { children: ReactNode }): ReactElement {
+  const [first, ...others] = Children.toArray(children);
+  return (
+    <Card style={styles.joined}>
+      {first}
+      {Children.map(others, (card) => (
+        <>
+          <Divider />
+          {card}
+        </>
+      ))}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER, overflow: "hidden" },
+  joined: { padding: 0, gap: 0 },
   content: { padding: SPACE.lg, gap: SPACE.sm },
 });

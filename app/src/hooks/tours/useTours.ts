@@ -1,3 +1,4 @@
+import { type TourMap, tourMap } from "@lake-trail/core/awards";
 import { type LakeId, mergeSpans, type RouteSpan } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
 import type { UseQueryResult } from "@tanstack/react-query";
@@ -7,7 +8,15 @@ import { useTranslation } from "react-i18next";
 import { liveCoveredAtom, liveProgressAtom, openRecordingAtom } from "@/atoms/recording";
 import type { Tour } from "@/data/schema";
 import { getLastMode } from "@/data/sessions";
-import { listActiveTours, listCompletedCircuits, listCoveredSpans } from "@/data/tours";
+import {
+  type CertifiedTour,
+  getTour,
+  listActiveTours,
+  listCompletedCircuits,
+  listCoveredSpans,
+  listNewestCertifiedTours,
+} from "@/data/tours";
+import { measuredTour } from "@/services/tours/evaluate-tour";
 import { useStoredQuery } from "../common/useStoredQuery";
 
 type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: () => unknown };
@@ -15,6 +24,7 @@ type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: (
 export interface Tours {
   /** Newest first. Their progress includes the open recording. */
   active: Tour[];
+  certified: CertifiedTour[];
   /** Null before the first session. */
   lastMode: Mode | null;
   /** The active tour's; without one, 100 for a circuit that has been completed and otherwise 0. */
@@ -25,6 +35,7 @@ export function useTours(): Query<Tours> {
   const { data, isError, refetch } = useStoredQuery(["tours"], async (db, userId) => ({
     active: await listActiveTours(db, userId),
     lastMode: await getLastMode(db, userId),
+    certified: await listNewestCertifiedTours(db, userId),
     completed: await listCompletedCircuits(db, userId),
   }));
   const liveTourId = useAtomValue(openRecordingAtom)?.tourId;
@@ -49,7 +60,7 @@ export function useTours(): Query<Tours> {
       const matches = (tour: { lakeId: LakeId; mode: Mode }): boolean => tour.lakeId === lakeId && tour.mode === mode;
       return active.find(matches)?.percent ?? (data.completed.some(matches) ? 100 : 0);
     };
-    return { active, lastMode: data.lastMode, percentOf };
+    return { active, certified: data.certified, lastMode: data.lastMode, percentOf };
   }, [data, liveTourId, covered, store]);
   return { data: tours, isError, refetch };
 }
@@ -62,6 +73,15 @@ export function useCoveredSpans(lakeId: LakeId): Query<RouteSpan[]> {
   const covered = useAtomValue(liveCoveredAtom);
   const live = useAtomValue(openRecordingAtom)?.lakeId === lakeId ? covered : null;
   return { data: useMemo(() => data && mergeSpans([...data, ...(live ?? [])]), [data, live]), isError, refetch };
+}
+
+/** Without the session that is open on this phone. Null for a tour that has covered nothing yet, or is gone. */
+export function useTourDays(tourId: string): UseQueryResult<{ tour: Tour; map: TourMap } | null> {
+  return useStoredQuery(["days", tourId], async (db) => {
+    const tour = await getTour(db, tourId);
+    const map = tour && tourMap(await measuredTour(db, tour));
+    return tour && map && { tour, map };
+  });
 }
 
 /** As in "Lake Velence · Walk". */

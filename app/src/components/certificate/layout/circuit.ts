@@ -32,6 +32,12 @@ export interface Circuit {
   captions: Caption[];
 }
 
+type CircuitFacts = Pick<CertificateFacts, "lakeId" | "outline" | "start">;
+
+export interface CircuitWording extends Pick<Wording, "start" | "startTown"> {
+  days: { lines: LatLon[][] }[];
+}
+
 interface Plan {
   /** All the sky that the map may use. */
   frame: Box;
@@ -42,9 +48,9 @@ interface Plan {
 }
 
 const townPhrase = ({ name }: Town): Phrase => ({ text: name, face: "italic" });
-const startPhrases = ({ start }: Wording): Phrase[] => start.map((text) => ({ text, face: "bold" }));
+const startPhrases = ({ start }: CircuitWording): Phrase[] => start.map((text) => ({ text, face: "bold" }));
 
-export const circuitPhrases = (lakeId: LakeId, wording: Wording): Phrase[] => [
+export const circuitPhrases = (lakeId: LakeId, wording: CircuitWording): Phrase[] => [
   ...startPhrases(wording),
   ...mainTowns(lakeId).map(townPhrase),
 ];
@@ -60,7 +66,7 @@ function placeBadge(lines: Offset[][], room: MapRoom): Offset | undefined {
   return place;
 }
 
-export function layOutCircuit(facts: CertificateFacts, wording: Wording, plan: Plan, widthOf: WidthOf): Circuit {
+export function layOutCircuit(facts: CircuitFacts, wording: CircuitWording, plan: Plan, widthOf: WidthOf): Circuit {
   const { frame, title, colors, numbered } = plan;
   const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
   const inner = boxAround(middle, frame.width - 2 * LABEL_ROOM.x, frame.height - 2 * LABEL_ROOM.y);

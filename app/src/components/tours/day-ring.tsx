@@ -1,0 +1,68 @@
+import { journeyOf, type TourMap } from "@lake-trail/core/awards";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+import { LAKE_INKS } from "@/constants/award-colors";
+import { useCertificateFonts } from "@/hooks/awards/useCertificatePicture";
+import { circuitPhrases, type CircuitWording, layOutCircuit } from "../certificate/layout/circuit";
+import { dayColors } from "../certificate/layout/day-table";
+import type { WidthOf } from "../certificate/layout/model";
+import { CaptionText } from "../certificate/sheet/caption-text";
+import { CircuitArt } from "../certificate/sheet/circuit-art";
+import { Measured } from "../certificate/sheet/measured";
+
+/** In the certificate's units. Far fewer than its sheet has, so that names and numbers can be read on a phone. */
+const SKY = { width: 420, height: 300 };
+const FRAME = { x: 4, y: 4, width: SKY.width - 8, height: SKY.height - 8 };
+const SCALE_BAR = { x: 18, y: 14, width: 110, height: 18 };
+
+/** The certificate's map, for a tour that may not be complete yet. */
+export function DayRing({ map }: { map: TourMap }): ReactElement {
+  const { lakeId } = map;
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  // This picture is never saved, so a font that failed to load may be stood in for.
+  const hasFonts = !useCertificateFonts().isPending;
+  const wording = useMemo(() => {
+    const startTown = journeyOf(map.days, map.routeLengthKm).from;
+    return { start: [startTown], startTown, days: map.days };
+  }, [map]);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("sessions.days.ring", { lake: t(`common.lakes.${lakeId}`) })}
+      style={[styles.sky, { backgroundColor: LAKE_INKS[lakeId].dusk[1] }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {hasFonts && width > 0 && (
+        <Measured phrases={circuitPhrases(lakeId, wording)} fallback={null}>
+          {(widthOf) => <MeasuredRing {...{ map, wording, widthOf }} scale={width / SKY.width} />}
+        </Measured>
+      )}
+    </View>
+  );
+}
+
+function MeasuredRing(props: { map: TourMap; wording: CircuitWording; widthOf: WidthOf; scale: number }): ReactElement {
+  const { map, wording, widthOf, scale } = props;
+  const circuit = useMemo(() => {
+    const plan = { frame: FRAME, title: SCALE_BAR, colors: dayColors(map.days.length), numbered: true };
+    return layOutCircuit(map, wording, plan, widthOf);
+  }, [map, wording, widthOf]);
+  return (
+    <>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SKY.width} ${SKY.height}`}>
+        <CircuitArt circuit={circuit} inks={LAKE_INKS[map.lakeId]} />
+      </Svg>
+      {circuit.captions.map((caption, index) => (
+        <CaptionText key={index} caption={caption} sheetWidth={SKY.width} scale={scale} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { aspectRatio: SKY.width / SKY.height, overflow: "hidden" },
+});

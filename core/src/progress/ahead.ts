@@ -1,5 +1,5 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Route, type RouteSpan, stepsIn, vertexAt } from "../lakes";
+import { type Route, type RouteSpan, stepsIn, turnOffFor, vertexAt } from "../lakes";
 import { missingSpans } from "./lines";
 import { type Direction, metresToVertices, type RoutePosition, stepsAlong, verticesNear } from "./route-position";
 
@@ -20,7 +20,7 @@ const turnOffsByRoute = new WeakMap<Route, WeakMap<LatLon, number[]>>();
 /** Kept, since the same towns and places are asked for all day. */
 function turnOffsTo(route: Route, item: LatLon): number[] {
   const known = turnOffsByRoute.get(route) ?? new WeakMap<LatLon, number[]>();
-  const vertices = known.get(item) ?? verticesNear(route, item);
+  const vertices = known.get(item) ?? verticesNear(route, vertexAt(route, turnOffFor(route, item)));
   turnOffsByRoute.set(route, known.set(item, vertices));
   return vertices;
 }

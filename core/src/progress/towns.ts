@@ -1,5 +1,5 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Lake, nearestVertex, type Route, routeOf, vertexAt } from "../lakes";
+import { type Lake, nearestVertex, type Route, routeOf, turnOffFor, vertexAt } from "../lakes";
 import type { StepTimes } from "./first-covered";
 
 /** A town whose centre is further from the route than this is not on it. */
@@ -27,7 +27,7 @@ function townsOn(route: Route): TownOnRoute[] {
 /** Nearest by way of the route: in a straight line, part of Lake Tisza's west shore is nearest to a town on the east. */
 export function nearestTown(lake: Lake, point: LatLon): string {
   const route = routeOf(lake);
-  const here = nearestVertex(route, point);
+  const here = turnOffFor(route, point);
   const towns = townsOn(route);
   const distances = towns.map(({ vertex, offM }) => {
     const steps = Math.abs(vertex - here);

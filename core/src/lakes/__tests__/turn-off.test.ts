@@ -1,0 +1,24 @@
+import { expect, test } from "vitest";
+import { BUNDLED_LAKES, nearestVertex, routeOf, turnOffFor } from "..";
+import { inOrderAhead, nearestTown } from "../../progress";
+
+const { balaton } = BUNDLED_LAKES;
+const route = routeOf(balaton);
+const beach = balaton.places.find(({ name }) => name === "Tihany, Somosi strand")!;
+
+test("of all bundled places, only the one nearest to the far shore is not reached from its nearest vertex", () => {
+  const others = Object.values(BUNDLED_LAKES).flatMap((lake) =>
+    lake.places.filter((place) => turnOffFor(routeOf(lake), place) !== nearestVertex(routeOf(lake), place)),
+  );
+  expect(others).toEqual([beach]);
+});
+
+test("the tip of Tihany is named after Tihany, and is half the lake's way from Szántód", () => {
+  const ferry = { lat: 46.889, lon: 17.893 };
+  expect([beach, ferry].map((point) => nearestTown(balaton, point))).toEqual(["Tihany", "Tihany"]);
+  const index = nearestVertex(
+    route,
+    balaton.towns.find(({ name }) => name === "Szántód")!,
+  );
+  expect(inOrderAhead(route, { index, direction: null }, [beach])[0].metres).toBeGreaterThan(60_000);
+});

@@ -1,6 +1,6 @@
 module.exports = {
   dialect: "sqlite",
   casing: "snake_case",
-  schema: "./src/data/schema/index.ts",
+  schema: "./src/data/schema.ts",
   out: "./src/data/migrations",
 };

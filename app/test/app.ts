@@ -101,7 +101,7 @@ export async function launchRecorder() {
   const userId = await app.read((db) => require("@/data/settings").getSetting(db, "currentUserId"));
   app.store.set(require("@/atoms/app").currentUserIdAtom, userId ?? "local");
   app.store.set(require("@/atoms/recording").recordingViewAtom, null);
-  await require("@/services/lakes").keepBundledLakes();
+  await require("@/services/lakes").storeBundledLakes();
   await require("@/services/recording/view").connectRecorder(app.recorder);
   return app;
 }

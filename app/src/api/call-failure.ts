@@ -26,10 +26,10 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ca
   return error instanceof CallFailure && codes.some((code) => code === error.code);
 }
 
-/** These say nothing against the request, and would meet every other one too. */
+/** Refusals of the caller, which any other request would meet too. */
 const GENERAL_REFUSALS: ErrorCode[] = ["unauthorized", "refresh_refused", "rate_limited"];
 
-/** The server objects to what this one request holds. */
+/** The server refused the content of this one request. */
 export function isRequestRejected(error: unknown): error is CallFailure {
   return (
     error instanceof CallFailure && error.kind === "refused" && !GENERAL_REFUSALS.some((code) => code === error.code)

@@ -13,10 +13,10 @@ import { z } from "zod";
 import { API_URL } from "./address";
 import { CallFailure } from "./call-failure";
 
-// An installed app cannot be mended, so it must get along with every later server.
+// Replies are read leniently, since an installed app must work with every later server.
 
 /** Compiled on first use, which checks a page of points or records ten times as fast. */
-const checkers = new Map<EndpointName, z.ZodType>();
+const replySchemas = new Map<EndpointName, z.ZodType>();
 
 const refusalSchema = errorSchema.extend({ code: z.string() });
 
@@ -25,14 +25,14 @@ type Json = Record<PropertyKey, unknown>;
 const valueAt = (answer: unknown, path: PropertyKey[]): unknown =>
   path.reduce((value, key) => (value as Json)[key], answer);
 
-/** Takes out of its list each item that holds a word which this version does not know. Says whether there was one. */
+/** Takes out of its list each item that has an enum value unknown to this version. Says whether that was all. */
 function dropUnknownItems(answer: unknown, { issues }: z.ZodError): boolean {
   const unknown = new Map<unknown, unknown[]>();
   for (const issue of issues) {
-    const isWord =
+    const isEnumValue =
       issue.code === "invalid_value" || (issue.code === "invalid_format" && issue.format === "template_literal");
     const depth = issue.path.map((key) => typeof key).lastIndexOf("number");
-    if (!isWord || depth < 0 || typeof valueAt(answer, issue.path) !== "string") return false;
+    if (!isEnumValue || depth < 0 || typeof valueAt(answer, issue.path) !== "string") return false;
     unknown.set(
       valueAt(answer, issue.path.slice(0, depth + 1)),
       valueAt(answer, issue.path.slice(0, depth)) as unknown[],
@@ -44,11 +44,11 @@ function dropUnknownItems(answer: unknown, { issues }: z.ZodError): boolean {
 
 /** Leaves out new fields, and records of a new lake, mode, challenge, status and the like. */
 export function readReply(name: EndpointName, answer: unknown): unknown {
-  const checker = checkers.get(name) ?? z.compile(ENDPOINTS[name].response);
-  checkers.set(name, checker);
-  const { data, error } = checker.safeParse(answer);
+  const schema = replySchemas.get(name) ?? z.compile(ENDPOINTS[name].response);
+  replySchemas.set(name, schema);
+  const { data, error } = schema.safeParse(answer);
   if (!error) return data;
-  if (dropUnknownItems(answer, error)) return checker.parse(answer);
+  if (dropUnknownItems(answer, error)) return schema.parse(answer);
   // As a fault of the server's, it holds up only what depends on this request.
   throw new CallFailure("unreachable", { code: "internal", message: z.prettifyError(error) });
 }
@@ -61,12 +61,12 @@ export function readRefusal(status: number, answer: unknown): CallFailure {
 }
 
 const TIMEOUT_MS = 15_000;
-/** A full page of points is about 100 KB packed, which this allows at 10 kbit/s. */
+/** A full page of points is about 100 KB gzipped, which this allows at 10 kbit/s. */
 const BULKY_TIMEOUT_MS = 120_000;
 const BULKY: readonly EndpointName[] = ["uploadSession", "pull", "getTrack", "getLake"];
 
 /** A smaller body fits into one packet anyway. */
-const PACKED_FROM_LENGTH = 1024;
+const MIN_GZIP_LENGTH = 1024;
 /** The default level takes the phone half as long again, to save 3 %. */
 const GZIP_LEVEL = 3;
 
@@ -75,7 +75,7 @@ function encodeBody(body: unknown): { headers?: Record<string, string>; body?: B
   if (body === undefined) return {};
   const json = JSON.stringify(body);
   const headers = { "content-type": "application/json" };
-  if (json.length < PACKED_FROM_LENGTH) return { headers, body: json };
+  if (json.length < MIN_GZIP_LENGTH) return { headers, body: json };
   return { headers: { ...headers, "content-encoding": "gzip" }, body: gzipSync(strToU8(json), { level: GZIP_LEVEL }) };
 }
 

@@ -11,18 +11,18 @@ const EARLY_REFRESH_MS = 2 * 60_000;
 /** Names the user who has to sign in again. */
 export const signInEnded = createSignal<string>();
 
-const inTurn = createQueue();
+const keychainQueue = createQueue();
 /** Apart from the keychain's queue, so that no request waits for a slow revocation. */
-const revocationInTurn = createQueue();
+const revocationQueue = createQueue();
 const refreshes = new Map<string, Promise<string>>();
 
 /** Each token names its user, so a request cannot pick up the token of someone who signed in meanwhile. */
-async function held(kind: keyof Tokens, userId: string): Promise<string | null> {
+async function readToken(kind: keyof Tokens, userId: string): Promise<string | null> {
   const token = await keychain.get(kind);
   return token && jwtDecode(token).sub === userId ? token : null;
 }
 
-async function store({ accessToken, refreshToken }: Tokens): Promise<void> {
+async function writeTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
   await keychain.set("refreshToken", refreshToken);
   await keychain.set("accessToken", accessToken);
 }
@@ -32,49 +32,51 @@ const TO_REVOKE = "tokensToRevoke";
 
 const tokensToRevoke = async (): Promise<string[]> => JSON.parse((await keychain.get(TO_REVOKE)) ?? "[]");
 
-const keepToRevoke = (tokens: string[]): Promise<void> =>
+const writeTokensToRevoke = (tokens: string[]): Promise<void> =>
   tokens.length ? keychain.set(TO_REVOKE, JSON.stringify(tokens)) : keychain.remove(TO_REVOKE);
 
-async function giveUpHeld(): Promise<void> {
+async function retireTokens(): Promise<void> {
   const refreshToken = await keychain.get("refreshToken");
   // First, so that a kill cannot lose the only means of revoking it.
-  if (refreshToken) await keepToRevoke([...(await tokensToRevoke()), refreshToken]);
+  if (refreshToken) await writeTokensToRevoke([...(await tokensToRevoke()), refreshToken]);
   await keychain.remove("accessToken");
   await keychain.remove("refreshToken");
 }
 
 /** Any tokens that an unfinished sign-out left behind are given up. */
 export function saveTokens(tokens: Tokens): Promise<void> {
-  return inTurn(() => giveUpHeld().then(() => store(tokens)));
+  return keychainQueue(() => retireTokens().then(() => writeTokens(tokens)));
 }
 
 /** Tells the server of each sign-out that it has not heard of. If that fails, the next call tries again. */
 export function revokeDroppedTokens(): Promise<void> {
-  return revocationInTurn(async () => {
-    for (const refreshToken of await inTurn(tokensToRevoke)) {
+  return revocationQueue(async () => {
+    for (const refreshToken of await keychainQueue(tokensToRevoke)) {
       await fetchEndpoint("signOut", { body: { refreshToken } });
-      await inTurn(async () => keepToRevoke((await tokensToRevoke()).filter((token) => token !== refreshToken)));
+      await keychainQueue(async () =>
+        writeTokensToRevoke((await tokensToRevoke()).filter((token) => token !== refreshToken)),
+      );
     }
   });
 }
 
-/** Stops using the held tokens, and has them revoked as soon as the server is in reach. */
+/** Stops using the stored tokens, and has them revoked as soon as the server is in reach. */
 export async function dropTokens(): Promise<void> {
-  await inTurn(giveUpHeld);
+  await keychainQueue(retireTokens);
   revokeDroppedTokens().catch(() => undefined);
 }
 
 async function refresh(userId: string): Promise<string> {
   // Always the stored one: using a successor that was never stored would make the stored one look stolen.
-  const refreshToken = await inTurn(() => held("refreshToken", userId));
+  const refreshToken = await keychainQueue(() => readToken("refreshToken", userId));
   const unlessReplaced = (work: () => unknown): Promise<unknown> =>
-    inTurn(async () => (await held("refreshToken", userId)) === refreshToken && work());
+    keychainQueue(async () => (await readToken("refreshToken", userId)) === refreshToken && work());
   try {
     // As on a phone set up from a backup, which brings the database and not the keychain.
     if (!refreshToken)
       throw new CallFailure("refused", { code: "refresh_refused", message: "This phone has no token." });
     const tokens = await fetchEndpoint("refreshTokens", { body: { refreshToken } });
-    await unlessReplaced(() => store(tokens));
+    await unlessReplaced(() => writeTokens(tokens));
     return tokens.accessToken;
   } catch (error) {
     if (hasErrorCode(error, "refresh_refused")) await unlessReplaced(() => signInEnded.emit(userId));
@@ -84,7 +86,7 @@ async function refresh(userId: string): Promise<string> {
 
 /** A usable access token other than `rejected`. Callers that need a new one at the same time share one refresh. */
 export async function accessTokenFor(userId: string, rejected?: string): Promise<string> {
-  const token = await inTurn(() => held("accessToken", userId));
+  const token = await keychainQueue(() => readToken("accessToken", userId));
   if (token && token !== rejected && (jwtDecode(token).exp ?? 0) * 1000 - Date.now() > EARLY_REFRESH_MS) return token;
   const shared = refreshes.get(userId) ?? refresh(userId).finally(() => refreshes.delete(userId));
   refreshes.set(userId, shared);

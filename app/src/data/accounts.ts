@@ -1,9 +1,31 @@
 import type { User } from "@lake-trail/core/contracts";
 import { eq, ne, sql } from "drizzle-orm";
 import { type Db, read, write } from "./database";
-import { getProfile, putProfile } from "./profiles";
-import { cachedAnswers, certificates, coupons, discards, medalAwards, profiles, sessions, tours } from "./schema";
+import {
+  cachedAnswers,
+  certificates,
+  coupons,
+  discards,
+  medalAwards,
+  profiles,
+  sessions,
+  type StoredProfile,
+  tours,
+} from "./schema";
 import { getSetting, putSetting } from "./settings";
+
+export async function getProfile(db: Db, userId: string): Promise<StoredProfile | null> {
+  return (await db.select().from(profiles).where(eq(profiles.userId, userId)).get()) ?? null;
+}
+
+export async function getProfileOf(db: Db, email: string): Promise<StoredProfile | null> {
+  return (await db.select().from(profiles).where(eq(profiles.email, email)).get()) ?? null;
+}
+
+/** Fields that are left out keep their value. */
+export async function putProfile(db: Db, profile: typeof profiles.$inferInsert): Promise<void> {
+  await db.insert(profiles).values(profile).onConflictDoUpdate({ target: profiles.userId, set: profile });
+}
 
 export const RECORD_TABLES = [sessions, tours, discards, medalAwards, certificates, coupons];
 

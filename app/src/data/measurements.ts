@@ -1,7 +1,8 @@
-import type { LinePoint, Measurement, Totals } from "@lake-trail/core/tracking";
+// What is worked out from a session's fixes: its result, its drawn path and the tracker's checkpoints.
+import type { LinePoint, Measurement, Totals, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { and, desc, eq, gte, inArray, lte, ne, type SQL, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
-import { measurements, paths, sessions, tours } from "./schema";
+import { checkpoints, measurements, paths, sessions, tours } from "./schema";
 import { type SessionOnLake, updateSession } from "./sessions";
 
 const finishedOf = (userId: string): SQL | undefined =>
@@ -77,4 +78,25 @@ export async function getPath(db: Db, sessionKey: number): Promise<LinePoint[][]
 
 export async function putPath(db: Db, sessionKey: number, lines: LinePoint[][]): Promise<void> {
   await db.insert(paths).values({ sessionKey, lines }).onConflictDoUpdate({ target: paths.sessionKey, set: { lines } });
+}
+
+export async function listCheckpoints(db: Db, sessionKey: number): Promise<TrackerCheckpoint[]> {
+  const rows = await db
+    .select()
+    .from(checkpoints)
+    .where(eq(checkpoints.sessionKey, sessionKey))
+    .orderBy(checkpoints.timeMs);
+  return rows.map((row) => row.checkpoint);
+}
+
+/** Replaces the stored checkpoints from the first of these on. */
+export async function putCheckpoints(db: Db, sessionKey: number, tail: readonly TrackerCheckpoint[]): Promise<void> {
+  await deleteCheckpointsFrom(db, sessionKey, tail[0].timeMs);
+  for (const checkpoint of tail) {
+    await db.insert(checkpoints).values({ sessionKey, timeMs: checkpoint.timeMs, checkpoint });
+  }
+}
+
+export async function deleteCheckpointsFrom(db: Db, sessionKey: number, timeMs: number): Promise<void> {
+  await db.delete(checkpoints).where(and(eq(checkpoints.sessionKey, sessionKey), gte(checkpoints.timeMs, timeMs)));
 }

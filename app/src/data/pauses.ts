@@ -1,7 +1,7 @@
 import type { Pause } from "@lake-trail/core/tracking";
-import { and, eq, gt, max, type SQL } from "drizzle-orm";
+import { and, count, eq, getTableColumns, gt, max, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
-import { pauses } from "./schema";
+import { type PausedFix, pausedFixes, pauses } from "./schema";
 
 export function listPauses(db: Db, sessionKey: number): Promise<Pause[]> {
   return db
@@ -33,4 +33,53 @@ export async function deleteLastPause(db: Db, sessionKey: number): Promise<void>
 
 export async function deletePausesAfter(db: Db, sessionKey: number, timeMs: number): Promise<void> {
   await db.delete(pauses).where(and(eq(pauses.sessionKey, sessionKey), gt(pauses.fromMs, timeMs)));
+}
+
+const ROWS_PER_INSERT = 500;
+
+const ofSession = (sessionKey: number): SQL => eq(pausedFixes.sessionKey, sessionKey);
+
+/** Skips a fix whose time is already held. */
+export async function insertPausedFixes(db: Db, sessionKey: number, fixes: readonly PausedFix[]): Promise<void> {
+  for (let from = 0; from < fixes.length; from += ROWS_PER_INSERT) {
+    const rows = fixes
+      .slice(from, from + ROWS_PER_INSERT)
+      .map((f) => [sessionKey, f.timeMs, f.lat, f.lon, f.accuracyM, f.speedMps, Number(f.mocked)]);
+    await db.raw(
+      `INSERT INTO paused_fixes (session_key, time_ms, lat, lon, accuracy_m, speed_mps, mocked)
+       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?)").join()} ON CONFLICT DO NOTHING`,
+      rows.flat(),
+    );
+  }
+}
+
+type Row = [number, number, number, number | null, number | null, 0 | 1];
+
+/** In time order. */
+export async function listPausedFixes(db: Db, sessionKey: number, afterMs = -1): Promise<PausedFix[]> {
+  const { timeMs, lat, lon, accuracyM, speedMps, mocked } = getTableColumns(pausedFixes);
+  // As bare values: Drizzle's mapping would cost more than measuring them does.
+  const rows = (await db
+    .select({ timeMs, lat, lon, accuracyM, speedMps, mocked })
+    .from(pausedFixes)
+    .where(and(ofSession(sessionKey), gt(timeMs, afterMs)))
+    .orderBy(timeMs)
+    .values()) as Row[];
+  return rows.map(([timeMs, lat, lon, accuracyM, speedMps, mocked]) => {
+    return { timeMs, lat, lon, accuracyM, speedMps, mocked: mocked === 1 };
+  });
+}
+
+export async function countPausedFixes(db: Db, sessionKey: number): Promise<number> {
+  const [{ held }] = await db.select({ held: count() }).from(pausedFixes).where(ofSession(sessionKey));
+  return held;
+}
+
+export async function deletePausedFixes(db: Db, sessionKey: number): Promise<void> {
+  await db.delete(pausedFixes).where(ofSession(sessionKey));
+}
+
+/** SQLite's log keeps the pages of deleted fixes until they happen to be overwritten. Call it outside a transaction. */
+export async function emptyWriteLog(db: Db): Promise<void> {
+  await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

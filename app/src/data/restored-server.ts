@@ -1,10 +1,9 @@
 // What the phone does for a server that was restored from a backup, and so lacks all that came after it.
 import type { User } from "@lake-trail/core/contracts";
 import { and, eq, gte, isNotNull } from "drizzle-orm";
-import { deleteUser, RECORD_TABLES } from "./accounts";
+import { deleteUser, getProfile, getProfileOf, putProfile, RECORD_TABLES } from "./accounts";
 import type { Db } from "./database";
 import { isTourOver } from "./outbox";
-import { getProfile, getProfileOf, putProfile } from "./profiles";
 import { fixes, profiles, sessions, tours } from "./schema";
 import { deleteEmptyTours } from "./server-records";
 

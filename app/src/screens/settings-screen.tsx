@@ -12,7 +12,7 @@ import { ShareLogRow } from "@/components/shell/failures";
 import type { ScreenProps } from "@/constants/routes";
 import { useProfile } from "@/hooks/account/useAccount";
 import { useLakes } from "@/hooks/map/useLakes";
-import { openPrivacyNotice } from "@/services/privacy-notice";
+import { openPrivacyNotice } from "@/services/links";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation();

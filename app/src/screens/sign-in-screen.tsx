@@ -15,7 +15,7 @@ import { CodeHint } from "@/demo";
 import { useLapsedEmail } from "@/hooks/account/useAccount";
 import { useLargeText, useOnline } from "@/hooks/common/useDevice";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
-import { openPrivacyNotice } from "@/services/privacy-notice";
+import { openPrivacyNotice } from "@/services/links";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

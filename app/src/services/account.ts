@@ -2,9 +2,15 @@ import { emailSchema, type Language } from "@lake-trail/core/contracts";
 import { request } from "@/api/request";
 import { dropTokens, saveTokens, signInEnded } from "@/api/tokens";
 import { LOCAL_USER_ID } from "@/atoms/app";
-import { deleteUser, eraseDeletedRows, listOtherUserIds, storeServerProfile } from "@/data/accounts";
+import {
+  deleteUser,
+  eraseDeletedRows,
+  getProfile,
+  getProfileOf,
+  listOtherUserIds,
+  storeServerProfile,
+} from "@/data/accounts";
 import { type Db, read, write } from "@/data/database";
-import { getProfile, getProfileOf } from "@/data/profiles";
 import { adoptLostAccount } from "@/data/restored-server";
 import { putSetting } from "@/data/settings";
 import { deleteExportedFiles } from "./files";
@@ -15,7 +21,7 @@ import { currentUserId, refreshStoredData, setCurrentUser } from "./stored-data"
 
 // The database says who is signed in, so the app opens with no wait for the keychain or the network.
 
-const dropHeldTokens = (): Promise<void> => dropTokens().catch((error) => reportError("dropTokens", error));
+const tryDropTokens = (): Promise<void> => dropTokens().catch((error) => reportError("dropTokens", error));
 
 export async function requestCode(email: string, language: Language): Promise<void> {
   await request("requestCode", { body: { email, language } });
@@ -23,8 +29,8 @@ export async function requestCode(email: string, language: Language): Promise<vo
 
 export async function signIn(email: string, code: string): Promise<void> {
   // First, since a failure after the next call would cost the code.
-  const held = await read((db) => getProfileOf(db, emailSchema.parse(email)));
-  if (held) await wipeIfDeleted(held.userId);
+  const stored = await read((db) => getProfileOf(db, emailSchema.parse(email)));
+  if (stored) await wipeIfDeleted(stored.userId);
   const { user, ...tokens } = await request("verifyCode", { body: { email, code } });
   await saveTokens(tokens);
   await setCurrentUser(user.id, async (db) => {
@@ -35,15 +41,15 @@ export async function signIn(email: string, code: string): Promise<void> {
 }
 
 /** Tokens that a locked keychain or a kill leaves behind go at the next launch. */
-async function leave(work?: (db: Db) => Promise<void>): Promise<void> {
+async function clearCurrentUser(work?: (db: Db) => Promise<void>): Promise<void> {
   await setCurrentUser(LOCAL_USER_ID, work);
   queryClient.removeQueries({ queryKey: [SERVER_KEY] });
-  await dropHeldTokens();
+  await tryDropTokens();
 }
 
 /** Works offline. */
 export function signOut(): Promise<void> {
-  return leave();
+  return clearCurrentUser();
 }
 
 async function eraseTraces(): Promise<void> {
@@ -56,7 +62,7 @@ async function eraseTraces(): Promise<void> {
 export async function eraseAccount(): Promise<void> {
   const userId = currentUserId();
   await request("deleteMe", {}, userId);
-  await leave((db) => deleteUser(db, userId));
+  await clearCurrentUser((db) => deleteUser(db, userId));
   await eraseTraces().catch((error) => reportError("eraseTraces", error));
 }
 
@@ -74,13 +80,14 @@ export async function wipeDeletedAccounts(): Promise<void> {
 
 async function endSignIn(userId: string): Promise<void> {
   const profile = await read((db) => getProfile(db, userId));
-  if (profile && userId === currentUserId()) await leave((db) => putSetting(db, "lapsedEmail", profile.email ?? ""));
+  if (profile && userId === currentUserId())
+    await clearCurrentUser((db) => putSetting(db, "lapsedEmail", profile.email ?? ""));
 }
 
 /** Call once the database is open. Returns the function that stops it. */
 export function watchSignIn(): () => void {
   // An iPhone keeps the keychain through an uninstall, and whoever installs the app anew may be someone else.
-  if (currentUserId() === LOCAL_USER_ID) void dropHeldTokens();
+  if (currentUserId() === LOCAL_USER_ID) void tryDropTokens();
   // If this fails, the next request is refused too, and tries again.
   return signInEnded.subscribe((userId) => void endSignIn(userId).catch((error) => reportError("endSignIn", error)));
 }

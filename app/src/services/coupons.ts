@@ -11,7 +11,7 @@ import { refreshStoredData } from "./stored-data";
 
 export type ShownStatus = CouponStatus | "pending";
 
-/** The server's word holds; an issued coupon also runs out by the phone's clock. */
+/** The status from the server, except that an issued coupon also expires by the phone's clock. */
 export function statusOf({ confirmed }: StoredCoupon): ShownStatus {
   if (!confirmed) return "pending";
   return confirmed.status === "issued" ? couponStatusAt(confirmed, clock.now()) : confirmed.status;

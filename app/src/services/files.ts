@@ -1,13 +1,13 @@
 import { File, Paths } from "expo-file-system";
 
 /** Reads a text that is kept apart from the database. Empty if there is none. */
-export function readKeptText(name: string): string {
+export function readTextFile(name: string): string {
   const file = new File(Paths.document, name);
   return file.exists ? file.textSync() : "";
 }
 
 /** Synchronous, so that it is done before a crash ends the app. */
-export function keepText(name: string, text: string): void {
+export function writeTextFile(name: string, text: string): void {
   new File(Paths.document, name).write(text);
 }
 

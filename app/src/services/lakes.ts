@@ -32,7 +32,7 @@ function storeLake(lake: Lake): Promise<void> {
 }
 
 /** Stores the routes that came with the app or its update, and carries every tour's coverage over. */
-export async function keepBundledLakes(): Promise<void> {
+export async function storeBundledLakes(): Promise<void> {
   for (const lake of Object.values(BUNDLED_LAKES)) {
     if (!(await read((db) => isLakeStored(db, lake)))) await storeLake(lake);
   }

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { keepText, readKeptText } from "./files";
+import { writeTextFile, readTextFile } from "./files";
 
 const LOG_FILE = "errors.log";
 const MAX_ENTRIES = 100;
@@ -18,12 +18,12 @@ const FRAME = /^(?:\s+at |(?=\S*@))([\w$.]*).*(:\d+:\d+)\)?$/gm;
 let entries: string[] | undefined;
 
 export function readLog(): string[] {
-  return (entries ??= readKeptText(LOG_FILE).split("\n").filter(Boolean));
+  return (entries ??= readTextFile(LOG_FILE).split("\n").filter(Boolean));
 }
 
 export function clearLog(): void {
   entries = [];
-  keepText(LOG_FILE, "");
+  writeTextFile(LOG_FILE, "");
 }
 
 /** No pattern finds every name or code, so this lets through what is known to be harmless. */
@@ -50,7 +50,7 @@ export function reportError(where: string, error: unknown): void {
     console.warn(fault);
     // A fault that repeats keeps only its latest entry, or it would push out the one that caused it.
     entries = [...readLog().filter((held) => !held.endsWith(fault)), entry].slice(-MAX_ENTRIES);
-    keepText(LOG_FILE, entries.join("\n"));
+    writeTextFile(LOG_FILE, entries.join("\n"));
   } catch {
     // The log has nowhere to report its own failure.
   }

@@ -14,19 +14,19 @@ export function answerKey<Name extends EndpointName>(name: Name, input: InputOf<
 }
 
 /** A full disk is no reason to withhold the answer, so this never fails. */
-function keep(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
+function cacheAnswer(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
   return writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch((error) =>
-    reportError("keepAnswer", error),
+    reportError("cacheAnswer", error),
   );
 }
 
-export async function fetchAndKeep<Name extends EndpointName>(
+export async function fetchAndCache<Name extends EndpointName>(
   name: Name,
   input: InputOf<Name>,
   userId: string,
 ): Promise<CachedAnswer<ResponseOf<Name>>> {
   const answer = { value: await request(name, input, userId), fetchedAtMs: clock.now() };
-  void keep(userId, answerKey(name, input), answer);
+  void cacheAnswer(userId, answerKey(name, input), answer);
   return answer;
 }
 
@@ -42,7 +42,7 @@ export async function replaceAnswer<Name extends EndpointName>(
   // A fetch that began before the change would bring the old answer back.
   await queryClient.cancelQueries({ queryKey });
   const answer = { value, fetchedAtMs: clock.now() };
-  await keep(userId, key, answer);
+  await cacheAnswer(userId, key, answer);
   queryClient.setQueryData(queryKey, answer);
 }
 

@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
-import { openPrivacyNotice } from "@/services/privacy-notice";
+import { openPrivacyNotice } from "@/services/links";
 import { openSystemSettings } from "@/services/system-settings";
 import { ActionButton } from "../common/action-button";
 import { Icon } from "../common/icon";

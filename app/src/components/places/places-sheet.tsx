@@ -8,7 +8,7 @@ import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
-import { openInMapsApp } from "@/services/maps-app";
+import { openInMapsApp } from "@/services/links";
 import { ActionButton } from "../common/action-button";
 import { Icon } from "../common/icon";
 import { Sheet } from "../common/sheet";

@@ -10,7 +10,7 @@ import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useDevice";
 import { usePickUp } from "@/hooks/tours/usePickUp";
 import { spotName } from "@/i18n/route-words";
-import { openInMapsApp } from "@/services/maps-app";
+import { openInMapsApp } from "@/services/links";
 import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
 import { Headline, Muted } from "../common/typography";

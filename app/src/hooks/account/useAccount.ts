@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { LOCAL_USER_ID } from "@/atoms/app";
 import { read } from "@/data/database";
 import { countUnsynced } from "@/data/outbox";
-import { getProfile } from "@/data/profiles";
+import { getProfile } from "@/data/accounts";
 import type { StoredProfile } from "@/data/schema";
 import { getSetting } from "@/data/settings";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";

@@ -3,7 +3,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useContext, useEffect } from "react";
 import { getCachedAnswer } from "@/data/cached-answers";
-import { answerKey, fetchAndKeep, SERVER_KEY } from "@/services/server-data";
+import { answerKey, fetchAndCache, SERVER_KEY } from "@/services/server-data";
 import { useOnline } from "./useDevice";
 import { useCurrentUserId, useStoredQuery } from "./useStoredQuery";
 
@@ -31,7 +31,7 @@ export function useServerQuery<Name extends EndpointName>(
   const kept = useStoredQuery(["answer", key], (db) => getCachedAnswer<ResponseOf<Name>>(db, userId, key));
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: [SERVER_KEY, name, userId, key],
-    queryFn: () => fetchAndKeep(name, input, userId),
+    queryFn: () => fetchAndCache(name, input, userId),
     refetchInterval: pollMs,
   });
 

@@ -143,7 +143,7 @@ describe("deleting the account", () => {
   });
 
   test("wipes the user, even with a reply on its way, and stops the task", async () => {
-    await require("../server-data").fetchAndKeep("listCoupons", {}, app.currentUserId());
+    await require("../server-data").fetchAndCache("listCoupons", {}, app.currentUserId());
     for (const name of ["velence-bike.gpx", "certificate.png", "errors.txt", "font.ttf"])
       phone.files.set(`cache/${name}`, "data");
     require("../log").reportError("earlier", new Error("A fault"));

@@ -9,7 +9,7 @@ import {
   type TrackerOptions,
   type TrackLog,
 } from "@lake-trail/core/tracking";
-import { deleteCheckpointsFrom, listCheckpoints, putCheckpoints } from "@/data/checkpoints";
+import { deleteCheckpointsFrom, listCheckpoints, putCheckpoints } from "@/data/measurements";
 import type { Database } from "@/data/database";
 import { listFixes } from "@/data/fixes";
 import { getLake, getLakeVersion } from "@/data/lakes";

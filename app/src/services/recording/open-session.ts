@@ -6,7 +6,7 @@ import { type NewGap, newGaps, type Progress, progressOf } from "@lake-trail/cor
 import { type CoveredStretch, type LiveReading, type Pause, segmentAt } from "@lake-trail/core/tracking";
 import type { AlertMemory, PauseCause, RecordingNotice } from "@/atoms/recording";
 import type { Database } from "@/data/database";
-import { listPausedFixes } from "@/data/paused-fixes";
+import { listPausedFixes } from "@/data/pauses";
 import type { SessionOnLake } from "@/data/sessions";
 import { CLOCK_CHECK_MS, type FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";

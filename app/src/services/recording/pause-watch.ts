@@ -3,7 +3,7 @@ import type { LatLon } from "@lake-trail/core/geo";
 import { snapToRoute, stepsIn } from "@lake-trail/core/lakes";
 import { createTracker, isUsable, type Tracker, type TrackerOptions } from "@lake-trail/core/tracking";
 import type { Database } from "@/data/database";
-import { countPausedFixes, listPausedFixes } from "@/data/paused-fixes";
+import { countPausedFixes, listPausedFixes } from "@/data/pauses";
 import type { SessionOnLake } from "@/data/sessions";
 import type { ReportedFix } from "../location/fix-source";
 

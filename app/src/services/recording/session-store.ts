@@ -4,13 +4,20 @@ import uuid from "react-native-uuid";
 import { LOCAL_USER_ID } from "@/atoms/app";
 import type { PauseCause } from "@/atoms/recording";
 import { listMedalAwards } from "@/data/awards";
-import { deleteCheckpointsFrom } from "@/data/checkpoints";
+import { deleteCheckpointsFrom } from "@/data/measurements";
 import type { Database, Db } from "@/data/database";
 import { countFixes, deleteFixesAfter, fixTimesBetween, insertFixes } from "@/data/fixes";
 import { getLake } from "@/data/lakes";
-import { emptyWriteLog, insertPausedFixes } from "@/data/paused-fixes";
-import { beginPause, deleteLastPause, deletePausesAfter, listPauses, updateLastPause } from "@/data/pauses";
-import { getProfileOf } from "@/data/profiles";
+import {
+  beginPause,
+  deleteLastPause,
+  deletePausesAfter,
+  emptyWriteLog,
+  insertPausedFixes,
+  listPauses,
+  updateLastPause,
+} from "@/data/pauses";
+import { getProfileOf } from "@/data/accounts";
 import {
   addTombstone,
   discardSession,

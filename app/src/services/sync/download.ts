@@ -2,12 +2,11 @@ import type { PullReply, SyncRecords, TrackPage } from "@lake-trail/core/contrac
 import type { LakeId } from "@lake-trail/core/lakes";
 import { hasErrorCode } from "@/api/call-failure";
 import { request } from "@/api/request";
-import { writeAs } from "@/data/accounts";
+import { getProfile, putProfile, writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
 import { countFixes, insertFixes, nextSeqOf } from "@/data/fixes";
 import { getLakeVersion } from "@/data/lakes";
 import { hasUnsyncedFinish } from "@/data/outbox";
-import { getProfile, putProfile } from "@/data/profiles";
 import { resetSync } from "@/data/restored-server";
 import {
   deleteEmptyTours,

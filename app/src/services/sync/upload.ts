@@ -1,9 +1,8 @@
 import { CallFailure, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
-import { writeAs } from "@/data/accounts";
+import { putProfile, writeAs } from "@/data/accounts";
 import { type Db, read } from "@/data/database";
 import { markUploaded, type NextUpload, PERMANENT_REFUSALS, readNextUpload } from "@/data/outbox";
-import { putProfile } from "@/data/profiles";
 import type { Session } from "@/data/schema";
 import { withdrawUnconfirmed } from "@/data/server-records";
 import { renameSession, updateSession } from "@/data/sessions";

@@ -11,7 +11,7 @@ import { addCertificate, addCoupons, addMedalAwards, listCoupons } from "@/data/
 import type { Db } from "@/data/database";
 import { getLake, getLakeVersion } from "@/data/lakes";
 import { listMeasurements, listTimelines, summedDistanceM } from "@/data/measurements";
-import { getProfile } from "@/data/profiles";
+import { getProfile } from "@/data/accounts";
 import type { Tour } from "@/data/schema";
 import { getTour, listCompletedCircuits, updateTour } from "@/data/tours";
 import { clock } from "../clock";

@@ -14,7 +14,7 @@ test("the last answer shows at once after a restart, goes stale if the server is
   await app.quiet();
   const input = { query: { lake: "velence" } };
   const fetchedAtMs = Date.now();
-  await require("@/services/server-data").fetchAndKeep("getLeaderboard", input, app.currentUserId());
+  await require("@/services/server-data").fetchAndCache("getLeaderboard", input, app.currentUserId());
   await wait(60_000);
 
   app = await launchOnline(server);

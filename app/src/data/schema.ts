@@ -1,8 +1,77 @@
-import type { ErrorBody } from "@lake-trail/core/contracts";
-import type { LinePoint, Measurement, TrackerCheckpoint } from "@lake-trail/core/tracking";
+import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/awards";
+import type { Coupon, ErrorBody } from "@lake-trail/core/contracts";
+import type { Lake, LakeId, RouteSpan } from "@lake-trail/core/lakes";
+import type { LinePoint, Measurement, Mode, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 import type { AlertMemory, RecordingNotice } from "@/atoms/recording";
-import { tours } from "./tours";
+
+export const settings = sqliteTable("settings", {
+  name: text().primaryKey(),
+  value: text({ mode: "json" }).notNull(),
+});
+
+/** Versions from the server. Old ones stay, because measurements name the route that they were made on. */
+export const lakeVersions = sqliteTable(
+  "lake_versions",
+  {
+    lakeId: text().$type<LakeId>().notNull(),
+    routeVersion: integer().notNull(),
+    lake: text({ mode: "json" }).$type<Lake>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lakeId, table.routeVersion] })],
+);
+
+export const profiles = sqliteTable("profiles", {
+  userId: text().primaryKey(),
+  email: text(),
+  displayName: text(),
+  certificateName: text(),
+  /** Edited here, and the server has yet to hear of it. */
+  uploadPending: integer({ mode: "boolean" }).notNull().default(false),
+  /** Where the next pull begins. */
+  syncCursor: integer().notNull().default(0),
+});
+
+export type StoredProfile = typeof profiles.$inferSelect;
+
+/** The server's last answers, to show offline. */
+export const cachedAnswers = sqliteTable(
+  "cached_answers",
+  {
+    userId: text().notNull(),
+    key: text().notNull(),
+    fetchedAtMs: integer().notNull(),
+    value: text({ mode: "json" }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
+
+export const tours = sqliteTable(
+  "tours",
+  {
+    id: text().primaryKey(),
+    userId: text().notNull(),
+    lakeId: text().$type<LakeId>().notNull(),
+    mode: text().$type<Mode>().notNull(),
+    status: text({ enum: ["active", "completed", "abandoned"] }).notNull(),
+    startedAtMs: integer().notNull(),
+    completedAtMs: integer(),
+    /** The server has yet to hear that the tour is over. */
+    abandonPending: integer({ mode: "boolean" }).notNull().default(false),
+
+    // Worked out from the finished sessions, so that no screen has to read them.
+    coveredKm: real().notNull().default(0),
+    percent: integer().notNull().default(0),
+    neededKm: real().notNull().default(0),
+    distanceM: real().notNull().default(0),
+    movingSeconds: integer().notNull().default(0),
+    /** On the lake's newest route. */
+    covered: text({ mode: "json" }).$type<RouteSpan[]>().notNull().default([]),
+  },
+  (table) => [index("tours_by_user").on(table.userId, table.status, table.lakeId, table.mode)],
+);
+
+export type Tour = typeof tours.$inferSelect;
 
 export const sessions = sqliteTable(
   "sessions",
@@ -75,7 +144,7 @@ const fixColumns = () => ({
   mocked: integer({ mode: "boolean" }).notNull(),
 });
 
-/** As they came, the unusable ones too. Every figure derives from them. */
+/** Raw GPS readings, the unusable ones too. Every figure derives from them. */
 export const fixes = sqliteTable(
   "fixes",
   {
@@ -97,7 +166,7 @@ export const pausedFixes = sqliteTable("paused_fixes", { sessionKey: sessionKey(
 
 export type PausedFix = Omit<typeof pausedFixes.$inferSelect, "sessionKey">;
 
-/** Only a shortcut to reopening an open session: any tail of them can be deleted and made again from the fixes. */
+/** Saved tracker states, which make reopening a session quick. Any tail of them can be rebuilt from the fixes. */
 export const checkpoints = sqliteTable(
   "checkpoints",
   {
@@ -121,3 +190,49 @@ export const paths = sqliteTable("paths", {
 
 /** All that is left of a discarded session, until the server has heard of it. */
 export const discards = sqliteTable("discards", { sessionId: text().primaryKey(), userId: text().notNull() });
+
+// An award's `sessionId` is the session whose Finish gave it on this phone, if any.
+
+export const medalAwards = sqliteTable(
+  "medal_awards",
+  {
+    userId: text().notNull(),
+    medalId: text().$type<MedalId>().notNull(),
+    tourId: text().notNull(),
+    sessionId: text(),
+    awardedAtMs: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.medalId] })],
+);
+
+export const certificates = sqliteTable(
+  "certificates",
+  {
+    tourId: text().primaryKey(),
+    userId: text().notNull(),
+    issuedAtMs: integer().notNull(),
+    /** This and `verifyUrl` are null until the server confirms the certificate. */
+    serial: text(),
+    verifyUrl: text(),
+    facts: text({ mode: "json" }).$type<CertificateFacts>().notNull(),
+  },
+  (table) => [index("certificates_by_user").on(table.userId, table.issuedAtMs)],
+);
+
+export const coupons = sqliteTable(
+  "coupons",
+  {
+    userId: text().notNull(),
+    challengeId: text().$type<ChallengeId>().notNull(),
+    sessionId: text(),
+    earnedAtMs: integer().notNull(),
+    /** The coupon as the server issued it. Null while it is pending. */
+    confirmed: text({ mode: "json" }).$type<Coupon>(),
+    /** The idempotency key of an attempt to redeem that has had no answer yet. */
+    redeemKey: text(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.challengeId] })],
+);
+
+export type StoredCertificate = typeof certificates.$inferSelect;
+export type StoredCoupon = typeof coupons.$inferSelect;

@@ -2,7 +2,7 @@ import { getDefaultStore } from "jotai";
 import { Linking, Platform } from "react-native";
 import { messageAtom } from "@/atoms/app";
 import { reportError } from "../log";
-import { openInMapsApp } from "../maps-app";
+import { openInMapsApp } from "../links";
 
 jest.mock("../log", () => ({ reportError: jest.fn() }));
 

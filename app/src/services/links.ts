@@ -1,5 +1,6 @@
 import type { LatLon } from "@lake-trail/core/geo";
 import { Linking, Platform } from "react-native";
+import { API_URL } from "@/api/address";
 import { showMessage } from "@/atoms/app";
 import { i18n } from "@/i18n";
 import { reportError } from "./log";
@@ -19,4 +20,8 @@ export function openInMapsApp(point: LatLon, name: string): void {
     reportError("openInMapsApp", error);
     showMessage(i18n.t("map.noMapsApp"));
   });
+}
+
+export function openPrivacyNotice(): void {
+  void Linking.openURL(`${API_URL}/privacy?lang=${i18n.language}`);
 }

@@ -1,5 +1,0 @@
-export * from "./awards";
-export * from "./device";
-export * from "./sessions";
-export * from "./tours";
-export * from "./users";

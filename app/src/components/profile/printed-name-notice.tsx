@@ -8,21 +8,31 @@ import { Notice } from "../common/notice";
 /** The last quarter of a tour, after its fourth medal. */
 const SHOWN_FROM_PERCENT = 75;
 
-/** A certificate's name is frozen at issue, so a tour that nears its end offers to correct it. */
-export function PrintedNameNotice({ percent }: { percent: number }): ReactElement | null {
+interface Props {
+  percent: number;
+  /** Closes a sheet that would cover the form. */
+  onEdit?: () => void;
+}
+
+/** A confirmed certificate has few corrections, so a tour that nears its end shows the name. */
+export function PrintedNameNotice({ percent, onEdit }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { data: profile } = useProfile();
   if (percent < SHOWN_FROM_PERCENT || profile === undefined) return null;
 
   const name = profile?.certificateName ?? profile?.displayName;
+  const edit = (): void => {
+    onEdit?.();
+    navigate("EditProfile");
+  };
   return (
     <Notice
       icon="certificate-outline"
       title={name ? t("profile.printed.title") : undefined}
       message={name ?? t("profile.printed.missing")}
     >
-      <ActionButton kind="text" label={t("profile.printed.edit")} onPress={() => navigate("EditProfile")} />
+      <ActionButton kind="text" label={t("profile.printed.edit")} onPress={edit} />
     </Notice>
   );
 }

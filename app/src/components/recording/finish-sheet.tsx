@@ -6,7 +6,7 @@ import type { OpenRecording } from "@/atoms/recording";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand, useDiscard, useFinish } from "@/hooks/recording/useCommand";
-import { useEndOptions, useLiveReading } from "@/hooks/recording/useRecording";
+import { useEndOptions, useLiveProgress, useLiveReading } from "@/hooks/recording/useRecording";
 import { clock } from "@/services/clock";
 import { recorder } from "@/services/recording";
 import { SHORTEST_SESSION_M } from "@/services/recording/session-store";
@@ -15,6 +15,7 @@ import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
 import { Sheet } from "../common/sheet";
+import { PrintedNameNotice } from "../profile/printed-name-notice";
 import { CountPauseAnswers, useCountPauseTitle } from "./count-pause-sheet";
 import { RejoinNotice } from "./gap-notices";
 import { CyclingOffer, OtherModes } from "./mode-change";
@@ -62,6 +63,7 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
   const formats = useFormats();
   const { navigate } = useNavigation();
   const reading = useLiveReading();
+  const progress = useLiveProgress();
   const { data: options, isPending: measuring } = useEndOptions();
   const cycledM = options?.cycledM ?? null;
   // What a walk has left out as a drive may be the very ride that is on offer.
@@ -97,6 +99,7 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
         />
       )}
       {!isEmpty && <RejoinNotice recording={recording} />}
+      {progress?.completed && <PrintedNameNotice percent={progress.percent} onEdit={onDismiss} />}
       {/* An empty session is not saved, so one that may be a ride goes only by Discard, which asks first. */}
       {!(isEmpty && cycledM !== null) && (
         <ActionButton

@@ -24,7 +24,7 @@ export function isBridged(line: readonly LinePoint[]): boolean {
   return line[1]?.bridged === true;
 }
 
-/** Splits at pauses and gaps, and where a bridge begins or ends. A line of one point is left out. */
+/** Splits at pauses and skips, and where a bridge begins or ends. A line of one point is left out. */
 function linesOf(path: readonly PathPoint[]): PathPoint[][] {
   const lines: PathPoint[][] = [];
   for (const point of path) {

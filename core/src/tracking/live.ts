@@ -38,7 +38,7 @@ export function updateLive(live: LiveState, stages: PipelineState, mode: Mode, t
   if (stages.holes.last?.timeMs !== timeMs) return;
   const elapsedMs = timeMs - (live.trustedMs ?? timeMs);
   live.trustedMs = timeMs;
-  if (stages.holes.last.link === "step") {
+  if (stages.holes.last.link === "move") {
     live.intervalMs = Math.max(Math.min(elapsedMs, PATIENCE.maxMs), live.intervalMs * INTERVAL_MEMORY);
   }
   live.mps = steadied(live.mps, stages, elapsedMs);

@@ -58,7 +58,7 @@ export interface Totals {
 
 export interface PathPoint extends LatLon {
   timeMs: number;
-  /** The first point after a pause or a gap: no line leads to it. */
+  /** The first point after a pause, or after a way that did not count: no line leads to it. */
   startsLine: boolean;
   /** The line that leads to this point crosses a hole, and is drawn dashed. */
   bridged?: true;

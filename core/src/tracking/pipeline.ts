@@ -75,7 +75,7 @@ export function pipeline(
   const withoutDrives: Stage = {
     push(sample) {
       if (!isLeftOut(state.drives, sample.timeMs))
-        results.push(state.totals.last ? sample : { ...sample, link: "gap" });
+        results.push(state.totals.last ? sample : { ...sample, link: "skip" });
       else if (state.totals.last) endLine();
     },
     finish: results.finish,

@@ -103,7 +103,7 @@ export function trustedFixes(fixes: readonly Fix[], mode: Mode): Fix[] {
     push({ timeMs, lat, lon, errorM, link }) {
       // A receiver that warms up moves its first position, which replaces those since.
       while (trusted.length && trusted[trusted.length - 1].timeMs >= timeMs) trusted.pop();
-      const segment = (trusted.at(-1)?.segment ?? -1) + (link === "gap" ? 1 : 0);
+      const segment = (trusted.at(-1)?.segment ?? -1) + (link === "skip" ? 1 : 0);
       trusted.push({ timeMs, lat, lon, accuracyM: errorM, speedMps: byTime.get(timeMs)!.speedMps, segment });
     },
     finish() {},

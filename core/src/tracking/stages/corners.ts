@@ -7,10 +7,10 @@ import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
  */
 const SWAY = { share: 0.1, belowMps: 1.5, maxShare: 0.6 };
 /**
- * The length that noise adds falls with the square of the step between fixes. Once steps are longer than this many
+ * The length that noise adds falls with the square of the move between fixes. Once moves are longer than this many
  * errors, as on a bike or with sparse fixes, ever slighter bends are worth keeping.
  */
-const LONG_STEP_ERRORS = 0.8;
+const LONG_MOVE_ERRORS = 0.8;
 /** No corner is accepted within this many errors of the point before. */
 const MIN_LEG_ERRORS = 0.6;
 /** A straight still gets a point this often, which keeps times true and the held samples few. */
@@ -62,7 +62,7 @@ export function cornersStage(state: CornersState, next: Stage): Stage {
 
   return {
     push(sample) {
-      if (sample.link !== "step") {
+      if (sample.link !== "move") {
         flush();
         return accept(sample, 0);
       }
@@ -98,7 +98,7 @@ function sharpestCornerIndex(start: Sample, held: Sample[], endIndex: number): n
   const lengthSquared = endX * endX + endY * endY || 1;
   const seconds = secondsBetween(start, end);
   const slowness = Math.max(1, (SWAY.belowMps * seconds) ** 2 / lengthSquared);
-  const noiseShare = Math.min(1, (LONG_STEP_ERRORS * end.errorM * (endIndex + 1)) ** 2 / lengthSquared);
+  const noiseShare = Math.min(1, (LONG_MOVE_ERRORS * end.errorM * (endIndex + 1)) ** 2 / lengthSquared);
   const perError = Math.min(SWAY.maxShare, SWAY.share * slowness) * noiseShare;
   // The jitter itself, and the drift that comes with it, which grows with the root of time as any random walk does.
   const perJitter = (1 + Math.sqrt(seconds)) * noiseShare;

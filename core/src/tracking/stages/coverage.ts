@@ -3,7 +3,7 @@ import type { SideWayOutlook } from "../model";
 import type { CoveredStretches, Passage } from "./covered-stretches";
 import { apartM, type Sample, secondsBetween, type Stage } from "./sample";
 
-/** Snapping is the dearest step of a fix, so it waits for both this distance and this time. */
+/** Snapping is most of the work on a fix, so it waits for both this distance and this time. */
 const SNAP_EVERY = { metres: 20, seconds: 6 };
 /** How much longer than the way taken the route between two snaps may be, before any allowance. */
 const WINDING = 1.5;
@@ -11,7 +11,7 @@ const WINDING = 1.5;
 const SIDE_WAY = { maxOffM: 1000, maxArcM: 10_000, allowanceM: 1000 };
 /** Snaps further apart than this have a hole between them, which gets a side way's allowance. */
 const UNSEEN_M = 150;
-/** A pause or another gap that ends this near to where it began does not break a side way. */
+/** A pause or another skip that ends this near to where it began does not break a side way. */
 const RESUMES_WITHIN_M = 200;
 /** A side way is covered on rejoining, within this time. Its steps keep their order. */
 const REJOIN_MS = 1000;
@@ -66,7 +66,7 @@ export function coverageStage(state: CoverageState, route: Route, stretches: Cov
     const endMs = sample.timeMs;
     state.way = { snaps, startMs: endMs, end: sample, lengthM: 0, outlook: null, strayed: false };
     state.offRoute = false;
-    if (!way || way.strayed || (sample.link === "gap" && !way.outlook)) return;
+    if (!way || way.strayed || (sample.link === "skip" && !way.outlook)) return;
 
     const startMs = way.outlook ? Math.max(way.startMs, endMs - REJOIN_MS) : way.startMs;
     const bridged = sample.link === "bridge";
@@ -83,7 +83,7 @@ export function coverageStage(state: CoverageState, route: Route, stretches: Cov
     state.offRoute ||= !snapToRoute(route, sample, OFF_ROUTE_MARGIN_M);
     state.way = way;
     if (!way) return;
-    if (sample.link !== "gap") way.end = sample;
+    if (sample.link !== "skip") way.end = sample;
     const beside = way.strayed ? null : snapToRoute(route, sample, SIDE_WAY.maxOffM);
     way.strayed = !beside;
     const isNear = (from: Snap): boolean =>
@@ -93,7 +93,7 @@ export function coverageStage(state: CoverageState, route: Route, stretches: Cov
 
   function snap(sample: Sample): void {
     let { way } = state;
-    if (way && sample.link !== "gap") way.lengthM += apartM(state.snapped!, sample);
+    if (way && sample.link !== "skip") way.lengthM += apartM(state.snapped!, sample);
     else if (way && apartM(way.end, sample) > RESUMES_WITHIN_M) way = null;
     const nearest = snapToRoute(route, sample);
     if (nearest) arrive(way, sample, nearest);
@@ -104,8 +104,8 @@ export function coverageStage(state: CoverageState, route: Route, stretches: Cov
 
   return {
     push(sample) {
-      if (sample.link !== "step" && state.waiting) snap(state.waiting);
-      if (sample.link !== "step" || isDue(state.snapped!, sample)) snap(sample);
+      if (sample.link !== "move" && state.waiting) snap(state.waiting);
+      if (sample.link !== "move" || isDue(state.snapped!, sample)) snap(sample);
       else state.waiting = sample;
     },
     finish() {

@@ -4,7 +4,7 @@ import { apartM, mpsBetween, type Sample, secondsBetween } from "./sample";
 // Wrong fixes can agree with each other for minutes, too long to wait for. So they are counted, and the tracker keeps
 // a snapshot from before them. If the fixes then jump back, it returns to the snapshot, as if none had come.
 
-/** Trusted samples that follow one another without a gap. */
+/** Trusted samples that follow one another without a skip. */
 export interface Line {
   first: Sample;
   last: Sample;
@@ -44,7 +44,7 @@ export function outlasts(doubt: Doubt, sample: Sample): boolean {
 }
 
 /**
- * Whether the step from `last` to `sample` speaks against the doubted samples: they went nowhere, or ceased for longer
+ * Whether the move from `last` to `sample` speaks against the doubted samples: they went nowhere, or ceased for longer
  * than they had lasted, or it undoes the jump that led to them. A second jump ahead does not.
  */
 export function isContradicted({ line, first, travelled }: Doubt, last: Sample, sample: Sample): boolean {

@@ -256,9 +256,9 @@ export function drivesStage(state: DrivesState, mode: Mode, context: DriveContex
     push(sample, after) {
       const { hopStart } = state;
       const seconds = hopStart ? secondsBetween(hopStart, sample) : 0;
-      if (sample.link === "step" && seconds < HOP_S) return;
+      if (sample.link === "move" && seconds < HOP_S) return;
       state.hopStart = sample;
-      if (sample.link === "step" && seconds <= MAX_HOLE_S) return hop(hopStart!, sample);
+      if (sample.link === "move" && seconds <= MAX_HOLE_S) return hop(hopStart!, sample);
 
       // Across a jump the speed is unknown, and in a pause or a long hole anyone may get in or out.
       const now = { timeMs: sample.timeMs, odometerM: state.marks.at(-1)?.odometerM ?? 0 };

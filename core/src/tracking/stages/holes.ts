@@ -27,11 +27,11 @@ interface Crossing {
   arcM?: number;
 }
 
-function gap(to: Sample, outcome: HoleOutcome): Crossing {
-  return { outcome, samples: [{ ...to, link: "gap" }] };
+function skip(to: Sample, outcome: HoleOutcome): Crossing {
+  return { outcome, samples: [{ ...to, link: "skip" }] };
 }
 
-/** Bridges each hole in a straight line or along the route, or leaves a gap, and logs which it was. */
+/** Bridges each hole in a straight line or along the route, or skips it, and logs which it was. */
 export function holesStage(
   state: HolesState,
   { mode, route }: TrackerOptions,
@@ -45,18 +45,18 @@ export function holesStage(
   function bridgeStraight(from: Sample, to: Sample): Crossing {
     // The speed cap judges the rest. This is for a vehicle that stays under it for longer than a descent lasts.
     const limitMps = Math.max(FAST_KMH[mode] / KMH_PER_MPS, ownMps() * OWN_SPEED_FACTOR);
-    if (secondsBetween(from, to) > MAX_DESCENT_S && outruns(from, to, limitMps)) return gap(to, "tooFast");
+    if (secondsBetween(from, to) > MAX_DESCENT_S && outruns(from, to, limitMps)) return skip(to, "tooFast");
     return { outcome: outruns(from, to, capMps) ? "tooFast" : "bridged", samples: [to] };
   }
 
   function bridgeAlong(route: Route, from: Sample, to: Sample): Crossing {
     const [start, end] = [snapToRoute(route, from), snapToRoute(route, to)];
-    if (!start || !end) return gap(to, "offRoute");
+    if (!start || !end) return skip(to, "offRoute");
     const steps = shorterArc(route, start.index, end.index);
     const count = Math.abs(steps);
     const arcM = count * route.stepM;
     const seconds = secondsBetween(from, to);
-    if (arcM > Math.min(ownMps() * OWN_SPEED_FACTOR, capMps) * seconds) return gap(to, "tooFast");
+    if (arcM > Math.min(ownMps() * OWN_SPEED_FACTOR, capMps) * seconds) return skip(to, "tooFast");
 
     // Any rest comes first, as the timeline has it between any two entries.
     const stepMs = (Math.min(seconds, arcM / ownMps()) * 1000) / (count || 1);
@@ -73,10 +73,10 @@ export function holesStage(
   }
 
   function cross(from: Sample, to: Sample, isLong: boolean): Crossing {
-    if (to.link === "gap") return gap(to, "tooFast");
+    if (to.link === "skip") return skip(to, "tooFast");
     if (!isLong) return bridgeStraight(from, to);
-    if (secondsBetween(from, to) > MAX_LONG_HOLE_S) return gap(to, "tooLong");
-    return route ? bridgeAlong(route, from, to) : gap(to, "offRoute");
+    if (secondsBetween(from, to) > MAX_LONG_HOLE_S) return skip(to, "tooLong");
+    return route ? bridgeAlong(route, from, to) : skip(to, "offRoute");
   }
 
   return {

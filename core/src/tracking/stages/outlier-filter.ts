@@ -117,7 +117,7 @@ function warmsUp(first: Sample, sample: Sample): boolean {
 
 /**
  * Decides which fixes to trust. Weak, wild and frozen ones become a hole, the same as silence would leave, and a jump
- * that stays becomes a gap.
+ * that stays becomes a skip.
  */
 export function outlierFilterStage(state: OutlierFilterState, mode: Mode, next: FilterOutput): Stage<Fix> {
   const reachMps = (mode === "bike" ? VEHICLE_KMH.bike : SPEED_CAP_KMH[mode]) / KMH_PER_MPS;
@@ -135,7 +135,7 @@ export function outlierFilterStage(state: OutlierFilterState, mode: Mode, next: 
   }
 
   function startLine(sample: Sample, after: Break): void {
-    const first: Sample = { ...sample, link: "gap" };
+    const first: Sample = { ...sample, link: "skip" };
     state.line = { first, last: first, count: 1, travelled: false };
     state.changedMs = first.timeMs;
     trust(first, after);
@@ -271,7 +271,7 @@ export function outlierFilterStage(state: OutlierFilterState, mode: Mode, next: 
 
       state.zeroSince = fix.speedMps === 0 ? (state.zeroSince ?? { lat, lon }) : null;
       const readsStill = state.zeroSince !== null && apartM(state.zeroSince, fix) < ZERO_SPEED_WITHIN_M;
-      const sample: Sample = { timeMs, lat, lon, errorM, jitterM: 0, readsStill, link: "step" };
+      const sample: Sample = { timeMs, lat, lon, errorM, jitterM: 0, readsStill, link: "move" };
       if (line) judge(sample, latest!, line);
       else {
         noteWait(segment.fromMs, timeMs);

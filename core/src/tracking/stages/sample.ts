@@ -6,14 +6,14 @@ import type { HoleCause } from "../model";
  *
  * | link    | distance | moving time | coverage |
  * | ------- | -------- | ----------- | -------- |
- * | step    | yes      | yes         | yes      |
+ * | move    | yes      | yes         | yes      |
  * | bridge  | yes      | yes         | yes      |
  * | creep   | yes      | no          | yes      |
  * | rest    | no       | no          | yes      |
  * | descent | no       | no          | yes      |
- * | gap     | no       | no          | no       |
+ * | skip    | no       | no          | no       |
  */
-export type Link = "step" | "bridge" | "creep" | "rest" | "descent" | "gap";
+export type Link = "move" | "bridge" | "creep" | "rest" | "descent" | "skip";
 
 /** A usable fix on its way through the stages. Never changed once made. */
 export interface Sample extends LatLon {

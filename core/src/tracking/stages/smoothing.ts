@@ -106,10 +106,10 @@ export function smoothingStage(state: SmoothingState, mode: Mode, next: Stage): 
   return {
     push(sample) {
       const { before, middle } = state;
-      const near = sample.link === "step" && secondsBetween((middle ?? before)!, sample) <= NEIGHBOUR_S;
+      const near = sample.link === "move" && secondsBetween((middle ?? before)!, sample) <= NEIGHBOUR_S;
       if (middle && near) passBetween(before!, middle, sample);
       else if (middle) passUnmeasured(middle);
-      if (sample.link !== "step") state.jitterM = null;
+      if (sample.link !== "move") state.jitterM = null;
       if (near) state.middle = sample;
       else passUnmeasured(sample);
     },

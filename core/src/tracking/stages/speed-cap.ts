@@ -51,7 +51,7 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
   }
 
   function whileSlow(sample: Sample): void {
-    if (sample.link !== "step") {
+    if (sample.link !== "move") {
       flush();
       state.held = [sample];
       return next.push(sample);
@@ -77,7 +77,7 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
   function speedOn(speeding: Speeding): void {
     for (const sample of state.held.slice(1)) {
       const mark = speeding.marks[speeding.marks.length - 1];
-      if (sample.link === "gap") speeding.mayBeDescent = false;
+      if (sample.link === "skip") speeding.mayBeDescent = false;
       if (secondsBetween(mark, sample) < MARK_EVERY_S) continue;
       speeding.marks.push(sample);
       speeding.inVehicle ||= outruns(speeding.vehicleSince, sample, vehicleMps);
@@ -105,7 +105,7 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
     if (mayBeDescent) {
       for (const mark of marks.slice(1)) if (mark.timeMs < start.timeMs) next.push({ ...mark, link: "descent" });
     }
-    next.push({ ...start, link: mayBeDescent ? "descent" : "gap" });
+    next.push({ ...start, link: mayBeDescent ? "descent" : "skip" });
     state.speeding = null;
     state.held = [start];
     since.forEach(push);
@@ -119,8 +119,8 @@ export function speedCapStage(state: SpeedCapState, mode: Mode, next: Stage): St
   }
 
   function push(sample: Sample): void {
-    // A vehicle's speed goes on across a gap, since its fixes look like jumps. A bridge is never that fast.
-    if (state.speeding && (sample.link === "step" || sample.link === "gap")) whileSpeeding(state.speeding, sample);
+    // A vehicle's speed goes on across a skip, since its fixes look like jumps. A bridge is never that fast.
+    if (state.speeding && (sample.link === "move" || sample.link === "skip")) whileSpeeding(state.speeding, sample);
     else whileSlow(sample);
   }
 

@@ -19,7 +19,7 @@ export function newSpeedometer(): SpeedometerState {
 export function speedometerStage(state: SpeedometerState): Stage {
   return {
     push(sample) {
-      if (sample.link !== "step") state.window = [];
+      if (sample.link !== "move") state.window = [];
       const { window } = state;
       window.push(sample);
       while (window.length > 2 && secondsBetween(window[1], sample) >= WINDOW_S) window.shift();

@@ -141,13 +141,13 @@ export function stopsStage(state: StopsState, next: Stage): Stage {
     const seconds = secondsBetween(arrival, last);
     const isShort = seconds <= SHORT_STOP_S && !(after && secondsBetween(last, after) > MAX_HOLE_S);
     if ((heading && seconds < TURN_S) || endsInMovement(standstill, arrival)) passStandstill(standstill, arrival);
-    else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "step" });
+    else if (isShort && heading) next.push({ ...arrival, timeMs: last.timeMs, link: "move" });
   }
 
   return {
     push(sample) {
       const { arrival, heading } = state;
-      if (sample.link !== "step") {
+      if (sample.link !== "move") {
         flush(sample);
         arrive(sample);
         state.heading = null;

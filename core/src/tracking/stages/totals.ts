@@ -81,8 +81,8 @@ export function totalsStage(state: TotalsState, { lists }: Log): Stage {
       const { last } = state;
       const { link } = sample;
       state.last = sample;
-      if (link === "gap") state.drawn = false;
-      if (link === "gap" || (link === "rest" && !state.drawn)) return;
+      if (link === "skip") state.drawn = false;
+      if (link === "skip" || (link === "rest" && !state.drawn)) return;
       if (!state.drawn) draw(last!, null);
       draw(sample, last);
       state.drawn = true;

@@ -5,6 +5,8 @@ import { nearestVertex } from "./snap";
 
 /** A shorter way over water is a pier, a harbour or the shore's own inaccuracy, and does not cross the lake. */
 const NARROWEST_WATER_M = 1000;
+/** The shares of a way at which it is checked for water. The middle alone misses a strait near its start. */
+const CHECKED_SHARES = [0.2, 0.5];
 
 const turnOffsByRoute = new WeakMap<Route, WeakMap<LatLon, number>>();
 
@@ -19,12 +21,16 @@ function isInWater(shore: readonly LatLon[], { lat, lon }: LatLon): boolean {
 function findTurnOff(route: Route, point: LatLon): number {
   const nearest = nearestVertex(route, point);
   const shore = SHORES[route.lake.id]?.ring ?? [];
-  const isAcrossWater = (other: LatLon): boolean =>
-    metresBetween(point, other) > NARROWEST_WATER_M && isInWater(shore, pointBetween(point, other, 0.5));
-  if (!isAcrossWater(vertexAt(route, nearest))) return nearest;
-  const corner = [...route.lake.waypoints]
-    .sort((a, b) => metresBetween(point, a) - metresBetween(point, b))
-    .find((each) => !isAcrossWater(each));
+  const crossesWater = (from: LatLon, to: LatLon): boolean =>
+    metresBetween(from, to) > NARROWEST_WATER_M &&
+    CHECKED_SHARES.some((share) => isInWater(shore, pointBetween(from, to, share)));
+  if (!crossesWater(point, vertexAt(route, nearest))) return nearest;
+
+  const nearestFirst = (points: readonly LatLon[]): LatLon[] =>
+    [...points].sort((a, b) => metresBetween(point, a) - metresBetween(point, b));
+  // From out on the lake every way crosses water, so such a point belongs to the nearest shore.
+  const ashore = isInWater(shore, point) ? nearestFirst(shore)[0] : point;
+  const corner = nearestFirst(route.lake.waypoints).find((each) => !crossesWater(ashore, each));
   return corner ? nearestVertex(route, corner) : nearest;
 }
 

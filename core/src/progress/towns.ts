@@ -1,9 +1,11 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Lake, nearestVertex, type Route, routeOf, turnOffFor, vertexAt } from "../lakes";
+import { type Lake, nearestVertex, type Route, routeOf, shorterArc, turnOffFor, vertexAt } from "../lakes";
 import type { StepTimes } from "./first-covered";
 
 /** A town whose centre is further from the route than this is not on it. */
 const PASSED_WITHIN_M = 2500;
+/** A town that lies further than this along the route may be across the water. */
+const SAME_SHORE_M = 10_000;
 
 interface TownOnRoute {
   name: string;
@@ -24,16 +26,20 @@ function townsOn(route: Route): TownOnRoute[] {
   return towns;
 }
 
-/** Nearest by way of the route: in a straight line, part of Lake Tisza's west shore is nearest to a town on the east. */
+/**
+ * Nearest by way of the route: in a straight line, part of Lake Tisza's west shore is nearest to a town on the east. But
+ * a town of the same shore that is nearer than the route itself is reached without it.
+ */
 export function nearestTown(lake: Lake, point: LatLon): string {
   const route = routeOf(lake);
   const here = turnOffFor(route, point);
-  const towns = townsOn(route);
-  const distances = towns.map(({ vertex, offM }) => {
-    const steps = Math.abs(vertex - here);
-    return Math.hypot(Math.min(steps, route.stepCount - steps) * route.stepM, offM);
+  const toRouteM = metresBetween(point, vertexAt(route, here));
+  const distances = townsOn(route).map(({ vertex, offM }, index) => {
+    const alongM = Math.abs(shorterArc(route, here, vertex)) * route.stepM;
+    const straightM = alongM <= SAME_SHORE_M ? metresBetween(point, route.lake.towns[index]) : Infinity;
+    return straightM < toRouteM ? straightM : toRouteM + Math.hypot(alongM, offM);
   });
-  return towns[distances.indexOf(Math.min(...distances))].name;
+  return route.lake.towns[distances.indexOf(Math.min(...distances))].name;
 }
 
 /** The towns on the covered route, in the order in which they were first passed. */

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { BUNDLED_LAKES, nearestVertex, routeOf, turnOffFor } from "..";
+import { offsetBy } from "../../geo";
 import { inOrderAhead, nearestTown } from "../../progress";
 
 const { balaton } = BUNDLED_LAKES;
@@ -21,4 +22,18 @@ test("the tip of Tihany is named after Tihany, and is half the lake's way from S
     balaton.towns.find(({ name }) => name === "Szántód")!,
   );
   expect(inOrderAhead(route, { index, direction: null }, [beach])[0].metres).toBeGreaterThan(60_000);
+});
+
+test("each town's centre is named after that town, also where it lies kilometres from the route", () => {
+  for (const lake of Object.values(BUNDLED_LAKES)) {
+    expect(lake.towns.map((town) => nearestTown(lake, town))).toEqual(lake.towns.map(({ name }) => name));
+  }
+  const { tisza } = BUNDLED_LAKES;
+  const inland = tisza.towns.find(({ name }) => name === "Tiszanána")!;
+  expect(nearestTown(tisza, offsetBy(inland, -1000, 1000))).toBe("Tiszanána");
+});
+
+test.each(["Balatonboglár", "Balatonszemes", "Balatonfenyves"])("the water off %s is named after it", (name) => {
+  const town = balaton.towns.find((each) => each.name === name)!;
+  expect(nearestTown(balaton, offsetBy(town, 1500, 0))).toBe(name);
 });

@@ -88,6 +88,12 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await button(phone, "Resume").click();
   await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { ...RIDE, fromM: onLine(28), lengthM: onLine(0.9) });
+  await button(phone, "Finish session").click();
+  await expect(page.getByRole("dialog").getByText("Kőszegi Anna")).toBeVisible();
+  await phone.photograph("finish-sheet-completing");
+  await page.getByRole("dialog").getByRole("button", { name: "Edit name" }).click();
+  await expect(page.getByRole("textbox", { name: /^Full name/ })).toHaveValue("Kőszegi Anna");
+  await button(phone, "Back").click();
   await finishSession(phone);
   await button(phone, /^New ice-cream coupon/).click();
   await says(phone, /^Your code arrives once/);
@@ -95,7 +101,12 @@ test("check 8: the rest of Velence at 28.0 km gives a certificate to save, and o
   await button(phone, "Back").click();
   await button(phone, "View certificate").click();
 
-  for (const text of ["Kőszegi Anna", "16 June 2027", "cycled all the way round Lake Velence", "PENDING"]) {
+  for (const text of [
+    "Kőszegi Anna",
+    "16 June 2027",
+    "cycled all the way round Lake Velence, officially a 28.9 km circuit",
+    "PENDING",
+  ]) {
     await expect(picture(phone).getByText(text, { exact: true })).toBeVisible();
   }
   await phone.photograph("certificate-pending");
@@ -149,7 +160,6 @@ test("a certificate zooms, and saves the same image zoomed, offline and in dark 
   const phone = await newPhone({ email, hasTouch: true });
   const { page } = phone;
   await openCertificate(phone);
-  await says(phone, /^Total distance is measured by GPS/);
   await phone.photograph("certificate");
   const light = await saveImage(phone);
 

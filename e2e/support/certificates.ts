@@ -14,7 +14,7 @@ export async function openCertificate(phone: Phone) {
   await phone.page.getByRole("tab", { name: /^(You|Profil)/ }).click();
   await button(phone, /^(Certificates|Oklevelek)$/).click();
   await button(phone, /·/).first().click();
-  await expect(picture(phone).getByText("Lake Trail Tracker")).toBeAttached();
+  await expect(picture(phone).getByText(/Lake Trail Demo$/)).toBeAttached();
 }
 
 export async function pressSave(phone: Phone) {
@@ -49,7 +49,7 @@ interface InkedLine {
 }
 
 const inkedLinesScript = `(() => {
-  const sheet = document.querySelector('[role="img"] [aria-hidden] svg').parentElement;
+  const sheet = [...document.querySelectorAll('[role="img"] [aria-hidden] svg')].findLast((svg) => svg.checkVisibility()).parentElement;
   const page = sheet.getBoundingClientRect();
   const zoom = page.width / sheet.offsetWidth;
   const pen = document.createElement("canvas").getContext("2d");

@@ -34,9 +34,11 @@ const LONGEST = "Maximiliána Őzike Szentgyörgyváry-Kőszegi de la Cruz y Ngu
 export const FINISHERS = {
   threeDays: finisher("three-days", "Kőszegi-Szűcs Őzike", "balaton", "bike", 3),
   fortyDays: finisher("forty-days-longest-name", LONGEST, "balaton", "walk", 40, true),
+  oneDay: finisher("one-day", "Nagy Bence", "balaton", "bike", 1),
+  slow: finisher("forty-days", "Tóth Ilona", "tisza", "walk", 40),
   shortest: finisher("one-day-shortest-name", "Ió", "velence", "run", 1, true),
   unbroken: finisher("unbroken-name", "W".repeat(80), "velence", "walk", 40),
-  cyrillic: finisher("cyrillic", "Олександра Йосипівна Шевченко", "tisza", "run", 2),
+  cyrillic: finisher("cyrillic", "Олександра Йосипівна Шевченко", "tisza", "run", 3),
   greek: finisher("greek", "Αλέξανδρος Παπαδόπουλος", "tisza", "walk", 9, true),
   chinese: finisher("chinese", "欧阳明月", "tisza", "bike", 1),
   arabic: finisher(
@@ -44,7 +46,7 @@ export const FINISHERS = {
     "عبد الرحمن بن محمد بن عبد الله بن إبراهيم الحسيني القرشي الهاشمي الأندلسي",
     "velence",
     "bike",
-    2,
+    3,
   ),
 };
 

@@ -31,6 +31,9 @@ export type StackRoutes = {
   EditProfile: undefined;
   Certificates: undefined;
   Certificate: { tourId: string };
+  CorrectName: { tourId: string };
+  Companions: { tourId: string };
+  CompanionCopy: { tourId: string; companion: string };
 
   Coupons: undefined;
   Coupon: { challengeId: string };

@@ -70,3 +70,7 @@ export async function storeServerProfile(db: Db, { id, email, displayName, certi
   await putProfile(db, { userId: id, ...changes });
   return true;
 }
+
+/** The name that a new certificate gets. */
+export const printedNameOf = (profile: StoredProfile | null): string =>
+  profile?.certificateName ?? profile?.displayName ?? "";

@@ -2,24 +2,12 @@ import { type ChallengeId, challengesMet, type MedalId } from "@lake-trail/core/
 import { and, eq, isNull, lte, notInArray } from "drizzle-orm";
 import type { Db } from "./database";
 import { summedDistanceM } from "./measurements";
-import {
-  certificates,
-  coupons,
-  medalAwards,
-  type Session,
-  type StoredCertificate,
-  type StoredCoupon,
-  tours,
-} from "./schema";
+import { coupons, medalAwards, type Session, type StoredCoupon, tours } from "./schema";
 
 // Each award is added once, and adding it again changes nothing.
 
 export async function addMedalAwards(db: Db, awards: (typeof medalAwards.$inferInsert)[]): Promise<void> {
   if (awards.length > 0) await db.insert(medalAwards).values(awards).onConflictDoNothing();
-}
-
-export async function addCertificate(db: Db, certificate: typeof certificates.$inferInsert): Promise<void> {
-  await db.insert(certificates).values(certificate).onConflictDoNothing();
 }
 
 export async function addCoupons(db: Db, earned: (typeof coupons.$inferInsert)[]): Promise<void> {
@@ -77,17 +65,6 @@ export async function earnedBy(db: Db, { id, userId, tourId, startedAtMs, endedA
       .filter((coupon) => belongsHere(coupon, metDuring.includes(coupon.challengeId)))
       .map((coupon) => coupon.challengeId),
   };
-}
-
-/** Newest first. */
-export async function listCertificates(db: Db, userId: string): Promise<StoredCertificate[]> {
-  const held = await db.select().from(certificates).where(eq(certificates.userId, userId));
-  return held.sort((a, b) => b.facts.completedAtMs - a.facts.completedAtMs);
-}
-
-export async function getCertificate(db: Db, userId: string, tourId: string): Promise<StoredCertificate | null> {
-  const isIt = and(eq(certificates.userId, userId), eq(certificates.tourId, tourId));
-  return (await db.select().from(certificates).where(isIt).get()) ?? null;
 }
 
 export async function updateCoupon(

@@ -1,10 +1,10 @@
 // What the phone does for a server that was restored from a backup, and so lacks all that came after it.
 import type { User } from "@lake-trail/core/contracts";
-import { and, eq, gte, isNotNull } from "drizzle-orm";
+import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 import { deleteUser, getProfile, getProfileOf, putProfile, RECORD_TABLES } from "./accounts";
 import type { Db } from "./database";
 import { isTourOver } from "./outbox";
-import { fixes, profiles, sessions, tours } from "./schema";
+import { certificates, fixes, profiles, sessions, tours } from "./schema";
 import { deleteEmptyTours } from "./server-records";
 
 /** Marks everything to be sent and pulled again. A session that the server still holds costs one request. */
@@ -28,6 +28,10 @@ export async function resetSync(db: Db, userId: string): Promise<void> {
     .update(profiles)
     .set({ uploadPending: true })
     .where(and(eq(profiles.userId, userId), isNotNull(profiles.displayName)));
+  await db
+    .update(certificates)
+    .set({ correctedName: sql`coalesce(${certificates.correctedName}, json_extract(${certificates.facts}, '$.name'))` })
+    .where(and(eq(certificates.userId, userId), isNotNull(certificates.correctionKey)));
   await putProfile(db, { userId, syncCursor: 0 });
 }
 

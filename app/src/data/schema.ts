@@ -1,5 +1,5 @@
 import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/awards";
-import type { Coupon, ErrorBody } from "@lake-trail/core/contracts";
+import { type Coupon, type ErrorBody, MAX_NAME_CORRECTIONS } from "@lake-trail/core/contracts";
 import type { Lake, LakeId, RouteSpan } from "@lake-trail/core/lakes";
 import type { LinePoint, Measurement, Mode, TrackerCheckpoint } from "@lake-trail/core/tracking";
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
@@ -215,6 +215,13 @@ export const certificates = sqliteTable(
     serial: text(),
     verifyUrl: text(),
     facts: text({ mode: "json" }).$type<CertificateFacts>().notNull(),
+    correctionsLeft: integer().notNull().default(MAX_NAME_CORRECTIONS),
+    /** A name that the server has yet to hear of. */
+    correctedName: text(),
+    /** The idempotency key of this phone's last correction. It is kept in case a restore makes the server forget it. */
+    correctionKey: text(),
+    /** Their names are never sent anywhere. */
+    companions: text({ mode: "json" }).$type<string[]>().notNull().default([]),
   },
   (table) => [index("certificates_by_user").on(table.userId, table.issuedAtMs)],
 );

@@ -2,7 +2,7 @@
 import type { SyncedSession, SyncedTour, SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, exists, gt, inArray, isNull, lt, notExists, notInArray, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
-import { getCertificate } from "./awards";
+import { getCertificate } from "./certificates";
 import type { Db } from "./database";
 import { putMeasurement } from "./measurements";
 import { hasUnsyncedFinish, isUncounted } from "./outbox";
@@ -203,8 +203,8 @@ export async function putServerAwards(db: Db, userId: string, records: SyncRecor
       .values({ userId, medalId, ...set })
       .onConflictDoUpdate({ target: [medalAwards.userId, medalAwards.medalId], set });
   }
-  for (const { tourId, serial, verifyUrl, issuedAtMs, facts } of records.certificates) {
-    const set = { serial, verifyUrl, issuedAtMs, facts };
+  for (const { tourId, serial, verifyUrl, issuedAtMs, facts, correctionsLeft } of records.certificates) {
+    const set = { serial, verifyUrl, issuedAtMs, facts, correctionsLeft };
     await db
       .insert(certificates)
       .values({ userId, tourId, ...set })

@@ -7,6 +7,8 @@ export interface Settings {
   currentUserId: string;
   /** The address of a user who was signed out without asking for it, until the next sign-in; otherwise empty. */
   lapsedEmail: string;
+  /** Whom the server last named as the issuer of its certificates; empty if nobody. */
+  issuer: string;
   /** The version of the location disclosure that was last accepted. */
   disclosureVersion: number;
   optionalPermissionsAsked: boolean;

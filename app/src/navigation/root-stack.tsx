@@ -9,8 +9,10 @@ import { useTrailTheme } from "@/constants/theme";
 import { useAccountStage } from "@/hooks/account/useAccount";
 import { useAlerts } from "@/hooks/recording/useAlerts";
 import { CalendarScreen } from "@/screens/calendar-screen";
-import { CertificateScreen } from "@/screens/certificate-screen";
+import { CertificateScreen, CompanionCopyScreen } from "@/screens/certificate-screen";
 import { CertificatesScreen } from "@/screens/certificates-screen";
+import { CompanionsScreen } from "@/screens/companions-screen";
+import { CorrectNameScreen } from "@/screens/correct-name-screen";
 import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
@@ -94,6 +96,17 @@ export function RootStack(): ReactElement | null {
         options={{ title: t("common.you.certificates") }}
       />
       <Stack.Screen name="Certificate" component={CertificateScreen} options={{ title: t("certificate.title") }} />
+      <Stack.Screen name="CorrectName" component={CorrectNameScreen} options={{ title: t("certificate.name.title") }} />
+      <Stack.Screen
+        name="Companions"
+        component={CompanionsScreen}
+        options={{ title: t("certificate.companions.title") }}
+      />
+      <Stack.Screen
+        name="CompanionCopy"
+        component={CompanionCopyScreen}
+        options={{ title: t("certificate.companions.copyTitle") }}
+      />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: t("profile.title") }} />
 
       <Stack.Screen name="Coupons" component={CouponsScreen} options={{ title: t("common.you.coupons") }} />

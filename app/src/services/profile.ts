@@ -1,17 +1,28 @@
 import type { Profile } from "@lake-trail/core/contracts";
+import uuid from "react-native-uuid";
 import { isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/app";
-import { getProfile, putProfile, storeServerProfile, writeAs } from "@/data/accounts";
-import { read, write } from "@/data/database";
+import { getProfile, printedNameOf, putProfile, storeServerProfile, writeAs } from "@/data/accounts";
+import { correctPendingCertificates } from "@/data/certificates";
+import { type Db, read, write } from "@/data/database";
 import { i18n } from "@/i18n";
 import { reportError } from "./log";
 import { currentUserId, refreshStoredData, syncTriggers } from "./stored-data";
 
-/** Needs no network: the server hears of it at the next sync. */
-export async function saveProfile(profile: Profile): Promise<void> {
+/** Needs no network: the server hears of it at the next sync. `work` shares the transaction. */
+export async function saveProfile(
+  profile: Partial<Profile>,
+  work?: (db: Db, userId: string) => Promise<void>,
+): Promise<void> {
   const userId = currentUserId();
-  await write((db) => putProfile(db, { ...profile, userId, uploadPending: true }));
+  await write(async (db) => {
+    await putProfile(db, { ...profile, userId, uploadPending: true });
+    // The server may have issued a pending certificate already, under the old name. If not, this costs no correction.
+    const correctedName = printedNameOf(await getProfile(db, userId));
+    await correctPendingCertificates(db, userId, { correctedName, correctionKey: uuid.v4() });
+    await work?.(db, userId);
+  });
   syncTriggers.emit("profile");
   await refreshStoredData();
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { printedNameOf } from "@/data/accounts";
 import { useProfile } from "@/hooks/account/useAccount";
 import { ActionButton } from "../common/action-button";
 import { Notice } from "../common/notice";
@@ -21,7 +22,7 @@ export function PrintedNameNotice({ percent, onEdit }: Props): ReactElement | nu
   const { data: profile } = useProfile();
   if (percent < SHOWN_FROM_PERCENT || profile === undefined) return null;
 
-  const name = profile?.certificateName ?? profile?.displayName;
+  const name = printedNameOf(profile);
   const edit = (): void => {
     onEdit?.();
     navigate("EditProfile");
@@ -30,7 +31,7 @@ export function PrintedNameNotice({ percent, onEdit }: Props): ReactElement | nu
     <Notice
       icon="certificate-outline"
       title={name ? t("profile.printed.title") : undefined}
-      message={name ?? t("profile.printed.missing")}
+      message={name || t("profile.printed.missing")}
     >
       <ActionButton kind="text" label={t("profile.printed.edit")} onPress={edit} />
     </Notice>

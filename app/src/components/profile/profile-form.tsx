@@ -22,7 +22,7 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: profile?.displayName ?? "", certificateName: profile?.certificateName ?? "" },
   });
-  const save = useMutation({ mutationFn: saveProfile });
+  const save = useMutation({ mutationFn: (values: Profile) => saveProfile(values) });
   const submit = handleSubmit((values) => save.mutate(values));
 
   // After the render that lifts the guard, which would otherwise ask about leaving.

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showMessage } from "@/atoms/app";
-import { getCertificate } from "@/data/awards";
+import { getCertificate } from "@/data/certificates";
 import type { Session, Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useStoredQuery } from "@/hooks/common/useStoredQuery";

@@ -1,7 +1,8 @@
 import type { Medal, MedalId } from "@lake-trail/core/awards";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { getCertificate, listCertificates, listCoupons, listMedalAwards } from "@/data/awards";
+import { listCoupons, listMedalAwards } from "@/data/awards";
+import { getShownCertificate, listCertificates, type ShownCertificate } from "@/data/certificates";
 import type { StoredCertificate, StoredCoupon } from "@/data/schema";
 import { useStoredQuery } from "../common/useStoredQuery";
 
@@ -23,8 +24,8 @@ export function useCertificates(): UseQueryResult<StoredCertificate[]> {
   return useStoredQuery(["certificates"], listCertificates);
 }
 
-export function useCertificate(tourId: string): UseQueryResult<StoredCertificate | null> {
-  return useStoredQuery(["certificate", tourId], (db, userId) => getCertificate(db, userId, tourId));
+export function useCertificate(tourId: string): UseQueryResult<ShownCertificate | null> {
+  return useStoredQuery(["certificate", tourId], (db, userId) => getShownCertificate(db, userId, tourId));
 }
 
 /** Newest first. */

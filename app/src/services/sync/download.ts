@@ -3,7 +3,7 @@ import type { LakeId } from "@lake-trail/core/lakes";
 import { hasErrorCode } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { getProfile, putProfile, writeAs } from "@/data/accounts";
-import { type Db, read } from "@/data/database";
+import { type Db, read, write } from "@/data/database";
 import { countFixes, insertFixes, nextSeqOf } from "@/data/fixes";
 import { getLakeVersion } from "@/data/lakes";
 import { hasUnsyncedFinish } from "@/data/outbox";
@@ -18,6 +18,7 @@ import {
   putServerTour,
 } from "@/data/server-records";
 import { getSession } from "@/data/sessions";
+import { getSetting, putSetting } from "@/data/settings";
 import { saveLake } from "../lakes";
 import { refreshServerData } from "../server-data";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
@@ -30,7 +31,11 @@ async function ensureLake(id: LakeId, routeVersion: number, placesVersion = 0): 
 }
 
 export async function updateLakes(): Promise<void> {
-  const { lakes } = await request("listLakes", {});
+  const { lakes, issuer = "" } = await request("listLakes", {});
+  if (issuer !== ((await read((db) => getSetting(db, "issuer"))) ?? "")) {
+    await write((db) => putSetting(db, "issuer", issuer));
+    void refreshStoredData();
+  }
   for (const { id, routeVersion, placesVersion } of lakes) await ensureLake(id, routeVersion, placesVersion);
 }
 

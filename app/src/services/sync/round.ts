@@ -2,14 +2,18 @@ import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import type { ErrorCode, SyncRecords } from "@lake-trail/core/contracts";
 import { hasErrorCode, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
+import { showMessage } from "@/atoms/app";
 import { writeAs } from "@/data/accounts";
+import { listUnsentCorrections, markCorrectionSent } from "@/data/certificates";
 import { type Db, read } from "@/data/database";
-import { deleteDiscard, type Outbox, overtakenTourOf, readOutbox } from "@/data/outbox";
+import { deleteDiscard, hasUnsyncedFinish, type Outbox, overtakenTourOf, readOutbox } from "@/data/outbox";
 import { listLeftOpen } from "@/data/server-records";
 import { updateTour } from "@/data/tours";
+import { i18n } from "@/i18n";
 import { clock } from "../clock";
 import { reportError } from "../log";
 import { pullProfile, pushProfile } from "../profile";
+import { refreshStoredData } from "../stored-data";
 import { checkForRestore, pullRecords, storeRecords, updateLakes } from "./download";
 import { uploadSession } from "./upload";
 
@@ -43,6 +47,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   for (const { id, circuit } of outbox.abandonedTours) await sendAbandon(round, id, circuit);
   await closeSessionsLeftOpen(round);
   if (mayUpload) await uploadSessions(round, outbox.sessions, retryRefused);
+  await sendCorrections(round);
 
   await attempt(round, pullRecords(userId));
   await closeSessionsLeftOpen(round);
@@ -87,6 +92,24 @@ async function sendAbandon(round: Round, id: string, circuit: string): Promise<v
   const reply = request("abandonTour", { params: { id } }, round.userId);
   const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
   if (!(await attempt(round, storeReply(round.userId, reply, acknowledge)))) round.blockedCircuits.add(circuit);
+}
+
+async function sendCorrections(round: Round): Promise<void> {
+  const { userId } = round;
+  for (const correction of await read((db) => listUnsentCorrections(db, userId))) {
+    const { tourId: id, ...body } = correction;
+    // A restored server has no certificate to rename until it has the lap again.
+    if (await read((db) => hasUnsyncedFinish(db, userId, id))) continue;
+    const acknowledge = (db: Db): Promise<void> => markCorrectionSent(db, correction);
+    const giveUp = async (error: unknown): Promise<void> => {
+      if (!hasErrorCode(error, "too_many_corrections")) throw error;
+      await writeAs(userId, acknowledge);
+      showMessage(i18n.t("account.failures.too_many_corrections"));
+      void refreshStoredData();
+    };
+    const reply = request("renameCertificate", { params: { id }, body }, userId);
+    await attempt(round, storeReply(userId, reply, acknowledge).catch(giveUp));
+  }
 }
 
 async function closeSessionsLeftOpen(round: Round): Promise<void> {

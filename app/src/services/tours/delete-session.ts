@@ -1,5 +1,6 @@
 import { challengesMet, medalsReached, tourStanding } from "@lake-trail/core/awards";
-import { deletePendingCouponsExcept, deleteMedalsOfSession, getCertificate } from "@/data/awards";
+import { deletePendingCouponsExcept, deleteMedalsOfSession } from "@/data/awards";
+import { getCertificate } from "@/data/certificates";
 import { type Db, write } from "@/data/database";
 import { summedDistanceM } from "@/data/measurements";
 import type { Session, Tour } from "@/data/schema";

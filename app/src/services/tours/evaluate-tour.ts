@@ -7,11 +7,12 @@ import {
 } from "@lake-trail/core/awards";
 import { totalsCountedOnce } from "@lake-trail/core/calendar";
 import type { Lake } from "@lake-trail/core/lakes";
-import { addCertificate, addCoupons, addMedalAwards, listCoupons } from "@/data/awards";
+import { addCoupons, addMedalAwards, listCoupons } from "@/data/awards";
+import { addCertificate } from "@/data/certificates";
 import type { Db } from "@/data/database";
 import { getLake, getLakeVersion } from "@/data/lakes";
 import { listMeasurements, listTimelines, summedDistanceM } from "@/data/measurements";
-import { getProfile } from "@/data/accounts";
+import { getProfile, printedNameOf } from "@/data/accounts";
 import type { Tour } from "@/data/schema";
 import { getTour, listCompletedCircuits, updateTour } from "@/data/tours";
 import { clock } from "../clock";
@@ -52,8 +53,7 @@ export async function evaluateStoredTour(db: Db, tourId: string, sessionId: stri
   const tour = await getTour(db, tourId);
   if (!tour) return;
   const { userId, mode } = tour;
-  const profile = await getProfile(db, userId);
-  const name = profile?.certificateName ?? profile?.displayName ?? "";
+  const name = printedNameOf(await getProfile(db, userId));
   const { medals, certificate: facts, ...standing } = evaluateTour({ ...(await measuredTour(db, tour)), mode, name });
 
   await storeStanding(db, tour, standing);

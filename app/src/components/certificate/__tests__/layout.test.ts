@@ -2,6 +2,7 @@ import { evaluateTour } from "@lake-trail/core/awards";
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { BUNDLED_LAKES, LAKE_IDS, routeOf } from "@lake-trail/core/lakes";
 import fc from "fast-check";
+import { readFileSync } from "node:fs";
 import { completedTours, printedSum } from "../../../../../core/src/awards/__tests__/tours";
 import { SHEET_FORMATS } from "@/constants/certificate";
 import { LANGUAGES } from "@/i18n";
@@ -108,6 +109,14 @@ test("a companion's copy names both, and has neither the serial nor its address"
   const copy = worded(factsOf({}), "hu", { ...confirmed, companion: "Peti" });
   expect(copy).toMatchObject({ name: "Peti", together: "Kőszegi-Szűcs Őzike társaságában" });
   expect(JSON.stringify(copy)).not.toMatch(/K7QX|example\.com/);
+});
+
+test("a certificate of release 0.1.0 draws with the figures that it was issued with, and says what its days are", () => {
+  const dump = readFileSync(`${__dirname}/../../../../../fixtures/0.1.0/phone.sql`, "utf8");
+  const facts = JSON.parse(dump.match(/\{"name":"Kőrösi Anna".*\}/)![0]);
+  const texts = layOutSheet(facts, worded(facts), "print", widthOf).captions.map(({ text }) => text);
+  expect(texts).toEqual(expect.arrayContaining(["Kőrösi Anna", "28.85", "01:26:51"]));
+  expect(texts.join("|")).toMatch(/Round trip from [^|]+\|28\.\d\d\skm\|.*parts of the official length/);
 });
 
 test("days carry their year when a tour spans two, and share lines only past 80", () => {

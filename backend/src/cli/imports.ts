@@ -1,3 +1,4 @@
+import type { Partner } from "@lake-trail/core/contracts";
 import type { LatLon } from "@lake-trail/core/geo";
 import {
   coordinates,
@@ -5,6 +6,7 @@ import {
   describeRouteChange,
   describeSkipped,
   kilometres,
+  MAX_LOCATIONS,
   readLines,
   readPartners,
   readPlaces,
@@ -18,7 +20,8 @@ import { FolderInUseError } from "../db/folder-lock";
 import { OperatorError } from "../operator-error";
 import { userPath } from "../paths";
 import { openDatabase } from "../services/database";
-import { storePartners, storePlaces, storeRoute } from "../services/imports";
+import { storePlaces, storeRoute } from "../services/imports";
+import { storePartners } from "../services/partners";
 import { readUserFile } from "./read-file";
 import { noteRows, printReport, type ReportRow } from "./report";
 
@@ -101,18 +104,25 @@ export async function importPlaces(id: LakeId, file: string, options: ImportOpti
   ]);
 }
 
+function partnerRows(challengeId: string, { sample, offer, locations }: Partner, isImported: boolean): ReportRow[] {
+  if (sample) return [[challengeId, "still a sample: production mode will not start"]];
+  return [
+    [challengeId, (offer ?? "One free ice cream") + (isImported ? "" : " (as before)")],
+    ...locations.map(({ name, address }): ReportRow => ["", `at ${name}, ${address}`]),
+  ];
+}
+
 export async function importPartners(file: string, options: ImportOptions): Promise<void> {
   const { partners, unusedRows } = await readUserFile(file, readPartners);
-  const { result, storedIn } = await store(options, (db) => storePartners(db, partners));
+  const { result, storedIn } = await store(options, (db) => storePartners(db, partners, Date.now()));
   const isImported = (id: string): boolean => partners.some(({ challengeId }) => challengeId === id);
-  printReport(`Imported the partners of ${partners.length} of ${result.length} challenges.`, [
-    ...result.map(({ challengeId, name, sample }): ReportRow => [
-      challengeId,
-      sample
-        ? "still a sample: production mode will not start"
-        : name + (isImported(challengeId) ? "" : " (as before)"),
-    ]),
-    ["Rows not used", unusedRows > 0 ? `${unusedRows}, since a challenge has one partner` : "none"],
+  const whyUnused = `repeated, past a challenge's ${MAX_LOCATIONS}, or left without a challenge`;
+  printReport(`Imported the partners of ${partners.length} of ${result.partners.length} challenges.`, [
+    ...result.partners.flatMap(({ challengeId, ...partner }) =>
+      partnerRows(challengeId, partner, isImported(challengeId)),
+    ),
+    ["Rows not used", unusedRows > 0 ? `${unusedRows}: ${whyUnused}` : "none"],
+    ["Coupons updated", String(result.updatedCoupons)],
     storedIn,
   ]);
 }

@@ -49,8 +49,8 @@ program
 
 program
   .command("import-partners")
-  .description("set who honours each challenge's coupon")
-  .argument("<file>", "CSV")
+  .description("set where each challenge's coupon is honoured, and for what")
+  .argument("<file>", "CSV with a row for each location: name, address, lat, lon; optionally challenge and offer")
   .addOption(dataOption)
   .action(async (file, options) => (await import("./imports")).importPartners(file, options));
 

@@ -3,7 +3,7 @@ import { eraseUser, getUser, signIn, updateProfile, wasDeleted } from "../servic
 import { carryProgressOver } from "../services/awards";
 import { renameCertificate } from "../services/certificates";
 import type { Context } from "../services/context";
-import { listCoupons, listPartners, redeemCoupon } from "../services/coupons";
+import { listCoupons, redeemCoupon } from "../services/coupons";
 import { checkDatabase } from "../services/database";
 import {
   answerFriend,
@@ -16,6 +16,7 @@ import {
 import { getLake, listLakes } from "../services/lakes";
 import { getLeaderboard } from "../services/leaderboard";
 import { mailCode } from "../services/mailed-codes";
+import { listPartners } from "../services/partners";
 import {
   answerInvite,
   createPlan,
@@ -72,9 +73,9 @@ export function serveApi(serve: ServeEndpoint, context: Context, { operatorName 
 
   serve("getLeaderboard", ({ userId, query }) => getLeaderboard(context, userId, query));
 
-  serve("listPartners", () => listPartners(context));
+  serve("listPartners", () => listPartners(context.db));
   serve("listCoupons", ({ userId }) => listCoupons(context, userId));
-  serve("redeemCoupon", ({ userId, params, body }) => redeemCoupon(context, userId, params.id, body.idempotencyKey));
+  serve("redeemCoupon", ({ userId, params, body }) => redeemCoupon(context, userId, params.id, body));
 
   serve("searchPeople", async ({ userId, body }) => ({ people: await searchPeople(context, userId, body.query) }));
   serve("listFriends", ({ userId }) => listFriends(context, userId));

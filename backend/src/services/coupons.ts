@@ -1,12 +1,20 @@
-import { type ChallengeId, challengesMet, couponExpiresAtMs } from "@lake-trail/core/awards";
-import { type Coupon, partnerSchema, Refusal, type ResponseOf } from "@lake-trail/core/contracts";
+import { type ChallengeId, challengesMet, couponExpiresAtMs, couponStatusAt } from "@lake-trail/core/awards";
+import {
+  type Coupon,
+  isSameLocation,
+  type PartnerLocation,
+  type RedeemRequest,
+  Refusal,
+  type ResponseOf,
+} from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
-import { and, desc, eq, gt, isNull, ne, not, sql, sum } from "drizzle-orm";
+import { and, desc, eq, isNull, ne, not, sql, sum } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import { type Placeholders, prepared } from "../db/database";
-import { coupons, partners, sessionDays, sessions, tours, userDays } from "../db/schema";
+import { coupons, sessionDays, sessions, tours, userDays, users } from "../db/schema";
 import { type Change, changeRecords, type Context } from "./context";
 import { mailboxHadCoupon } from "./mailboxes";
+import { partnerOf } from "./partners";
 import { couponAt } from "./records";
 
 /** Codes have no 0, O, 1 or I, which staff would misread. */
@@ -17,16 +25,12 @@ const CODE_LENGTH = 8;
 export const readableCode = (bytes: Uint8Array): string =>
   Array.from(bytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join("");
 
-const findPartner = prepared((db, { challengeId }: Placeholders<{ challengeId: ChallengeId }>) =>
-  db.select().from(partners).where(eq(partners.challengeId, challengeId)),
-);
-
 const insertCoupon = prepared((db, row: Placeholders<typeof coupons.$inferInsert>) =>
   db.insert(coupons).values(row).onConflictDoNothing({ target: coupons.code }).returning({ id: coupons.id }),
 );
 
 async function issueCoupon({ db, user, revision, now }: Change, challengeId: ChallengeId): Promise<void> {
-  const partner = partnerSchema.parse((await findPartner(db, { challengeId }))[0]);
+  const partner = await partnerOf(db, challengeId);
   const issuedAtMs = now();
   const coupon = { userId: user.id, challengeId, partner, issuedAtMs, expiresAtMs: couponExpiresAtMs(issuedAtMs) };
   let issued;
@@ -62,13 +66,15 @@ const readAchievements = prepared((db, { userId }: Placeholders<{ userId: string
 export async function issueCoupons(change: Change): Promise<void> {
   const { db, user } = change;
   const [{ heldIds, ...achieved }] = await readAchievements(db, { userId: user.id });
+  const withheld: ChallengeId[] = [];
   for (const { id } of challengesMet(achieved)) {
-    if (!heldIds.includes(id) && !(await mailboxHadCoupon(change, user.email, id))) await issueCoupon(change, id);
+    if (heldIds.includes(id)) continue;
+    if (await mailboxHadCoupon(change, user.email, id)) withheld.push(id);
+    else await issueCoupon(change, id);
   }
-}
-
-export async function listPartners({ db }: Context): Promise<ResponseOf<"listPartners">> {
-  return { partners: await db.select().from(partners).orderBy(partners.challengeId) };
+  const withheldChallengeIds = withheld.length ? withheld : null;
+  if (!withheldChallengeIds && !user.withheldChallengeIds) return;
+  await db.update(users).set({ withheldChallengeIds }).where(eq(users.id, user.id));
 }
 
 export async function listCoupons({ db, now }: Context, userId: string): Promise<ResponseOf<"listCoupons">> {
@@ -76,19 +82,32 @@ export async function listCoupons({ db, now }: Context, userId: string): Promise
   return { coupons: rows.map((row) => couponAt(row, now())) };
 }
 
-export function redeemCoupon(context: Context, userId: string, id: string, idempotencyKey: string): Promise<Coupon> {
+/** The location that a redeem names, or else the only one. */
+function chosenLocation(locations: PartnerLocation[], named: RedeemRequest["location"]): PartnerLocation | null {
+  if (!named) return locations.length === 1 ? locations[0] : null;
+  const location = locations.find((each) => isSameLocation(each, named));
+  if (!location) throw new Refusal("location_unknown", "This coupon is not good at that location.");
+  return location;
+}
+
+export function redeemCoupon(context: Context, userId: string, id: string, request: RedeemRequest): Promise<Coupon> {
+  const { idempotencyKey } = request;
   return changeRecords(context, userId, async ({ db, revision }) => {
     const nowMs = context.now();
     const isOwn = and(eq(coupons.id, id), eq(coupons.userId, userId));
-    await db
-      .update(coupons)
-      .set({ redeemedAtMs: nowMs, idempotencyKey, revision })
-      .where(and(isOwn, isNull(coupons.redeemedAtMs), gt(coupons.expiresAtMs, nowMs)));
-
     const [coupon] = await db.select().from(coupons).where(isOwn);
     if (!coupon) throw new Refusal("not_found", "You have no coupon with this id.");
     if (coupon.idempotencyKey === idempotencyKey) return couponAt(coupon, nowMs);
-    if (coupon.redeemedAtMs !== null) throw new Refusal("coupon_redeemed", "This coupon has already been redeemed.");
-    throw new Refusal("coupon_expired", "This coupon has expired.");
+    const status = couponStatusAt(coupon, nowMs);
+    if (status === "redeemed") throw new Refusal("coupon_redeemed", "This coupon has already been redeemed.");
+    if (status === "expired") throw new Refusal("coupon_expired", "This coupon has expired.");
+
+    const redeemedLocation = chosenLocation(coupon.partner.locations, request.location);
+    const [redeemed] = await db
+      .update(coupons)
+      .set({ redeemedAtMs: nowMs, redeemedLocation, idempotencyKey, revision })
+      .where(and(isOwn, isNull(coupons.redeemedAtMs)))
+      .returning();
+    return couponAt(redeemed, nowMs);
   });
 }

@@ -23,6 +23,8 @@ import { OperatorError } from "../operator-error";
 import type { Context } from "./context";
 import { changeLake, lakeRow, putLake, readLake } from "./lakes";
 
+const SAMPLE_LOCATIONS = 3;
+
 interface DatabaseSettings {
   databaseUrl?: string;
   dataDir: string;
@@ -51,8 +53,9 @@ export async function seedCatalogue(db: Db): Promise<void> {
   for (const lake of BUNDLED_LAKE_VERSIONS) if (!first.includes(lake)) await addBundledRoute(db, lake);
 
   const samples = CHALLENGES.map(({ id, lakeId }) => {
-    const { name: town, lat, lon } = BUNDLED_LAKES[lakeId ?? "balaton"].towns[0];
-    return { challengeId: id, name: "Minta Fagyizó", address: town, lat, lon, sample: true };
+    const towns = BUNDLED_LAKES[lakeId ?? "balaton"].towns.slice(0, SAMPLE_LOCATIONS);
+    const locations = towns.map(({ name, lat, lon }) => ({ name: "Minta Fagyizó", address: name, lat, lon }));
+    return { challengeId: id, locations, sample: true };
   });
   await db.insert(partners).values(samples).onConflictDoNothing();
 }

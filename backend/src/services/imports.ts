@@ -1,5 +1,3 @@
-import type { ChallengeId } from "@lake-trail/core/awards";
-import type { ImportedPartners } from "@lake-trail/core/imports";
 import {
   type Lake,
   type LakeId,
@@ -8,10 +6,8 @@ import {
   type Waypoint,
   withRoute,
 } from "@lake-trail/core/lakes";
-import { eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Db } from "../db/database";
-import { partners } from "../db/schema";
 import { changeLake, putLake } from "./lakes";
 
 /** They are the same object when the import held nothing new, so that phones download nothing. */
@@ -44,20 +40,4 @@ export function storePlaces(db: Db, id: LakeId, places: Place[], credit: string)
       ? lake
       : { ...lake, placesVersion: lake.placesVersion + 1, places, credits: { ...lake.credits, places: credit } },
   );
-}
-
-/** Returns every challenge's partner, also those that the import left as they were. */
-export function storePartners(
-  db: Db,
-  imported: ImportedPartners["partners"],
-): Promise<{ challengeId: ChallengeId; name: string; sample: boolean }[]> {
-  return db.transaction(async (db) => {
-    for (const { challengeId, ...partner } of imported) {
-      await db
-        .update(partners)
-        .set({ ...partner, sample: false })
-        .where(eq(partners.challengeId, challengeId));
-    }
-    return db.select().from(partners).orderBy(partners.challengeId);
-  });
 }

@@ -52,8 +52,8 @@ export async function revisionAt({ db }: Context, userId: string, cursor: number
   throw new Refusal("cursor_unknown", "The server may have been restored from a backup. Pull again from 0.");
 }
 
-const newestRevision = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
-  db.select({ newest: users.revision }).from(users).where(eq(users.id, userId)),
+const readUser = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
+  db.select({ newest: users.revision, withheld: users.withheldChallengeIds }).from(users).where(eq(users.id, userId)),
 );
 
 const changedSessions = prepared((db, range: Placeholders<{ userId: string; since: number; newest: number }>) => {
@@ -66,19 +66,20 @@ const changedSessions = prepared((db, range: Placeholders<{ userId: string; sinc
     .limit(SESSIONS_PER_PULL + 1);
 });
 
-/** The revision at which the page after `since` ends, and the user's newest. */
-async function endOfPage({ db }: Context, userId: string, since: number): Promise<{ until: number; newest: number }> {
-  const { newest } = requireUser((await newestRevision(db, { userId }))[0]);
+/** The revision at which the page after `since` ends. */
+async function endOfPage({ db }: Context, userId: string, since: number, newest: number): Promise<number> {
   const changed = await changedSessions(db, { userId, since, newest });
   const [page = []] = pagesOf(changed.slice(0, SESSIONS_PER_PULL));
-  return { newest, until: page.length < changed.length ? page[page.length - 1].revision : newest };
+  return page.length < changed.length ? page[page.length - 1].revision : newest;
 }
 
 /** A page is a range of revisions. A row that changes meanwhile gets a later one, and so comes with a later page. */
 export async function pull(context: Context, userId: string, cursor: number): Promise<PullReply> {
   const since = await revisionAt(context, userId, cursor);
-  const { until, newest } = await endOfPage(context, userId, since);
-  if (until === since) return { records: await loadRecords(context, userId, {}), cursor, more: false };
+  const { newest, withheld } = requireUser((await readUser(context.db, { userId }))[0]);
+  const until = await endOfPage(context, userId, since, newest);
+  const page = { more: until < newest, withheldChallengeIds: withheld ?? undefined };
+  if (until === since) return { records: await loadRecords(context, userId, {}), cursor, ...page };
   const onPage = { since, until };
   const records = await loadRecords(context, userId, {
     tours: onPage,
@@ -88,5 +89,5 @@ export async function pull(context: Context, userId: string, cursor: number): Pr
     certificates: onPage,
     coupons: onPage,
   });
-  return { records, cursor: await nextCursor(context, userId, cursor, until), more: until < newest };
+  return { records, cursor: await nextCursor(context, userId, cursor, until), ...page };
 }

@@ -29,6 +29,7 @@ const ERROR_STATUS = {
   mocked_fixes: 422,
   time_earned: 422,
   plan_in_past: 422,
+  location_unknown: 422,
   rate_limited: 429,
   internal: 500,
   mail_failed: 503,

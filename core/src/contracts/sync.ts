@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CHALLENGE_IDS } from "../awards";
 import { syncedCertificateSchema, syncedMedalSchema } from "./awards";
 import { idSchema } from "./common";
 import { couponSchema } from "./coupons";
@@ -33,5 +34,7 @@ export const pullReplySchema = z.object({
   /** The next pull's `since`. It is a name, not a count: a later one may be smaller. */
   cursor: z.int(),
   more: z.boolean(),
+  /** The challenges, if any, that the user has met without a coupon, because their mailbox has had it. */
+  withheldChallengeIds: z.array(z.enum(CHALLENGE_IDS)).optional(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;

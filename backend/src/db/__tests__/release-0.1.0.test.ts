@@ -14,7 +14,15 @@ const FINISHED = [
   { state: "finished", pointCount: 132, measurement: { trackerVersion: 2, distanceM: 14413.2, movingSeconds: 2620 } },
 ];
 const CERTIFICATE = { serial: "VEL-2026-0001", facts: { name: "Kőrösi Anna", movingSeconds: 5211 } };
-const COUPON = { challengeId: "complete-velence", code: "SNYRYURY", status: "redeemed" };
+const SHOP = { name: "Minta Fagyizó", address: "Velence", lat: 47.239, lon: 18.655 };
+const PARTNER = { ...SHOP, locations: [SHOP], offer: null, sample: true };
+const COUPON = {
+  challengeId: "complete-velence",
+  code: "SNYRYURY",
+  status: "redeemed",
+  partner: PARTNER,
+  redeemedLocation: SHOP,
+};
 let anna;
 
 beforeAll(async () => {
@@ -47,7 +55,8 @@ test("sessions, tracks, tours and awards are as they were stored", async () => {
   expect(page).not.toContain("Bridged");
 });
 
-test("so are the profile, the friend, the plan and the leaderboard", async () => {
+test("so are the profile, the friend, the plan, the partners and the leaderboard", async () => {
+  expect((await anna.call("listPartners")).partners).toContainEqual({ challengeId: "complete-velence", ...PARTNER });
   expect(await anna.call("getMe")).toMatchObject({ displayName: "Anna", certificateName: "Kőrösi Anna" });
   expect((await anna.call("listFriends")).friends).toMatchObject([{ displayName: "Bence" }]);
   expect((await anna.call("listPlans")).plans).toMatchObject([

@@ -1,5 +1,15 @@
+import type { ChallengeId } from "@lake-trail/core/awards";
 import type { NotNull } from "drizzle-orm";
-import { doublePrecision, index, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
+import {
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 export const users = pgTable(
   "users",
@@ -12,6 +22,8 @@ export const users = pgTable(
     /** What a search compares the display name by. */
     nameKey: text(),
     certificateName: text(),
+    /** Challenges that the user has met without a coupon, because the mailbox has had it. */
+    withheldChallengeIds: json().$type<ChallengeId[]>(),
     createdAtMs: doublePrecision().notNull(),
     /** Rises with each change to the user's records, and each changed row takes the new value, by which a pull finds it. */
     revision: integer().notNull().default(0),

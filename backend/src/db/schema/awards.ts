@@ -1,5 +1,5 @@
 import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/awards";
-import type { Partner } from "@lake-trail/core/contracts";
+import type { Partner, PartnerLocation } from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
 import { doublePrecision, index, integer, json, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { ownerId } from "./accounts";
@@ -64,12 +64,13 @@ export const coupons = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: ownerId(),
     challengeId: text().$type<ChallengeId>().notNull(),
-    /** As at issue: a later import does not move a coupon to another partner. */
+    /** A copy: an import may bring it up to date, but never moves a coupon to another partner. */
     partner: json().$type<Partner>().notNull(),
     code: text().notNull().unique(),
     issuedAtMs: doublePrecision().notNull(),
     expiresAtMs: doublePrecision().notNull(),
     redeemedAtMs: doublePrecision(),
+    redeemedLocation: json().$type<PartnerLocation>(),
     idempotencyKey: uuid(),
     revision: integer().notNull(),
   },

@@ -1,6 +1,7 @@
 import type { ChallengeId } from "@lake-trail/core/awards";
+import type { PartnerLocation } from "@lake-trail/core/contracts";
 import type { Lake, LakeId } from "@lake-trail/core/lakes";
-import { boolean, doublePrecision, integer, json, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { boolean, integer, json, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
 /** One row for each route, kept for good because measurements refer to it. New places replace those of the newest. */
 export const lakeVersions = pgTable(
@@ -16,9 +17,7 @@ export const lakeVersions = pgTable(
 
 export const partners = pgTable("partners", {
   challengeId: text().$type<ChallengeId>().primaryKey(),
-  name: text().notNull(),
-  address: text().notNull(),
-  lat: doublePrecision().notNull(),
-  lon: doublePrecision().notNull(),
+  locations: json().$type<PartnerLocation[]>().notNull(),
+  offer: text(),
   sample: boolean().notNull(),
 });

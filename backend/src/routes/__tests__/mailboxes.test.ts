@@ -49,6 +49,21 @@ test("a coupon of release 0.1.0 counts", async () => {
   expect(await couponsForLap("anna+again@example.com")).toBe(0);
 });
 
+test("a pull names the challenge whose coupon is withheld, until it is issued after all", async () => {
+  const first = await server.signIn("Feri", "feri@example.com");
+  const second = await server.signIn("Feri", "feri+2@example.com");
+  const withheld = async (user: TestUser) => (await user.call("pull", { query: {} })).withheldChallengeIds;
+  await finishLap(first);
+  await finishLap(second);
+  expect([await withheld(first), await withheld(second)]).toEqual([undefined, ["complete-velence"]]);
+
+  await first.call("deleteMe");
+  server.nowMs += 366 * DAY;
+  await deleteExpired(server.context);
+  await second.renew();
+  expect([(await finishLap(second)).coupons.length, await withheld(second)]).toEqual([1, undefined]);
+});
+
 test("an account that was deleted before it had the coupon does not cost it", async () => {
   await (await server.signIn("Dóra", "dora+first@example.com")).call("deleteMe");
   expect(await couponsForLap("dora@example.com")).toBe(1);

@@ -138,29 +138,48 @@ describe("places from GeoJSON", () => {
 });
 
 describe("partners", () => {
-  const partnersOf = (...rows) => readPartners(["name;address;lat;lon;challenge", ...rows].join("\n"));
+  const partnersOf = (...rows) => readPartners(["name;address;lat;lon;challenge;offer", ...rows].join("\n"));
   const chosen = (...rows) =>
-    Object.fromEntries(partnersOf(...rows).partners.map((each) => [each.challengeId, each.name]));
+    Object.fromEntries(
+      partnersOf(...rows).partners.map((each) => [each.challengeId, each.locations.map(({ name }) => name).join("")]),
+    );
   const [AGARD, SIOFOK] = ["Agárd;47,19;18,59", "Siófok;46,90;18,05"];
 
   it("take the challenge that their row names", () => {
-    expect(chosen(`A;${AGARD};Velencei-tó`, `A;${AGARD};distance`)).toEqual({
+    expect(chosen(`A;${AGARD};Velencei-tó`, `A;${AGARD};distance`, `B;${SIOFOK};distance`)).toEqual({
       "complete-velence": "A",
-      "distance-100": "A",
+      "distance-100": "AB",
     });
   });
 
-  it("that name none take their lake's, and the first the distance challenge too", () => {
+  it("that name none take their lake's and the distance challenge, unless other rows name those", () => {
     const rows = [`A;${AGARD}`, `B;${SIOFOK}`, `C;${SIOFOK}`];
-    expect(chosen(...rows)).toEqual({ "complete-velence": "A", "distance-100": "A", "complete-balaton": "B" });
-    expect(partnersOf(...rows).unusedRows).toBe(1);
-    expect(chosen(...rows, `D;${SIOFOK};balaton`)["complete-balaton"]).toBe("D");
+    expect(chosen(...rows)).toEqual({ "complete-velence": "A", "distance-100": "ABC", "complete-balaton": "BC" });
+    expect(partnersOf(...rows).unusedRows).toBe(0);
+    rows.push(`D;${SIOFOK};balaton`, `D;${SIOFOK};distance`);
+    expect(chosen(...rows)).toEqual({ "complete-velence": "A", "distance-100": "D", "complete-balaton": "D" });
+    expect(partnersOf(...rows).unusedRows).toBe(2);
+  });
+
+  it("have the offer that any of their rows gives", () => {
+    const rows = [`A;${AGARD};velence;-`, `B;${AGARD};velence;2 gombóc`, `C;${AGARD};velence;2 Gombóc.`, `D;${SIOFOK}`];
+    expect(partnersOf(...rows).partners.map(({ challengeId, offer }) => [challengeId, offer])).toEqual([
+      ["complete-balaton", null],
+      ["complete-velence", "2 gombóc"],
+      ["distance-100", null],
+    ]);
+  });
+
+  it("have each location once, and 100 at most", () => {
+    const rows = Array.from({ length: 103 }, (_, at) => `A${Math.max(at, 1)};${AGARD};velence`);
+    const { partners, unusedRows } = partnersOf(...rows);
+    expect([partners[0].locations.length, partners[0].locations.at(-1)!.name, unusedRows]).toEqual([100, "A100", 3]);
   });
 
   it.each([
     [[], "a header but no partners"],
     [["A;;47,19;18,59"], "line 2: the address is missing"],
-    [[`A;${AGARD};velence`, `B;${AGARD};velence`], "line 3: complete-velence is given a second partner"],
+    [[`A;${AGARD};velence;1 gombóc`, `B;${AGARD};velence;2 gombóc`], 'velence is given two offers, "1 gombóc" and "2'],
     [[`A;${AGARD};fertő`], 'the challenge "fertő" is not known'],
     [["A;Szeged;46,25;20,15"], "from the nearest lake"],
   ])("name what is wrong (%#)", (rows, cause) => expect(() => partnersOf(...rows)).toThrow(cause));

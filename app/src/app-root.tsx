@@ -8,6 +8,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { MessageBar } from "@/components/common/message-bar";
+import { TapShield } from "@/components/common/tap-guard";
 import { ErrorBoundary, StorageLoader } from "@/components/shell/failures";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
@@ -45,6 +46,7 @@ export function AppRoot(): ReactElement {
             </StorageLoader>
           </ErrorBoundary>
           <MessageBar />
+          <TapShield />
         </PaperProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

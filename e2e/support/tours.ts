@@ -2,7 +2,7 @@
 import { BUNDLED_LAKES, type LakeId } from "@lake-trail/core/lakes";
 import { pathAlongRoute, type RoutePathOptions, type Simulation, simulateFixes } from "@lake-trail/core/simulation";
 import type { Mode } from "@lake-trail/core/tracking";
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 import common from "../../app/src/i18n/en/common.json" with { type: "json" };
 import type { Phone } from "./phone";
 
@@ -16,6 +16,18 @@ export const button = ({ page }: Phone, name: string | RegExp) => page.getByRole
 export const says = ({ page }: Phone, text: string | RegExp) => expect(page.getByText(text).last()).toBeVisible();
 
 export const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
+
+/** Two taps on one spot, 250 ms apart. The page times them, so that a busy machine cannot draw them further apart. */
+export async function doubleTap(target: Locator, across = 0.5) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await target.page().evaluate(`(async (clientX, clientY) => {
+    for (const waitMs of [0, 250]) {
+      await new Promise((done) => setTimeout(done, waitMs));
+      document.elementFromPoint(clientX, clientY).dispatchEvent(new MouseEvent("click", { bubbles: true, clientX, clientY }));
+    }
+  })(${x + width * across}, ${y + height / 2})`);
+}
 
 /** From Home. */
 export async function openTourStart(phone: Phone, { lake = "velence", mode = "walk" }: TourChoice = {}) {

@@ -33,7 +33,7 @@ export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): 
   return (
     <Page footer={footer}>
       <PlanFields control={control} invitable={invitable} />
-      <UnsavedGuard unsaved={isUnsaved} />
+      <UnsavedGuard unsaved={isUnsaved} saving={isSaving} />
     </Page>
   );
 }

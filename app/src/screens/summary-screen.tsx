@@ -2,13 +2,12 @@ import { movingKmh } from "@lake-trail/core/tracking";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { Card, JoinedCards } from "@/components/common/card";
 import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
-import { TapGuard } from "@/components/common/tap-guard";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { BestLapRow } from "@/components/sessions/best-lap";
@@ -83,7 +82,7 @@ function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactEl
   const navigation = useNavigation();
   const completed = tour?.status === "completed";
   return (
-    <TapGuard style={styles.buttons}>
+    <View style={styles.buttons}>
       {completed && (
         <ActionButton
           icon="certificate-outline"
@@ -96,7 +95,7 @@ function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactEl
         label={t("sessions.home")}
         onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
       />
-    </TapGuard>
+    </View>
   );
 }
 

@@ -8,7 +8,6 @@ import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { ModePicker } from "@/components/common/pickers";
 import { QueryView } from "@/components/common/query-view";
-import { TapGuard } from "@/components/common/tap-guard";
 import { SectionTitle } from "@/components/common/typography";
 import { GpsReadiness } from "@/components/location/gps-readiness";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
@@ -76,7 +75,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const footer = (
     <>
       {!open && access?.obstacle === null && <GpsReadiness />}
-      <TapGuard>{action}</TapGuard>
+      {action}
     </>
   );
 

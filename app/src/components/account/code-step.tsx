@@ -12,7 +12,7 @@ import { COMPACT_TEXT_SCALE } from "@/constants/layout";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useDevice";
 import { signIn } from "@/services/account";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonsWait } from "../common/action-button";
 import { LabelledInput } from "../common/labelled-input";
 import { Notice } from "../common/notice";
 
@@ -30,8 +30,9 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, hint, onBa
   const online = useOnline();
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: { code: "" } });
   const verify = useMutation({ mutationFn: (code: string) => signIn(email, code) });
+  const busy = verify.isPending || send.isPending;
   const submit = handleSubmit(({ code }) => {
-    if (online && !verify.isPending) verify.mutate(code);
+    if (online && !busy) verify.mutate(code);
   });
   const onResent = (): void => {
     reset();
@@ -47,14 +48,14 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, hint, onBa
   useEffect(() => {
     if (Platform.OS !== "android") return;
     const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
+      if (!busy) onBack();
       return true;
     });
     return () => listener.remove();
-  }, [onBack]);
+  }, [busy, onBack]);
 
   return (
-    <>
+    <ButtonsWait value={busy}>
       <Text variant="bodyLarge">{t("account.signIn.sentTo", { email })}</Text>
       {hint}
       <LabelledInput
@@ -85,7 +86,7 @@ export function CodeStep({ email, codeRequest: { send, waitSeconds }, hint, onBa
         onPress={resend}
       />
       <ActionButton kind="text" label={t("account.signIn.otherEmail")} onPress={onBack} />
-    </>
+    </ButtonsWait>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { createContext, type ReactElement, useContext } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
@@ -6,6 +6,10 @@ import { CORNER, LARGE_TOUCH_TARGET, SPACE, TOUCH_TARGET } from "@/constants/lay
 import { useTrailTheme } from "@/constants/theme";
 import { useLargeText } from "@/hooks/common/useDevice";
 import { Icon } from "./icon";
+import { useTapGuard } from "./tap-guard";
+
+/** While true, the buttons inside wait for the one that is busy. */
+export const ButtonsWait = createContext(false);
 
 interface Props {
   label: string;
@@ -22,7 +26,10 @@ interface Props {
 
 /** Unlike Paper's button, its label wraps, as Hungarian and large text need. */
 export function ActionButton(props: Props): ReactElement {
-  const { label, onPress, kind = "primary", icon, large, disabled, busy, maxFontSizeMultiplier, style } = props;
+  const { label, onPress, kind = "primary", icon, large, busy, maxFontSizeMultiplier, style } = props;
+  const waits = useContext(ButtonsWait) && !busy;
+  const disabled = props.disabled || waits;
+  const guarded = useTapGuard(busy);
   const { colors } = useTrailTheme();
   const glyph = useLargeText() ? undefined : icon;
   const [fill, ink] = {
@@ -40,7 +47,7 @@ export function ActionButton(props: Props): ReactElement {
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={guarded(onPress)}
       style={[styles.frame, { backgroundColor, minHeight: large ? LARGE_TOUCH_TARGET : TOUCH_TARGET }, style]}
     >
       <View style={styles.content}>

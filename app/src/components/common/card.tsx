@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Divider, TouchableRipple } from "react-native-paper";
 import { CORNER, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useTapGuard } from "./tap-guard";
 
 interface Props {
   children: ReactNode;
@@ -16,6 +17,7 @@ interface Props {
 /** The app's card. */
 export function Card({ children, onPress, label, style, testID }: Props): ReactElement {
   const frame = [styles.frame, { backgroundColor: useTrailTheme().colors.surface }];
+  const guarded = useTapGuard();
   if (!onPress) {
     return (
       <View style={[frame, styles.content, style]} testID={testID}>
@@ -24,7 +26,14 @@ export function Card({ children, onPress, label, style, testID }: Props): ReactE
     );
   }
   return (
-    <TouchableRipple borderless role="button" aria-label={label} onPress={onPress} style={frame} testID={testID}>
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      onPress={guarded(onPress)}
+      style={frame}
+      testID={testID}
+    >
       <View style={[styles.content, style]}>{children}</View>
     </TouchableRipple>
   );

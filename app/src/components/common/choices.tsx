@@ -5,6 +5,7 @@ import type { IconName } from "@/constants/icons";
 import { COMPACT_TEXT_SCALE, CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { Icon } from "./icon";
+import { useTapGuard } from "./tap-guard";
 
 /** More options than this are drawn as chips. */
 const MOST_SEGMENTS = 4;
@@ -26,6 +27,7 @@ interface Props<Value> {
 export function Choices<Value extends string>(props: Props<Value>): ReactElement {
   const { label, options, chosen, onPress, compact } = props;
   const { colors } = useTrailTheme();
+  const guarded = useTapGuard();
   const single = chosen === null || typeof chosen === "string";
   const segmented = single && options.length <= MOST_SEGMENTS;
   const [fill, ink] =
@@ -47,13 +49,15 @@ export function Choices<Value extends string>(props: Props<Value>): ReactElement
         const look = checked
           ? { backgroundColor: fill, borderColor: colors.primary }
           : !segmented && { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+        const choose = (): void => onPress(option.value);
         return (
           <TouchableRipple
             key={option.value}
             borderless
             role={single ? "radio" : "checkbox"}
             aria-checked={checked}
-            onPress={() => onPress(option.value)}
+            // A second tap on a checkbox takes the first one back.
+            onPress={single ? guarded(choose) : choose}
             style={[styles.target, (segmented || compact) && styles.growing]}
           >
             <View style={[styles.face, !segmented && styles.chip, look]}>

@@ -17,7 +17,7 @@ interface Props {
 
 export function ConfirmSheet({ visible, title, ...props }: Props & Omit<SheetProps, "children">): ReactElement {
   return (
-    <Sheet visible={visible} title={title} onDismiss={props.onDismiss}>
+    <Sheet visible={visible} title={title} busy={props.busy} onDismiss={props.onDismiss}>
       <Confirmation {...props} />
     </Sheet>
   );

@@ -1,25 +1,48 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "./confirm-sheet";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "./action-button";
+import { Confirmation } from "./confirm-sheet";
+import { Sheet } from "./sheet";
 
-/** Asks before a form with unsaved input is left. */
-export function UnsavedGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+/**
+ * Asks before a form with unsaved input is left. A save cannot be called back, so while one runs the form can be neither
+ * left nor changed. It stands after the form's fields, which it covers then.
+ */
+export function UnsavedGuard({ unsaved, saving = false }: { unsaved: boolean; saving?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  const [leaving, setLeaving] = useState<{ action: NavigationAction; saving: boolean } | null>(null);
+  const stay = (): void => setLeaving(null);
+  usePreventRemove(unsaved || saving, ({ data }) => setLeaving({ action: data.action, saving }));
+  // The sheet must not hide how the save ended.
+  if (leaving && leaving.saving !== saving) stay();
+  useEffect(() => {
+    if (saving) Keyboard.dismiss();
+  }, [saving]);
 
   return (
-    <ConfirmSheet
-      destructive
-      visible={leaving !== null}
-      title={t("common.unsaved.title")}
-      message={t("common.unsaved.message")}
-      confirmLabel={t("common.unsaved.leave")}
-      cancelLabel={t("common.unsaved.stay")}
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onDismiss={() => setLeaving(null)}
-    />
+    <>
+      {saving && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <Sheet visible={leaving !== null} title={t(`common.${saving ? "saving" : "unsaved"}.title`)} onDismiss={stay}>
+        {saving ? (
+          <>
+            <Text variant="bodyLarge">{t("common.saving.message")}</Text>
+            <ActionButton kind="text" label={t("common.close")} onPress={stay} />
+          </>
+        ) : (
+          <Confirmation
+            destructive
+            message={t("common.unsaved.message")}
+            confirmLabel={t("common.unsaved.leave")}
+            cancelLabel={t("common.unsaved.stay")}
+            onConfirm={() => leaving && navigation.dispatch(leaving.action)}
+            onDismiss={stay}
+          />
+        )}
+      </Sheet>
+    </>
   );
 }

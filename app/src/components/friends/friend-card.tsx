@@ -8,7 +8,6 @@ import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
 import { ConfirmSheet } from "../common/confirm-sheet";
-import { TapGuard } from "../common/tap-guard";
 import { PersonRow } from "./person-row";
 
 /** The lists of a `FriendList`, in the order of the screen. */
@@ -26,13 +25,11 @@ export function FriendCard({ person, relation }: { person: Person; relation?: Re
     ? { incoming: AnswerRequest, friends: RemoveFriend, outgoing: Withdraw }[relation]
     : AddFriend;
   return (
-    <TapGuard phase={relation}>
-      <Card style={styles.card}>
-        <PersonRow person={person}>
-          <Actions person={person} disabled={!useOnline()} />
-        </PersonRow>
-      </Card>
-    </TapGuard>
+    <Card style={styles.card}>
+      <PersonRow person={person}>
+        <Actions person={person} disabled={!useOnline()} />
+      </PersonRow>
+    </Card>
   );
 }
 

@@ -11,7 +11,6 @@ import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { clock } from "@/services/clock";
 import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
-import { TapGuard } from "../common/tap-guard";
 import { Muted } from "../common/typography";
 
 /** An invitee may change their mind until the start. */
@@ -34,10 +33,10 @@ export function InviteeActions({ plan }: { plan: Plan }): ReactElement {
       />
     );
   return (
-    <TapGuard phase={plan.invitation?.status} style={styles.row}>
+    <View style={styles.row}>
       {button("declined", "secondary")}
       {button("accepted", "primary")}
-    </TapGuard>
+    </View>
   );
 }
 

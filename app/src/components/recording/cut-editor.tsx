@@ -15,7 +15,6 @@ import { ActionButton } from "../common/action-button";
 import { Figures } from "../common/figures";
 import { IconButton } from "../common/icon";
 import { PAGE_CONTENT } from "../common/page";
-import { TapGuard } from "../common/tap-guard";
 import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import { linesOfKind } from "../tours/tour-lines";
@@ -86,7 +85,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
             ]}
           />
         </ScrollView>
-        <TapGuard style={[PAGE_CONTENT, styles.footer]}>
+        <View style={[PAGE_CONTENT, styles.footer]}>
           <ActionButton
             large
             icon="flag-checkered"
@@ -94,7 +93,7 @@ export function CutEditor({ recording, options }: { recording: OpenRecording; op
             busy={finish.isPending}
             onPress={() => finish.mutate({ cutAtMs: cuts ? cutMs : undefined })}
           />
-        </TapGuard>
+        </View>
       </View>
     </>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
-import { useCommand, useDiscard, useFinish } from "@/hooks/recording/useCommand";
+import { useCommand, useCommandRunning, useDiscard, useFinish } from "@/hooks/recording/useCommand";
 import { useEndOptions, useLiveProgress, useLiveReading } from "@/hooks/recording/useRecording";
 import { clock } from "@/services/clock";
 import { recorder } from "@/services/recording";
@@ -39,7 +39,12 @@ export function FinishSheet({ recording, pausedM, onDismiss }: Props & { pausedM
   const discard = useDiscard();
   // One sheet for all steps: iOS cannot present a modal while it is dismissing another.
   return (
-    <Sheet visible title={step === "countingPause" ? pauseTitle : t(`recording.${step}.title`)} onDismiss={onDismiss}>
+    <Sheet
+      visible
+      title={step === "countingPause" ? pauseTitle : t(`recording.${step}.title`)}
+      busy={useCommandRunning()}
+      onDismiss={onDismiss}
+    >
       {step === "countingPause" && <CountPauseAnswers busy={answer.isPending} onAnswer={answer.mutate} />}
       {step === "finishing" && <WaysToFinish recording={recording} onDismiss={onDismiss} onStep={setStep} />}
       {step === "changingMode" && <OtherModes recording={recording} onDone={() => setStep("finishing")} />}
@@ -120,7 +125,6 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
             style={styles.half}
             icon="content-cut"
             label={t("recording.finishing.endEarlier")}
-            disabled={finish.isPending}
             onPress={endEarlier}
           />
         )}
@@ -129,7 +133,6 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
           style={styles.half}
           icon="swap-horizontal"
           label={t("recording.mode.change")}
-          disabled={finish.isPending}
           onPress={() => onStep("changingMode")}
         />
       </View>
@@ -138,7 +141,6 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
           kind="danger"
           style={styles.half}
           label={t("recording.finishing.discard")}
-          disabled={finish.isPending}
           onPress={() => onStep("discarding")}
         />
         <ActionButton kind="text" style={styles.half} label={t("recording.finishing.notYet")} onPress={onDismiss} />

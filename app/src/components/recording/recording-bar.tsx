@@ -10,6 +10,7 @@ import { useFormats } from "@/hooks/common/useDevice";
 import { useLiveReading, useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTours";
 import { Icon } from "../common/icon";
+import { useTapGuard } from "../common/tap-guard";
 import { statusOf, toneColors } from "./status";
 
 /** Sits above the tabs while a recording is open, and opens one that has paused itself, so that its notice is seen. */
@@ -34,13 +35,14 @@ function Bar({ recording, onPress }: { recording: OpenRecording; onPress: () => 
   const theme = useTrailTheme();
   const nameOf = useTourName();
   const reading = useLiveReading();
+  const guarded = useTapGuard();
   if (!reading) return null;
 
   const status = statusOf(recording, reading, t, formats);
   const { backgroundColor, color } = toneColors(theme, recording.saveFailed ? "trouble" : status.tone);
   const words = { style: { color }, maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
   return (
-    <TouchableRipple role="button" onPress={onPress} style={{ backgroundColor }}>
+    <TouchableRipple role="button" onPress={guarded(onPress)} style={{ backgroundColor }}>
       <View style={styles.row}>
         <Icon name={status.icon} color={color} />
         <View style={styles.words}>

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useCommand } from "@/hooks/recording/useCommand";
 import type { ResumeFlow } from "@/hooks/recording/usePermissionFlow";
 import { recorder } from "@/services/recording";
 import { ActionButton } from "../common/action-button";
-import { TapGuard } from "../common/tap-guard";
 import { LocationQuestions } from "../location/location-questions";
 import { CountPauseSheet } from "./count-pause-sheet";
 import { FinishSheet } from "./finish-sheet";
@@ -32,10 +31,10 @@ export function RecordingButtons({ recording, resume }: Props): ReactElement {
 
   return (
     <>
-      <TapGuard phase={recording.state} style={styles.row}>
+      <View style={styles.row}>
         <ActionButton {...look} {...toggle} />
         <ActionButton {...look} kind="secondary" label={t("recording.finish")} onPress={() => askToFinish.mutate()} />
-      </TapGuard>
+      </View>
       {finishing && <FinishSheet recording={recording} {...finishing} onDismiss={() => setFinishing(null)} />}
       <CountPauseSheet resume={resume} />
       <LocationQuestions flow={resume} />

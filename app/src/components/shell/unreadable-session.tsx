@@ -49,6 +49,7 @@ function Offer({ session }: { session: BareSession }): ReactNode {
       <Sheet
         visible={step !== "closed"}
         title={step === "discard" ? t("recording.discarding.title") : title}
+        busy={discard.isPending}
         onDismiss={close}
       >
         {step === "discard" ? (

@@ -44,12 +44,14 @@ const PROPERTY = "whatever is done, and wherever replies are lost or the app is 
 /** Each kill costs a launch, so the default is few. */
 const RUNS = Number(process.env.SYNC_RUNS ?? 3);
 const LONG_MS = RUNS * 30_000;
+const ACTIONS = ["finish", "finish", "pause", "cut", "discard", "abandon", "rename"];
+const UNDOINGS = ["changeMode", "changeMode", "deleteOldest", "deleteNewest"];
 
-async function expectNothingLost(seed: number) {
+async function expectNothingLost(seed: number, actions: string[]) {
   const mishap = fc.constantFrom("none", "none", "none", "lostReply", "down", "fails", "killed", "killedStoring");
   const step = fc.record({
     lengthM: fc.constantFrom(300, 3000, 16_000),
-    then: fc.constantFrom("finish", "finish", "pause", "cut", "discard", "abandon", "rename"),
+    then: fc.constantFrom(...actions),
     mishaps: fc.array(mishap, { maxLength: 7, size: "max" }),
     statements: fc.nat(25),
   });
@@ -82,23 +84,42 @@ async function expectNothingLost(seed: number) {
     let [fromM, name] = [0, "Anna"];
     for (const { lengthM, then, ...trouble } of steps) {
       const fixes = await app.ride({ fromM, lengthM });
+      if (then === "changeMode") {
+        await app.recorder.changeMode("run");
+        await syncThrough(trouble);
+        await app.recorder.changeMode("bike");
+      }
       const { tourId } = app.shown("openRecording");
       fromM += lengthM;
       if (then === "pause") await app.pauseRecording();
       else if (then === "discard") await app.discardRecording();
       else await finish(then === "cut" ? fixes[fixes.length >> 1].timeMs : undefined);
       if (then === "abandon") await app.abandonTour(tourId);
+      if (then.startsWith("delete")) {
+        const ids = rows(
+          "select s.id from sessions s join tours t on t.id = tour_id where status != 'abandoned' order by key",
+        );
+        const { id } = ids.at(then === "deleteOldest" ? 0 : -1);
+        await app.deleteSession(id);
+        kept.delete(id);
+      }
       if (then === "rename") await app.rename((name = `Anna ${fromM}`));
       skip(15 * 60_000);
       await syncThrough(trouble);
     }
     if (app.shown("openRecording")) await finish();
-    const statuses = rows("select id, status from tours");
+    // The server keeps a tour that an undoing has emptied, and the next takes its id. Then tours are known by their sessions.
+    const statusQuery = steps.some(({ then }) => UNDOINGS.includes(then))
+      ? "select s.id, status from sessions s join tours t on t.id = tour_id order by key"
+      : "select id, status from tours";
+    const statuses = rows(statusQuery);
     await app.reconnect();
 
     const { user, sessions } = await expectInStep(server, email);
     expect(new Map(sessions.map(({ id, measurement }) => [id, measurement]))).toEqual(kept);
-    expect(rows("select id, status from tours")).toEqual(statuses);
+    expect(rows(statusQuery)).toEqual(statuses);
+    const { me } = await user.call("getLeaderboard", { query: { lake: "velence" } });
+    expect(me?.totalKm ?? 0).toBeCloseTo(rows("select total(distance_m) / 1000 as km from sessions")[0].km, 1);
     expect(await user.call("getMe")).toMatchObject({ displayName: name });
     await expectSamePoints(user, [...kept.keys()]);
   });
@@ -212,7 +233,12 @@ test("a phone set up from a backup goes on with a session that was finished sinc
   expect((await user.call("getLeaderboard", { query: { lake: "velence" } })).me!.totalKm).toBeCloseTo(5, 0);
 });
 
-test.each([1, 2])(`${PROPERTY} (seed %i)`, expectNothingLost, LONG_MS);
+test.each([1, 2])(`${PROPERTY} (seed %i)`, (seed) => expectNothingLost(seed, ACTIONS), LONG_MS);
+test(
+  `${PROPERTY}, with changes of mode and deletions`,
+  () => expectNothingLost(3, [...UNDOINGS, ...ACTIONS, ...UNDOINGS]),
+  LONG_MS,
+);
 
 test("a lap finished offline keeps its certificate, though a new route has a diversion", async () => {
   setOnline(false);

@@ -19,8 +19,11 @@ interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
-const mapValues = (values: object, map: (value: unknown, name: string) => unknown): Record<string, unknown> =>
-  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, map(value, name)]));
+function mapValues(values: object, map: (value: unknown, name: string) => unknown): Record<string, unknown> {
+  const mapped: Record<string, unknown> = { ...values };
+  for (const name in mapped) mapped[name] = map(mapped[name], name);
+  return mapped;
+}
 
 const toParameter = (value: unknown): unknown =>
   value && typeof value === "object" && !ArrayBuffer.isView(value) ? JSON.stringify(value) : value;

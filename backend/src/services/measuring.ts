@@ -10,6 +10,7 @@ import {
   type Tracker,
   TRACKER_VERSION,
   type TrackerCheckpoint,
+  type TrackLog,
 } from "@lake-trail/core/tracking";
 import { setImmediate as otherRequests } from "node:timers/promises";
 import type { ResumePoint, sessions } from "../db/schema";
@@ -21,6 +22,13 @@ import { readPoints } from "./tracks";
 /** How long measuring runs before others are served. It is a time, since a fix after a hole takes far longer. */
 const SLICE_MS = 4;
 const POINTS_PER_CLOCK_READ = 16;
+
+/**
+ * A measurement is written, read and sent as one piece of JSON, which blocks the event loop, so its lists are bounded.
+ * A timeline gets about an entry for each minute on the move: it takes sparse fixes over weeks to reach these.
+ */
+export const LOG_LIMITS = { timeline: 8000, newestKeptWhole: 2000, holes: 2000 };
+const QUARTER_HOUR_MS = 15 * 60_000;
 
 /** A session's points: those stored below `nextSeq`, but for any after `cutAtMs`, and then `added`. */
 export interface Track extends Pick<typeof sessions.$inferSelect, "id" | "nextSeq" | "pauses" | "resumePoint"> {
@@ -81,10 +89,23 @@ async function pointsToMeasure(
   return { from: START, points: await pointsFrom(context, track, 0) };
 }
 
+/**
+ * Thins an overlong timeline to the last entry of each quarter of an hour, which changes no total and no day's distance.
+ * The newest entries and holes stay, since a resumed tracker looks back at them.
+ */
+function withinLimits({ timeline, holes }: Omit<TrackLog, "path">): Pick<TrackLog, "timeline" | "holes"> {
+  const quarterAt = (index: number): number => Math.floor(timeline[index].timeMs / QUARTER_HOUR_MS);
+  const thinnedBefore = timeline.length > LOG_LIMITS.timeline ? timeline.length - LOG_LIMITS.newestKeptWhole : 0;
+  return {
+    timeline: timeline.filter((_, at) => at === 0 || at >= thinnedBefore || quarterAt(at) < quarterAt(at + 1)),
+    holes: holes.slice(-LOG_LIMITS.holes),
+  };
+}
+
 /** A checkpoint that needs no earlier ones. No figure depends on the path, which is most of the log. */
 function wholeCheckpoint(tracker: Tracker): TrackerCheckpoint {
   const logFrom = { path: 0, coverage: 0, timeline: 0, holes: 0, drives: 0 };
-  return { ...tracker.checkpoint(), log: { ...tracker.log, path: [] }, logFrom };
+  return { ...tracker.checkpoint(), log: { ...tracker.log, ...withinLimits(tracker.log), path: [] }, logFrom };
 }
 
 /** In production, mocked fixes are as good as none. */
@@ -125,7 +146,7 @@ export async function measureTrack(
   for (const tracker of trackers) await pushAll(tracker, trusted, track.pauses);
   const [onNewest, onShown] = trackers.map((tracker): Measurement => {
     const { path: _, ...measurement } = tracker.measure();
-    return measurement;
+    return { ...measurement, ...withinLimits(measurement) };
   });
   const coversMore =
     onShown && progressOf(lakes[1], onShown.coverage).coveredKm > progressOf(lake, onNewest.coverage).coveredKm;

@@ -1,28 +1,31 @@
 import type { TrackPoint } from "@lake-trail/core/contracts";
 import { and, eq, gt, gte, lt, max, type SQL, sql } from "drizzle-orm";
 import { promisify } from "node:util";
-import { constants, deflate, inflate } from "node:zlib";
+import { brotliCompressSync, brotliDecompress, constants, inflate } from "node:zlib";
 import { type Db, type Placeholders, prepared } from "../db/database";
 import { trackChunks } from "../db/schema";
 
-// A chunk is one byte that names its format, and then, deflated, each field of all its points as little-endian doubles,
-// with NaN for null. Nothing is rounded, so the server measures the very numbers that the phone did.
-const FORMAT = 1;
+// A chunk is one byte that names its compression, and then each field of all its points as little-endian doubles, with
+// NaN for null. Nothing is rounded, so the server measures the very numbers that the phone did.
+const [DEFLATE, BROTLI] = [1, 2];
+const UNPACKERS = { [DEFLATE]: promisify(inflate), [BROTLI]: promisify(brotliDecompress) };
+/** This quality packs as small as deflate in a third of the time: a millisecond for a full request. */
+const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 const FIELDS = ["seq", "timeMs", "lat", "lon", "accuracyM", "speedMps", "mocked"] as const;
 const DOUBLE_BYTES = 8;
 
-async function packPoints(points: readonly TrackPoint[]): Promise<Uint8Array> {
-  const columns = Buffer.alloc(points.length * FIELDS.length * DOUBLE_BYTES);
-  let offset = 0;
-  for (const field of FIELDS) {
-    for (const point of points) offset = columns.writeDoubleLE(Number(point[field] ?? NaN), offset);
-  }
-  return Buffer.concat([Buffer.of(FORMAT), await promisify(deflate)(columns, { level: constants.Z_BEST_SPEED })]);
+function packPoints(points: readonly TrackPoint[]): Uint8Array {
+  const columns = new DataView(new ArrayBuffer(points.length * FIELDS.length * DOUBLE_BYTES));
+  points.forEach(({ seq, timeMs, lat, lon, accuracyM, speedMps, mocked }, row) => {
+    const values = [seq, timeMs, lat, lon, accuracyM ?? NaN, speedMps ?? NaN, Number(mocked)];
+    values.forEach((value, column) => columns.setFloat64((column * points.length + row) * DOUBLE_BYTES, value, true));
+  });
+  return Buffer.concat([Buffer.of(BROTLI), brotliCompressSync(columns, QUICK_BROTLI)]);
 }
 
 async function unpackPoints(chunk: Uint8Array): Promise<TrackPoint[]> {
-  if (chunk[0] !== FORMAT) throw new Error(`Track format ${chunk[0]} is from a later release.`);
-  const columns = await promisify(inflate)(chunk.subarray(1));
+  if (!UNPACKERS[chunk[0]]) throw new Error(`Track format ${chunk[0]} is from a later release.`);
+  const columns = await UNPACKERS[chunk[0]](chunk.subarray(1));
   const length = columns.length / FIELDS.length / DOUBLE_BYTES;
   const orNull = (value: number): number | null => (Number.isNaN(value) ? null : value);
   return Array.from({ length }, (_, row) => {

@@ -1,6 +1,6 @@
 // What one user's uploads may cost the server, counted as fixes measured and sessions read.
 import { evaluateTour } from "@lake-trail/core/awards";
-import { MS_PER_DAY, MS_PER_HOUR, totalsCountedOnce } from "@lake-trail/core/calendar";
+import { distancePerDay, MS_PER_DAY, MS_PER_HOUR, totalsCountedOnce } from "@lake-trail/core/calendar";
 import { LEAST_POINTS_PER_UPLOAD, POINTS_PER_USER_AND_DAY, type SessionUpload } from "@lake-trail/core/contracts";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { eq } from "drizzle-orm";
@@ -9,6 +9,7 @@ import { describe, expect, test, vi } from "vitest";
 import { batchOf, cutAt, download, measured, newTour, restore, ride, upload, whileOpen } from "../../../test/rides";
 import { testServer, type TestUser } from "../../../test/server";
 import { pullCursors, uploadedPoints, users } from "../../db/schema";
+import { LOG_LIMITS } from "../../services/measuring";
 import { CURSORS_KEPT } from "../../services/pull";
 import { uniteCoverage } from "../../services/tour-coverage";
 
@@ -96,6 +97,21 @@ describe("work follows the new points", () => {
       expect((await send(user, batchOf(final, sent))).records.sessions[0].measurement).toEqual(measured(final));
     });
     await fc.assert(property, { seed: 12, numRuns: Number(process.env.PROPERTY_RUNS ?? 15) });
+  });
+
+  test("weeks of sparse fixes give a timeline of bounded length, with the phone's totals and days", async () => {
+    const session = ride({ start: MORNING - 10 * MS_PER_DAY, lengthM: 3_600_000, intervalSeconds: 50 });
+    const [user, onPhone] = [await server.signIn(), measured(session)];
+    const open = whileOpen(session, session.pointCount - 500);
+    expect(onPhone.timeline.length).toBeGreaterThan(LOG_LIMITS.timeline + 500);
+    await upload(user, open);
+    const { measurement } = (await send(user, batchOf(session, open.pointCount))).records.sessions[0];
+
+    expect(measurement.timeline.length).toBeLessThan(LOG_LIMITS.timeline);
+    expect({ ...measurement, timeline: [] }).toEqual({ ...onPhone, timeline: [] });
+    expect(distancePerDay(measurement.timeline)).toEqual(
+      distancePerDay(onPhone.timeline).map((day) => ({ ...day, distanceM: expect.closeTo(day.distanceM, 3) })),
+    );
   });
 
   test("an upload reads none of its tour's finished sessions, and the tour is what they all give", async () => {

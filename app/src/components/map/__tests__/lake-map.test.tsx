@@ -9,9 +9,9 @@ jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => () => null);
 jest.mock("expo-constants", () => ({ expoConfig: { extra: mockExtra } }));
 jest.mock("react-native-maps", () => require("@test/fakes/react-native-maps"));
 
-/** The choice of map is made when the module loads, so each test loads its own. */
+/** The choice of map is made when the module loads, so a change of key loads it again. */
 function showMap(hasKey, firstProps = {}, os = "ios") {
-  jest.resetModules();
+  if (mockExtra.hasMapsKey[os] !== hasKey) jest.resetModules();
   require("react-native").Platform.OS = os;
   mockExtra.hasMapsKey = { ios: hasKey, android: hasKey };
   require("react-native-gesture-handler/jestSetup");
@@ -62,7 +62,7 @@ function showMap(hasKey, firstProps = {}, os = "ios") {
 const line = (id, kind, count, dashed = false) => ({ id, kind, dashed, points: velence.waypoints.slice(0, count) });
 
 beforeAll(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+afterEach(() => require("@testing-library/react-native/pure").cleanup());
 
 test("with no key the route is drawn, with water only where the shore is known, whose source is credited", () => {
   const { view, googleMap, show } = showMap(false);

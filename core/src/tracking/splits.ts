@@ -50,6 +50,12 @@ export function splitsOf({ timeline, distanceM, movingSeconds }: Timed, lengthM:
   }));
 }
 
+/** Of those that have the full length: a sprint over the last metres is no record. */
+export function fastestSplit(splits: readonly Split[], mode: Mode): Split | undefined {
+  const whole = splits.filter(({ distanceM }) => distanceM === SPLIT_LENGTH_M[mode]);
+  return whole.sort((a, b) => a.movingSeconds - b.movingSeconds).at(0);
+}
+
 /** A session in equal pieces, as many as a chart of its speed can use. */
 export function speedProfileOf(session: Timed): Split[] {
   const pieces = Math.min(MAX_PROFILE_PIECES, Math.ceil(session.movingSeconds / SECONDS_PER_PROFILE_PIECE));

@@ -1,12 +1,12 @@
 import { boundsOf, type LatLon } from "@lake-trail/core/geo";
 import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
 import { nearestTown } from "@lake-trail/core/progress";
-import { movingKmh, SPLIT_LENGTH_M } from "@lake-trail/core/tracking";
+import { fastestSplit, movingKmh, SPLIT_LENGTH_M } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Divider, Text } from "react-native-paper";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
@@ -16,6 +16,7 @@ import { Card } from "../common/card";
 import { Figures } from "../common/figures";
 import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
+import type { MapPin } from "../map/model";
 import { linesOfKind } from "../tours/tour-lines";
 import { SyncState } from "./sync-state";
 
@@ -23,8 +24,8 @@ import { SyncState } from "./sync-state";
 const NAMED_WITHIN_M = 3000;
 
 /** Where a path began and ended, in words. */
-function journeyTitle(lake: Lake, points: LatLon[], isLap: boolean, t: TFunction): string {
-  const [from, to] = [points[0], points[points.length - 1]].map((end) =>
+function journeyTitle(lake: Lake, ends: LatLon[], isLap: boolean, t: TFunction): string {
+  const [from, to] = ends.map((end) =>
     distanceToRoute(routeOf(lake), end) <= NAMED_WITHIN_M ? nearestTown(lake, end) : null,
   );
   if (!from) return to ? t("sessions.journey.to", { to }) : t("sessions.journey.offRoute");
@@ -42,25 +43,32 @@ export function SessionCard({ lake, summary }: { lake: Lake; summary: SessionSum
   const nameOf = useTourName();
   const journey = useMemo(() => {
     const points = path?.flat() ?? [];
-    return points.length > 0 ? { frame: boundsOf(points), title: journeyTitle(lake, points, isLap, t) } : undefined;
+    if (points.length === 0) return undefined;
+    const ends: MapPin[] = [
+      { ...points[0], id: "start", face: "play", label: t("sessions.ends.start") },
+      { ...points[points.length - 1], id: "finish", face: "flag-checkered", label: t("sessions.ends.finish") },
+    ];
+    return { ends, frame: boundsOf(points), title: journeyTitle(lake, ends, isLap, t) };
   }, [lake, path, isLap, t]);
 
   // A session that is open on another phone has no end yet.
   const endedAtMs = session.endedAtMs ?? session.lastFixMs ?? startedAtMs;
   const elapsedSeconds = Math.max(movingSeconds, Math.round((endedAtMs - startedAtMs) / 1000));
-  const figures = [
+  const totals = [
     { label: t("recording.distance"), value: formats.km(distanceM / 1000) },
     { label: t("recording.movingTime"), value: formats.duration(movingSeconds) },
+  ];
+  const figures = [
     { label: t("sessions.elapsed"), value: formats.duration(elapsedSeconds) },
     { label: t("sessions.stopped"), value: formats.duration(elapsedSeconds - movingSeconds) },
     { label: t("sessions.averageSpeed"), value: formats.speed(movingKmh(session)) },
   ];
-  const wholeSplits = splits.filter((split) => split.distanceM === SPLIT_LENGTH_M[mode]);
+  const fastest = fastestSplit(splits, mode);
   if (mode !== "bike") figures.push({ label: t("sessions.pace"), value: formats.pace(movingKmh(session)) });
-  else if (wholeSplits.length > 0) {
+  else if (fastest) {
     figures.push({
       label: t("sessions.fastestSplit", { length: formats.statedKm(SPLIT_LENGTH_M[mode] / 1000) }),
-      value: formats.duration(Math.min(...wholeSplits.map((split) => split.movingSeconds))),
+      value: formats.duration(fastest.movingSeconds),
     });
   }
 
@@ -70,13 +78,22 @@ export function SessionCard({ lake, summary }: { lake: Lake; summary: SessionSum
         <Text variant="labelLarge" style={{ color: ink }}>
           {nameOf(session)}
         </Text>
-        {journey && <Headline>{journey.title}</Headline>}
+        <Headline>{journey?.title ?? formats.date(startedAtMs)}</Headline>
         <Muted>
-          {formats.dateTime(startedAtMs)} – {formats.moment(endedAtMs, startedAtMs)}
+          {(journey ? formats.dateTime : formats.time)(startedAtMs)} – {formats.moment(endedAtMs, startedAtMs)}
         </Muted>
       </View>
-      <LakeMap still lake={lake} frame={journey?.frame} lines={linesOfKind("path", path ?? [])} style={styles.map} />
+      <LakeMap
+        still
+        lake={lake}
+        frame={journey?.frame}
+        pins={journey?.ends}
+        lines={linesOfKind("path", path ?? [])}
+        style={styles.map}
+      />
       <View style={styles.body}>
+        <Figures inColumns large figures={totals} />
+        <Divider />
         <Figures inColumns figures={figures} />
         <SyncState session={session} />
       </View>

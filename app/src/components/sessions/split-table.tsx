@@ -1,4 +1,4 @@
-import { type Mode, movingKmh, type Split } from "@lake-trail/core/tracking";
+import { fastestSplit, type Mode, movingKmh, type Split } from "@lake-trail/core/tracking";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,13 +6,16 @@ import { Text } from "react-native-paper";
 import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
+import { mix } from "@/utils/colors";
 import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
 import { Muted, SectionTitle } from "../common/typography";
 
 const ROWS_AT_FIRST = 10;
+/** The other bars are paler, so that the fastest stands out by more than its hue. */
+const BAR_STRENGTH = 0.45;
 /** In points, at the usual text size. */
-const COLUMN_WIDTHS = { until: 52, rate: 50, time: 68 };
+const COLUMN_WIDTHS = { until: 52, rate: 50, time: 56 };
 
 /** Each split's time and its pace, or on a bike its speed. The faster the split, the longer its bar. */
 export function SplitTable({ splits, mode }: { splits: Split[]; mode: Mode }): ReactElement | null {
@@ -24,7 +27,8 @@ export function SplitTable({ splits, mode }: { splits: Split[]; mode: Mode }): R
   if (splits.length < 2) return null;
 
   const fastestKmh = Math.max(...splits.map(movingKmh));
-  const fastest = splits.find((split) => movingKmh(split) === fastestKmh);
+  const fastest = fastestSplit(splits, mode);
+  const allWithinAnHour = splits.every((split) => split.movingSeconds < 3600);
   const rateOf = mode === "bike" ? formats.speed : formats.pace;
   const cell = (column: keyof typeof COLUMN_WIDTHS): object => ({
     maxFontSizeMultiplier: COMPACT_TEXT_SCALE,
@@ -50,9 +54,10 @@ export function SplitTable({ splits, mode }: { splits: Split[]; mode: Mode }): R
         {splits.slice(0, showsAll ? undefined : ROWS_AT_FIRST).map((split) => {
           const kmh = movingKmh(split);
           const until = formats.km(split.untilM / 1000, split === splits.at(-1) ? 2 : 0);
-          const time = formats.duration(split.movingSeconds);
+          const time = formats.duration(split.movingSeconds).slice(allWithinAnHour ? "00:".length : 0);
           const spoken = [until, rateOf(kmh), time, ...(split === fastest ? [t("sessions.splits.fastest")] : [])];
-          const backgroundColor = split === fastest ? colors.tertiary : colors.primary;
+          const backgroundColor =
+            split === fastest ? colors.tertiary : mix(colors.surface, colors.primary, BAR_STRENGTH);
           return (
             <View key={split.untilM} accessible role="listitem" aria-label={spoken.join(", ")} style={styles.row}>
               <Text variant="bodyMedium" {...cell("until")}>

@@ -47,7 +47,7 @@ export function DayList({ tour, map }: { tour: Tour; map: TourMap }): ReactEleme
                 { label: t("sessions.days.count"), value: String(map.days.length) },
               ]}
             />
-            <TourProgress lake={lake} progress={tour} abandoned={tour.status === "abandoned"} />
+            <TourProgress brief lake={lake} progress={tour} abandoned={tour.status === "abandoned"} />
           </View>
         </Card>
       }

@@ -11,11 +11,13 @@ import type { WidthOf } from "../certificate/layout/model";
 import { CaptionText } from "../certificate/sheet/caption-text";
 import { CircuitArt } from "../certificate/sheet/circuit-art";
 import { Measured } from "../certificate/sheet/measured";
+import { PosterArt } from "../certificate/sheet/poster-art";
 
 /** In the certificate's units. Far fewer than its sheet has, so that names and numbers can be read on a phone. */
-const SKY = { width: 420, height: 300 };
-const FRAME = { x: 4, y: 4, width: SKY.width - 8, height: SKY.height - 8 };
-const SCALE_BAR = { x: 18, y: 14, width: 110, height: 18 };
+const SKY = { x: 0, y: 0, width: 500, height: 430 };
+/** All above the skyline. */
+const FRAME = { x: 6, y: 6, width: SKY.width - 12, height: SKY.height - 120 };
+const SCALE_BAR = { x: 22, y: 16, width: 110, height: 18 };
 
 /** The certificate's map, for a tour that may not be complete yet. */
 export function DayRing({ map }: { map: TourMap }): ReactElement {
@@ -33,7 +35,7 @@ export function DayRing({ map }: { map: TourMap }): ReactElement {
       accessible
       role="img"
       aria-label={t("sessions.days.ring", { lake: t(`common.lakes.${lakeId}`) })}
-      style={[styles.sky, { backgroundColor: LAKE_INKS[lakeId].dusk[1] }]}
+      style={[styles.sky, { backgroundColor: LAKE_INKS[lakeId].deep }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {hasFonts && width > 0 && (
@@ -54,6 +56,7 @@ function MeasuredRing(props: { map: TourMap; wording: CircuitWording; widthOf: W
   return (
     <>
       <Svg width="100%" height="100%" viewBox={`0 0 ${SKY.width} ${SKY.height}`}>
+        <PosterArt lakeId={map.lakeId} box={SKY} />
         <CircuitArt circuit={circuit} inks={LAKE_INKS[map.lakeId]} />
       </Svg>
       {circuit.captions.map((caption, index) => (

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { BUNDLED_LAKES } from "../../lakes";
 import { pathAlongRoute, simulateFixes } from "../../simulation";
-import { measureFixes, MODES, movingKmh, speedProfileOf, SPLIT_LENGTH_M, splitsOf } from "..";
+import { fastestSplit, measureFixes, MODES, movingKmh, speedProfileOf, SPLIT_LENGTH_M, splitsOf } from "..";
 
 const USUAL_KMH = { walk: 5, run: 11, bike: 22 };
 
@@ -69,6 +69,12 @@ describe("splits", () => {
       { untilM: 2500, distanceM: 500, movingSeconds: 200 },
     ]);
     expect(speedProfileOf(session).map(movingKmh).map(Math.round)).toEqual([12, 12, 12, 12, 9, 9, 9, 9, 9, 9]);
+  });
+
+  it("have a whole one as their fastest, however fast the rest was", () => {
+    const splits = splitsOf(sessionOf([...Array(5).fill([200, 60]), ...Array(4).fill([250, 60]), [300, 60]]), 1000);
+    expect(fastestSplit(splits, "run")).toEqual({ untilM: 2000, distanceM: 1000, movingSeconds: 240 });
+    expect(fastestSplit(splits.slice(2), "run")).toBeUndefined();
   });
 
   it("take the last few metres into the split before them, and are none without a distance", () => {

@@ -26,6 +26,7 @@ export type StackRoutes = {
   Recording: undefined;
   EndEarlier: undefined;
   Summary: { sessionKey: number };
+  TourComplete: { tourId: string; lakeId: LakeId };
   Sessions: undefined;
 
   EditProfile: undefined;

@@ -26,6 +26,7 @@ import { SessionsScreen } from "@/screens/sessions-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { SummaryScreen } from "@/screens/summary-screen";
+import { TourCompleteScreen } from "@/screens/tour-complete-screen";
 import { TourDaysScreen } from "@/screens/tour-days-screen";
 import { TourStartScreen } from "@/screens/tour-start-screen";
 import { startSync } from "@/services/sync/scheduler";
@@ -88,6 +89,11 @@ export function RootStack(): ReactElement | null {
       <Stack.Screen name="Recording" component={RecordingScreen} options={{ ...onCard, title: t("recording.title") }} />
       {endEarlier}
       <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: t("sessions.summary") }} />
+      <Stack.Screen
+        name="TourComplete"
+        component={TourCompleteScreen}
+        options={{ headerShown: false, animation: "fade" }}
+      />
       <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
 
       <Stack.Screen

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, StyleSheet, View } from "react-native";
-import { type Printable, SHEET_FORMATS, SHEET_PIXELS, type SheetChoice } from "@/constants/certificate";
+import { StyleSheet, View } from "react-native";
+import { type Printable, SHEET_FORMATS, type SheetChoice } from "@/constants/certificate";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useCertificateExport } from "@/hooks/awards/useCertificatePicture";
 import { useLanguage } from "@/hooks/common/useDevice";
@@ -9,12 +9,11 @@ import { LANGUAGES } from "@/i18n";
 import { Choices } from "../common/choices";
 import { Notice } from "../common/notice";
 import { Skeleton } from "../common/query-view";
-import { CaptureCopy } from "./capture-copy";
+import { CaptureCopy, useFullSizeSheet } from "./capture-copy";
 import { ExportActions } from "./export-actions";
 import type { WidthOf } from "./layout/model";
-import { layOutSheet, phrasesOf } from "./layout/sheet-layout";
+import { phrasesOf } from "./layout/sheet-layout";
 import { spokenText, type Wording, wordingOf } from "./layout/wording";
-import { CertificateSheet } from "./sheet/certificate-sheet";
 import { Measured } from "./sheet/measured";
 import { ZoomWindow } from "./zoom-window";
 
@@ -49,15 +48,7 @@ interface MeasuredProps {
 function MeasuredViewer({ certificate, wording, widthOf, choice, onChoose }: MeasuredProps): ReactElement {
   const { t } = useTranslation();
   const exporter = useCertificateExport(certificate, choice);
-  const layout = useMemo(
-    () => layOutSheet(certificate.facts, wording, choice.format, widthOf),
-    [certificate.facts, wording, choice.format, widthOf],
-  );
-
-  // One pixel of the view for each of the image: Android's capture only rescales what the view has.
-  const pixels = SHEET_PIXELS[choice.format];
-  const size = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
-  const sheet = <CertificateSheet layout={layout} width={size.width} />;
+  const { sheet, size } = useFullSizeSheet(certificate.facts, wording, choice.format, widthOf);
   const tools = <SheetChoices choice={choice} onChoose={(change) => onChoose(exporter.running ? {} : change)} />;
 
   return (

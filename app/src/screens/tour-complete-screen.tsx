@@ -1,0 +1,137 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Confetti } from "@/components/certificate/confetti";
+import { DuskScene, WentRound } from "@/components/certificate/dusk-scene";
+import { RisingCertificate } from "@/components/certificate/rising-certificate";
+import { ActionButton } from "@/components/common/action-button";
+import { Notice } from "@/components/common/notice";
+import { Footer } from "@/components/common/page";
+import { Muted } from "@/components/common/typography";
+import { GOLD } from "@/constants/award-colors";
+import type { Printable } from "@/constants/certificate";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
+import type { ScreenProps, StackRoutes } from "@/constants/routes";
+import { useCertificate } from "@/hooks/awards/useAwards";
+import { useCertificateExport, useCertificateFonts } from "@/hooks/awards/useCertificatePicture";
+import { useFormats, useLanguage, useOnline } from "@/hooks/common/useDevice";
+
+type CompletedTour = StackRoutes["TourComplete"];
+
+/** The certificate must keep most of the screen. */
+const COMPACT = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
+
+/** Lies over the summary of the session that completed a tour, and reveals the certificate. */
+export function TourCompleteScreen({ route: { params: tour } }: ScreenProps<"TourComplete">): ReactElement {
+  const { t } = useTranslation();
+  const { data: certificate, isPending } = useCertificate(tour.tourId);
+  const fonts = useCertificateFonts();
+  if (certificate && fonts.data) return <Reveal tour={tour} certificate={certificate} />;
+  // The Certificate screen says what is wrong, and can try again.
+  return (
+    <Stage tour={tour}>
+      {!isPending && !fonts.isPending && <Notice tone="warning" message={t("sessions.complete.notShown")} />}
+    </Stage>
+  );
+}
+
+function Reveal({ tour, certificate }: { tour: CompletedTour; certificate: Printable }): ReactElement {
+  const { distanceM, movingSeconds, days } = certificate.facts;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const formats = useFormats();
+  const online = useOnline();
+  const still = useReducedMotion();
+  const choice = { format: "print", language: useLanguage() } as const;
+  const { start, running, outcome, onCopyReady } = useCertificateExport(certificate, choice);
+  const figures = [formats.km(distanceM / 1000), formats.duration(movingSeconds)];
+  if (days.length > 1) figures.push(t("sessions.complete.days", { total: days.length }));
+
+  const sharing = (
+    <>
+      {outcome === "shareFailed" && <Notice tone="error" message={t("certificate.outcomes.shareFailed")} />}
+      {!certificate.serial && !online && (
+        <Muted variant="bodySmall" {...COMPACT} style={styles.centred}>
+          {t("certificate.pendingNote")}
+        </Muted>
+      )}
+      <ActionButton
+        {...COMPACT}
+        icon="share-variant-outline"
+        label={t("certificate.share")}
+        busy={running !== null}
+        onPress={() => start("share")}
+      />
+    </>
+  );
+  return (
+    <Stage tour={tour} figures={figures.join("  ·  ")} actions={sharing} overlay={!still && <Confetti />}>
+      <RisingCertificate
+        {...{ certificate, choice, onCopyReady }}
+        onPress={() => navigate("Certificate", { tourId: tour.tourId })}
+      />
+    </Stage>
+  );
+}
+
+interface StageProps {
+  tour: CompletedTour;
+  figures?: string;
+  actions?: ReactNode;
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
+function Stage({ tour: { tourId, lakeId }, figures, actions, overlay, children }: StageProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const wayOn = { ...COMPACT, kind: "secondary", style: styles.grow } as const;
+  return (
+    <>
+      {useIsFocused() && <StatusBar style="light" />}
+      <DuskScene lakeId={lakeId} style={[styles.scene, { paddingTop: top }]}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View accessible role="heading" aria-level={1} style={styles.heading}>
+            <WentRound lakeId={lakeId} style={[styles.title, styles.centred]} />
+            <Text variant="labelLarge" {...COMPACT} style={[styles.figures, styles.centred]}>
+              {figures}
+            </Text>
+          </View>
+          {children}
+        </ScrollView>
+        {overlay}
+      </DuskScene>
+      <Footer>
+        {actions}
+        <View style={styles.waysOn}>
+          <ActionButton
+            {...wayOn}
+            label={t("sessions.viewCertificate")}
+            onPress={() => navigation.navigate("Certificate", { tourId })}
+          />
+          <ActionButton {...wayOn} label={t("sessions.complete.continue")} onPress={() => navigation.goBack()} />
+        </View>
+      </Footer>
+    </>
+  );
+}
+
+/** Keeps the lake's skyline in sight below the certificate. */
+const SHORE_HEIGHT = 76;
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  content: { flexGrow: 1, padding: SPACE.xl, paddingBottom: SHORE_HEIGHT, gap: SPACE.lg },
+  heading: { gap: SPACE.xs },
+  title: { fontSize: 32, lineHeight: 36 },
+  figures: { color: GOLD.light },
+  centred: { textAlign: "center" },
+  waysOn: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  grow: { flexGrow: 1 },
+});

@@ -22,7 +22,8 @@ export function createFakeServer(): Server {
   const handlers: Handlers = {
     requestCode: () => ({ ok: true }),
     verifyCode({ body: { email } }) {
-      const user = { id: randomUUID(), email, displayName: null, certificateName: null, createdAtMs: Date.now() };
+      const names = { displayName: null, displayNameAtMs: 0, certificateName: null, certificateNameAtMs: 0 };
+      const user = { id: randomUUID(), email, ...names, createdAtMs: Date.now() };
       users.push(user);
       return { ...tokensOf(user), user };
     },

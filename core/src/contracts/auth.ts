@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { languageSchema } from "./common";
+import { idSchema, languageSchema } from "./common";
 import { fieldError } from "./errors";
 import { CODE_DIGITS } from "./limits";
 import { userSchema } from "./profile";
@@ -23,7 +23,12 @@ export const codeSchema = z
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), fieldError("codeInvalid"));
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema.default("en") });
-export const codeAnswerSchema = z.object({ email: emailSchema, code: codeSchema });
+export const codeAnswerSchema = z.object({
+  email: emailSchema,
+  code: codeSchema,
+  /** A secret of the caller's. If the reply is lost, the code works again with this key, and with no other. */
+  idempotencyKey: idSchema.optional(),
+});
 export const refreshTokenSchema = z.object({ refreshToken: z.string() });
 
 /** Both are JWTs with `sub` (the user's id) and `exp`. */

@@ -6,7 +6,7 @@ import type { Endpoint, EndpointInput, EndpointRequest, EndpointResponse } from 
 import { lakeParamsSchema, lakeQuerySchema, lakeSchema, lakeVersionsSchema } from "./lakes";
 import { leaderboardQuerySchema, leaderboardSchema } from "./leaderboard";
 import { MAX_UPLOAD_BYTES } from "./limits";
-import { deletionSchema, profileSchema, userSchema } from "./profile";
+import { deletionSchema, profileUpdateSchema, userSchema } from "./profile";
 import { sessionPathSchema, sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
 import { SOCIAL_ENDPOINTS } from "./social-endpoints";
 import { pullQuerySchema, pullReplySchema, recordsSchema, uploadReplySchema } from "./sync";
@@ -57,8 +57,8 @@ export const ENDPOINTS = {
     method: "PUT",
     path: "/me",
     access: "private",
-    summary: "Set the display name and the name on certificates",
-    body: profileSchema,
+    summary: "Set the display name and the name on certificates, each unless it has a later edit",
+    body: profileUpdateSchema,
     response: userSchema,
   },
   deleteMe: {

@@ -68,7 +68,8 @@ export class Refusal extends Error {
 /** The messages of the schemas that forms share are keys of this table, so that an app can translate them. */
 export const FIELD_ERRORS = {
   nameTooShort: "The name is too short",
-  nameTooLong: "The name is too long",
+  displayNameTooLong: "The name is too long: over 40 characters",
+  certificateNameTooLong: "The name is too long: over 80 characters",
   nameInvisible: "The name has no visible character",
   nameCharacters: "The name holds a control or text-direction character",
   emailInvalid: "This is not an e-mail address",

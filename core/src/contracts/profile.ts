@@ -13,7 +13,12 @@ const isVisible = (name: string): boolean => /[\p{L}\p{N}\p{P}\p{S}]/u.test(name
 
 export const codePoints = (text: string): number => [...text].length;
 
-function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }): z.ZodString {
+export const NAME_FIELDS = ["displayName", "certificateName"] as const;
+type NameField = (typeof NAME_FIELDS)[number];
+
+const MAX_LENGTHS = { displayName: DISPLAY_NAME_MAX_LENGTH, certificateName: CERTIFICATE_NAME_MAX_LENGTH };
+
+function nameSchema(field: NameField, { mayBeEmpty }: { mayBeEmpty: boolean }): z.ZodString {
   const isLongEnough = (name: string): boolean => codePoints(name) >= NAME_MIN_LENGTH;
   return z
     .string()
@@ -22,21 +27,28 @@ function nameSchema(maxLength: number, { mayBeEmpty }: { mayBeEmpty: boolean }):
     .refine((name) => !FORBIDDEN_IN_NAMES.test(name), fieldError("nameCharacters"))
     .refine((name) => name === "" || isVisible(name), fieldError("nameInvisible"))
     .refine((name) => (mayBeEmpty && name === "") || isLongEnough(name), fieldError("nameTooShort"))
-    .refine((name) => codePoints(name) <= maxLength, fieldError("nameTooLong"));
+    .refine((name) => codePoints(name) <= MAX_LENGTHS[field], fieldError(`${field}TooLong`));
 }
 
-export const displayNameSchema = nameSchema(DISPLAY_NAME_MAX_LENGTH, { mayBeEmpty: false });
-export const certificateNameSchema = nameSchema(CERTIFICATE_NAME_MAX_LENGTH, { mayBeEmpty: false });
+export const displayNameSchema = nameSchema("displayName", { mayBeEmpty: false });
+export const certificateNameSchema = nameSchema("certificateName", { mayBeEmpty: false });
 
-/** The profile form and the body of PUT /me. A blank certificate name becomes null. */
+/** The profile form. A blank certificate name becomes null. */
 export const profileSchema = z.object({
   displayName: displayNameSchema,
-  certificateName: nameSchema(CERTIFICATE_NAME_MAX_LENGTH, { mayBeEmpty: true })
+  certificateName: nameSchema("certificateName", { mayBeEmpty: true })
     .nullish()
     .transform((name) => name || null),
 });
 export type ProfileInput = z.input<typeof profileSchema>;
 export type Profile = z.output<typeof profileSchema>;
+
+/** When each name was last edited; 0 if that is not known. Of two edits of a name the later stays, whichever arrives last. */
+const nameTimesSchema = z.object({ displayNameAtMs: timeMsSchema, certificateNameAtMs: timeMsSchema });
+
+/** A name that comes without its time is being edited now. */
+export const profileUpdateSchema = profileSchema.extend(nameTimesSchema.partial().shape);
+export type ProfileUpdate = z.output<typeof profileUpdateSchema>;
 
 export const userSchema = z.object({
   id: idSchema,
@@ -44,6 +56,7 @@ export const userSchema = z.object({
   /** Null until Profile setup is done. */
   displayName: z.string().nullable(),
   certificateName: z.string().nullable(),
+  ...nameTimesSchema.shape,
   createdAtMs: timeMsSchema,
 });
 export type User = z.infer<typeof userSchema>;

@@ -22,6 +22,9 @@ export const users = pgTable(
     /** What a search compares the display name by. */
     nameKey: text(),
     certificateName: text(),
+    /** When each name was last edited. An earlier edit that arrives later is passed over. */
+    displayNameAtMs: doublePrecision().notNull().default(0),
+    certificateNameAtMs: doublePrecision().notNull().default(0),
     /** Challenges that the user has met without a coupon, because the mailbox has had it. */
     withheldChallengeIds: json().$type<ChallengeId[]>(),
     createdAtMs: doublePrecision().notNull(),
@@ -61,6 +64,8 @@ export const mailedCodes = pgTable("mailed_codes", {
   key: text().primaryKey(),
   codeHash: text().notNull(),
   tries: integer().notNull(),
+  /** A keyed hash of the idempotency key that the code was used with. Null until then. */
+  spentBy: text(),
   expiresAtMs: doublePrecision().notNull(),
 });
 

@@ -29,6 +29,8 @@ describe("signing in", () => {
       email: "őzike@example.hu",
       displayName: "Őzike",
       certificateName: null,
+      displayNameAtMs: 0,
+      certificateNameAtMs: 0,
       createdAtMs: server.nowMs - MINUTE,
     });
   });
@@ -215,7 +217,7 @@ describe("the profile", () => {
 
   test.each([
     ["🚲", "too short"],
-    ["x".repeat(41), "too long"],
+    ["x".repeat(41), "too long: over 40 characters"],
     ["An\u202ena", "text-direction"],
     ["An\u0000na", "control"],
     ["An\ud800na", "control"],

@@ -4,6 +4,7 @@ import { newTour, ride, upload } from "../backend/test/rides";
 import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
+import { filterBoard } from "./support/social";
 import { backToHome, button, finishSession, openTab, simulateRoute, startTour, travel } from "./support/tours";
 
 const shown = ({ page }: Phone, text: string | RegExp) =>
@@ -27,7 +28,7 @@ test("check 5: 2 km recorded offline are kept, sync on reconnect and reach the l
   expect(await figure(phone, "Distance")).toBe(km);
   await backToHome(phone);
   await openTab(phone, "Leaderboard");
-  await page.getByRole("radio", { name: "Velence" }).click();
+  await filterBoard(page, "Lake", "Velence");
   await expect(page.getByTestId("own-standing")).toContainText(`${km.toFixed(2)} km`);
 });
 

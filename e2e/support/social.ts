@@ -13,6 +13,11 @@ export async function openRow(page: Page, row: "Friends" | "Calendar") {
   await page.getByRole("button", { name: row }).click();
 }
 
+export async function filterBoard(page: Page, filter: "Lake" | "Period" | "Mode", option: string) {
+  await page.getByRole("button", { name: `${filter}: ` }).click();
+  await page.getByRole("radio", { name: option, exact: true }).click();
+}
+
 export async function leaveAndReturn(page: Page) {
   for (const state of ["hidden", "visible"]) {
     await page.evaluate(`Object.defineProperty(document, "visibilityState", { value: "${state}", configurable: true });

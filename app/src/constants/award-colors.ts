@@ -3,6 +3,12 @@ import type { LakeId } from "@lake-trail/core/lakes";
 /** Medals and certificates are objects, so their colours do not follow the theme. */
 export const PAPER = "#FBF7EC";
 export const GOLD = { light: "#F6DC96", mid: "#DDB45C", dark: "#A67C2B" } as const;
+/** The leaderboard's first three places: gold, silver and bronze. */
+export const PODIUM = [
+  { fill: "#F7C843", rim: GOLD.dark, ink: "#3A2800" },
+  { fill: "#DDE3E7", rim: "#8B99A1", ink: "#1E2B31" },
+  { fill: "#9A5424", rim: "#D29460", ink: "#FFFFFF" },
+] as const;
 
 export interface LakeInks {
   /** Type, and the top of the sky. */

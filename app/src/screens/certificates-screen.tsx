@@ -4,6 +4,7 @@ import { FlatList } from "react-native";
 import { CertificateRow } from "@/components/certificate/certificate-row";
 import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
+import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import type { ScreenProps } from "@/constants/routes";
 import { useCertificates } from "@/hooks/awards/useAwards";
@@ -17,6 +18,7 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
   return (
     <FlatList
       tabIndex={0}
+      refreshControl={<PullToRefresh />}
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
       initialNumToRender={ROWS_IN_VIEW}

@@ -14,7 +14,7 @@ export function CouponsScreen({ navigation }: ScreenProps<"Coupons">): ReactElem
   const { t } = useTranslation();
   const partners = useServerQuery("listPartners", {}).data?.partners;
   return (
-    <Page>
+    <Page refreshable>
       <QueryView query={useCoupons()}>
         {(coupons) => {
           const toEarn = CHALLENGE_IDS.filter((id) => !coupons.some((coupon) => coupon.challengeId === id));

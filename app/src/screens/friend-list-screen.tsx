@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 import { EmptyState } from "@/components/common/empty-state";
 import { PAGE_CONTENT } from "@/components/common/page";
+import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { SectionTitle } from "@/components/common/typography";
@@ -21,6 +22,7 @@ export function FriendListScreen(): ReactElement {
   return (
     <SectionList
       tabIndex={0}
+      refreshControl={<PullToRefresh />}
       contentContainerStyle={PAGE_CONTENT}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

@@ -22,7 +22,7 @@ export function LakeChoiceScreen(): ReactElement {
   const lakes = useLakes();
   const open = useOpenRecording();
   return (
-    <Page>
+    <Page refreshable>
       <QueryView query={useTours()}>
         {({ active, certified, percentOf }) => (
           <>

@@ -6,7 +6,7 @@ import { useMedalDates } from "@/hooks/awards/useAwards";
 
 export function MedalsScreen(): ReactElement {
   return (
-    <Page>
+    <Page refreshable>
       <QueryView query={useMedalDates()}>{(dates) => <MedalGrids dates={dates} />}</QueryView>
     </Page>
   );

@@ -4,6 +4,7 @@ import { FlatList } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
+import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import { SessionRow } from "@/components/sessions/session-row";
 import type { ScreenProps } from "@/constants/routes";
@@ -18,6 +19,7 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
   return (
     <FlatList
       tabIndex={0}
+      refreshControl={<PullToRefresh />}
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
       windowSize={SCREENS_DRAWN}

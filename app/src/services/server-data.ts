@@ -14,7 +14,7 @@ export function answerKey<Name extends EndpointName>(name: Name, input: InputOf<
 }
 
 /** A full disk is no reason to withhold the answer, so this never fails. */
-function cacheAnswer(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
+export function cacheAnswer(userId: string, key: string, answer: CachedAnswer<unknown>): Promise<void> {
   return writeAs(userId, (db) => putCachedAnswer(db, userId, key, answer)).catch((error) =>
     reportError("cacheAnswer", error),
   );

@@ -15,7 +15,7 @@ export interface NamedUser {
   displayName: string | null;
 }
 
-function tagOf(userId: string): string {
+export function tagOf(userId: string): string {
   return userId.slice(0, TAG_LENGTH).toUpperCase();
 }
 

@@ -3,17 +3,25 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { PullToRefresh } from "./pull-to-refresh";
 
 interface Props {
   children: ReactNode;
   footer?: ReactNode;
+  /** It lists what the server may have news of, so pulling it down asks. */
+  refreshable?: boolean;
 }
 
 /** A scrolling screen that stays clear of the keyboard. The navigators keep it clear of the system bars. */
-export function Page({ children, footer }: Props): ReactElement {
+export function Page({ children, footer, refreshable }: Props): ReactElement {
   return (
     <KeyboardAvoidingView style={styles.fill} behavior="padding" keyboardVerticalOffset={useHeaderHeight()}>
-      <ScrollView contentContainerStyle={FULL_PAGE_CONTENT} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <ScrollView
+        contentContainerStyle={FULL_PAGE_CONTENT}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        refreshControl={refreshable ? <PullToRefresh /> : undefined}
+      >
         {children}
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}

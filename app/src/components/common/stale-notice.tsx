@@ -17,12 +17,9 @@ export function StaleNotice({ query, title }: Props): ReactElement | null {
   const formats = useFormats();
   if (!query.stale || query.fetchedAtMs === undefined) return null;
   const time = formats.dateTime(query.fetchedAtMs);
+  const cause = online ? (query.isFetching ? "waiting" : "unreachable") : "offline";
   return (
-    <Notice
-      icon="cloud-off-outline"
-      title={title}
-      message={t(`account.stale.${online ? "unreachable" : "offline"}`, { time })}
-    >
+    <Notice icon="cloud-off-outline" title={title} message={t(`account.stale.${cause}`, { time })}>
       {online && <ActionButton kind="text" label={t("common.retry")} busy={query.isFetching} onPress={query.refetch} />}
     </Notice>
   );

@@ -6,8 +6,12 @@ import { CORNER } from "./layout";
 type MapGround = "land" | "grid" | "verge" | "shore" | "shallows" | "water" | "lakeName" | "casing";
 export type LineKind = "route" | "ahead" | "wayBack" | "covered" | "missing" | "path" | "cut";
 
+const SERVE = { fill: "#0F7A3D", ink: "#FFFFFF" };
+
 export interface TrailTheme extends MD3Theme {
   lakes: Record<LakeId, { ink: string; wash: string }>;
+  /** The green that tells a partner's staff to serve. Nothing else has it. */
+  serve: typeof SERVE;
   map: Record<MapGround | LineKind, string>;
 }
 
@@ -66,6 +70,7 @@ export const LIGHT_THEME: TrailTheme = {
     tisza: { ink: "#356B3B", wash: "#E0EFDB" },
     velence: { ink: "#8A570A", wash: "#F8ECD0" },
   },
+  serve: SERVE,
   map: {
     land: "#F1F3E8",
     grid: "#E3E8D8",
@@ -128,6 +133,7 @@ export const DARK_THEME: TrailTheme = {
     tisza: { ink: "#9BD095", wash: "#1D3421" },
     velence: { ink: "#EDC170", wash: "#3A2E13" },
   },
+  serve: SERVE,
   map: {
     land: "#162120",
     grid: "#1E2B29",

@@ -1,7 +1,8 @@
 // What is worked out from a session's fixes: its result, its drawn path and the tracker's checkpoints.
 import type { LinePoint, Measurement, Totals, TrackerCheckpoint } from "@lake-trail/core/tracking";
-import { and, desc, eq, gte, inArray, lte, ne, type SQL, sql, sum } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, lte, ne, not, type SQL, sql, sum } from "drizzle-orm";
 import type { Db } from "./database";
+import { isUncounted } from "./outbox";
 import { checkpoints, measurements, paths, sessions, tours } from "./schema";
 import { type SessionOnLake, updateSession } from "./sessions";
 
@@ -47,9 +48,10 @@ export function getLastCovering(db: Db, tourId: string): Promise<typeof measurem
     .get();
 }
 
-/** Of the user's finished sessions. */
+/** Of the user's finished sessions, but for those that the server has not counted. */
 export async function listTimelines(db: Db, userId: string): Promise<Totals[][]> {
-  return (await selectMeasurements(db, finishedOf(userId))).map((measurement) => measurement.timeline);
+  const counted = await selectMeasurements(db, and(finishedOf(userId), not(isUncounted)));
+  return counted.map((measurement) => measurement.timeline);
 }
 
 /** Of the user's other finished sessions on this lake and in this mode, but for those that the server refused. */

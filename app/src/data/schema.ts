@@ -235,6 +235,8 @@ export const coupons = sqliteTable(
     earnedAtMs: integer().notNull(),
     /** The coupon as the server issued it. Null while it is pending. */
     confirmed: text({ mode: "json" }).$type<Coupon>(),
+    /** The server will not issue it, because the user's mailbox has had it. */
+    withheld: integer({ mode: "boolean" }).notNull().default(false),
     /** The idempotency key of an attempt to redeem that has had no answer yet. */
     redeemKey: text(),
   },

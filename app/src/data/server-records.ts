@@ -1,7 +1,9 @@
 // Stores the server's tours, sessions and awards over the phone's own.
+import type { ChallengeId } from "@lake-trail/core/awards";
 import type { SyncedSession, SyncedTour, SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, exists, gt, inArray, isNull, lt, notExists, notInArray, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
+import { addCoupons } from "./awards";
 import { getCertificate } from "./certificates";
 import type { Db } from "./database";
 import { putMeasurement } from "./measurements";
@@ -244,6 +246,20 @@ export async function deletePendingCertificate(db: Db, tourId: string): Promise<
   await db.delete(certificates).where(and(eq(certificates.tourId, tourId), isNull(certificates.serial)));
 }
 
+/** A withheld coupon stays in the list, to say why it will not come. */
+export async function putWithheldCoupons(db: Db, userId: string, challengeIds: ChallengeId[]): Promise<void> {
+  await addCoupons(
+    db,
+    challengeIds.map((challengeId) => ({ userId, challengeId, earnedAtMs: 0 })),
+  );
+  await db
+    .update(coupons)
+    .set({ withheld: inArray(coupons.challengeId, challengeIds) })
+    .where(eq(coupons.userId, userId));
+}
+
 export async function deletePendingCoupons(db: Db, userId: string): Promise<void> {
-  await db.delete(coupons).where(and(eq(coupons.userId, userId), isNull(coupons.confirmed)));
+  await db
+    .delete(coupons)
+    .where(and(eq(coupons.userId, userId), isNull(coupons.confirmed), eq(coupons.withheld, false)));
 }

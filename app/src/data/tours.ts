@@ -8,6 +8,18 @@ export async function getTour(db: Db, id: string): Promise<Tour | null> {
   return (await db.select().from(tours).where(eq(tours.id, id)).get()) ?? null;
 }
 
+/** The tour of the user's latest session. */
+export function getLatestTour(db: Db, userId: string): Promise<Pick<Tour, "id" | "lakeId"> | undefined> {
+  return db
+    .select({ id: tours.id, lakeId: tours.lakeId })
+    .from(sessions)
+    .innerJoin(tours, eq(tours.id, sessions.tourId))
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.startedAtMs))
+    .limit(1)
+    .get();
+}
+
 /** Newest first. */
 export function listActiveTours(db: Db, userId: string): Promise<Tour[]> {
   return db

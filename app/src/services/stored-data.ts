@@ -11,7 +11,9 @@ export const STORED_KEY = "stored";
 export const storedDataChanged = createSignal();
 
 /** What the server should hear of soon. Each is emitted once it is stored. */
-export const syncTriggers = createSignal<"pause" | "finish" | "discard" | "abandon" | "profile" | "resend">();
+export const syncTriggers = createSignal<
+  "pause" | "finish" | "discard" | "abandon" | "profile" | "coupon" | "resend"
+>();
 
 /** Call after any write. Resolves when the queries on screen have been read again. */
 export function refreshStoredData(): Promise<void> {

@@ -50,3 +50,7 @@ export function boundsOf(points: Iterable<LatLon>): Bounds {
 export function roundedPoint({ lat, lon }: LatLon): LatLon {
   return { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
 }
+
+export function nearestFirst<Point extends LatLon>(points: readonly Point[], from: LatLon): Point[] {
+  return [...points].sort((a, b) => metresBetween(from, a) - metresBetween(from, b));
+}

@@ -1,4 +1,4 @@
-import { type LatLon, metresBetween, pointBetween } from "../geo";
+import { type LatLon, metresBetween, nearestFirst, pointBetween } from "../geo";
 import { SHORES } from "./bundled";
 import { type Route, vertexAt } from "./route";
 import { nearestVertex } from "./snap";
@@ -26,11 +26,9 @@ function findTurnOff(route: Route, point: LatLon): number {
     CHECKED_SHARES.some((share) => isInWater(shore, pointBetween(from, to, share)));
   if (!crossesWater(point, vertexAt(route, nearest))) return nearest;
 
-  const nearestFirst = (points: readonly LatLon[]): LatLon[] =>
-    [...points].sort((a, b) => metresBetween(point, a) - metresBetween(point, b));
   // From out on the lake every way crosses water, so such a point belongs to the nearest shore.
-  const ashore = isInWater(shore, point) ? nearestFirst(shore)[0] : point;
-  const corner = nearestFirst(route.lake.waypoints).find((each) => !crossesWater(ashore, each));
+  const ashore = isInWater(shore, point) ? nearestFirst(shore, point)[0] : point;
+  const corner = nearestFirst(route.lake.waypoints, point).find((each) => !crossesWater(ashore, each));
   return corner ? nearestVertex(route, corner) : nearest;
 }
 

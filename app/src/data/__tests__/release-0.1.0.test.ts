@@ -33,6 +33,11 @@ test("it opens whole offline, with the open session where it was paused", async 
   expect(app.shown("liveProgress").coveredKm).toBeCloseTo(19.5, 0);
   expect(rows("select covered_km from tours where status = 'active'")[0].covered_km).toBeCloseTo(14.5, 0);
 
+  const shop = { name: "Minta Fagyizó", address: "Velence", lat: 47.239, lon: 18.655 };
+  expect(onPhone(app.currentUserId()).coupons).toMatchObject([
+    { partner: { ...shop, locations: [shop], offer: null, sample: true }, redeemedLocation: shop },
+  ]);
+
   const { getCachedAnswer } = require("@/data/cached-answers");
   const { answerKey } = require("@/services/server-data");
   const cached = (name) => app.read((db) => getCachedAnswer(db, app.currentUserId(), answerKey(name, {})));

@@ -16,6 +16,7 @@ import {
   putServerAwards,
   putServerSessions,
   putServerTour,
+  putWithheldCoupons,
 } from "@/data/server-records";
 import { getSession } from "@/data/sessions";
 import { getSetting, putSetting } from "@/data/settings";
@@ -96,9 +97,12 @@ export async function pullRecords(userId: string): Promise<void> {
   for (let since = await storedCursor(userId); ;) {
     const page = await pullPage(userId, since);
     if (!page) return syncTriggers.emit("resend");
-    const { records, cursor, more } = page;
+    const { records, cursor, more, withheldChallengeIds = [] } = page;
     if (cursor === since) return;
-    const acknowledge = (db: Db): Promise<void> => putProfile(db, { userId, syncCursor: cursor });
+    const acknowledge = async (db: Db): Promise<void> => {
+      await putProfile(db, { userId, syncCursor: cursor });
+      await putWithheldCoupons(db, userId, withheldChallengeIds);
+    };
     await storeRecords(userId, records, { acknowledge, isLastPage: !more });
     if (!more) return void refreshServerData("getLeaderboard");
     since = cursor;

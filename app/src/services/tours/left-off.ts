@@ -6,6 +6,7 @@ import type { Db } from "@/data/database";
 import { getLakeVersion } from "@/data/lakes";
 import { getLastCovering } from "@/data/measurements";
 import type { Session, Tour } from "@/data/schema";
+import { getLatestTour } from "@/data/tours";
 import { measuredTour } from "./evaluate-tour";
 
 /** Where the tour's finished sessions last covered the route. After a Finish on a side way, that is where it branched off. */
@@ -15,6 +16,12 @@ export async function leftOffAt(db: Db, tour: Pick<Tour, "id" | "lakeId">): Prom
   const measuredOn = await getLakeVersion(db, tour.lakeId, measurement?.routeVersion ?? 0);
   if (!last || !measuredOn) return null;
   return vertexAt(routeOf(measuredOn), last.fromMs <= last.toMs ? last.toIndex : last.fromIndex);
+}
+
+/** The same for the user's latest session: the best guess at where they are, until the GPS knows. */
+export async function lastLeftOffAt(db: Db, userId: string): Promise<LatLon | null> {
+  const tour = await getLatestTour(db, userId);
+  return tour ? leftOffAt(db, tour) : null;
 }
 
 /** The gaps that a session left in its tour. Null once the tour is over or has moved on, when they are no longer news. */

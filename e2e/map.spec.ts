@@ -108,7 +108,12 @@ test("places that the operator imports replace the bundled ones, and stay when t
   newPhone,
 }, testInfo) => {
   const file = testInfo.outputPath("places.csv");
-  await writeFile(file, "name,category,address,lat,lon\nNádfedeles Büfé,restaurant,Tópart utca 1.,47.2,18.6\n");
+  const rows = [
+    "Nádfedeles Büfé,restaurant,Tópart utca 1.,47.2,18.6",
+    "Strand,beach,,47.237,18.65",
+    "Kilátó,sight,,47.214,18.533",
+  ];
+  await writeFile(file, ["name,category,address,lat,lon", ...rows].join("\n"));
   const server = await startServer({ commandFirst: ["import-places", "velence", file] });
   try {
     const phone = await newPhone({ server });

@@ -5,6 +5,7 @@ import {
   CORRIDOR_M,
   describeRouteChange,
   describeSkipped,
+  inCategory,
   kilometres,
   MAX_LOCATIONS,
   readLines,
@@ -13,20 +14,15 @@ import {
   withImportedRoute,
   withOtherWay,
 } from "@lake-trail/core/imports";
-import { BUNDLED_LAKES, type Lake, type LakeId, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
-import { readDatabaseUrl } from "../config";
+import { BUNDLED_LAKES, type LakeId, PLACE_CATEGORIES, type PlaceCategory } from "@lake-trail/core/lakes";
 import type { Db } from "../db/database";
-import { FolderInUseError } from "../db/folder-lock";
-import { OperatorError } from "../operator-error";
-import { userPath } from "../paths";
-import { openDatabase } from "../services/database";
 import { storePlaces, storeRoute } from "../services/imports";
 import { storePartners } from "../services/partners";
+import { type DatabaseOptions, databaseRow, withDatabase } from "./database";
 import { readUserFile } from "./read-file";
 import { noteRows, printReport, type ReportRow } from "./report";
 
-interface ImportOptions {
-  data: string;
+interface ImportOptions extends DatabaseOptions {
   credit?: string;
   also?: string[];
 }
@@ -35,23 +31,13 @@ const DEFAULT_CREDIT = "Lake Trail Tracker";
 
 /** Called only once a file has passed every check, so that a bad one does not even create the data folder. */
 async function store<Result>(
-  { data }: ImportOptions,
+  options: ImportOptions,
   work: (db: Db) => Promise<Result>,
 ): Promise<{ result: Result; storedIn: ReportRow }> {
-  const config = { databaseUrl: readDatabaseUrl(process.env), dataDir: userPath(data) };
-  if (process.env.NODE_ENV === "production" && !config.databaseUrl) {
-    throw new OperatorError("Nothing was imported: production mode needs DATABASE_URL.");
-  }
-  const { db, close } = await openDatabase(config).catch((error) => {
-    if (!(error instanceof FolderInUseError)) throw error;
-    throw new OperatorError(
-      `Nothing was imported: ${config.dataDir} is in use by process ${error.holder}. ` +
-        "Stop the server, run this command again, and then start the server.",
-    );
-  });
-  const result = await work(db).finally(close);
-  return { result, storedIn: ["Database", config.databaseUrl ? "PostgreSQL, from DATABASE_URL" : config.dataDir] };
+  return { result: await withDatabase({ ...options, mayCreate: true }, work), storedIn: databaseRow(options) };
 }
+
+const verbFor = ({ dryRun }: ImportOptions): string => (dryRun ? "Dry run: would import" : "Imported");
 
 export async function importRoute(id: LakeId, file: string, options: ImportOptions): Promise<void> {
   const notes: string[] = [];
@@ -71,7 +57,7 @@ export async function importRoute(id: LakeId, file: string, options: ImportOptio
   const metres = (value: number): string => `${Math.round(value)} m`;
   const widened =
     change.widenedM > 0 ? `; up to ${metres(change.widestCorridorM)} on ${kilometres(change.widenedM)}` : "";
-  printReport(`Imported route version ${after.routeVersion} of ${lake.name}.`, [
+  printReport(`${verbFor(options)} route version ${after.routeVersion} of ${lake.name}.`, [
     ["Length", `${kilometres(change.lengthM)} (stated: ${lake.routeLengthKm} km)`],
     ["End gap closed", metres(imported.gapM)],
     [
@@ -94,10 +80,12 @@ export async function importPlaces(id: LakeId, file: string, options: ImportOpti
   const leftOut: ReportRow = ["Left out", describeSkipped(skipped) || "none"];
   if (after === before) return printReport(`${after.name} has these places already.`, [leftOut, storedIn]);
 
-  const count = (lake: Lake, category: string): number =>
-    lake.places.filter((place) => place.category === category).length;
-  printReport(`Imported places version ${after.placesVersion} of ${after.name}.`, [
-    ...PLACE_CATEGORIES.map((each): ReportRow => [each, `${count(after, each)} (before: ${count(before, each)})`]),
+  const categoryRow = (category: PlaceCategory): ReportRow => {
+    const [imported, held] = [places, before.places].map((all) => inCategory(all, category).length);
+    return [category, imported > 0 ? `${imported} (before: ${held})` : `${held} (kept)`];
+  };
+  printReport(`${verbFor(options)} places version ${after.placesVersion} of ${after.name}.`, [
+    ...PLACE_CATEGORIES.map(categoryRow),
     leftOut,
     ["Credit", after.credits.places],
     storedIn,
@@ -117,7 +105,7 @@ export async function importPartners(file: string, options: ImportOptions): Prom
   const { result, storedIn } = await store(options, (db) => storePartners(db, partners, Date.now()));
   const isImported = (id: string): boolean => partners.some(({ challengeId }) => challengeId === id);
   const whyUnused = `repeated, past a challenge's ${MAX_LOCATIONS}, or left without a challenge`;
-  printReport(`Imported the partners of ${partners.length} of ${result.partners.length} challenges.`, [
+  printReport(`${verbFor(options)} the partners of ${partners.length} of ${result.partners.length} challenges.`, [
     ...result.partners.flatMap(({ challengeId, ...partner }) =>
       partnerRows(challengeId, partner, isImported(challengeId)),
     ),

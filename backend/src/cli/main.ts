@@ -8,6 +8,7 @@ import { OperatorError } from "../operator-error";
 const program = new Command("lake-trail").description("The Lake Trail Tracker server and its tools.");
 
 const dataOption = new Option("--data <dir>", "the embedded database's folder").default("./data");
+const dryRunOption = new Option("--dry-run", "say what it would do, and change nothing");
 const creditOption = new Option("--credit <text>", "the data's source, shown with the map");
 const lakeArgument = new Argument("<lake>", "the lake").choices(LAKE_IDS);
 
@@ -35,15 +36,17 @@ program
   .argument("<file>", "the whole circuit, as GPX or GeoJSON")
   .option("--also <file...>", "other signed ways or diversions, for which the corridor is widened")
   .addOption(creditOption)
+  .addOption(dryRunOption)
   .addOption(dataOption)
   .action(async (lake, file, options) => (await import("./imports")).importRoute(lake, file, options));
 
 program
   .command("import-places")
-  .description("replace a lake's restaurants, beaches and sights")
+  .description("replace a lake's restaurants, beaches or sights: those categories that the file has")
   .addArgument(lakeArgument)
   .argument("<file>", "CSV, or a GeoJSON export from OpenStreetMap")
   .addOption(creditOption)
+  .addOption(dryRunOption)
   .addOption(dataOption)
   .action(async (lake, file, options) => (await import("./imports")).importPlaces(lake, file, options));
 
@@ -51,14 +54,15 @@ program
   .command("import-partners")
   .description("set where each challenge's coupon is honoured, and for what")
   .argument("<file>", "CSV with a row for each location: name, address, lat, lon; optionally challenge and offer")
+  .addOption(dryRunOption)
   .addOption(dataOption)
   .action(async (file, options) => (await import("./imports")).importPartners(file, options));
 
 // A trial in a scratch folder must not replace what the real server holds.
 program.hook("preAction", (_, command) => {
   const namesBoth = command.getOptionValueSource("data") === "cli" && process.env.DATABASE_URL?.trim();
-  if (namesBoth && command.name().startsWith("import-")) {
-    throw new OperatorError("Nothing was imported: --data and DATABASE_URL name different databases. Leave one out.");
+  if (namesBoth && command.name() !== "serve") {
+    throw new OperatorError("Nothing was done: --data and DATABASE_URL name different databases. Leave one out.");
   }
 });
 

@@ -1,3 +1,4 @@
+import { MAX_PLACES, withImportedPlaces } from "@lake-trail/core/imports";
 import {
   type Lake,
   type LakeId,
@@ -8,6 +9,7 @@ import {
 } from "@lake-trail/core/lakes";
 import { isDeepStrictEqual } from "node:util";
 import type { Db } from "../db/database";
+import { OperatorError } from "../operator-error";
 import { changeLake, putLake } from "./lakes";
 
 /** They are the same object when the import held nothing new, so that phones download nothing. */
@@ -33,11 +35,15 @@ export function storeRoute(db: Db, id: LakeId, waypoints: Waypoint[], credit: st
   );
 }
 
-/** Replaces all of the lake's places. */
+/** Replaces the lake's places of those categories that `places` has. */
 export function storePlaces(db: Db, id: LakeId, places: Place[], credit: string): Promise<LakeUpdate> {
-  return updateLake(db, id, (lake) =>
-    isDeepStrictEqual([lake.places, lake.credits.places], [places, credit])
-      ? lake
-      : { ...lake, placesVersion: lake.placesVersion + 1, places, credits: { ...lake.credits, places: credit } },
-  );
+  return updateLake(db, id, (lake) => {
+    const merged = withImportedPlaces(lake, places, credit);
+    if (merged.places.length > MAX_PLACES) {
+      throw new OperatorError(
+        `Nothing was done: with those that stay, ${lake.name} would have over ${MAX_PLACES} places.`,
+      );
+    }
+    return isDeepStrictEqual(merged, lake) ? lake : { ...merged, placesVersion: lake.placesVersion + 1 };
+  });
 }

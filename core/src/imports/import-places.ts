@@ -1,12 +1,12 @@
 import { FileError, isAbsent, plainWord, readPosition, readTable } from "../files";
-import type { Lake, Place } from "../lakes";
+import { type Lake, type Place, PLACE_CATEGORIES, type PlaceCategory } from "../lakes";
 import { CATEGORIES, choicesOf, EXACTNESS, LAKE_WORDS, PLACE_COLUMNS, readText } from "./cells";
 import { isJson, readGeoJson } from "./geojson";
 import { isNearLake, isSwapped, NEAR_LAKE_M, refuseFarFromLake } from "./near-lake";
 import { placeOfFeature } from "./osm-places";
 
 /** Every phone downloads and clusters them all. */
-const MAX_PLACES = 10_000;
+export const MAX_PLACES = 10_000;
 const OSM_CREDIT = "© OpenStreetMap contributors, ODbL 1.0";
 
 const LAKES = choicesOf("lake", LAKE_WORDS);
@@ -69,7 +69,7 @@ export function readPlaces(text: string, lake: Lake): ImportedPlaces {
     if (places.size === MAX_PLACES)
       throw new FileError(`it holds more than ${MAX_PLACES} places, the most for a lake.`);
     const address = place.address && readText(place.address, "address");
-    places.set(key, { ...place, id: `${plainWord(name)}-${places.size + 1}`, name, address });
+    places.set(key, { ...place, id: `${place.category}-${plainWord(name)}-${places.size + 1}`, name, address });
   };
 
   (isJson(text) ? readOsmPlaces : readCsvPlaces)(text, lake, { add, skip });
@@ -78,4 +78,26 @@ export function readPlaces(text: string, lake: Lake): ImportedPlaces {
     throw new FileError(`it holds no place for ${lake.name}${reasons && ` (left out: ${reasons})`}.`);
   }
   return { places: [...places.values()], skipped, credit: isJson(text) ? OSM_CREDIT : null };
+}
+
+export const inCategory = (places: Place[], category: PlaceCategory): Place[] =>
+  places.filter((place) => place.category === category);
+
+/** Replaces the categories that `imported` has. The others keep their places, and their source keeps its credit. */
+export function withImportedPlaces(lake: Lake, imported: Place[], credit: string): Lake {
+  const parts = PLACE_CATEGORIES.map((category) =>
+    inCategory(imported, category).length > 0
+      ? { category, places: inCategory(imported, category), credit }
+      : {
+          category,
+          places: inCategory(lake.places, category),
+          credit: lake.placeCredits?.[category] ?? lake.credits.places,
+        },
+  ).filter(({ places }) => places.length > 0);
+  return {
+    ...lake,
+    places: parts.flatMap(({ places }) => places),
+    placeCredits: Object.fromEntries(parts.map((part) => [part.category, part.credit])),
+    credits: { ...lake.credits, places: [...new Set(parts.map((part) => part.credit))].join("; ") },
+  };
 }

@@ -39,6 +39,8 @@ export interface Lake {
   routeVersion: number;
   placesVersion: number;
   credits: { route: string; towns: string; places: string };
+  /** Each category's part of `credits.places`, once a server has imported some. Phones are not sent it. */
+  placeCredits?: Partial<Record<PlaceCategory, string>>;
   /** A closed ring: the last joins the first. */
   waypoints: Waypoint[];
   /** The main ones first: where not all fit, the first are shown. */
@@ -73,7 +75,7 @@ export function withRoute(lake: Lake, route: { routeVersion: number; waypoints: 
 }
 
 /** Places outlast routes. This is `lake` itself unless `other` has newer ones. */
-export function withNewerPlaces(lake: Lake, { placesVersion, places, credits }: Lake): Lake {
+export function withNewerPlaces(lake: Lake, { placesVersion, places, placeCredits, credits }: Lake): Lake {
   if (placesVersion <= lake.placesVersion) return lake;
-  return { ...lake, placesVersion, places, credits: { ...lake.credits, places: credits.places } };
+  return { ...lake, placesVersion, places, placeCredits, credits: { ...lake.credits, places: credits.places } };
 }

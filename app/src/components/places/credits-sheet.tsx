@@ -11,7 +11,7 @@ export function CreditsSheet({ lakes, onDismiss }: { lakes: Lake[]; onDismiss: (
   const shores = [...new Set(lakes.flatMap(({ id }) => SHORES[id]?.credit ?? []))].join("; ");
   // The others are names, or an operator's own words.
   const translated = (credit: string): string =>
-    credit === BUNDLED_LAKES.balaton.credits.places ? t("map.credits.bundledPlaces") : credit;
+    credit.replace(BUNDLED_LAKES.balaton.credits.places, t("map.credits.bundledPlaces"));
   return (
     <Sheet visible title={t("map.credits.title")} onDismiss={onDismiss}>
       {(["route", "towns", "places"] as const).map((part) => (

@@ -1,4 +1,5 @@
 import { MAX_FILE_BYTES, writeGpx } from "@lake-trail/core/files";
+import { inCategory } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { execFile } from "node:child_process";
@@ -119,8 +120,26 @@ describe("the imports", () => {
     await work(clientOf(server.url).call).finally(server.stop);
   }
   const VELENCE = { params: { id: "velence" }, query: {} } as const;
+  const KEPT_PLACES = (["beach", "sight"] as const).flatMap((each) => inCategory(BUNDLED_LAKES.velence.places, each));
   const placesFile = (name) =>
     file("helyek.csv", `\uFEFFHelyek;;;\r\n\r\nNév;Típus;Lat;Lon\r\n${name};étterem;47,2;18,6\r\n`);
+
+  it("say with --dry-run what they would do, and store nothing", async () => {
+    const tryOut = async (...args: string[]) => (await run(...args, "--dry-run")).out;
+    expect(await tryOut("import-route", "velence", recording("ring.gpx"))).toMatch(
+      /^Dry run: would import route version 2001 of Velence\.\n +Length/,
+    );
+    expect(await tryOut("import-places", "velence", placesFile("Próba"))).toMatch(
+      /^Dry run: would import .*\n +restaurant +1 \(before: 2\)\n +beach +\d+ \(kept\)/,
+    );
+    expect(await tryOut("import-partners", file("p.csv", "name,address,lat,lon\nPróba,Agárd,47.19,18.59"))).toMatch(
+      /^Dry run: would import the partners of 2 of 4/,
+    );
+    await withServer(async (call) => {
+      expect(await call("getLake", VELENCE)).toEqual(BUNDLED_LAKES.velence);
+      expect((await call("listPartners")).partners.filter(({ sample }) => !sample)).toEqual([]);
+    });
+  });
 
   it("store a route, places and partners, which the server then serves", async () => {
     const route = await run("import-route", "velence", recording("ring.gpx"), "--credit", "County survey");
@@ -136,7 +155,7 @@ describe("the imports", () => {
         routeVersion: 2001,
         placesVersion: 2,
         credits: { route: "County survey" },
-        places: [{ name: "Őzike", category: "restaurant", lat: 47.2, lon: 18.6 }],
+        places: [{ name: "Őzike", category: "restaurant", lat: 47.2, lon: 18.6 }, ...KEPT_PLACES],
       });
       const real = (await call("listPartners")).partners.filter(({ sample }) => !sample);
       expect(real.map(({ challengeId, name }) => `${challengeId} ${name}`).sort()).toEqual([
@@ -154,7 +173,7 @@ describe("the imports", () => {
 
   it("do not fall back on the embedded database in production mode", async () => {
     const { errors } = await cli(["import-places", "velence", placesFile("Új")], "", "production");
-    expect(errors).toEqual(["Nothing was imported: production mode needs DATABASE_URL."]);
+    expect(errors).toEqual(["Nothing was done: production mode needs DATABASE_URL."]);
   });
 
   it("do not choose between a data folder and DATABASE_URL", async () => {
@@ -166,7 +185,7 @@ describe("the imports", () => {
     withServer(async (call) => {
       await call("getLake", VELENCE);
       expect((await run("import-places", "velence", placesFile("Új"))).status).toBe(0);
-      expect((await call("getLake", VELENCE)).places).toMatchObject([{ name: "Új" }]);
+      expect((await call("getLake", VELENCE)).places).toMatchObject([{ name: "Új" }, ...KEPT_PLACES]);
     }),
   );
 
@@ -174,7 +193,7 @@ describe("the imports", () => {
     withServer(async () => {
       expect(await run("import-places", "velence", placesFile("Új"))).toMatchObject({
         status: 1,
-        errors: [expect.stringMatching(/^Nothing was imported: .* Stop the server, run this command again/)],
+        errors: [expect.stringMatching(/^Nothing was done: .* Stop the server, run this command again/)],
       });
     }),
   );

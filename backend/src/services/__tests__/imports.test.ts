@@ -1,6 +1,6 @@
 import { evaluateTour } from "@lake-trail/core/awards";
 import { offsetBy } from "@lake-trail/core/geo";
-import { readLines, withImportedRoute } from "@lake-trail/core/imports";
+import { inCategory, MAX_PLACES, readLines, readPlaces, withImportedRoute } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES, routeOf } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { existsSync, readFileSync } from "node:fs";
@@ -109,5 +109,32 @@ it("imports at the same time all take effect, and a repeat makes no version", as
   ]);
   await storePlaces(db, "tisza", places.slice(0, 2), "B");
   const lake = await server.visitor().call("getLake", { params: { id: "tisza" }, query: {} });
-  expect(lake).toMatchObject({ routeVersion: 3, placesVersion: 2, places: places.slice(0, 2) });
+  expect(lake).toMatchObject({ routeVersion: 3, placesVersion: 2 });
+  expect(inCategory(lake.places, "beach")).toEqual(places.slice(0, 2));
+});
+
+describe("places", () => {
+  const bundled = BUNDLED_LAKES.balaton;
+  const importRows = async (rows: string[], credit: string) => {
+    const { places } = readPlaces(["name,category,lat,lon", ...rows].join("\n"), bundled);
+    return (await storePlaces(server.context.db, "balaton", places, credit)).after;
+  };
+
+  it("replace only the categories of their file, and each source keeps its credit while it has places", async () => {
+    const first = await importRows(["Sirály,restaurant,46.9,18.05"], "Tpyo");
+    expect(inCategory(first.places, "restaurant")).toMatchObject([{ name: "Sirály" }]);
+    expect(inCategory(first.places, "beach")).toHaveLength(92);
+    expect(inCategory(first.places, "sight")).toEqual(inCategory(bundled.places, "sight"));
+
+    await importRows(["Sirály,restaurant,46.9,18.05"], "Guide");
+    const last = await importRows(["Sirály,beach,46.9,18.05"], "County");
+    expect(last.credits.places).toBe(`Guide; County; ${bundled.credits.places}`);
+    expect(new Set(last.places.map(({ id }) => id)).size).toBe(last.places.length);
+    expect(await importRows(["Sirály,restaurant,46.9,18.05"], "Guide")).toEqual(last);
+  });
+
+  it("stay within a lake's limit together with those that are kept", async () => {
+    const rows = Array.from({ length: MAX_PLACES }, (_, at) => `Büfé ${at},restaurant,46.9,18.05`);
+    await expect(importRows(rows, "Guide")).rejects.toThrow("would have over 10000 places");
+  });
 });

@@ -1,6 +1,6 @@
 // A release brings a better route to a server that has been running an earlier one.
 import { offsetBy } from "@lake-trail/core/geo";
-import { BUNDLED_LAKE_VERSIONS, BUNDLED_LAKES, type Lake, withRoute } from "@lake-trail/core/lakes";
+import { BUNDLED_LAKE_VERSIONS, BUNDLED_LAKES, type Lake, withRoute, PLACE_CATEGORIES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
 import { eq } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
@@ -15,7 +15,7 @@ const first = BUNDLED_LAKE_VERSIONS.find(({ id }) => id === "velence")!;
 const second = BUNDLED_LAKES.velence;
 const third = withRoute(second, { routeVersion: 3000, waypoints: second.waypoints.toReversed(), credit: "Third" });
 const survey = first.waypoints.map((point) => ({ ...point, ...offsetBy(point, 40, 0) })).toReversed();
-const places = first.places.slice(0, 2);
+const places = PLACE_CATEGORIES.map((wanted) => first.places.find(({ category }) => category === wanted)!);
 
 const served = (routeVersion?: number) =>
   server.visitor().call("getLake", { params: { id: "velence" }, query: { routeVersion } });

@@ -11,7 +11,7 @@ describe("places from CSV", () => {
   it("are read", () => {
     expect(placesOf(CSV).places).toEqual([
       {
-        id: "nadaskertterasz-1",
+        id: "restaurant-nadaskertterasz-1",
         name: 'Nádas "Kert", terasz',
         category: "restaurant",
         lat: 47.2,
@@ -20,7 +20,7 @@ describe("places from CSV", () => {
         position: "exact",
       },
       {
-        id: "szabadstrand-2",
+        id: "beach-szabadstrand-2",
         name: "Szabadstrand",
         category: "beach",
         lat: 47.23,

@@ -26,10 +26,15 @@ export const profiles = sqliteTable("profiles", {
   email: text(),
   displayName: text(),
   certificateName: text(),
+  /** When each name was last edited, on any phone. */
+  displayNameAtMs: integer().notNull().default(0),
+  certificateNameAtMs: integer().notNull().default(0),
   /** Edited here, and the server has yet to hear of it. */
   uploadPending: integer({ mode: "boolean" }).notNull().default(false),
   /** Where the next pull begins. */
   syncCursor: integer().notNull().default(0),
+  /** The user is new to this phone, and no pull has reached its last page yet. */
+  firstPullPending: integer({ mode: "boolean" }).notNull().default(false),
 });
 
 export type StoredProfile = typeof profiles.$inferSelect;

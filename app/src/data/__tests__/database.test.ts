@@ -1,4 +1,4 @@
-import { launchHeadless, newPhone, rows } from "@test/app";
+import { launchHeadless, newPhone, rows, START_MS } from "@test/app";
 import { phone } from "@test/fakes/phone";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
@@ -37,6 +37,13 @@ test("a database with only the first migration opens whole", async () => {
   const before = held();
   delete before[0][0].deletion_asked_at_ms;
   delete before[1][0].session_id;
+  // The edit of the profile that waits counts as made now.
+  Object.assign(before[0][0], {
+    display_name_at_ms: START_MS,
+    certificate_name_at_ms: START_MS,
+    first_pull_pending: 0,
+  });
+  Object.assign(before[1][0], { companions: "[]", corrected_name: null, correction_key: null, corrections_left: 3 });
   Object.assign(before[3][0], { resumed_at_ms: null, watched_from_ms: null, alerted: null });
   await app.read(async () => {});
   expect([held(), rows("pragma user_version")]).toEqual([before, [{ user_version: bundle.length }]]);

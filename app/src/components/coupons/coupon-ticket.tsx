@@ -10,58 +10,62 @@ import { type ShownStatus, statusOf } from "@/services/coupons";
 import { Card } from "../common/card";
 import { Icon } from "../common/icon";
 import { Tag, type TagTone } from "../common/tag";
-import { Headline, Muted } from "../common/typography";
+import { Muted } from "../common/typography";
+import { dateWords, locationName, locationWords, offerWords } from "./coupon-words";
+import { ForStaff } from "./for-staff";
 
-/** What the partner's staff look at. */
+/** What the coupon is good for, its code and its date. */
 export function CouponTicket({ coupon }: { coupon: StoredCoupon }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const formats = useFormats();
   const { confirmed } = coupon;
-  const usable = statusOf(coupon) === "issued";
+  const status = statusOf(coupon);
+  const spent = status === "redeemed" || status === "expired";
+  const date = confirmed && dateWords(confirmed, status);
 
   return (
     <Card style={styles.ticket}>
-      <Icon name="ice-cream" size={56} color={usable ? colors.tertiary : colors.outline} />
-      <Headline style={styles.centred}>{confirmed?.partner.name ?? t("coupons.coupon")}</Headline>
-      <Muted style={styles.centred}>
-        {confirmed?.partner.address ?? t(`coupons.challenges.${coupon.challengeId}`)}
-      </Muted>
+      <Icon name="ice-cream" size={40} color={spent ? colors.outline : colors.tertiary} />
+      <ForStaff centred words={offerWords(confirmed?.partner)} variants={["titleLarge", "titleMedium"]} />
+      <Muted style={styles.centred}>{t(`coupons.challenges.${coupon.challengeId}`)}</Muted>
       <View>
         <CouponStatusTag coupon={coupon} />
       </View>
       {confirmed && (
-        <>
-          <View style={[styles.stub, { borderColor: colors.outline }]}>
-            <Muted>{t("coupons.code")}</Muted>
-            <Text
-              selectable
-              variant="headlineMedium"
-              maxFontSizeMultiplier={1.2}
-              style={[styles.code, !usable && styles.spent]}
-            >
-              {confirmed.code}
-            </Text>
-          </View>
-          <Muted style={styles.centred}>
-            {confirmed.redeemedAtMs === null
-              ? t("coupons.expires", { date: formats.dateTime(confirmed.expiresAtMs) })
-              : t("coupons.redeemedAt", { date: formats.dateTime(confirmed.redeemedAtMs) })}
-          </Muted>
-        </>
+        <View style={[styles.stub, { borderColor: colors.outline }]}>
+          <Text
+            selectable
+            variant="headlineMedium"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.code, spent && styles.spent]}
+          >
+            {confirmed.code}
+          </Text>
+        </View>
+      )}
+      {date && (
+        <ForStaff centred words={date} variants={["bodyMedium", "bodyMedium"]} color={colors.onSurfaceVariant} />
+      )}
+      {confirmed && (
+        <Text variant="titleSmall" style={styles.centred}>
+          {confirmed.redeemedLocation
+            ? locationName(confirmed.redeemedLocation)
+            : locationWords(confirmed.partner)(t, formats)}
+        </Text>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  ticket: { alignItems: "center", paddingVertical: SPACE.xl },
+  ticket: { alignItems: "center" },
   centred: { textAlign: "center", maxWidth: "100%" },
   stub: {
     alignSelf: "stretch",
     alignItems: "center",
-    marginVertical: SPACE.sm,
-    paddingVertical: SPACE.md,
+    marginVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderWidth: 1,
     borderStyle: "dashed",
     borderRadius: CORNER,
@@ -72,6 +76,8 @@ const styles = StyleSheet.create({
 
 const TONES: Record<ShownStatus, TagTone> = {
   pending: "waiting",
+  withheld: "neutral",
+  unanswered: "waiting",
   issued: "good",
   redeemed: "neutral",
   expired: "neutral",

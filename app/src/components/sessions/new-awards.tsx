@@ -1,6 +1,5 @@
 import { MEDALS } from "@lake-trail/core/awards";
 import type { LakeId } from "@lake-trail/core/lakes";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +8,7 @@ import { useTrailTheme } from "@/constants/theme";
 import type { Earned } from "@/data/awards";
 import { useMedalTitle } from "@/hooks/awards/useAwards";
 import { Card } from "../common/card";
-import { LinkRow } from "../common/link-row";
+import { NewCouponRow } from "../coupons/coupon-rows";
 import { MedalArt } from "../medals/medal-art";
 
 const LARGEST_ART = 84;
@@ -20,7 +19,6 @@ const ROW_WIDTH = 260;
 export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
-  const { navigate } = useNavigation();
   const titleOf = useMedalTitle();
   const medals = MEDALS[lakeId].filter((medal) => earned.medalIds.includes(medal.id));
   return (
@@ -41,13 +39,7 @@ export function NewAwards({ lakeId, earned }: { lakeId: LakeId; earned: Earned }
         </Card>
       )}
       {earned.challengeIds.map((challengeId) => (
-        <LinkRow
-          key={challengeId}
-          icon="ice-cream"
-          title={t("sessions.newCoupon")}
-          detail={t(`coupons.challenges.${challengeId}`)}
-          onPress={() => navigate("Coupon", { challengeId })}
-        />
+        <NewCouponRow key={challengeId} challengeId={challengeId} />
       ))}
     </>
   );

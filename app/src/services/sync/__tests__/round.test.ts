@@ -1,5 +1,5 @@
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
-import { callsOf, duringNext, failOnce, network } from "@test/api/network";
+import { callsOf, duringNext, failOnce, network, refusal } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser } from "@test/api/users";
 import { alongRoute, launchHeadless, rows, travel } from "@test/app";
@@ -125,6 +125,53 @@ test("a lap that the server finds short leaves the tour active, with nothing pen
   const held = onPhone(app.currentUserId());
   expect(held).toMatchObject({ tours: [{ status: "active" }], certificates: [], coupons: [] });
   expect(held.medals).toHaveLength(5);
+});
+
+test("a coupon that the mailbox has had stays as withheld, also on a new phone, and is not promised again", async () => {
+  const statuses = async () =>
+    (await app.read((db) => require("@/data/awards").listCoupons(db, app.currentUserId()))).map(
+      require("@/services/coupons").statusOf,
+    );
+  await app.record({ lengthM: 29_000 });
+  const alias = email.replace("@", "+2@");
+  ({ app } = await signInOnAnotherPhone(server, alias));
+  await app.rename("Anna");
+  await app.record({ lengthM: 29_000 });
+  expect(await statuses()).toEqual(["withheld"]);
+
+  ({ app } = await signInOnAnotherPhone(server, alias));
+  setOnline(false);
+  await app.record({ lengthM: 500 });
+  expect(await statuses()).toEqual(["withheld"]);
+});
+
+test("a coupon is in doubt only while a redeem may have reached the server, and one attempt succeeds", async () => {
+  const { redeemCoupon, statusOf } = require("@/services/coupons");
+  const stored = async () => (await app.read((db) => require("@/data/awards").listCoupons(db, app.currentUserId())))[0];
+  const attempt = async (location?: object) => {
+    const coupon = await stored();
+    const outcome = await redeemCoupon(coupon, coupon.confirmed, location).then(
+      () => "serve",
+      (error) => error.code ?? error.kind,
+    );
+    await app.quiet();
+    return [outcome, statusOf(await stored())];
+  };
+  await app.record({ lengthM: 29_000 });
+  setOnline(false);
+  expect(await attempt()).toEqual(["offline", "issued"]);
+  await app.reconnect();
+  failOnce("redeemCoupon", "down");
+  expect(await attempt()).toEqual(["unreachable", "unanswered"]);
+  expect(await attempt({ name: "Closed", address: "Agárd" })).toEqual(["location_unknown", "issued"]);
+
+  failOnce("redeemCoupon", "lostReply");
+  expect(await attempt()).toEqual(["unreachable", "unanswered"]);
+  await app.sync();
+  failOnce("redeemCoupon", refusal("rate_limited", 1));
+  expect(await attempt()).toEqual(["rate_limited", "unanswered"]);
+  expect(await attempt()).toEqual(["serve", "redeemed"]);
+  expect(await attempt()).toEqual(["coupon_redeemed", "redeemed"]);
 });
 
 test("a pull that was under way cannot make a redeemed coupon usable again", async () => {

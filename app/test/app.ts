@@ -137,7 +137,7 @@ export function testingLibrary() {
 
 /** Fixes along a lake's route, by default Velence's, from a second after now. */
 export function alongRoute({ lake = BUNDLED_LAKES.velence, fromM = 0, lengthM, speedKmh = 5, ...simulation }: any) {
-  const path = pathAlongRoute(lake, { fromM, lengthM });
+  const path = pathAlongRoute(lake, { fromM, lengthM, backwards: simulation.backwards });
   return simulateFixes({ path, speedKmh, startMs: Date.now() + 1000, ...simulation });
 }
 

@@ -55,3 +55,13 @@ export function describeFailure(error: unknown): string {
   if (!(error instanceof CallFailure)) return i18n.t("common.failed.message");
   return error.code ? describeRefusal(error.code, error.retryAfterSeconds) : i18n.t(`account.failures.${error.kind}`);
 }
+
+/** The request left the phone and no word came back, so it may have been carried out. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof CallFailure && error.kind === "unreachable" && !error.code;
+}
+
+/** The same as `describeFailure` for a request that changes something, where a lost reply must not be told as a failure. */
+export function describeChangeFailure(error: unknown): string {
+  return isUnanswered(error) ? i18n.t("account.failures.unanswered") : describeFailure(error);
+}

@@ -61,9 +61,10 @@ export async function listOtherUserIds(db: Db, userId: string): Promise<string[]
 }
 
 /** Takes the server's profile, unless the phone has an edit still to send. Says whether anything changed. */
-export async function storeServerProfile(db: Db, { id, email, displayName, certificateName }: User): Promise<boolean> {
+export async function storeServerProfile(db: Db, user: User): Promise<boolean> {
+  const { id, email, displayName, displayNameAtMs, certificateName, certificateNameAtMs } = user;
   const held = await getProfile(db, id);
-  const names = held?.uploadPending ? {} : { displayName, certificateName };
+  const names = held?.uploadPending ? {} : { displayName, displayNameAtMs, certificateName, certificateNameAtMs };
   const changes = { email, ...names };
   if (held && Object.entries(changes).every(([field, value]) => held[field as keyof typeof held] === value))
     return false;

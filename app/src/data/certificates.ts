@@ -60,6 +60,14 @@ export async function correctPendingCertificates(db: Db, userId: string, correct
     .where(and(eq(certificates.userId, userId), isNull(certificates.serial)));
 }
 
+/** For when the profile's name, which these corrections were to give, has lost to a later edit on another phone. */
+export async function redirectCorrections(db: Db, userId: string, from: string, to: string): Promise<void> {
+  await db
+    .update(certificates)
+    .set({ correctedName: to })
+    .where(and(eq(certificates.userId, userId), eq(certificates.correctedName, from)));
+}
+
 export interface UnsentCorrection {
   tourId: string;
   name: string;

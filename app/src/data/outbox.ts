@@ -6,7 +6,9 @@ import {
   type SessionUpload,
   type TrackPoint,
 } from "@lake-trail/core/contracts";
-import { and, count, eq, gt, gte, inArray, ne, not, sql } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, ne, not, sql } from "drizzle-orm";
+import { getProfile } from "./accounts";
+import { listUnsentCorrections } from "./certificates";
 import type { Db } from "./database";
 import { listPauses } from "./pauses";
 import { certificates, discards, fixes, type Session, sessions, tours } from "./schema";
@@ -48,14 +50,23 @@ export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
   return { discardIds: discarded.map((row) => row.sessionId), abandonedTours: abandoned, sessions: unsynced };
 }
 
-export async function countUnsynced(db: Db, userId: string): Promise<{ waiting: number; refused: number }> {
-  const rows = await db
-    .select({ state: sessions.syncState, amount: count() })
-    .from(sessions)
-    .where(isUnsynced(userId))
-    .groupBy(sessions.syncState);
-  const amountOf = (state: Session["syncState"]): number => rows.find((row) => row.state === state)?.amount ?? 0;
-  return { waiting: amountOf("local"), refused: amountOf("refused") };
+export interface Unsynced {
+  /** Counts of sessions. */
+  waiting: number;
+  refused: number;
+  /** What else waits. */
+  changes: ("discard" | "abandon" | "name")[];
+}
+
+export async function readUnsynced(db: Db, userId: string): Promise<Unsynced> {
+  const outbox = await readOutbox(db, userId);
+  const refused = await db.$count(sessions, and(eq(sessions.userId, userId), eq(sessions.syncState, "refused")));
+  const changes: Unsynced["changes"] = [];
+  if (outbox.discardIds.length > 0) changes.push("discard");
+  if (outbox.abandonedTours.length > 0) changes.push("abandon");
+  const corrections = await listUnsentCorrections(db, userId);
+  if (corrections.length > 0 || (await getProfile(db, userId))?.uploadPending) changes.push("name");
+  return { waiting: outbox.sessions.length - refused, refused, changes };
 }
 
 /** No retry gets past these, so such a session will never earn anything. */

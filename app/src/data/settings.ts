@@ -7,6 +7,8 @@ export interface Settings {
   currentUserId: string;
   /** The address of a user who was signed out without asking for it, until the next sign-in; otherwise empty. */
   lapsedEmail: string;
+  /** Whose deleted account was wiped, until the next sign-in: that of the user who was signed in, or of one who had left. */
+  wipedAccount: "" | "own" | "earlier";
   /** Whom the server last named as the issuer of its certificates; empty if nobody. */
   issuer: string;
   /** The version of the location disclosure that was last accepted. */

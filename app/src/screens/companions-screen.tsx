@@ -34,6 +34,7 @@ export function CompanionsScreen({ route, navigation }: ScreenProps<"Companions"
                 />
               </View>
               <IconButton
+                removes
                 icon="close"
                 label={t("certificate.companions.remove", { name })}
                 onPress={() => remove.mutate(name)}

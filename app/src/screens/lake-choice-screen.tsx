@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { JoinedCards } from "@/components/common/card";
 import { LinkRow } from "@/components/common/link-row";
 import { Page } from "@/components/common/page";
-import { QueryView } from "@/components/common/query-view";
+import { RecordsView } from "@/components/common/records-view";
 import { SectionTitle } from "@/components/common/typography";
 import { ActiveTourCard } from "@/components/home/active-tour-card";
 import { LakeCard } from "@/components/home/lake-card";
@@ -23,7 +23,7 @@ export function LakeChoiceScreen(): ReactElement {
   const open = useOpenRecording();
   return (
     <Page refreshable>
-      <QueryView query={useTours()}>
+      <RecordsView query={useTours()}>
         {({ active, certified, percentOf }) => (
           <>
             {active.map((tour) => (
@@ -63,7 +63,7 @@ export function LakeChoiceScreen(): ReactElement {
             ))}
           </>
         )}
-      </QueryView>
+      </RecordsView>
     </Page>
   );
 }

@@ -14,6 +14,7 @@ import { CORNER } from "@/constants/layout";
 import { CodeHint } from "@/demo";
 import { useLapsedEmail } from "@/hooks/account/useAccount";
 import { useLargeText, useOnline } from "@/hooks/common/useDevice";
+import { useSetting } from "@/hooks/common/useSetting";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { openPrivacyNotice } from "@/services/links";
 
@@ -22,8 +23,10 @@ export function SignInScreen(): ReactElement {
   const online = useOnline();
   const recording = useOpenRecording();
   const largeText = useLargeText();
+  const [wipedAccount] = useSetting("wipedAccount");
   return (
     <Page>
+      {wipedAccount ? <Notice icon="delete-outline" message={t(`account.wiped.${wipedAccount}`)} /> : null}
       {recording && (
         <>
           <Notice icon="record-circle-outline" message={t("account.signIn.recording")} />

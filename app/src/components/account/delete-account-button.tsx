@@ -1,8 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/call-failure";
-import { showMessage } from "@/atoms/app";
+import { describeChangeFailure, isUnanswered } from "@/api/call-failure";
 import { useOnline } from "@/hooks/common/useDevice";
 import { eraseAccount } from "@/services/account";
 import { ActionButton } from "../common/action-button";
@@ -13,14 +12,12 @@ export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
-  const deletion = useMutation({
-    mutationFn: eraseAccount,
-    onSuccess: () => showMessage(t("account.delete.done")),
-    onSettled: () => setAsking(false),
-  });
+  const deletion = useMutation({ mutationFn: eraseAccount, onSettled: () => setAsking(false) });
   return (
     <>
-      {deletion.isError && online && <Notice tone="error" message={describeFailure(deletion.error)} />}
+      {deletion.isError && (online || isUnanswered(deletion.error)) && (
+        <Notice tone="error" message={describeChangeFailure(deletion.error)} />
+      )}
       <ActionButton
         kind="danger"
         icon="delete-outline"

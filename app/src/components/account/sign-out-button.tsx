@@ -30,8 +30,13 @@ function SignOutSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
     onSettled: onDismiss,
   });
   const amount = unsynced ? unsynced.waiting + unsynced.refused : 0;
+  const waiting = [
+    ...(amount > 0 ? [t("account.signOut.unsynced", { amount })] : []),
+    ...(unsynced?.changes ?? []).map((change) => t(`account.sync.changes.${change}`)),
+  ];
   const sentences = [
-    unsynced && t(`account.signOut.${amount > 0 ? "unsynced" : "synced"}`, { amount }),
+    waiting.join("\n"),
+    unsynced && t(`account.signOut.${waiting.length > 0 ? "kept" : "synced"}`),
     recording && t("account.signOut.recording"),
   ];
   return (

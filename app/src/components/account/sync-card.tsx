@@ -13,11 +13,18 @@ import { Notice } from "../common/notice";
 export function SyncCard(): ReactElement {
   const { t } = useTranslation();
   const { running, failure } = useAtomValue(syncStatusAtom);
-  const { waiting, refused } = useUnsynced() ?? {};
+  const { waiting, refused, changes } = useUnsynced() ?? {};
   return (
     <Card>
-      {waiting === 0 && refused === 0 && <Text variant="bodyMedium">{t("account.sync.done")}</Text>}
+      {waiting === 0 && refused === 0 && changes?.length === 0 && (
+        <Text variant="bodyMedium">{t("account.sync.done")}</Text>
+      )}
       {waiting ? <Text variant="bodyMedium">{t("account.sync.waiting", { amount: waiting })}</Text> : null}
+      {changes?.map((change) => (
+        <Text key={change} variant="bodyMedium">
+          {t(`account.sync.changes.${change}`)}
+        </Text>
+      ))}
       {refused ? <Notice tone="error" message={t("account.sync.refused", { amount: refused })} /> : null}
       {failure ? <Notice tone="warning" icon="cloud-off-outline" message={describeFailure(failure)} /> : null}
       <ActionButton

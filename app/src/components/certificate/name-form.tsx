@@ -47,7 +47,7 @@ export function NameForm({ initialName = "", label, hint, submitLabel, save, onS
       />
       {saving.isError && <Notice tone="error" message={t("certificate.name.saveFailed")} />}
       <ActionButton label={submitLabel} busy={saving.isPending || saving.isSuccess} onPress={() => submit()} />
-      <UnsavedGuard unsaved={formState.isDirty && !saving.isSuccess} />
+      <UnsavedGuard unsaved={formState.isDirty && !saving.isSuccess} saving={saving.isPending} />
     </>
   );
 }

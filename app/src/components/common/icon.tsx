@@ -5,6 +5,7 @@ import { TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useTapGuard } from "./tap-guard";
 
 interface IconProps {
   name: IconName;
@@ -25,18 +26,21 @@ interface ButtonProps {
   onPress: () => void;
   /** Makes it a switch. */
   checked?: boolean;
+  /** Its row goes and the next moves up, so a second tap is guarded. Others, like Zoom and Back, are tapped in runs. */
+  removes?: boolean;
   color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, checked, color, style }: ButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, checked, removes, color, style }: ButtonProps): ReactElement {
+  const guarded = useTapGuard();
   return (
     <TouchableRipple
       borderless
       role={checked === undefined ? "button" : "switch"}
       aria-checked={checked}
       aria-label={label}
-      onPress={onPress}
+      onPress={removes ? guarded(onPress) : onPress}
       style={[styles.button, style]}
     >
       <Icon name={icon} color={color} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { messageAtom } from "@/atoms/app";
 import { HEADER_HEIGHT } from "@/constants/layout";
 import { Icon } from "./icon";
+import { useTapGuard } from "./tap-guard";
 
 /** Long enough to read two lines. */
 const SHOWN_FOR_MS = 6000;
@@ -15,6 +16,7 @@ export function MessageBar(): ReactElement | null {
   const { t } = useTranslation();
   const [message, setMessage] = useAtom(messageAtom);
   const { top } = useSafeAreaInsets();
+  const guarded = useTapGuard();
   const dismiss = (): void => setMessage(null);
   if (!message) return null;
   return (
@@ -25,7 +27,7 @@ export function MessageBar(): ReactElement | null {
       duration={SHOWN_FOR_MS}
       onDismiss={dismiss}
       icon={({ size, color }) => <Icon name="close" size={size} color={color} />}
-      onIconPress={dismiss}
+      onIconPress={guarded(dismiss)}
       iconAccessibilityLabel={t("common.close")}
     >
       {message.text}

@@ -7,11 +7,18 @@ import { ActionButton } from "./action-button";
 import { Confirmation } from "./confirm-sheet";
 import { Sheet } from "./sheet";
 
+interface Props {
+  unsaved: boolean;
+  saving: boolean;
+  /** The last save got no reply, so it may have worked. */
+  unanswered?: boolean;
+}
+
 /**
  * Asks before a form with unsaved input is left. A save cannot be called back, so while one runs the form can be neither
  * left nor changed. It stands after the form's fields, which it covers then.
  */
-export function UnsavedGuard({ unsaved, saving = false }: { unsaved: boolean; saving?: boolean }): ReactElement {
+export function UnsavedGuard({ unsaved, saving, unanswered }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<{ action: NavigationAction; saving: boolean } | null>(null);
@@ -26,7 +33,11 @@ export function UnsavedGuard({ unsaved, saving = false }: { unsaved: boolean; sa
   return (
     <>
       {saving && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-      <Sheet visible={leaving !== null} title={t(`common.${saving ? "saving" : "unsaved"}.title`)} onDismiss={stay}>
+      <Sheet
+        visible={leaving !== null}
+        title={t(saving ? "common.saving.title" : `common.unsaved.${unanswered ? "unansweredTitle" : "title"}`)}
+        onDismiss={stay}
+      >
         {saving ? (
           <>
             <Text variant="bodyLarge">{t("common.saving.message")}</Text>
@@ -35,7 +46,7 @@ export function UnsavedGuard({ unsaved, saving = false }: { unsaved: boolean; sa
         ) : (
           <Confirmation
             destructive
-            message={t("common.unsaved.message")}
+            message={t(`common.unsaved.${unanswered ? "unanswered" : "message"}`)}
             confirmLabel={t("common.unsaved.leave")}
             cancelLabel={t("common.unsaved.stay")}
             onConfirm={() => leaving && navigation.dispatch(leaving.action)}

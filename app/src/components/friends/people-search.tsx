@@ -1,11 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type FriendList, MAX_SEARCH_MATCHES, peopleSearchSchema, type Person } from "@lake-trail/core/contracts";
+import {
+  type FriendList,
+  MAX_SEARCH_MATCHES,
+  nameKey,
+  peopleSearchSchema,
+  type Person,
+} from "@lake-trail/core/contracts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeFailure } from "@/api/call-failure";
 import { SPACE } from "@/constants/layout";
+import { useProfile } from "@/hooks/account/useAccount";
 import { useOnline } from "@/hooks/common/useDevice";
 import { usePeopleSearch } from "@/hooks/social/useSocialLists";
 import { ActionButton } from "../common/action-button";
@@ -47,14 +54,16 @@ export function PeopleSearch({ list }: { list?: FriendList }): ReactElement {
         />
       </Card>
       {search.error && <Notice tone="error" message={describeFailure(search.error)} />}
-      {search.data && <Matches people={search.data} list={list} />}
+      {search.data && <Matches query={search.variables.query} people={search.data} list={list} />}
     </>
   );
 }
 
-function Matches({ people, list }: { people: Person[]; list?: FriendList }): ReactElement {
+function Matches({ query, people, list }: { query: string; people: Person[]; list?: FriendList }): ReactElement {
   const { t } = useTranslation();
-  if (people.length === 0) return <Notice message={t("friends.search.none")} />;
+  const own = useProfile().data;
+  const isOwn = [own?.displayName, own?.email].some((text) => text && nameKey(text) === nameKey(query));
+  if (people.length === 0) return <Notice message={t(`friends.search.${isOwn ? "self" : "none"}`)} />;
   return (
     <View role="region" aria-label={t("friends.search.results")} style={styles.matches}>
       <SectionTitle>{t("friends.search.results")}</SectionTitle>

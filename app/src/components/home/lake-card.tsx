@@ -7,6 +7,7 @@ import { Text } from "react-native-paper";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
+import { useRecordsKnown } from "@/hooks/account/useAccount";
 import { useFormats } from "@/hooks/common/useDevice";
 import { LakeScene } from "../art/lake-scene";
 import { Card } from "../common/card";
@@ -25,7 +26,9 @@ export function LakeCard({ lake, percentOf, onPress }: Props): ReactElement {
   const { ink } = useTrailTheme().lakes[lake.id];
   const name = t(`common.lakes.${lake.id}`);
   const length = useFormats().statedKm(lake.routeLengthKm);
-  const done = (mode: Mode): string => t("home.percent", { percent: percentOf(mode) });
+  const known = useRecordsKnown();
+  const done = (mode: Mode): string =>
+    known || percentOf(mode) > 0 ? t("home.percent", { percent: percentOf(mode) }) : "–";
   const spoken = [name, length, ...MODES.map((mode) => `${t(`common.modes.${mode}`)} ${done(mode)}`)].join(", ");
 
   return (

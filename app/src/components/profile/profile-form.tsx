@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type Profile, type ProfileInput, profileSchema } from "@lake-trail/core/contracts";
+import { NAME_FIELDS, type Profile, type ProfileInput, profileSchema } from "@lake-trail/core/contracts";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
@@ -22,8 +22,10 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: profile?.displayName ?? "", certificateName: profile?.certificateName ?? "" },
   });
-  const save = useMutation({ mutationFn: (values: Profile) => saveProfile(values) });
-  const submit = handleSubmit((values) => save.mutate(values));
+  const save = useMutation({ mutationFn: (names: Partial<Profile>) => saveProfile(names) });
+  // Only what was typed: another phone's edit of the other name may have arrived since the form opened.
+  const edited = NAME_FIELDS.filter((field) => formState.dirtyFields[field]);
+  const submit = handleSubmit((names) => save.mutate(Object.fromEntries(edited.map((field) => [field, names[field]]))));
 
   // After the render that lifts the guard, which would otherwise ask about leaving.
   const reportSaved = useEffectEvent(() => onSaved?.());
@@ -55,7 +57,7 @@ export function ProfileForm({ profile, onSaved }: Props): ReactElement {
       />
       {save.isError && <Notice tone="error" message={t("profile.saveFailed")} />}
       <ActionButton label={t("common.save")} busy={save.isPending} onPress={() => submit()} />
-      <UnsavedGuard unsaved={formState.isDirty && !save.isSuccess} />
+      <UnsavedGuard unsaved={formState.isDirty && !save.isSuccess} saving={save.isPending} />
     </>
   );
 }

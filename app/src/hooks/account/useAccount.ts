@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { LOCAL_USER_ID } from "@/atoms/app";
 import { read } from "@/data/database";
-import { countUnsynced } from "@/data/outbox";
+import { readUnsynced, type Unsynced } from "@/data/outbox";
 import { getProfile } from "@/data/accounts";
 import type { StoredProfile } from "@/data/schema";
 import { getSetting } from "@/data/settings";
@@ -23,12 +23,17 @@ export function useLapsedEmail(): UseQueryResult<string> {
 }
 
 /** Read afresh whenever it is shown: a recording adds points without telling the stored queries. */
-export function useUnsynced(): { waiting: number; refused: number } | undefined {
+export function useUnsynced(): Unsynced | undefined {
   const userId = useCurrentUserId();
-  const queryFn = (): ReturnType<typeof countUnsynced> => read((db) => countUnsynced(db, userId));
+  const queryFn = (): Promise<Unsynced> => read((db) => readUnsynced(db, userId));
   return useQuery({ ...useStoredOptions(["unsynced"]), queryFn, refetchOnMount: "always" }).data;
 }
 
 export function useProfile(): UseQueryResult<StoredProfile | null> {
   return useStoredQuery(["profile"], getProfile);
+}
+
+/** False on a new phone, until it holds all the tours, sessions and awards that the server has. */
+export function useRecordsKnown(): boolean {
+  return !useProfile().data?.firstPullPending;
 }

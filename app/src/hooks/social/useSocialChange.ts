@@ -1,6 +1,6 @@
 import type { EndpointName, FriendList, InputOf, PlanList, ResponseOf } from "@lake-trail/core/contracts";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { describeFailure } from "@/api/call-failure";
+import { describeChangeFailure } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/app";
 import { refreshServerData, replaceAnswer } from "@/services/server-data";
@@ -25,7 +25,7 @@ export function useSocialChange<Name extends ChangeName>(
       if (name === "dropFriend") void refreshServerData("listPlans");
     },
     onError(error) {
-      if (!quiet) showMessage(describeFailure(error));
+      if (!quiet) showMessage(describeChangeFailure(error));
       // A refusal means that the lists are out of date, and a lost reply may hide a change that was made.
       void refreshServerData("listFriends", "listPlans");
     },

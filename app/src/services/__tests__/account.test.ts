@@ -16,6 +16,7 @@ const tablesWithRows = () =>
   )
     .map(({ name }) => name)
     .filter((name) => rows(`select 1 from ${name} limit 1`).length);
+const wipedAccount = () => app.read((db) => require("@/data/settings").getSetting(db, "wipedAccount"));
 
 beforeEach(async () => {
   newPhone("ios");
@@ -70,7 +71,11 @@ test.each([
   await app.ride({ lengthM: 500 });
   await lapse();
   await app.quiet();
-  expect([app.currentUserId(), app.shown("openRecording"), phone.gpsRunning]).toEqual(["local", null, true]);
+  expect([app.currentUserId(), app.shown("openRecording").state, phone.gpsRunning]).toEqual([
+    "local",
+    "recording",
+    true,
+  ]);
   expect(phone.keychain.size).toBe(0);
   expect(callsOf("signOut").map((call) => JSON.parse(call.body!))).not.toContainEqual(
     expect.not.objectContaining(tokens),
@@ -157,11 +162,20 @@ describe("deleting the account", () => {
     expect((await onServer(server, email)).records.sessions).toEqual([]);
   });
 
-  test("is completed at the next launch if its reply was lost", async () => {
+  test("is confirmed although its reply was lost", async () => {
     failOnce("deleteMe", "lostReply");
+    await app.eraseAccount();
+    expect([app.currentUserId(), tablesWithRows(), await wipedAccount()]).toEqual(["local", [], "own"]);
+  });
+
+  test("is completed and confirmed at the next launch if the connection went with its reply", async () => {
+    failOnce("deleteMe", "lostReply");
+    duringNext("deleteMe", () => setOnline(false));
     await expect(app.eraseAccount()).rejects.toMatchObject({ kind: "unreachable" });
+    phone.online = true;
     app = await launchOnline(server);
     expect([app.currentUserId(), tablesWithRows(), phone.gpsRunning]).toEqual(["local", [], false]);
+    expect(await wipedAccount()).toBe("own");
   });
 
   test("that never reached the server costs nothing, also when the sign-in lapses later", async () => {
@@ -173,10 +187,10 @@ describe("deleting the account", () => {
   });
 
   test.each([
-    ["signed in", () => undefined],
-    ["signed out", () => app.signOut()],
-    ["another user's", () => app.signOut().then(() => app.signInAs())],
-  ])("elsewhere wipes a phone that is %s, at its next round", async (_, prepare) => {
+    ["signed in", () => undefined, "own"],
+    ["signed out", () => app.signOut(), "earlier"],
+    ["another user's", () => app.signOut().then(() => app.signInAs()), ""],
+  ])("elsewhere wipes a phone that is %s, at its next round", async (_, prepare, told) => {
     const userId = app.currentUserId();
     await prepare();
     await app.quiet();
@@ -188,6 +202,7 @@ describe("deleting the account", () => {
       [],
       false,
     ]);
+    expect(await wipedAccount()).toBe(told);
     expect(Buffer.from(phone.sqlite.file.export()).includes(email)).toBe(false);
   });
 });

@@ -3,7 +3,7 @@ import type { ErrorCode, SyncRecords } from "@lake-trail/core/contracts";
 import { hasErrorCode, isRequestRejected } from "@/api/call-failure";
 import { request } from "@/api/request";
 import { showMessage } from "@/atoms/app";
-import { writeAs } from "@/data/accounts";
+import { getProfile, putProfile, writeAs } from "@/data/accounts";
 import { listUnsentCorrections, markCorrectionSent } from "@/data/certificates";
 import { type Db, read } from "@/data/database";
 import { deleteDiscard, hasUnsyncedFinish, type Outbox, overtakenTourOf, readOutbox } from "@/data/outbox";
@@ -49,7 +49,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   if (mayUpload) await uploadSessions(round, outbox.sessions, retryRefused);
   await sendCorrections(round);
 
-  await attempt(round, pullRecords(userId));
+  if (await attempt(round, pullRecords(userId))) await endFirstPull(userId);
   await closeSessionsLeftOpen(round);
   await attempt(round, pullProfile(userId));
   await updateLakes();
@@ -79,7 +79,16 @@ async function storeReply(
   } catch (error) {
     if (!hasErrorCode(error, ...NOTHING_TO_DO)) throw error;
     if (acknowledge) await writeAs(userId, acknowledge);
+    void refreshStoredData();
   }
+}
+
+async function endFirstPull(userId: string): Promise<void> {
+  if (!(await read((db) => getProfile(db, userId)))?.firstPullPending) return;
+  // The records first, or the screens would show their old, empty results as known.
+  await refreshStoredData();
+  await writeAs(userId, (db) => putProfile(db, { userId, firstPullPending: false }));
+  void refreshStoredData();
 }
 
 async function sendDiscard(round: Round, id: string): Promise<void> {

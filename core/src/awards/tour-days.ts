@@ -5,8 +5,8 @@ import { kilometresOf, nearestTown, type StepTimes } from "../progress";
 import { type MeasuredTour, timesOn, type TourCoverage, tourCoverage } from "./tour-standing";
 
 /**
- * Days are rounded to the 0.01 km that is shown, so that they add up as shown. Rounding to the millimetre comes first, or
- * a sum's float error could put 1,235 m under the half that its summary rounds up.
+ * A distance at the 0.01 km that is shown. Rounding to the millimetre comes first, or a sum's float error could put
+ * 1,235 m under the half that its summary rounds up.
  */
 const asShown = (metres: number): number => Math.round(Math.round(metres * 1000) / 10_000) * 10;
 
@@ -31,17 +31,23 @@ export interface TourDay {
 
 type Movement = Pick<TourDay, "startedAtMs" | "endedAtMs" | "distanceM" | "movingSeconds">;
 
-/** By Budapest day number. Days are split as the leaderboard splits them. */
+/**
+ * By Budapest day number. Days are split as the leaderboard splits them. Each session's running total is rounded, so
+ * that its parts add up to what its summary shows, however sessions share days or cross midnight.
+ */
 function movementByDay({ measurements }: MeasuredTour): Map<number, Movement> {
   const days = new Map<number, Movement>();
   for (const { session, taken } of inCountingOrder(measurements)) {
+    let sessionM = 0;
     for (const { fromMs, toMs, distanceM, movingSeconds } of movesBeyond(session.timeline, taken)) {
+      const shownM = asShown(sessionM + distanceM) - asShown(sessionM);
+      sessionM += distanceM;
       const dayNumber = budapestDayNumber(toMs);
       const day = days.get(dayNumber) ?? { startedAtMs: fromMs, endedAtMs: toMs, distanceM: 0, movingSeconds: 0 };
       days.set(dayNumber, {
         startedAtMs: Math.min(day.startedAtMs, fromMs),
         endedAtMs: Math.max(day.endedAtMs, toMs),
-        distanceM: day.distanceM + distanceM,
+        distanceM: day.distanceM + shownM,
         movingSeconds: day.movingSeconds + movingSeconds,
       });
     }
@@ -115,7 +121,6 @@ export function tourDays(tour: MeasuredTour): TourDay[] {
       return {
         ...moved,
         date: dateOfDayNumber(dayNumber),
-        distanceM: asShown(moved.distanceM),
         movingSeconds: Math.round(moved.movingSeconds),
         fromTown: townAt(places.at(0)),
         toTown: townAt(places.at(-1)),

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { evaluateTour, journeyOf, medalsReached, tourDays } from "..";
-import { budapestDate, MS_PER_DAY } from "../../calendar";
+import { budapestDate, MS_PER_DAY, MS_PER_HOUR } from "../../calendar";
 import { metresBetween, offsetBy } from "../../geo";
 import { BUNDLED_LAKES, distanceToRoute, routeOf, vertexAt } from "../../lakes";
 import { progressOf } from "../../progress";
@@ -175,6 +175,28 @@ it("an unfinished tour has days too, also off the route", () => {
     },
     { date: "2027-06-02", fromTown: "Sukoró", toTown: "Gárdony", covered: evaluate(sessions).covered },
   ]);
+});
+
+it("days are the sum of what their sessions' summaries show, also across midnight", () => {
+  // Each session takes two hours, so the third of them runs into the second day.
+  const hours = [0, 5, 14, 24, 48, 53];
+  const decimetres = fc.array(fc.integer({ min: 1000, max: 400_000 }), { minLength: 6, maxLength: 6 });
+  const agrees = (lengths: number[]) => {
+    const measurements = lengths.map((length, index) => ({
+      routeVersion: lake.routeVersion,
+      coverage: [],
+      timeline: [0, 1, 2, 3].map((third) => ({
+        timeMs: MORNING_MS + hours[index] * MS_PER_HOUR + third * 2_400_000,
+        distanceM: Math.round((length * third) / 3) / 10,
+        movingSeconds: third * 2400,
+      })),
+    }));
+    const summaries = (shown: number[]) => shown.reduce((sum, length) => sum + Math.round(length / 100) * 10, 0);
+    const [first, second, third] = tourDays({ lake, measurements });
+    expect(first.distanceM + second.distanceM).toBe(summaries(lengths.slice(0, 4)));
+    expect(third.distanceM).toBe(summaries(lengths.slice(4)));
+  };
+  fc.assert(fc.property(decimetres, agrees), { seed: 4, numRuns: 200 });
 });
 
 it("a day's line never leads from a town to itself", () => {

@@ -22,7 +22,10 @@ function medalsAt(lakeId: LakeId, thresholdsKm: number[]): Medal[] {
   });
 }
 
-/** At 10, 25, 50, 75 and 100 % of each route, as printed on the medal: Velence's second and fourth are rounded. */
+/** The share of the route that each tier stands for. */
+export const MEDAL_PERCENTS: Record<MedalTier, number> = { 1: 10, 2: 25, 3: 50, 4: 75, 5: 100 };
+
+/** At those shares of each route, as printed on the medal: Velence's second and fourth are rounded. */
 export const MEDALS: Record<LakeId, readonly Medal[]> = {
   balaton: medalsAt("balaton", [20.4, 51, 102, 153, 204]),
   tisza: medalsAt("tisza", [6.8, 17, 34, 51, 68]),

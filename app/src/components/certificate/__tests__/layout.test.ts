@@ -95,6 +95,15 @@ test("the days add up to the totals as they are printed, with no small print", (
   fc.assert(fc.property(completedTours, fc.constantFrom(...LANGUAGES), addsUp), { seed: 4, numRuns: 40 });
 });
 
+test.each([1, 3, 40])("a tour of %i days names the official length once, and all else in km is measured", (days) => {
+  const facts = factsOf({ lakeId: "tisza", days });
+  const wording = worded(facts);
+  const { captions, circuit } = layOutSheet(facts, wording, "print", widthOf);
+  const inKm = captions.filter((caption) => !circuit.captions.includes(caption) && /\d\skm/.test(caption.text));
+  const measured = wording.lap ? [] : wording.days.map(({ km }) => km);
+  expect(inKm.map(({ text }) => text)).toEqual([wording.deed, ...measured]);
+});
+
 test("a one-day lap tells its times, its direction and its main towns", () => {
   expect(worded(factsOf({ lakeId: "velence" })).lap).toEqual({
     times: "Start 10:00 · Finish 10:48 · Clockwise",

@@ -19,12 +19,12 @@ export function dayColors(count: number): string[] {
   );
 }
 
-/** The more days, the more columns and the smaller the type. */
+/** The more days, the more columns and the smaller the type. Rows leave room for a capital's accent under a descender. */
 const TABLES = [
   { upToLines: 5, columns: 1, size: 17, rowHeight: 28, widthShare: 0.72, hasTimes: true },
   { upToLines: 16, columns: 2, size: 14, rowHeight: 22, widthShare: 1, hasTimes: true },
-  { upToLines: 48, columns: 3, size: 10.5, rowHeight: 14.4, widthShare: 1, hasTimes: false },
-  { upToLines: Infinity, columns: 4, size: 8, rowHeight: 10.8, widthShare: 1, hasTimes: false },
+  { upToLines: 48, columns: 3, size: 10.5, rowHeight: 15.8, widthShare: 1, hasTimes: false },
+  { upToLines: Infinity, columns: 4, size: 8, rowHeight: 12, widthShare: 1, hasTimes: false },
 ];
 
 /** A day's number on a disc of its colour, in the table and on the map. */

@@ -81,7 +81,7 @@ export function layOutSheet(
 
   const footerBox = blockAbove(height - foot, FOOTER_HEIGHT);
   const ruleY = footerBox.y - BLOCK_GAP * 0.7;
-  const noteBox = blockAbove(ruleY - BLOCK_GAP * 0.8, noteText ? NOTE_HEIGHT : 0);
+  const noteBox = blockAbove(ruleY - BLOCK_GAP, noteText ? NOTE_HEIGHT : 0);
   const tableHeight = hasDayTable ? dayTableHeight(wording.days.length) : 0;
   const daysBox = blockAbove(noteBox.y, lap ? lapHeight(lap) : tableHeight);
   const citationBox = blockAbove(daysBox.y - (daysBox.height ? 12 : 0), citationHeight(wording));

@@ -1,4 +1,11 @@
-import { type CertificateDay, type CertificateFacts, journeyOf, MEDALS, oneDayLap } from "@lake-trail/core/awards";
+import {
+  type CertificateDay,
+  type CertificateFacts,
+  journeyOf,
+  MEDAL_PERCENTS,
+  MEDALS,
+  oneDayLap,
+} from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
 import { KMH_PER_MPS } from "@lake-trail/core/tracking";
@@ -52,6 +59,7 @@ export interface Wording {
   days: DayLine[];
   /** Only for a tour of one day. */
   lap: LapWording | null;
+  /** Thresholds are shares of the route: their official kilometres would stand unexplained among measured ones. */
   medals: { title: string; threshold: string }[];
   proof: Proof;
   appName: string;
@@ -141,7 +149,7 @@ export function wordingOf(certificate: Printable, language: Language): Wording {
     lap: lapWording(facts, t, formats),
     medals: MEDALS[lakeId].map((medal) => ({
       title: t(`medals.titles.${medal.id}`),
-      threshold: formats.statedKm(medal.thresholdKm),
+      threshold: t("home.percent", { percent: MEDAL_PERCENTS[medal.tier] }),
     })),
     proof: proofOf(certificate, t),
     appName: t("common.appName"),

@@ -9,7 +9,8 @@ test("a name corrected offline reaches the picture, the public page and a second
   newPhone,
   server,
 }) => {
-  const { email, certificate } = await finishOnServer(server, ANNA);
+  const { account, email, certificate } = await finishOnServer(server, ANNA);
+  await account.call("updateMe", { body: { displayName: "Panni", certificateName: "Kiss Panni" } });
   const second = await newPhone({ email });
   await openCertificate(second);
   await expect(picture(second).getByText("Kiss Ana")).toBeVisible();
@@ -21,6 +22,7 @@ test("a name corrected offline reaches the picture, the public page and a second
   await page.context().setOffline(true);
   await button(phone, "Correct name").click();
   await says(phone, /^Corrections left: 3 of 3/);
+  await expect(page.getByRole("textbox")).toHaveValue("Kiss Panni");
   await page.getByRole("textbox").fill("");
   await button(phone, "Save").click();
   await says(phone, "Use at least 2 characters.");
@@ -41,6 +43,13 @@ test("a name corrected offline reaches the picture, the public page and a second
   }
   await button(second, "Correct name").click();
   await says(second, /^Corrections left: 2 of 3/);
+
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.getByRole("radio", { name: "Magyar" }).click();
+  await button(phone, /^Share a link/).click();
+  await says(phone, "Link copied");
+  await page.goto(await page.evaluate<string>("navigator.clipboard.readText()"));
+  await expect(page).toHaveTitle(/^Érvényes oklevél: Kiss Anna/);
 
   await page.goto(`${certificate.verifyUrl}/`);
   await expect(page.getByRole("heading", { name: "Kiss Anna" })).toBeVisible();
@@ -71,6 +80,7 @@ test("a companion's copy saves in either language, with no serial, and the name 
 
   await button(phone, /^Kiss Bence/).click();
   await expect(picture(phone).getByText("together with Kiss Ana")).toBeVisible();
+  await expect(button(phone, /^Share a link/)).toBeHidden();
   const { png, fileName } = await saveImage(phone, "velence-run-companion");
   expect(fileName).toBe("velence-run-certificate-2027-05-01-kiss-bence.png");
   expect(qrCodeIn(png)).toBeNull();

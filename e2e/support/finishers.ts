@@ -83,5 +83,5 @@ export async function finishOnServer(server: Server, finisher: Finisher) {
   const tour = newTour(finisher.lakeId, finisher.mode);
   for (const fixes of fixesOf(finisher)) await upload(account, sessionOf(tour, fixes));
   const [certificate] = (await restore(account)).certificates;
-  return { email: account.email, certificate };
+  return { account, email: account.email, certificate };
 }

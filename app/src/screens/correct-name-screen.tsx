@@ -7,11 +7,14 @@ import { NameForm } from "@/components/certificate/name-form";
 import { EmptyState } from "@/components/common/empty-state";
 import { Notice } from "@/components/common/notice";
 import type { ScreenProps } from "@/constants/routes";
+import { useProfile } from "@/hooks/account/useAccount";
 import { correctName } from "@/services/certificate/names";
 
 export function CorrectNameScreen({ route, navigation }: ScreenProps<"CorrectName">): ReactElement {
   const { tourId } = route.params;
   const { t } = useTranslation();
+  // Someone who has put the profile right first need not type the name again.
+  const profileName = useProfile().data?.certificateName;
   const most = MAX_NAME_CORRECTIONS;
   const leave = (): void => {
     showMessage(t("certificate.name.saved"));
@@ -24,7 +27,7 @@ export function CorrectNameScreen({ route, navigation }: ScreenProps<"CorrectNam
           <>
             <Notice message={serial ? t("certificate.name.left", { left, most }) : t("certificate.name.free")} />
             <NameForm
-              initialName={facts.name}
+              initialName={profileName ?? facts.name}
               label={t("certificate.name.label")}
               hint={t("certificate.name.hint")}
               submitLabel={t("common.save")}

@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 export interface FileLabel {
   /** With its extension. */
@@ -19,4 +20,10 @@ export async function shareTextFile(label: FileLabel, text: string): Promise<voi
   file.create({ overwrite: true });
   file.write(text);
   await shareFile(label, file.uri);
+}
+
+/** Says where the link went. It is passed as the message, since Android drops a `url`. */
+export async function shareLink(url: string): Promise<"sheet" | "clipboard"> {
+  await Share.share({ message: url });
+  return "sheet";
 }

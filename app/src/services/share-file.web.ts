@@ -10,3 +10,8 @@ export async function shareTextFile(label: FileLabel, text: string): Promise<voi
   await shareFile(label, uri);
   URL.revokeObjectURL(uri);
 }
+
+export async function shareLink(url: string): Promise<"clipboard"> {
+  await navigator.clipboard.writeText(url);
+  return "clipboard";
+}

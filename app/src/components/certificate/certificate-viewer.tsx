@@ -49,15 +49,18 @@ function MeasuredViewer({ certificate, wording, widthOf, choice, onChoose }: Mea
   const { t } = useTranslation();
   const exporter = useCertificateExport(certificate, choice);
   const { sheet, size } = useFullSizeSheet(certificate.facts, wording, choice.format, widthOf);
+  const { proof } = wording;
+  // The link names its language, since whatever fetches a preview asks for none.
+  const link = proof.kind === "serial" ? `${proof.verifyUrl}?lang=${choice.language}` : null;
   const tools = <SheetChoices choice={choice} onChoose={(change) => onChoose(exporter.running ? {} : change)} />;
 
   return (
     <>
-      {wording.proof.kind === "pending" && <Notice icon="timer-sand" message={t("certificate.pendingNote")} />}
+      {proof.kind === "pending" && <Notice icon="timer-sand" message={t("certificate.pendingNote")} />}
       <ZoomWindow label={spokenText(wording)} picture={size} tools={tools}>
         {sheet}
       </ZoomWindow>
-      <ExportActions {...exporter} />
+      <ExportActions {...exporter} link={link} />
       {exporter.onCopyReady && (
         <CaptureCopy size={size} onReady={exporter.onCopyReady}>
           {sheet}

@@ -1,9 +1,14 @@
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/layout";
+import { showMessage } from "@/atoms/app";
+import { CORNER, SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
 import type { CertificateExport, ExportAction } from "@/hooks/awards/useCertificatePicture";
+import { shareLink } from "@/services/share-file";
 import { ActionButton } from "../common/action-button";
+import { IconButton } from "../common/icon";
 import { Notice } from "../common/notice";
 
 const SAVED = { icon: "check-circle-outline" } as const;
@@ -16,7 +21,12 @@ const LOOKS = {
   shareFailed: FAILED,
 } as const;
 
-export function ExportActions({ start, running, outcome }: CertificateExport): ReactElement {
+interface Props extends CertificateExport {
+  /** To the public page. A pending certificate and a companion's copy have none. */
+  link: string | null;
+}
+
+export function ExportActions({ start, running, outcome, link }: Props): ReactElement {
   const { t } = useTranslation();
   // Both wait for either: Android rejects a share while another is open.
   const buttonFor = (action: ExportAction): Parameters<typeof ActionButton>[0] => ({
@@ -34,12 +44,33 @@ export function ExportActions({ start, running, outcome }: CertificateExport): R
       <View style={styles.row}>
         <ActionButton {...buttonFor("save")} icon="tray-arrow-down" />
         <ActionButton {...buttonFor("share")} icon="share-variant-outline" kind="secondary" />
+        {link && <LinkButton link={link} />}
       </View>
     </>
+  );
+}
+
+function LinkButton({ link }: { link: string }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTrailTheme();
+  const share = useMutation({
+    mutationFn: () => shareLink(link),
+    onSuccess: (wentTo) => wentTo === "clipboard" && showMessage(t("certificate.link.copied")),
+    onError: () => showMessage(t("certificate.link.failed")),
+  });
+  return (
+    <IconButton
+      icon="link-variant"
+      label={t("certificate.link.share")}
+      color={colors.onPrimaryContainer}
+      style={[styles.link, { backgroundColor: colors.primaryContainer }]}
+      onPress={() => share.isPending || share.mutate()}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   button: { flexGrow: 1 },
+  link: { borderRadius: CORNER },
 });

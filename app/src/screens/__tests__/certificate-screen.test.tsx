@@ -150,3 +150,16 @@ test.each([
   expect(screen.queryByText(said)).toBeNull();
   expect(pictures.gallery).toHaveLength(1);
 });
+
+test("once it is confirmed, its link is shared in the certificate's language", async () => {
+  const share = jest.spyOn(require("react-native").Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const name = "Share a link to the public page";
+  await openOn();
+  expect(screen.queryByRole("button", { name })).toBeNull();
+
+  rows("UPDATE certificates SET serial = 'VEL-2026-0001-K7QX', verify_url = 'https://lakes.example/verify/abc'");
+  await library.act(() => finished(require("@/services/stored-data").refreshStoredData()));
+  await press("Magyar", "radio");
+  await press(name);
+  expect(share.mock.calls).toEqual([[{ message: "https://lakes.example/verify/abc?lang=hu" }]]);
+});

@@ -22,6 +22,7 @@ import {
   createPlan,
   deletePlan,
   inviteFriend,
+  leavePlan,
   listPlans,
   markPlanSeen,
   updatePlan,
@@ -88,6 +89,7 @@ export function serveApi(serve: ServeEndpoint, context: Context, { operatorName 
   serve("createPlan", ({ userId, body }) => createPlan(context, userId, body.id, body));
   serve("updatePlan", ({ userId, params, body }) => updatePlan(context, userId, params.id, body));
   serve("deletePlan", ({ userId, params }) => deletePlan(context, userId, params.id));
+  serve("leavePlan", ({ userId, params }) => leavePlan(context, userId, params.id));
   serve("markPlanSeen", ({ userId, params, body }) => markPlanSeen(context, userId, params.id, body.revision));
   serve("setInvite", ({ userId, params, body }) =>
     body?.status

@@ -5,6 +5,7 @@ import { deletedAccounts, users } from "../db/schema";
 import { type Context, inTransaction, requireUser } from "./context";
 import { mailboxOf, rememberCoupons } from "./mailboxes";
 import { forgetCodes, spendCode } from "./mailed-codes";
+import { cancelPlansOf } from "./plans";
 import { addDevice } from "./tokens";
 
 export async function signIn(context: Context, email: string, code: string): Promise<SignedIn> {
@@ -45,6 +46,7 @@ export function eraseUser(context: Context, email: string): Promise<void> {
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('lake-trail deletions'))`);
     const [user] = await tx.db.select().from(users).where(eq(users.email, email)).for("update");
     if (user) {
+      await cancelPlansOf(tx, user.id);
       await rememberCoupons(tx, user);
       await tx.db.delete(users).where(eq(users.id, user.id));
       await tx.db.insert(deletedAccounts).values({ key: deletionKey(user.id) });

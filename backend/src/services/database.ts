@@ -11,6 +11,7 @@ import { eq, lt, sql } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import type { Db, OpenDatabase } from "../db/database";
 import {
+  cancelledInvites,
   deletedCoupons,
   devices,
   generatedSettings,
@@ -85,7 +86,7 @@ export async function checkDatabase({ db }: Context): Promise<void> {
 }
 
 export async function deleteExpired({ db, now }: Context): Promise<void> {
-  for (const table of [deletedCoupons, devices, mailedCodes, rateLimits])
+  for (const table of [cancelledInvites, deletedCoupons, devices, mailedCodes, rateLimits])
     await db.delete(table).where(lt(table.expiresAtMs, now()));
 }
 

@@ -40,6 +40,10 @@ function countFriends(db: Db, userId: string): Promise<number> {
   return db.$count(friendships, and(involving(userId), eq(status, "accepted")));
 }
 
+export async function areFriends(db: Db, oneId: string, otherId: string): Promise<boolean> {
+  return (await db.$count(friendships, and(isPair(oneId, otherId), eq(status, "accepted")))) > 0;
+}
+
 /** The owner of an address comes before anyone who took that address as a name. */
 export async function searchPeople(context: Context, userId: string, query: string): Promise<Person[]> {
   const { data: email } = emailSchema.safeParse(query);

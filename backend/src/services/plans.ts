@@ -1,18 +1,21 @@
+import { MS_PER_DAY } from "@lake-trail/core/calendar";
 import { type Answer, PAST_PLANS_LISTED_MS, type PlanDraft, type PlanList, Refusal } from "@lake-trail/core/contracts";
 import {
   checkDraft,
   checkUpcoming,
+  detailsOf,
   type Invite,
   planAsSeenBy,
   revisionAfter,
   type StoredPlan,
 } from "@lake-trail/core/social";
-import { and, eq, gt, inArray, ne, notInArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, ne, notInArray, type SQL, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import type { Db } from "../db/database";
 import { plannedTours, tourInvites, users } from "../db/schema";
+import { addCancellations, deleteCancellations, listCancellations } from "./cancellations";
 import { type Context, inTransaction } from "./context";
-import { listFriends, lockWithOthers, NAMED_USER } from "./friends";
+import { areFriends, listFriends, lockWithOthers, NAMED_USER } from "./friends";
 
 type PlanWithInvites = { plan: StoredPlan; invites: Invite[] };
 
@@ -26,9 +29,9 @@ async function readPlans(db: Db, which: SQL | undefined): Promise<PlanWithInvite
     .orderBy(startsAtMs, id);
   if (plans.length === 0) return [];
 
-  const { plannedTourId, status, seenRevision } = tourInvites;
+  const { plannedTourId, status, seenRevision, seenDetails } = tourInvites;
   const invites = await db
-    .select({ plannedTourId, user: NAMED_USER, status, seenRevision })
+    .select({ plannedTourId, user: NAMED_USER, status, seenRevision, seenDetails })
     .from(tourInvites)
     .innerJoin(users, eq(users.id, tourInvites.userId))
     .innerJoin(plannedTours, eq(id, plannedTourId))
@@ -43,7 +46,8 @@ async function readPlan(db: Db, id: string): Promise<PlanWithInvites | undefined
 }
 
 /** What the user planned or is invited to. A union uses both indexes, where an `or` would read the whole table. */
-export async function listPlans({ db, now }: Context, userId: string): Promise<PlanList> {
+export async function listPlans(context: Context, userId: string): Promise<PlanList> {
+  const { db, now } = context;
   const invitedTo = db
     .select({ id: tourInvites.plannedTourId })
     .from(tourInvites)
@@ -55,7 +59,10 @@ export async function listPlans({ db, now }: Context, userId: string): Promise<P
     .unionAll(invitedTo);
   const isRecent = gt(plannedTours.startsAtMs, now() - PAST_PLANS_LISTED_MS);
   const listed = await readPlans(db, and(inArray(plannedTours.id, ids), isRecent));
-  return { plans: listed.map(({ plan, invites }) => planAsSeenBy(userId, plan, invites)) };
+  return {
+    plans: listed.map(({ plan, invites }) => planAsSeenBy(userId, plan, invites)),
+    cancellations: await listCancellations(context, userId),
+  };
 }
 
 function countOtherPlans(db: Db, ownerId: string, planId: string, afterMs: number): Promise<number> {
@@ -82,9 +89,21 @@ async function writePlan(
     .delete(tourInvites)
     .where(and(eq(tourInvites.plannedTourId, plan.id), notInArray(tourInvites.userId, inviteeIds)));
   const invite = { plannedTourId: plan.id, status: "pending", seenRevision: plan.revision } as const;
-  const invites = inviteeIds.filter((id) => !invitedBefore.includes(id)).map((userId) => ({ ...invite, userId }));
-  if (invites.length > 0) await db.insert(tourInvites).values(invites);
+  const newIds = inviteeIds.filter((id) => !invitedBefore.includes(id));
+  if (newIds.length > 0) {
+    await db.insert(tourInvites).values(newIds.map((userId) => ({ ...invite, userId })));
+    await deleteCancellations(db, plan.id, newIds);
+  }
   return true;
+}
+
+/** Before an edit. An invitee who has yet to see an earlier one keeps the details from before that. */
+async function keepSeenDetails(db: Db, plan: StoredPlan): Promise<void> {
+  const hasSeenIt = and(eq(tourInvites.plannedTourId, plan.id), gte(tourInvites.seenRevision, plan.revision));
+  await db
+    .update(tourInvites)
+    .set({ seenDetails: detailsOf(plan) })
+    .where(hasSeenIt);
 }
 
 /** The refusal is the same for an unknown id and for another user's. */
@@ -110,9 +129,13 @@ async function savePlan(
     checkDraft(draft, {
       nowMs,
       otherFuturePlans,
-      invitableIds: [...friends.map((friend) => friend.id), ...invitedBefore],
+      friendIds: friends.map((friend) => friend.id),
+      savedStartMs: before?.plan.startsAtMs,
+      invitedIds: invitedBefore,
     });
     const revision = revisionAfter(before?.plan, draft);
+    if (before) await addCancellations(db, before.plan, "uninvited", draft.inviteeIds);
+    if (before && revision > before.plan.revision) await keepSeenDetails(db, before.plan);
     if (!(await writePlan(db, { id, ownerId, revision }, draft, invitedBefore))) throw noSuchPlan();
   });
   return listPlans(outer, ownerId);
@@ -141,11 +164,28 @@ export async function deletePlan(outer: Context, ownerId: string, id: string): P
   await inTransaction(outer, async (context) => {
     // Without the lock, an edit that is under way would write the plan back.
     await lockWithOthers(context, ownerId, []);
-    const isOwn = and(eq(plannedTours.id, id), eq(plannedTours.ownerId, ownerId));
-    const deleted = await context.db.delete(plannedTours).where(isOwn).returning({ id: plannedTours.id });
-    if (deleted.length === 0) throw noSuchPlan();
+    const found = await readPlan(context.db, id);
+    if (found?.plan.owner.id !== ownerId) throw noSuchPlan();
+    await addCancellations(context.db, found.plan, "deleted");
+    await context.db.delete(plannedTours).where(eq(plannedTours.id, id));
   });
   return listPlans(outer, ownerId);
+}
+
+/** Tells the invitees of the plans that are about to go with their owner's account. */
+export async function cancelPlansOf({ db, now }: Context, ownerId: string): Promise<void> {
+  const mayMatter = and(eq(plannedTours.ownerId, ownerId), gt(plannedTours.startsAtMs, now() - MS_PER_DAY));
+  for (const { plan } of await readPlans(db, mayMatter)) await addCancellations(db, plan, "deleted");
+}
+
+const isInviteOf = (userId: string, id: string): SQL | undefined =>
+  and(eq(tourInvites.plannedTourId, id), eq(tourInvites.userId, userId));
+
+/** Only a friend can invite the user again. */
+export async function leavePlan(context: Context, userId: string, id: string): Promise<PlanList> {
+  const left = await context.db.delete(tourInvites).where(isInviteOf(userId, id)).returning();
+  if (left.length === 0 && !(await deleteCancellations(context.db, id, [userId]))) throw noSuchPlan();
+  return listPlans(context, userId);
 }
 
 async function updateInvite(
@@ -154,8 +194,7 @@ async function updateInvite(
   id: string,
   change: PgUpdateSetSource<typeof tourInvites>,
 ): Promise<PlanList> {
-  const isOwn = and(eq(tourInvites.plannedTourId, id), eq(tourInvites.userId, userId));
-  const updated = await context.db.update(tourInvites).set(change).where(isOwn).returning();
+  const updated = await context.db.update(tourInvites).set(change).where(isInviteOf(userId, id)).returning();
   if (updated.length === 0) throw noSuchPlan();
   return listPlans(context, userId);
 }
@@ -169,7 +208,9 @@ export async function answerInvite(
   const found = await readPlan(context.db, invite.id);
   if (invite.userId !== userId || !found?.invites.some(({ user }) => user.id === userId)) throw noSuchPlan();
   checkUpcoming(found.plan, context.now());
-  return updateInvite(context, userId, invite.id, { status });
+  // Only an accepted invitation outlasts a friendship.
+  const ends = status === "declined" && !(await areFriends(context.db, userId, found.plan.owner.id));
+  return ends ? leavePlan(context, userId, invite.id) : updateInvite(context, userId, invite.id, { status });
 }
 
 /** The phone names the revision that it showed, so an edit made meanwhile is still news. */

@@ -50,11 +50,27 @@ const planSchema = planDetailsSchema.extend({
   /** Rises with each change of the details. */
   revision: z.int(),
   invitees: z.array(personSchema.extend({ status: z.enum(REQUEST_STATUSES) })),
-  /** The caller's own, and null for the owner. `changed` holds until the caller has seen this revision. */
+  /** The caller's own, and null for the owner. `changed` holds until the caller has seen this revision or declined. */
   invitation: z.object({ status: z.enum(REQUEST_STATUSES), changed: z.boolean() }).nullable(),
+  /** While it is `changed`: the details as the caller last saw them. */
+  before: planDetailsSchema.optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 
+/** Tells an invitee why a tour has left their calendar. */
+const cancellationSchema = planDetailsSchema.pick({ lakeId: true, mode: true, startsAtMs: true }).extend({
+  /** The plan's. */
+  id: idSchema,
+  /** Null once that account is deleted. */
+  ownerName: z.string().nullable(),
+  reason: z.enum(["deleted", "uninvited"]),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
 /** Earliest first. */
-export const planListSchema = z.object({ plans: z.array(planSchema) });
+export const planListSchema = z.object({
+  plans: z.array(planSchema),
+  /** Missing from an answer that release 0.1.0 stored. */
+  cancellations: z.array(cancellationSchema).optional(),
+});
 export type PlanList = z.infer<typeof planListSchema>;

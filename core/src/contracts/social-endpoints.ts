@@ -73,7 +73,14 @@ export const SOCIAL_ENDPOINTS = {
     ...ON_PLANS,
     method: "DELETE",
     path: "/planned-tours/:id",
-    summary: "Remove a plan from everyone's calendar",
+    summary: "Remove a plan from everyone's calendar, and tell its invitees",
+    params: idParamsSchema,
+  },
+  leavePlan: {
+    ...ON_PLANS,
+    method: "POST",
+    path: "/planned-tours/:id/leave",
+    summary: "Remove an invitation, or the notice that it was cancelled, from the caller's calendar",
     params: idParamsSchema,
   },
   markPlanSeen: {

@@ -1,3 +1,4 @@
+import { budapestDate, fromBudapestClock, toBudapestClock } from "../calendar";
 import {
   MAX_FUTURE_PLANS,
   MAX_INVITEES,
@@ -13,6 +14,7 @@ export interface Invite {
   user: NamedUser;
   status: RequestStatus;
   seenRevision: number;
+  seenDetails: PlanDetails | null;
 }
 
 export interface StoredPlan extends PlanDetails {
@@ -21,14 +23,27 @@ export interface StoredPlan extends PlanDetails {
   revision: number;
 }
 
+const DETAILS = ["lakeId", "mode", "startsAtMs", "meetingPoint", "note"] as const;
+
+export function detailsOf({ lakeId, mode, startsAtMs, meetingPoint: { lat, lon }, note }: PlanDetails): PlanDetails {
+  return { lakeId, mode, startsAtMs, meetingPoint: { lat, lon }, note };
+}
+
+export function changedDetails(before: PlanDetails, after: PlanDetails): (keyof PlanDetails)[] {
+  const [old, present] = [before, after].map(detailsOf);
+  return DETAILS.filter((detail) => JSON.stringify(old[detail]) !== JSON.stringify(present[detail]));
+}
+
 /** A plan as its owner or one of its invitees sees it. */
 export function planAsSeenBy(userId: string, plan: StoredPlan, invites: Invite[]): Plan {
   const own = invites.find(({ user }) => user.id === userId);
+  const changed = own !== undefined && own.status !== "declined" && own.seenRevision < plan.revision;
   return {
     ...plan,
     owner: personOf(plan.owner),
     invitees: sortedByName(invites.map(({ user, status }) => ({ ...personOf(user), status }))),
-    invitation: own ? { status: own.status, changed: own.seenRevision < plan.revision } : null,
+    invitation: own ? { status: own.status, changed } : null,
+    before: changed ? (own.seenDetails ?? undefined) : undefined,
   };
 }
 
@@ -36,10 +51,21 @@ export function isUpcoming({ startsAtMs }: Pick<PlanDetails, "startsAtMs">, nowM
   return startsAtMs > nowMs;
 }
 
+export function isToday({ startsAtMs }: Pick<PlanDetails, "startsAtMs">, nowMs: number): boolean {
+  return budapestDate(startsAtMs) === budapestDate(nowMs);
+}
+
+/** Midnight after the start. Until then someone may be on their way, so news of the tour still matters. */
+export function overAtMs({ startsAtMs }: Pick<PlanDetails, "startsAtMs">): number {
+  const start = toBudapestClock(startsAtMs);
+  return fromBudapestClock({ ...start, hour: 24, minute: 0 });
+}
+
 /** An invitation that is unanswered, or whose plan has changed since the invitee last looked. */
 export function needsAttention(plan: Plan, nowMs: number): boolean {
   const { invitation } = plan;
-  return invitation !== null && isUpcoming(plan, nowMs) && (invitation.status === "pending" || invitation.changed);
+  if (!invitation) return false;
+  return (invitation.status === "pending" && isUpcoming(plan, nowMs)) || (invitation.changed && nowMs < overAtMs(plan));
 }
 
 export function checkUpcoming(plan: PlanDetails, nowMs: number): void {
@@ -50,19 +76,24 @@ interface Circumstances {
   nowMs: number;
   /** Of the same owner. */
   otherFuturePlans: number;
-  /** The owner's friends, and those already invited: someone who accepted stays on after a friendship ends. */
-  invitableIds: string[];
+  friendIds: string[];
+  /** The start and the invitees that an edited plan has so far. */
+  savedStartMs?: number;
+  invitedIds: string[];
 }
 
-export function checkDraft(draft: PlanDraft, { nowMs, otherFuturePlans, invitableIds }: Circumstances): void {
-  checkUpcoming(draft, nowMs);
-  if (otherFuturePlans >= MAX_FUTURE_PLANS) {
+/** Only what is new is checked: a tour that has begun can be corrected, and an invitee outlasts the friendship. */
+export function checkDraft(draft: PlanDraft, circumstances: Circumstances): void {
+  const { nowMs, otherFuturePlans, friendIds, savedStartMs, invitedIds } = circumstances;
+  const newIds = draft.inviteeIds.filter((id) => !invitedIds.includes(id));
+  if (draft.startsAtMs !== savedStartMs || newIds.length > 0) checkUpcoming(draft, nowMs);
+  if (isUpcoming(draft, nowMs) && otherFuturePlans >= MAX_FUTURE_PLANS) {
     throw new Refusal("too_many_plans", `Nobody can have more than ${MAX_FUTURE_PLANS} future plans.`);
   }
   if (draft.inviteeIds.length > MAX_INVITEES) {
     throw new Refusal("too_many_invitees", `A plan can have at most ${MAX_INVITEES} invitees.`);
   }
-  if (!draft.inviteeIds.every((id) => invitableIds.includes(id))) {
+  if (!newIds.every((id) => friendIds.includes(id))) {
     throw new Refusal("not_a_friend", "Only accepted friends can be invited.");
   }
 }
@@ -70,7 +101,5 @@ export function checkDraft(draft: PlanDraft, { nowMs, otherFuturePlans, invitabl
 /** Inviting someone else, or saving the same again, is no news to those invited. */
 export function revisionAfter(before: (PlanDetails & { revision: number }) | undefined, after: PlanDetails): number {
   if (!before) return 0;
-  const facts = ({ lakeId, mode, startsAtMs, meetingPoint, note }: PlanDetails): string =>
-    JSON.stringify([lakeId, mode, startsAtMs, meetingPoint.lat, meetingPoint.lon, note]);
-  return facts(before) === facts(after) ? before.revision : before.revision + 1;
+  return before.revision + (changedDetails(before, after).length > 0 ? 1 : 0);
 }

@@ -60,7 +60,7 @@ test("a plan is saved once, answered, edited, seen and deleted", async () => {
   expect(seen.plans[0].invitation).toEqual({ status: "accepted", changed: false });
 
   await anna.call("deletePlan", { params });
-  expect(await bence.call("listPlans")).toEqual({ plans: [] });
+  expect(await bence.call("listPlans")).toMatchObject({ plans: [], cancellations: [{ ...params, ownerName: "Anna" }] });
 });
 
 test("an ended friendship cancels pending invitations both ways, and a deleted account leaves nothing", async () => {

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
+import { needsAttention } from "@lake-trail/core/social";
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { befriend, idsOf, planBody } from "../../../test/plans";
@@ -8,6 +9,7 @@ import { crowd, twoFriends } from "../../../test/social";
 const server = testServer();
 
 const plansOf = async (user: TestUser) => (await user.call("listPlans")).plans;
+const cancellationsOf = async (user: TestUser) => (await user.call("listPlans")).cancellations;
 const edit = (user: TestUser, body: ReturnType<typeof planBody>) =>
   user.send("updatePlan", { params: { id: body.id }, body });
 const answer = (user: TestUser, id: string, status: string, userId = user.id) =>
@@ -128,6 +130,37 @@ describe("changes", () => {
     expect(await seen(shown.revision)).toMatchObject({ changed: false });
   });
 
+  it("gives each invitee the details that they last saw, through any number of edits", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const csilla = await server.signIn("Csilla");
+    await befriend(csilla, anna);
+    const body = await plan(anna, bence, csilla);
+    await edit(anna, { ...body, mode: "run" });
+    await csilla.call("markPlanSeen", { params: body, body: { revision: 1 } });
+    await edit(anna, { ...body, mode: "run", note: "At the pier" });
+    await edit(anna, { ...body, mode: "walk", note: "At the pier" });
+
+    const { id: _, inviteeIds: __, ...first } = body;
+    expect((await plansOf(bence))[0].before).toEqual(first);
+    expect((await plansOf(csilla))[0].before).toEqual({ ...first, mode: "run" });
+  });
+
+  it("corrects the note after the start, as news for that day, but neither backdates the tour nor invites", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const csilla = await server.signIn("Csilla");
+    await befriend(csilla, anna);
+    const body = planBody(server, { startsAtMs: server.nowMs + 1000, inviteeIds: [bence.id] });
+    await anna.call("createPlan", { body });
+    server.nowMs += 2000;
+
+    expect((await edit(anna, { ...body, note: "We are in the café" })).status).toBe(200);
+    const [shown] = await plansOf(bence);
+    expect(shown.note).toBe("We are in the café");
+    expect([0, MS_PER_DAY].map((laterMs) => needsAttention(shown, server.nowMs + laterMs))).toEqual([true, false]);
+    expect((await edit(anna, { ...body, startsAtMs: body.startsAtMs - 1 })).body.code).toBe("plan_in_past");
+    expect((await invite(anna, body.id, csilla.id)).body.code).toBe("plan_in_past");
+  });
+
   it("adds and drops invitees without calling the plan changed", async () => {
     const [anna, bence] = await twoFriends(server);
     const csilla = await server.signIn("Csilla");
@@ -207,6 +240,7 @@ describe("changes", () => {
         user.send("deletePlan", { params }),
         invite(user, body.id, stranger.id),
       ]),
+      ...[anna, stranger].map((user) => user.send("leavePlan", { params })),
       answer(stranger, body.id, "accepted"),
       answer(stranger, body.id, "accepted", bence.id),
       answer(anna, body.id, "accepted", bence.id),
@@ -214,5 +248,79 @@ describe("changes", () => {
     ]);
     expect(new Set(replies.map((reply) => `${reply.status} ${reply.body.code}`))).toEqual(new Set(["404 not_found"]));
     expect([await plansOf(anna), await plansOf(stranger)]).toEqual([before, []]);
+  });
+});
+
+describe("leaving", () => {
+  it("makes no edit news to someone who has declined", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await answer(bence, body.id, "declined");
+    await edit(anna, { ...body, note: "Do come" });
+    expect((await plansOf(bence))[0].invitation).toEqual({ status: "declined", changed: false });
+  });
+
+  it("takes the tour off the invitee's calendar, and the invitee off the tour", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    expect(await bence.call("leavePlan", { params: body })).toEqual({ plans: [], cancellations: [] });
+    expect(await plansOf(anna)).toMatchObject([{ invitees: [] }]);
+  });
+
+  it("is what declining does once the friendship has ended, and no edit undoes it", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await answer(bence, body.id, "accepted");
+    await bence.call("dropFriend", { params: { userId: anna.id } });
+    await answer(bence, body.id, "declined");
+    expect((await edit(anna, { ...body, note: "Do come" })).body.code).toBe("not_a_friend");
+    expect(await bence.call("listPlans")).toEqual({ plans: [], cancellations: [] });
+  });
+});
+
+describe("a cancellation", () => {
+  it("reaches those who had not declined, until they dismiss it or the tour's day is over", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const [csilla, dani] = [await server.signIn("Csilla"), await server.signIn("Dani")];
+    for (const friend of [csilla, dani]) await befriend(friend, anna);
+    const { id, lakeId, mode, startsAtMs } = await plan(anna, bence, csilla, dani);
+    await answer(bence, id, "accepted");
+    await answer(dani, id, "declined");
+    await anna.call("deletePlan", { params: { id } });
+
+    const told = [{ id, lakeId, mode, startsAtMs, ownerName: "Anna", reason: "deleted" }];
+    expect(await Promise.all([anna, bence, csilla, dani].map(cancellationsOf))).toEqual([[], told, told, []]);
+    expect((await bence.call("leavePlan", { params: { id } })).cancellations).toEqual([]);
+    for (const [afterMs, left] of [
+      [1000, told],
+      [MS_PER_DAY, []],
+    ] as const) {
+      server.nowMs = startsAtMs + afterMs;
+      await csilla.renew();
+      expect(await cancellationsOf(csilla)).toEqual(left);
+    }
+  });
+
+  it("tells a dropped invitee of the tour as they knew it, and goes when they are invited again", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await edit(anna, { ...body, mode: "run", inviteeIds: [] });
+    expect(await cancellationsOf(bence)).toMatchObject([{ mode: "bike", reason: "uninvited" }]);
+    await edit(anna, body);
+    expect(await bence.call("listPlans")).toMatchObject({ plans: [{ id: body.id }], cancellations: [] });
+  });
+
+  it("names nobody when the owner's account is deleted", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const { id } = await plan(anna, bence);
+    await anna.call("deleteMe");
+    expect(await cancellationsOf(bence)).toMatchObject([{ id, ownerName: null, reason: "deleted" }]);
+  });
+
+  it("does not fail on an invitee whose account is being deleted", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const [body] = [await plan(anna, bence), await plan(bence, anna)];
+    const replies = await Promise.all([bence.send("deleteMe"), anna.send("deletePlan", { params: body })]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
   });
 });

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
 import type { TestDatabase } from "./database";
@@ -37,4 +37,23 @@ export function spawnServer(
     closed.then(() => reject(new Error(output)));
   });
   return { url, pid: child.pid!, output: () => output, ended: closed, kill: (signal) => (child.kill(signal), closed) };
+}
+
+/** Runs the real command to its end, under a small heap. */
+export function runCommand(
+  args: string[],
+  env: NodeJS.ProcessEnv,
+): Promise<{ status: number; out: string; errors: string[] }> {
+  const command = [
+    "--max-old-space-size=512",
+    "--import",
+    "tsx",
+    join(OWN_CHECKOUT, "backend/src/cli/main.ts"),
+    ...args,
+  ];
+  return new Promise((resolve) => {
+    execFile(process.execPath, command, { env: { ...process.env, ...env } }, (error, out, stderr) =>
+      resolve({ status: Number(error?.code ?? 0), out, errors: stderr.split("\n").filter(Boolean) }),
+    );
+  });
 }

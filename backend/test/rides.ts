@@ -105,6 +105,7 @@ export async function restore(client: Client): Promise<SyncRecords> {
     medals: [],
     certificates: [],
     coupons: [],
+    withdrawnAwardIds: [],
   };
   for (let page = { cursor: 0, more: true }; page.more;) {
     const { records, ...next } = await client.call("pull", { query: { since: page.cursor } });

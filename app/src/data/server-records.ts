@@ -197,6 +197,14 @@ export async function listLeftOpen(db: Db, userId: string, silentSinceMs: number
   return rows.map((row) => row.id);
 }
 
+/** Call before the tours: one whose certificate is confirmed stays completed, whatever the server says. */
+export async function deleteWithdrawnAwards(db: Db, userId: string, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await db.delete(medalAwards).where(and(eq(medalAwards.userId, userId), sql`${medalAwards.medalId} IN ${ids}`));
+  await db.delete(certificates).where(and(eq(certificates.userId, userId), sql`${certificates.tourId} IN ${ids}`));
+  await db.delete(coupons).where(and(eq(coupons.userId, userId), sql`${coupons.challengeId} IN ${ids}`));
+}
+
 export async function putServerAwards(db: Db, userId: string, records: SyncRecords): Promise<void> {
   for (const { medalId, tourId, awardedAtMs } of records.medals) {
     const set = { tourId, awardedAtMs };

@@ -9,7 +9,15 @@ import { refusal, type Server } from "./network";
 type Handlers = { [Name in EndpointName]?: (request: RequestOf<Name>, caller: User) => ResponseOf<Name> };
 
 const CODE = "12345678";
-const NO_RECORDS = { tours: [], sessions: [], discardedSessionIds: [], medals: [], certificates: [], coupons: [] };
+const NO_RECORDS = {
+  tours: [],
+  sessions: [],
+  discardedSessionIds: [],
+  medals: [],
+  certificates: [],
+  coupons: [],
+  withdrawnAwardIds: [],
+};
 
 /** Unsigned JWTs that never expire. */
 function tokensOf({ id }: User) {

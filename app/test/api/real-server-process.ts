@@ -3,7 +3,10 @@ import { sql } from "drizzle-orm";
 import { readFileSync } from "node:fs";
 import { startServer } from "../../../backend/src/cli/server";
 import { readConfig } from "../../../backend/src/config";
+import { renameCertificate } from "../../../backend/src/services/certificates";
 import { storeRoute } from "../../../backend/src/services/imports";
+import { getAccount, getCertificate, setDisplayName } from "../../../backend/src/services/moderation";
+import { voidSession } from "../../../backend/src/services/voiding";
 import { createTestDatabase } from "../../../backend/test/database";
 
 /** Runs `statement` on every table, whose name stands in it as `%1$I`. */
@@ -27,7 +30,8 @@ async function serve() {
     mailer: async ({ to, code }) => void codes.set(to, code),
   });
 
-  const { db, lakeCache } = server.context;
+  const { context } = server;
+  const { db, lakeCache } = context;
   const commands = {
     async answer({ url, method, headers, body: text, gzipBase64 }) {
       const body = gzipBase64 ? Buffer.from(gzipBase64, "base64") : text;
@@ -36,9 +40,15 @@ async function serve() {
       const reply = await fetch(server.url + url, { method, body, headers: { ...headers, "x-forwarded-for": from } });
       return { status: reply.status, text: await reply.text() };
     },
-    setProduction: (production) => void (server.context.production = production),
+    setProduction: (production) => void (context.production = production),
     codeSentTo: (email) => codes.get(email),
     publishRoute: async ({ id, waypoints, credits }) => void (await storeRoute(db, id, waypoints, credits.route)),
+    renameUser: async ({ email, name }) => setDisplayName(context, await getAccount(context, email), name),
+    async renameCertificate({ serial, name }) {
+      const { userId, tourId } = await getCertificate(context, serial);
+      await renameCertificate(context, userId, tourId, { name });
+    },
+    voidSession: async (id) => void (await voidSession(context, id)),
     async backUp() {
       const backup = `backup_${++backups}`;
       await db.execute(sql.raw(`create schema ${backup}`));

@@ -6,6 +6,10 @@ import type { Server } from "./network";
 export interface RealServer extends Server {
   /** As an operator's import of a new route does. */
   publishRoute(lake: Lake): Promise<void>;
+  /** As the operator's commands of these names do. */
+  renameUser(change: { email: string; name: string }): Promise<void>;
+  renameCertificate(change: { serial: string; name: string }): Promise<void>;
+  voidSession(id: string): Promise<void>;
   setProduction(production: boolean): Promise<void>;
   /** Copies the database, and gives the name that `restore` takes. */
   backUp(): Promise<string>;
@@ -41,6 +45,9 @@ export async function startRealServer(folder = __dirname, dumpFile = ""): Promis
     setProduction: remote("setProduction"),
     codeSentTo: remote("codeSentTo"),
     publishRoute: remote("publishRoute"),
+    renameUser: remote("renameUser"),
+    renameCertificate: remote("renameCertificate"),
+    voidSession: remote("voidSession"),
     backUp: remote("backUp"),
     restore: remote("restore"),
     stop: () => (child.disconnect(), exited),

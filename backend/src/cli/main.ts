@@ -58,6 +58,68 @@ program
   .addOption(dataOption)
   .action(async (file, options) => (await import("./imports")).importPartners(file, options));
 
+const season = () => import("./season");
+const userArgument = new Argument("<user>", "the user's e-mail address or id");
+
+program
+  .command("find-user")
+  .description("find users, and list the sessions and certificates of one")
+  .argument("<text>", "part of a name or e-mail address; or an id, tag, serial or coupon code")
+  .addOption(dataOption)
+  .action(async (text, options) => (await season()).findUser(text, options));
+
+program
+  .command("rename-user")
+  .description("change a user's display name")
+  .addArgument(userArgument)
+  .argument("<name>", "the new name")
+  .addOption(dataOption)
+  .action(async (user, name, options) => (await season()).renameUser(user, name, options));
+
+program
+  .command("hide-user")
+  .description("keep a user off the leaderboard and out of searches")
+  .addArgument(userArgument)
+  .option("--undo", "bring the user back, with all their kilometres")
+  .addOption(dataOption)
+  .action(async (user, options) => (await season()).hideUser(user, options));
+
+program
+  .command("export-user")
+  .description("write a copy of a user's data, with tracks as GPX")
+  .addArgument(userArgument)
+  .argument("<folder>", "a new folder")
+  .addOption(dataOption)
+  .action(async (user, folder, options) => (await season()).exportUser(user, folder, options));
+
+program
+  .command("void-session")
+  .description("make a session count for nothing, and withdraw its ranks and awards for good")
+  .argument("<id>", "as find-user lists it")
+  .addOption(dryRunOption)
+  .addOption(dataOption)
+  .action(async (id, options) => (await season()).voidSession(id, options));
+
+program
+  .command("rename-certificate")
+  .description("correct the name on a certificate, under the same serial")
+  .argument("<serial>", "as printed")
+  .argument("<name>", "the right name")
+  .addOption(dataOption)
+  .action(async (serial, name, options) => (await season()).renameCertificate(serial, name, options));
+
+program
+  .command("report-coupons")
+  .description("print the coupons issued and redeemed, by location and month, as CSV")
+  .addOption(dataOption)
+  .action(async (options) => (await season()).reportCoupons(options));
+
+program
+  .command("report-finishers")
+  .description("print the finishers, by lake, as CSV")
+  .addOption(dataOption)
+  .action(async (options) => (await season()).reportFinishers(options));
+
 // A trial in a scratch folder must not replace what the real server holds.
 program.hook("preAction", (_, command) => {
   const namesBoth = command.getOptionValueSource("data") === "cli" && process.env.DATABASE_URL?.trim();

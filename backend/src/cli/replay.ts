@@ -13,7 +13,7 @@ import {
 } from "@lake-trail/core/tracking";
 import { OperatorError } from "../operator-error";
 import { readUserFile } from "./read-file";
-import { noteRows, printReport, type ReportRow } from "./report";
+import { km, listRows, noteRows, printReport, type ReportRow } from "./report";
 
 interface ReplayOptions {
   mode: Mode;
@@ -55,8 +55,6 @@ async function measure(file: string, mode: Mode, lake?: Lake): Promise<Replayed>
 
 const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
 
-const km = (metres: number): string => `${(metres / 1000).toFixed(2)} km`;
-
 function jsonLine(replayed: Replayed, lake?: Lake): string {
   const { file, distanceM, movingSeconds, speedKmh, holes, drives, notes } = replayed;
   const figures = {
@@ -86,10 +84,10 @@ function tourRows(lake: Lake, replayed: Replayed): ReportRow[] {
     [lake.name, `${progress.coveredKm.toFixed(2)} of ${lake.routeLengthKm} km, ${progress.percent} %`],
     ["Completed", progress.completed ? "yes" : `no, ${progress.neededKm.toFixed(2)} km to go`],
     ["Medals", String(medalsReached(lake.id, progress).length)],
-    ...missing.map(({ towns, metres }, index): ReportRow => [
-      index === 0 ? "Missing" : "",
-      `${towns.join(" – ")}, ${(metres / 1000).toFixed(2)} km`,
-    ]),
+    ...listRows(
+      "Missing",
+      missing.map(({ towns, metres }) => `${towns.join(" – ")}, ${km(metres)}`),
+    ),
   ];
 }
 

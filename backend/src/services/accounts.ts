@@ -6,6 +6,7 @@ import { type Context, inTransaction, requireUser } from "./context";
 import { mailboxOf, rememberCoupons } from "./mailboxes";
 import { forgetCodes, spendCode } from "./mailed-codes";
 import { cancelPlansOf } from "./plans";
+import { keepCouponCounts } from "./reports";
 import { addDevice } from "./tokens";
 
 export async function signIn(context: Context, email: string, code: string): Promise<SignedIn> {
@@ -48,6 +49,7 @@ export function eraseUser(context: Context, email: string): Promise<void> {
     if (user) {
       await cancelPlansOf(tx, user.id);
       await rememberCoupons(tx, user);
+      await keepCouponCounts(tx.db, user.id);
       await tx.db.delete(users).where(eq(users.id, user.id));
       await tx.db.insert(deletedAccounts).values({ key: deletionKey(user.id) });
     }

@@ -34,6 +34,16 @@ async function readFinished({ db }: Change, tour: Tour): Promise<Measurement[]> 
   return measurements;
 }
 
+/** What a tour's finished sessions earn, whatever has been awarded. The certificate has no name. */
+export async function evaluateStoredTour(change: Change, tour: Tour): Promise<TourResult> {
+  const lake = await lakeWithRoute(change, tour.lakeId, tour.routeVersion);
+  return evaluateTour({
+    ...(await measuredTour(change, lake, await readFinished(change, tour))),
+    mode: tour.mode,
+    name: "",
+  });
+}
+
 const insertMedals = prepared((db, { reached }: Placeholders<{ reached: (typeof medals.$inferSelect)[] }>) =>
   db.insert(medals).select(rowsOf(medals, reached)).onConflictDoNothing(),
 );
@@ -47,17 +57,17 @@ async function issueAwards(
 ): Promise<void> {
   const { db, user, revision } = change;
   const name = user.certificateName ?? user.displayName ?? "";
-  const earnedBy = async (measurements: Measurements): Promise<TourResult> =>
-    evaluateTour({ ...(await measuredTour(change, lake, measurements)), mode: tour.mode, name });
-
-  let earned = await earnedBy([...withoutTimelines(gathered), ...own]);
+  const measured = await measuredTour(change, lake, [...withoutTimelines(gathered), ...own]);
+  let earned = evaluateTour({ ...measured, mode: tour.mode, name });
   // A certificate has totals too. So all the sessions are read, but only this once.
-  if (earned.certificate && gathered.length) earned = await earnedBy(await readFinished(change, tour));
+  if (earned.certificate && gathered.length) {
+    earned = await evaluateStoredTour(change, { ...tour, routeVersion: lake.routeVersion });
+  }
   const reached = earned.medals.map(({ medal: { id: medalId, lakeId }, reachedAtMs: awardedAtMs }) => {
     return { userId: user.id, medalId, lakeId, tourId: tour.id, awardedAtMs, revision };
   });
   if (reached.length) await insertMedals(db, { reached });
-  if (earned.certificate) await issueCertificate(change, tour.id, earned.certificate);
+  if (earned.certificate) await issueCertificate(change, tour.id, { ...earned.certificate, name });
 }
 
 type TourProgress = Pick<Tour, "id" | "routeVersion" | "coveredKm" | "movingSeconds" | "finalCoverage" | "revision">;
@@ -78,11 +88,8 @@ interface TourChange {
   addedSeconds?: number;
 }
 
-/**
- * Updates a tour's progress from all its sessions, and issues what its finished ones have earned. Even an abandoned tour
- * completes: a second phone may have gone the whole way before it heard of that.
- */
-export async function updateTour(change: Change, tour: Tour, what: TourChange): Promise<void> {
+/** Stores a tour's progress from all its sessions. Returns what the finished ones have covered, but for `session`. */
+export async function updateProgress(change: Change, tour: Tour, what: TourChange): Promise<RouteCoverage[]> {
   const { lake, session, addedSeconds = 0 } = what;
   const { final, closed, open } = await readTourCoverage(change.db, tour, session?.id ?? null);
   const own = session ? [session.measurement] : [];
@@ -98,11 +105,21 @@ export async function updateTour(change: Change, tour: Tour, what: TourChange): 
     finalCoverage: finalCoverage === tour.finalCoverage ? null : finalCoverage,
     revision: change.revision,
   });
+  return [...final, ...closed];
+}
 
+/**
+ * Updates a tour's progress, and issues what its finished sessions have earned. Even an abandoned tour completes: a
+ * second phone may have gone the whole way before it heard of that.
+ */
+export async function updateTour(change: Change, tour: Tour, what: TourChange): Promise<void> {
+  const { lake, session } = what;
+  const gathered = await updateProgress(change, tour, what);
   // An open session earns nothing, but a new route may complete what the finished ones have covered.
   const isOpen = session?.state !== "finished";
   if (session && isOpen && tour.routeVersion === lake.routeVersion) return;
-  if (tour.status !== "completed") await issueAwards(change, { tour, lake }, [...final, ...closed], isOpen ? [] : own);
+  const own = isOpen ? [] : [session.measurement];
+  if (tour.status !== "completed") await issueAwards(change, { tour, lake }, gathered, own);
   await issueCoupons(change);
 }
 

@@ -62,12 +62,18 @@ const readAchievements = prepared((db, { userId }: Placeholders<{ userId: string
     .where(eq(userDays.userId, userId));
 });
 
-/** Issues one for each challenge that the user's finished sessions meet and whose coupon the mailbox has not had. */
+/** The challenges that the user's finished sessions meet, and those whose coupon the user holds. */
+export async function readChallenges({ db, user }: Change): Promise<Record<"metIds" | "heldIds", ChallengeId[]>> {
+  const [{ heldIds, ...achieved }] = await readAchievements(db, { userId: user.id });
+  return { heldIds, metIds: challengesMet(achieved).map(({ id }) => id) };
+}
+
+/** Issues one for each challenge that is met and whose coupon the mailbox has not had. */
 export async function issueCoupons(change: Change): Promise<void> {
   const { db, user } = change;
-  const [{ heldIds, ...achieved }] = await readAchievements(db, { userId: user.id });
+  const { metIds, heldIds } = await readChallenges(change);
   const withheld: ChallengeId[] = [];
-  for (const { id } of challengesMet(achieved)) {
+  for (const id of metIds) {
     if (heldIds.includes(id)) continue;
     if (await mailboxHadCoupon(change, user.email, id)) withheld.push(id);
     else await issueCoupon(change, id);

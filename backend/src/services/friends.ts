@@ -17,7 +17,7 @@ import {
   type NamedUser,
   personOf,
 } from "@lake-trail/core/social";
-import { and, desc, eq, inArray, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, ne, not, or, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { friendships, plannedTours, tourInvites, users } from "../db/schema";
 import { type Context, inTransaction, requireUser } from "./context";
@@ -49,10 +49,11 @@ export async function searchPeople(context: Context, userId: string, query: stri
   const { data: email } = emailSchema.safeParse(query);
   if (email) await countUse(context, { what: "searches by e-mail address", who: userId, ...EMAIL_SEARCHES_PER_USER });
   const hasAddress = eq(users.email, email ?? "");
+  const isFindable = and(isNotNull(users.displayName), not(users.hidden));
   const found = await context.db
     .select(NAMED_USER)
     .from(users)
-    .where(and(or(hasAddress, eq(users.nameKey, nameKey(query))), ne(users.id, userId), isNotNull(users.displayName)))
+    .where(and(or(hasAddress, eq(users.nameKey, nameKey(query))), ne(users.id, userId), isFindable))
     .orderBy(desc(hasAddress), desc(users.createdAtMs), users.id)
     .limit(MAX_SEARCH_MATCHES);
   return found.map(personOf);

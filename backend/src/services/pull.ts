@@ -88,6 +88,7 @@ export async function pull(context: Context, userId: string, cursor: number): Pr
     medals: onPage,
     certificates: onPage,
     coupons: onPage,
+    withdrawnAwardIds: onPage,
   });
   return { records, cursor: await nextCursor(context, userId, cursor, until), ...page };
 }

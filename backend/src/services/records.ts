@@ -3,7 +3,16 @@ import { type Coupon, MAX_NAME_CORRECTIONS, type SyncRecords } from "@lake-trail
 import { and, eq, getTableColumns, gt, lte, or, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { type Db, inList, type Placeholders, prepared } from "../db/database";
-import { certificates, coupons, discardedSessions, medals, mergedTours, sessions, tours } from "../db/schema";
+import {
+  certificates,
+  coupons,
+  discardedSessions,
+  medals,
+  mergedTours,
+  sessions,
+  tours,
+  withdrawnAwards,
+} from "../db/schema";
 import type { Context } from "./context";
 
 export const VERIFY_PATH = "/verify";
@@ -40,6 +49,7 @@ function readerOf<Table extends RecordTable>(table: Table, idColumn: PgColumn) {
 }
 
 const readDiscarded = readerOf(discardedSessions, discardedSessions.id);
+const readWithdrawn = readerOf(withdrawnAwards, withdrawnAwards.id);
 const readMedals = readerOf(medals, medals.tourId);
 const readCertificates = readerOf(certificates, certificates.tourId);
 const readCoupons = readerOf(coupons, coupons.id);
@@ -80,6 +90,7 @@ export async function loadRecords(
       verifyUrl: verifyAt + row.token,
     })),
     coupons: (await load("coupons", readCoupons)).map((row) => couponAt(row, now())),
+    withdrawnAwardIds: (await load("withdrawnAwardIds", readWithdrawn)).map(({ id }) => id),
   };
   const alsoIds = [...records.sessions, ...records.medals, ...records.certificates].map(({ tourId }) => tourId);
   const rows = await readTours(db, { ...ALL, ...(wanted.tours ?? { since: ALL.until }), userId, alsoIds });

@@ -9,7 +9,7 @@ import {
   type TrackPage,
 } from "@lake-trail/core/contracts";
 import type { Lake } from "@lake-trail/core/lakes";
-import { measureFixes, storedLines } from "@lake-trail/core/tracking";
+import { type Measurement, measureFixes, type Mode, storedLines } from "@lake-trail/core/tracking";
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Placeholders, prepared } from "../db/database";
@@ -28,6 +28,7 @@ import { lastPointTimeMs, readPoints } from "./tracks";
 export type Session = typeof sessions.$inferSelect;
 
 const MOCKED: NotCounted = { code: "mocked_fixes", message: "Mocked fixes earn no rank or award, and were left out." };
+export const VOIDED: NotCounted = { code: "session_voided", message: "The operator has voided this session." };
 
 export const noSuchSession = (): Refusal => new Refusal("not_found", "You have no session with this id.");
 
@@ -38,16 +39,21 @@ async function findSession({ db }: Context, userId: string, id: string): Promise
   return session;
 }
 
-async function ownSession(context: Context, userId: string, id: string): Promise<Session> {
+export async function ownSession(context: Context, userId: string, id: string): Promise<Session> {
   const session = await findSession(context, userId, id);
   if (!session) throw noSuchSession();
   return session;
 }
 
+export function emptyMeasurement(mode: Mode): Measurement {
+  const { path: _, ...measurement } = measureFixes([], { mode });
+  return measurement;
+}
+
 /** A session's row, for the user's next revision. Until its points are all there, it is open and unmeasured. */
 export function newSession(user: { id: string; revision: number }, upload: SessionUpload): Session {
   const { id, tour, startedAtMs, pauses } = upload;
-  const { path: _, ...measurement } = measureFixes([], { mode: tour.mode });
+  const measurement = emptyMeasurement(tour.mode);
   return {
     ...{ id, userId: user.id, tourId: tour.id, revision: user.revision + 1 },
     ...{ state: "paused", final: false, startedAtMs, endedAtMs: null, pauses, pointCount: 0, nextSeq: 0, days: [] },
@@ -80,14 +86,16 @@ export async function storeResult(
   before: Session,
   result: MeasuredTrack,
 ): Promise<Session> {
-  const { timeline } = result.measurement;
-  const { coverage, notCounted } = await earnableCoverage(change, tour.id, result.measurement.coverage);
+  const isVoided = before.notCounted?.code === VOIDED.code;
+  const measurement = isVoided ? emptyMeasurement(tour.mode) : result.measurement;
+  const { timeline } = measurement;
+  const { coverage, notCounted } = await earnableCoverage(change, tour.id, measurement.coverage);
   const session = await putSession(change, {
     ...before,
-    measurement: { ...result.measurement, coverage },
+    measurement: { ...measurement, coverage },
     measured: true,
     resumePoint: before.final ? null : result.resumePoint(),
-    notCounted: result.hasMockedFixes ? MOCKED : notCounted,
+    notCounted: isVoided ? VOIDED : result.hasMockedFixes ? MOCKED : notCounted,
     timelineFromMs: timeline.at(0)?.timeMs ?? null,
     timelineToMs: timeline.at(-1)?.timeMs ?? null,
     revision: change.revision,

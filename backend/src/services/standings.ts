@@ -9,6 +9,8 @@ export type Standing = typeof standings.$inferSelect;
 
 export type SessionDay = typeof sessionDays.$inferSelect;
 
+type UserDay = typeof userDays.$inferSelect;
+
 /** A score counts hundredths of a kilometre. */
 export const METRES_PER_SCORE = 10;
 
@@ -43,7 +45,7 @@ interface BoardScope {
   lastDate: string;
 }
 
-function boardsOf(days: SessionDay[]): Map<Board, BoardScope> {
+function boardsOf(days: UserDay[]): Map<Board, BoardScope> {
   const scopes = new Map<Board, BoardScope>();
   for (const { lakeId, mode: dayMode, reachedAtMs } of days) {
     for (const { key, firstDate, lastDate } of PERIODS.map((period) => periodAt(period, reachedAtMs))) {
@@ -96,8 +98,19 @@ const addUpUserDays = prepared((db, own: UserDates) => {
   return db.insert(userDays).select(sums);
 });
 
-/** Makes `days` all that these sessions have, and adds the user's days up anew for each board that this touches. */
-export async function storeDays({ db, user }: Change, sessionIds: string[], days: SessionDay[]): Promise<void> {
+/** Adds the user's days up anew for each board that these days count on. A hidden user stands on none. */
+async function updateBoards({ db, user }: Change, days: UserDay[]): Promise<void> {
+  const boards = boardsOf(days);
+  const totals = user.hidden ? [] : await addUpBoards(db, { userId: user.id, scopes: [...boards.values()] });
+  const due = totals
+    .map(({ distanceM, ...total }) => ({ ...total, userId: user.id, score: Math.round(distanceM / METRES_PER_SCORE) }))
+    .filter(({ score }) => score > 0);
+  await setStandings(db, user.id, [...boards.keys()], due);
+}
+
+/** Makes `days` all that these sessions have, and updates the boards that this touches. */
+export async function storeDays(change: Change, sessionIds: string[], days: SessionDay[]): Promise<void> {
+  const { db, user } = change;
   const gone = await deleteDays(db, { sessionIds });
   const touched = new Map([...gone, ...days].map((day) => [`${day.lakeId} ${day.mode} ${day.date}`, day]));
   if (!touched.size) return;
@@ -105,10 +118,9 @@ export async function storeDays({ db, user }: Change, sessionIds: string[], days
   const userDates = { userId: user.id, dates: [...touched.values()].map(({ date }) => date) };
   await deleteUserDays(db, userDates);
   await addUpUserDays(db, userDates);
+  await updateBoards(change, [...touched.values()]);
+}
 
-  const boards = boardsOf([...touched.values()]);
-  const due = (await addUpBoards(db, { userId: user.id, scopes: [...boards.values()] }))
-    .map(({ distanceM, ...total }) => ({ ...total, userId: user.id, score: Math.round(distanceM / METRES_PER_SCORE) }))
-    .filter(({ score }) => score > 0);
-  await setStandings(db, user.id, [...boards.keys()], due);
+export async function recountStandings(change: Change): Promise<void> {
+  await updateBoards(change, await change.db.select().from(userDays).where(eq(userDays.userId, change.user.id)));
 }

@@ -26,11 +26,16 @@ export async function ownTour({ db }: Context, userId: string, id: string): Prom
 
 type NewTour = Omit<Tour, "completedAtMs" | "coveredKm" | "movingSeconds" | "finalCoverage">;
 
-const mergeIntoActive = prepared((db, { userId, lakeId, mode, startedAtMs, revision }: Placeholders<NewTour>) =>
+type Circuit = Pick<Tour, "userId" | "lakeId" | "mode">;
+
+export const isActiveTour = ({ userId, lakeId, mode }: Circuit | Placeholders<Circuit>): SQL | undefined =>
+  and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active"));
+
+const mergeIntoActive = prepared((db, { startedAtMs, revision, ...circuit }: Placeholders<NewTour>) =>
   db
     .update(tours)
     .set({ startedAtMs: sql`least(${START_UNLESS_EMPTY}, ${startedAtMs})`, revision })
-    .where(and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active")))
+    .where(isActiveTour(circuit))
     .returning(),
 );
 

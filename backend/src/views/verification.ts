@@ -37,7 +37,8 @@ const TEXTS = {
     newSerial: "This certificate was issued again after a fault of the server. A print may show an earlier serial.",
     missing: {
       title: "No such certificate",
-      message: "Check that the address is complete. A certificate also goes when its holder deletes their account.",
+      message:
+        "Check that the address is complete. A certificate also goes when it is withdrawn, or its holder deletes their account.",
     },
   },
   hu: {
@@ -74,7 +75,8 @@ const TEXTS = {
     newSerial: "Ezt az oklevelet szerverhiba miatt újra kiállítottuk. A nyomtatott példányon korábbi sorszám állhat.",
     missing: {
       title: "Nincs ilyen oklevél",
-      message: "Ellenőrizd, hogy teljes-e a cím. Az oklevél akkor is megszűnik, ha a tulajdonosa törli a fiókját.",
+      message:
+        "Ellenőrizd, hogy teljes-e a cím. Az oklevél akkor is megszűnik, ha visszavonják, vagy a tulajdonosa törli a fiókját.",
     },
   },
 };

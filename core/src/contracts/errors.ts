@@ -25,9 +25,10 @@ const ERROR_STATUS = {
   too_many_days: 422,
   session_too_old: 422,
   points_missing: 422,
-  // These two refuse only ranks and awards, as the `notCounted` of a session that was taken.
+  // These three refuse only ranks and awards, as the `notCounted` of a session that was taken.
   mocked_fixes: 422,
   time_earned: 422,
+  session_voided: 422,
   plan_in_past: 422,
   location_unknown: 422,
   rate_limited: 429,

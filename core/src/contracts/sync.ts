@@ -13,6 +13,8 @@ export const recordsSchema = z.object({
   medals: z.array(syncedMedalSchema),
   certificates: z.array(syncedCertificateSchema),
   coupons: z.array(couponSchema),
+  /** Each is a `medalId`, a certificate's `tourId` or a coupon's `challengeId`. Delete them first: one can be earned again. */
+  withdrawnAwardIds: z.array(z.string()),
 });
 export type SyncRecords = z.infer<typeof recordsSchema>;
 

@@ -46,3 +46,13 @@ export function readCsvRows(text: string, start: number, delimiter: string, read
     throw located(error, `line ${linesBefore + lineEndsIn(unread.slice(0, rowStart)) + 1}`);
   }
 }
+
+/** How a formula begins. The library's own pattern misses one with a line break, a space before it or a wide sign. */
+const FORMULA = /^\s*[=+\-@＝＋－＠]/;
+
+/** For spreadsheets: a byte-order mark has them read it as UTF-8, and an apostrophe keeps them from running a formula. */
+export function writeCsv<Row extends object>(fields: (keyof Row & string)[], rows: Row[]): string {
+  const data = [fields, ...rows.map((row) => fields.map((field) => row[field]))];
+  const quotes = (value: unknown): boolean => typeof value === "string";
+  return Papa.BYTE_ORDER_MARK + Papa.unparse(data, { quotes, escapeFormulae: FORMULA, newline: "\n" });
+}

@@ -1,3 +1,4 @@
+export { writeCsv } from "./csv-rows";
 export * from "./file-error";
 export * from "./limits";
 export * from "./read-gpx";

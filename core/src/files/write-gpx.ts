@@ -18,12 +18,13 @@ function decimal(value: number): string {
   return String(value).includes("e") ? value.toFixed(12) : String(value);
 }
 
-function pointXml({ lat, lon, timeMs, accuracyM, speedMps }: Fix): string {
+function pointXml({ lat, lon, timeMs, accuracyM, speedMps, mocked }: Fix & { mocked?: boolean }): string {
   const accuracy = accuracyM !== null && Number.isFinite(accuracyM) ? accuracyM : UNKNOWN_ACCURACY_M;
   const speed = speedMps !== null && Number.isFinite(speedMps) ? `<lt:speed>${decimal(speedMps)}</lt:speed>` : "";
+  const mark = mocked ? "<lt:mocked>true</lt:mocked>" : "";
   return (
     `      <trkpt lat="${decimal(lat)}" lon="${decimal(lon)}"><time>${new Date(timeMs).toISOString()}</time>` +
-    `<extensions><lt:accuracy>${decimal(accuracy)}</lt:accuracy>${speed}</extensions></trkpt>`
+    `<extensions><lt:accuracy>${decimal(accuracy)}</lt:accuracy>${speed}${mark}</extensions></trkpt>`
   );
 }
 

@@ -1,7 +1,7 @@
 import { type FriendList, MAX_FRIENDS, nameKey, type Person, Refusal, type RequestStatus } from "../contracts";
 
 /** 16 million values, so ten namesakes all but never share one. */
-const TAG_LENGTH = 6;
+export const TAG_LENGTH = 6;
 
 /** Two users have at most one, whoever asked. */
 export interface Friendship {

@@ -13,6 +13,7 @@ import {
   deletePendingCoupons,
   deleteSessions,
   deleteUnearnedMedals,
+  deleteWithdrawnAwards,
   putServerAwards,
   putServerSessions,
   putServerTour,
@@ -64,6 +65,7 @@ export async function storeRecords(userId: string, records: SyncRecords, options
   await ensureRoutesOf(records);
   await writeAs(userId, async (db) => {
     await options.acknowledge?.(db);
+    await deleteWithdrawnAwards(db, userId, records.withdrawnAwardIds);
     for (const tour of records.tours) await putServerTour(db, userId, tour);
     await putServerSessions(db, userId, records.sessions);
     const shortened = await deleteSessions(db, userId, records.discardedSessionIds);

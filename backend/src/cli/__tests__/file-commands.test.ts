@@ -2,13 +2,13 @@ import { MAX_FILE_BYTES, writeGpx } from "@lake-trail/core/files";
 import { inCategory } from "@lake-trail/core/imports";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { pathAlongRoute, simulateFixes } from "@lake-trail/core/simulation";
-import { execFile } from "node:child_process";
 import { existsSync, mkdtempSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { clientOf } from "../../../test/client";
 import { createTestDatabase, POSTGRES_URL, type TestDatabase } from "../../../test/database";
+import { runCommand } from "../../../test/process";
 import { readConfig } from "../../config";
 import { startServer } from "../server";
 
@@ -16,23 +16,8 @@ const folder = mkdtempSync(join(tmpdir(), "lake-trail-files-"));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 /** As npm runs it: in the project, for a user who stands in `folder`. */
-function cli(
-  args: string[],
-  databaseUrl = "",
-  NODE_ENV = "",
-): Promise<{ status: number; out: string; errors: string[] }> {
-  const env = { ...process.env, INIT_CWD: folder, DATABASE_URL: databaseUrl, NODE_ENV };
-  const main = join(import.meta.dirname, "../main.ts");
-  return new Promise((resolve) => {
-    execFile(
-      process.execPath,
-      ["--max-old-space-size=512", "--import", "tsx", main, ...args],
-      { env },
-      (error, out, stderr) =>
-        resolve({ status: Number(error?.code ?? 0), out, errors: stderr.split("\n").filter(Boolean) }),
-    );
-  });
-}
+const cli = (args: string[], DATABASE_URL = "", NODE_ENV = "") =>
+  runCommand(args, { INIT_CWD: folder, DATABASE_URL, NODE_ENV });
 
 function file(name: string, content: string | Buffer): string {
   writeFileSync(join(folder, name), content);
@@ -197,4 +182,10 @@ describe("the imports", () => {
       });
     }),
   );
+});
+
+it("a report does not make up an empty database when DATABASE_URL is forgotten", async () => {
+  const { out, errors } = await cli(["report-coupons"]);
+  expect([out, errors]).toEqual(["", [expect.stringMatching(/data holds no database\. Set DATABASE_URL/)]]);
+  expect(existsSync(join(folder, "data"))).toBe(false);
 });

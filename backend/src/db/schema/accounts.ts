@@ -1,6 +1,7 @@
 import type { ChallengeId } from "@lake-trail/core/awards";
 import type { NotNull } from "drizzle-orm";
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -27,6 +28,8 @@ export const users = pgTable(
     certificateNameAtMs: doublePrecision().notNull().default(0),
     /** Challenges that the user has met without a coupon, because the mailbox has had it. */
     withheldChallengeIds: json().$type<ChallengeId[]>(),
+    /** The operator keeps the user off the leaderboard and out of searches. */
+    hidden: boolean().notNull().default(false),
     createdAtMs: doublePrecision().notNull(),
     /** Rises with each change to the user's records, and each changed row takes the new value, by which a pull finds it. */
     revision: integer().notNull().default(0),

@@ -83,3 +83,25 @@ export const deletedCoupons = pgTable("deleted_coupons", {
   key: text().primaryKey(),
   expiresAtMs: doublePrecision().notNull(),
 });
+
+/** What the coupons of deleted accounts add to the operator's report. It names nobody. */
+export const deletedCouponCounts = pgTable(
+  "deleted_coupon_counts",
+  {
+    /** In Budapest, as 2027-06. */
+    month: text().notNull(),
+    challengeId: text().$type<ChallengeId>().notNull(),
+    location: text().notNull(),
+    address: text().notNull(),
+    issued: integer().notNull(),
+    redeemed: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.month, table.challengeId, table.location, table.address] })],
+);
+
+/** What is left of an award that the operator has withdrawn, so that a pull can tell the phones. */
+export const withdrawnAwards = pgTable(
+  "withdrawn_awards",
+  { userId: ownerId(), id: text().notNull(), revision: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);

@@ -10,7 +10,15 @@ test("a 10-hour ride is sent in under 1 MB, though the phone reports every figur
     const coords = { latitude, longitude, accuracy: 8 + noise(), speed: 5.5 + noise() };
     return { seq, ...toReportedFix({ timestamp: timeMs + 10 * noise(), coords }) };
   });
-  const records = { tours: [], sessions: [], discardedSessionIds: [], medals: [], certificates: [], coupons: [] };
+  const records = {
+    tours: [],
+    sessions: [],
+    discardedSessionIds: [],
+    medals: [],
+    certificates: [],
+    coupons: [],
+    withdrawnAwardIds: [],
+  };
   const reply = { status: "receiving", nextSeq: 0, tourId: session.tour.id, records };
   let bytes = 0;
   globalThis.fetch = (async (_, { body }) => {

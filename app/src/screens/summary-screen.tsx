@@ -58,7 +58,7 @@ function Summary(summary: SessionSummary): ReactElement {
       {path === null && <TrackDownload session={session} />}
       {bestLap && <BestLapRow session={session} lap={bestLap} />}
       <NewAwards lakeId={lake.id} earned={earned} />
-      <WhatCounted gaps={gaps} />
+      <WhatCounted gaps={gaps} startedAtMs={session.startedAtMs} />
       <JoinedCards>
         <Card>
           <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>

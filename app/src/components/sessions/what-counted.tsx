@@ -21,16 +21,28 @@ interface Row {
   counts?: boolean;
 }
 
-function rowsOf({ holeGroups, overLimitM, drives }: HolesAndDrives, t: TFunction, formats: Formats): Row[] {
+interface Props {
+  gaps: HolesAndDrives;
+  /** The session's. A time on a later day shows its date. */
+  startedAtMs: number;
+}
+
+function rowsOf({ gaps, startedAtMs }: Props, t: TFunction, formats: Formats): Row[] {
+  const { holeGroups, overLimitM, drives } = gaps;
   const lengthOf = (parts: (Hole | Drive)[]): { distance: string } => ({
     distance: formats.roughDistance(parts.reduce((sum, part) => sum + part.distanceM, 0)),
   });
   /** As "No signal, 10:02–10:17." or "No signal or weak signal, 3 times." */
   const occasions = (words: string, parts: (Hole | Drive)[]): string => {
     const cause = words[0].toUpperCase() + words.slice(1);
+    const [{ fromMs, toMs }] = parts;
     return parts.length > 1
       ? t("sessions.counted.often", { cause, total: parts.length })
-      : t("sessions.counted.once", { cause, from: formats.time(parts[0].fromMs), to: formats.time(parts[0].toMs) });
+      : t("sessions.counted.once", {
+          cause,
+          from: formats.moment(fromMs, startedAtMs),
+          to: formats.moment(toMs, fromMs),
+        });
   };
 
   const rows = holeGroups.map(({ outcome, holes }): Row => {
@@ -67,11 +79,11 @@ function rowsOf({ holeGroups, overLimitM, drives }: HolesAndDrives, t: TFunction
 }
 
 /** What was bridged, lost or left out of a session, and why. Nothing for a session without any of that. */
-export function WhatCounted({ gaps }: { gaps: HolesAndDrives }): ReactElement | null {
+export function WhatCounted(props: Props): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTrailTheme();
   const largeText = useLargeText();
-  const rows = rowsOf(gaps, t, useFormats());
+  const rows = rowsOf(props, t, useFormats());
   if (rows.length === 0) return null;
   return (
     <Card>

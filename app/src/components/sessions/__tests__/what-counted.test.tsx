@@ -16,7 +16,7 @@ async function linesFor(parts) {
   });
   require("@/i18n");
   const { WhatCounted } = require("../what-counted");
-  const view = require("@testing-library/react-native/pure").render(<WhatCounted gaps={gaps} />);
+  const view = require("@testing-library/react-native/pure").render(<WhatCounted gaps={gaps} startedAtMs={START_MS} />);
   return view.queryAllByText(/./).map(({ props }) => props.children.replaceAll("\u00a0", " "));
 }
 
@@ -27,6 +27,12 @@ test.each([
   ["with only a drive in doubt", { holes: [], drives: [during(4, { distanceM: 3000, certain: false })] }],
 ])("a session %s has no card", async (_, parts) => {
   expect(await linesFor(parts)).toEqual([]);
+});
+
+test("a time on a later day of the session shows its date", async () => {
+  const fromMs = START_MS + 24 * 3_600_000;
+  const drives = [{ fromMs, toMs: fromMs + 600_000, distanceM: 7800, certain: true }];
+  expect(await linesFor({ drives })).toContain("In a vehicle, 7 Jun, 08:00–08:10. A drive does not count.");
 });
 
 test("holes make one row for each outcome, however many they are", async () => {

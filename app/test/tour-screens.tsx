@@ -6,6 +6,7 @@ import { ThemeProvider } from "react-native-paper";
 import { guardedScreen } from "@/components/shell/failures";
 import { UnreadableSession } from "@/components/shell/unreadable-session";
 import { LIGHT_THEME } from "@/constants/theme";
+import { useAlerts } from "@/hooks/recording/useAlerts";
 import "@/i18n";
 import { RecordingScreen } from "@/screens/recording-screen";
 import { SessionsScreen } from "@/screens/sessions-screen";
@@ -19,6 +20,11 @@ require("react-native-gesture-handler/jestSetup");
 
 const Stack = createNativeStackNavigator<any>();
 const library = testingLibrary();
+
+function Alerts() {
+  useAlerts(true);
+  return null;
+}
 
 /** Does something to the app, and lets the screens follow. */
 export async function during(work: () => unknown) {
@@ -42,6 +48,7 @@ export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | 
             <Stack.Screen name="Recording" component={RecordingScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
           </Stack.Navigator>
+          <Alerts />
         </NavigationContainer>
       </ThemeProvider>
     </QueryClientProvider>,

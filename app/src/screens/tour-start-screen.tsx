@@ -13,6 +13,7 @@ import { GpsReadiness } from "@/components/location/gps-readiness";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
 import { LocationQuestions } from "@/components/location/location-questions";
 import { AlertsBlockedWarning } from "@/components/recording/alert-settings";
+import { CountPauseSheet } from "@/components/recording/count-pause-sheet";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { AbandonTour } from "@/components/tours/abandon-tour";
 import { FarWarning } from "@/components/tours/far-warning";
@@ -23,9 +24,8 @@ import { TourOverview } from "@/components/tours/tour-overview";
 import type { ScreenProps } from "@/constants/routes";
 import { DemoCard } from "@/demo";
 import { useLakes } from "@/hooks/map/useLakes";
-import { useCommand } from "@/hooks/recording/useCommand";
 import { usePosition } from "@/hooks/recording/useLocationAccess";
-import { usePermissionFlow } from "@/hooks/recording/usePermissionFlow";
+import { usePermissionFlow, useResume } from "@/hooks/recording/usePermissionFlow";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName, useTours } from "@/hooks/tours/useTours";
 import { recorder } from "@/services/recording";
@@ -52,15 +52,15 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
   const flow = usePermissionFlow(async () => {
     if (mode) await recorder.start({ lakeId, mode }).then(showRecording);
   });
-  const resumeOpen = useCommand(() => recorder.resume().finally(showRecording));
+  const resumeOpen = useResume(open?.state, showRecording);
   const { access, problem } = flow;
 
   const action = open ? (
     <ActionButton
       large
       label={t(openHere ? "home.start.resume" : "home.start.goToRecording")}
-      busy={resumeOpen.isPending}
-      onPress={openHere ? () => resumeOpen.mutate() : showRecording}
+      busy={resumeOpen.busy}
+      onPress={openHere ? resumeOpen.begin : showRecording}
     />
   ) : (
     <ActionButton
@@ -112,7 +112,8 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
           </>
         )}
       </QueryView>
-      <LocationQuestions flow={flow} />
+      <CountPauseSheet resume={resumeOpen} />
+      <LocationQuestions flow={open ? resumeOpen : flow} />
     </Page>
   );
 }

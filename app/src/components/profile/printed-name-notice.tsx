@@ -20,19 +20,15 @@ export function PrintedNameNotice({ percent, onEdit }: Props): ReactElement | nu
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { data: profile } = useProfile();
-  if (percent < SHOWN_FROM_PERCENT || profile === undefined) return null;
+  // After a lapsed sign-in there is no profile, nor a screen to edit it on.
+  if (percent < SHOWN_FROM_PERCENT || !profile) return null;
 
-  const name = printedNameOf(profile);
   const edit = (): void => {
     onEdit?.();
     navigate("EditProfile");
   };
   return (
-    <Notice
-      icon="certificate-outline"
-      title={name ? t("profile.printed.title") : undefined}
-      message={name || t("profile.printed.missing")}
-    >
+    <Notice icon="certificate-outline" title={t("profile.printed.title")} message={printedNameOf(profile)}>
       <ActionButton kind="text" label={t("profile.printed.edit")} onPress={edit} />
     </Notice>
   );

@@ -76,7 +76,9 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
   const urgesCut = suggestion && suggestion.reason !== "leftOut";
   // The readout holds its highest value, which may include the first minutes of a drive or a ride.
   const figures = (cycledM === null ? options?.totalsWithoutDrives : options?.previewAt(options.toMs)) ?? reading;
-  const isEmpty = (figures?.distanceM ?? 0) < SHORTEST_SESSION_M;
+  const readsZero = (figures?.distanceM ?? 0) < SHORTEST_SESSION_M;
+  // Fixes that wait to be stored are not in the figures, and a drive is kept for its summary.
+  const isEmpty = readsZero && !recording.saveFailed && !options?.totalsWithoutDrives;
   const finish = useFinish(recording.sessionKey);
   const endEarlier = (): void => {
     onDismiss();
@@ -105,8 +107,8 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
       )}
       {!isEmpty && <RejoinNotice recording={recording} />}
       {progress?.completed && <PrintedNameNotice percent={progress.percent} onEdit={onDismiss} />}
-      {/* An empty session is not saved, so one that may be a ride goes only by Discard, which asks first. */}
-      {!(isEmpty && cycledM !== null) && (
+      {/* A ride that reads zero would be lost here with one tap, so it goes only by Discard, which asks first. */}
+      {!(readsZero && cycledM !== null) && (
         <ActionButton
           large
           kind={urgesCut || cycledM !== null ? "secondary" : "primary"}

@@ -66,11 +66,15 @@ export interface ResumeFlow extends PermissionFlow {
 }
 
 /** Resumes, and begins the flow only if that is refused, since a playback needs no location. */
-export function useResume(state: OpenRecording["state"]): ResumeFlow {
+export function useResume(state: OpenRecording["state"] | undefined, onResumed?: () => void): ResumeFlow {
   const [refused, setRefused] = useState(false);
   const [pausedM, setPausedM] = useState<number | null>(null);
   const answer = useRef<boolean>(undefined);
-  const attempt = async (): Promise<void> => setPausedM(await recorder.resume(answer.current));
+  const attempt = async (): Promise<void> => {
+    const unaskedM = await recorder.resume(answer.current);
+    setPausedM(unaskedM);
+    if (unaskedM === null) onResumed?.();
+  };
   const flow = usePermissionFlow(attempt);
   const resume = useCommand(async (countPause: boolean | undefined) => {
     answer.current = countPause;

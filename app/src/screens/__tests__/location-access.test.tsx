@@ -83,3 +83,27 @@ test("a permission withdrawn in mid-ride pauses with an explanation, until it is
   await screen.press("Resume");
   expect(app.shown("openRecording")).toMatchObject({ state: "recording", notice: null });
 });
+
+test("an 'always' that iOS reports only later takes the warning back, and recording starts", async () => {
+  phone.permissions.always = phone.answers.always = "denied";
+  const screen = await showScreen("TourStart");
+  await screen.choose("Walk");
+  await screen.press("Start new");
+  await screen.press("Agree and continue");
+  expect(phone.gpsRunning).toBe(false);
+
+  phone.permissions.always = "granted";
+  await comeBackFromSettings();
+  expect(phone.gpsRunning).toBe(true);
+});
+
+test("Tour start warns while notifications are refused", async () => {
+  phone.permissions.notifications = "denied";
+  await require("@/services/location/access").requestLocationAccess();
+  const screen = await showScreen("TourStart");
+  expect(screen.getByText(/^Notifications are off/)).toBeTruthy();
+
+  phone.permissions.notifications = "granted";
+  await comeBackFromSettings();
+  expect(screen.queryByText(/^Notifications are off/)).toBeNull();
+});

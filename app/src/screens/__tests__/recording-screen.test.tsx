@@ -1,4 +1,5 @@
 import { alongRoute, launchApp, newPhone, travel, wait } from "@test/app";
+import { tapNotification } from "@test/fakes/expo-notifications";
 import { phone } from "@test/fakes/phone";
 
 let app, during, showScreen;
@@ -78,4 +79,25 @@ test("a hole in the signal is told of, and so is pausing after six hours at rest
   await during(() => travel(alongRoute({ fromM: 200, lengthM: 0, ...rest }), 500));
   expect(screen.getByText("Paused after hours without movement")).toBeTruthy();
   expect(screen.getByRole("button", { name: "Resume" })).toBeTruthy();
+});
+
+test("Resume on Tour start asks about a way gone in the pause, as it does on Recording", async () => {
+  await travel(alongRoute({ lengthM: 100 }));
+  await app.pauseRecording();
+  await travel(alongRoute({ fromM: 100, lengthM: 400 }));
+  const screen = await showScreen("TourStart");
+  await screen.press("Resume");
+  expect(screen.getByText(/^You went 0\.4.km while paused/)).toBeTruthy();
+  await screen.press("Count it");
+  expect(screen.getByRole("button", { name: "Pause" })).toBeTruthy();
+});
+
+test.each(["launches the app", "finds it running"])("a tap on an alert that %s opens Recording", async (how) => {
+  if (how === "launches the app") tapNotification();
+  const screen = await showScreen("Sessions");
+  if (how === "finds it running") {
+    expect(screen.queryByRole("button", { name: "Pause" })).toBeNull();
+    await during(tapNotification);
+  }
+  expect(screen.getByRole("button", { name: "Pause" })).toBeTruthy();
 });

@@ -11,8 +11,10 @@ export type PauseCause = "interrupted" | "idle" | "denied" | "approximate" | "se
 
 export type RecordingNotice =
   | { kind: PauseCause; atMs: number }
-  /** The user has gone on along the route in a pause, or the pause has stopped watching for that. */
-  | { kind: "movedInPause" | "watchEnded"; atMs: number }
+  /** The user has gone on along the route in a pause. */
+  | { kind: "movedInPause"; atMs: number; afterInterruption: boolean }
+  /** The pause has stopped watching for that. */
+  | { kind: "watchEnded"; atMs: number }
   /** No fixes came for a while, and recording went on. */
   | { kind: "signalGap"; atMs: number; untilMs: number }
   /** The session before this one was full, and was finished. */

@@ -11,8 +11,8 @@ export function listPauses(db: Db, sessionKey: number): Promise<Pause[]> {
     .orderBy(pauses.id);
 }
 
-export async function beginPause(db: Db, sessionKey: number, fromMs: number): Promise<void> {
-  await db.insert(pauses).values({ sessionKey, fromMs });
+export async function insertPause(db: Db, sessionKey: number, pause: Pause): Promise<void> {
+  await db.insert(pauses).values({ sessionKey, ...pause });
 }
 
 function isLastPause(db: Db, sessionKey: number): SQL {

@@ -3,7 +3,8 @@
 // - On screen, nothing is shown unless JavaScript has set a handler (ExpoHandlingDelegate.kt,
 //   NotificationCenterManager.swift).
 // - Android 8 and later vibrate as the channel says, and an unknown channel becomes a fallback one
-//   (BaseNotificationBuilder.kt). An iPhone vibrates only with a sound.
+//   (BaseNotificationBuilder.kt). Without a sound it is silent, whatever the channel (ExpoNotificationBuilder.kt), and
+//   so is an iPhone.
 // - Android's `granted` ignores that the user has switched notifications off; `status` does not
 //   (NotificationPermissionsModule.kt).
 // - A tap is kept as the last response until that is cleared, and is not sent again to a later listener
@@ -22,7 +23,7 @@ export const setNotificationHandler = (handler: unknown) => void (hasHandler = h
 function present({ identifier, content, trigger }: any, atMs: number) {
   if (phone.permissions.notifications !== "granted" || (phone.appState === "active" && !hasHandler)) return;
   const channel = phone.notifications.channels.get(trigger?.channelId);
-  const vibrates = Boolean(phone.os === "ios" ? content.sound : (channel?.enableVibrate ?? true));
+  const vibrates = Boolean(content.sound && (phone.os === "ios" || (channel?.enableVibrate ?? true)));
   phone.notifications.shown.push({ id: identifier, title: content.title, body: content.body, atMs, vibrates });
 }
 

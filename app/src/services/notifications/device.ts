@@ -31,7 +31,7 @@ setNotificationHandler({
   }),
 });
 
-async function post({ id, title, body }: AlertMessage, seconds?: number): Promise<void> {
+async function post({ id, title, body, isSilent }: AlertMessage, seconds?: number): Promise<void> {
   if (Platform.OS === "android") {
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: i18n.t("alerts.title"),
@@ -43,8 +43,8 @@ async function post({ id, title, body }: AlertMessage, seconds?: number): Promis
   const delay = seconds === undefined ? {} : { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds };
   await scheduleNotificationAsync({
     identifier: id,
-    // An iPhone vibrates only for a notification with a sound.
-    content: { title, body, sound: true },
+    // Both systems vibrate only for a notification with a sound.
+    content: { title, body, sound: !isSilent },
     trigger: { channelId: CHANNEL_ID, ...delay },
   });
 }
@@ -52,7 +52,7 @@ async function post({ id, title, body }: AlertMessage, seconds?: number): Promis
 export async function notify(message: AlertMessage): Promise<void> {
   if (AppState.currentState === "active") showInApp(message);
   else if (await notificationsAllowed()) await post(message);
-  else Vibration.vibrate();
+  else if (!message.isSilent) Vibration.vibrate();
 }
 
 /** The OS shows it, also if the app has died by then. A later call with the same id puts it off. */

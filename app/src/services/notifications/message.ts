@@ -8,6 +8,8 @@ export interface AlertMessage {
   title: string;
   body: string;
   isGoodNews?: boolean;
+  /** It waits on the lock screen, with no sound or vibration. */
+  isSilent?: boolean;
 }
 
 /** The messages that the app shows by itself, since it is on screen or in a browser. */

@@ -27,8 +27,7 @@ const NOTICE_ALERTS = {
   approximate: "locationLost",
   servicesOff: "locationLost",
   movedInPause: "movedInPause",
-  // Six hours after an evening's pause, this would wake the user.
-  watchEnded: null,
+  watchEnded: "watchEnded",
   // Recording has gone on by the time that these are known.
   signalGap: null,
   continued: null,

@@ -25,6 +25,8 @@ function messageOf({
     }),
     body: i18n.t(`alerts.${kind}.body`, { allowance: gap && allowanceText(gap, i18n.t, formats) }),
     isGoodNews: kind === "medal" || kind === "completed",
+    // Six hours after an evening's pause, a sound would wake the user.
+    isSilent: kind === "watchEnded",
   };
 }
 

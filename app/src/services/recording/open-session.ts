@@ -1,9 +1,9 @@
 import { type MeasuredTour, type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
 import { MS_PER_HOUR } from "@lake-trail/core/calendar";
 import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
-import { distanceToRoute, type Lake, routeOf, type RouteSpan } from "@lake-trail/core/lakes";
+import { distanceToRoute, type Lake, routeOf, type RouteSpan, snapToRoute } from "@lake-trail/core/lakes";
 import { type NewGap, newGaps, type Progress, progressOf } from "@lake-trail/core/progress";
-import { type CoveredStretch, type LiveReading, type Pause, segmentAt } from "@lake-trail/core/tracking";
+import { type CoveredStretch, type LiveReading, MAX_HOLE_S, type Pause, segmentAt } from "@lake-trail/core/tracking";
 import type { AlertMemory, PauseCause, RecordingNotice } from "@/atoms/recording";
 import type { Database } from "@/data/database";
 import { listPausedFixes } from "@/data/pauses";
@@ -174,12 +174,31 @@ export class OpenSession {
     const kept = await this.database.read((db) => listPausedFixes(db, this.row.key));
     if (kept.length === 0) return null;
     const track = await this.track();
-    const fixes = kept.map((fix) => ({ ...fix, segment: this.pauses.length - 1 }));
+    const pauses = [...this.pauses.slice(0, -1), ...this.restOfPause(kept)];
+    const fixes = kept.map((fix) => ({ ...fix, segment: segmentAt(fix.timeMs, pauses) as number }));
     const addedM = (await track.measureWith(fixes, this.pauses)).distanceM - track.tracker.measure().distanceM;
     return addedM >= WORTH_COUNTING_M ? addedM : null;
   }
 
-  /** Paused against the user's will. Once it has seen them ride on, it is a pause like any other, and asks. */
+  /** What is left of the open pause once its kept fixes count. The last part is still open. */
+  restOfPause(kept: readonly ReportedFix[]): Pause[] {
+    const times = [this.pauses[this.pauses.length - 1].fromMs, ...kept.map((fix) => fix.timeMs)];
+    return times
+      .map((fromMs, at): Pause => ({ fromMs, toMs: times[at + 1] ?? null }))
+      .filter(({ fromMs, toMs }) => toMs === null || !this.countsAsHole(toMs - fromMs));
+  }
+
+  /**
+   * Whether so long without a kept fix, in a pause that counts, is a hole for the tracker to bridge. In the user's own
+   * pause a long one stays a pause: they may have been on a train, whose fixes were not kept.
+   */
+  countsAsHole(unseenMs: number): boolean {
+    const { notice } = this.row;
+    const wasInterrupted = this.isInterrupted || (notice?.kind === "movedInPause" && notice.afterInterruption);
+    return wasInterrupted || unseenMs <= MAX_HOLE_S * 1000;
+  }
+
+  /** Paused against the user's will, and not yet seen to ride on. After that, Resume asks as for any pause. */
   get isInterrupted(): boolean {
     return this.row.notice !== null && INTERRUPTIONS.includes(this.row.notice.kind);
   }
@@ -296,6 +315,9 @@ export class OpenSession {
     if (stillMs < IDLE.awayMs || stillMs >= IDLE.nearRouteMs) return stillMs >= IDLE.awayMs;
     const { tracker, newestMs, options } = await this.track();
     const position = this.loadedWatch?.position ?? tracker.read(newestMs).position;
-    return !position || distanceToRoute(options.route, position) > IDLE.nearM;
+    // Some corridors are wider than "near".
+    return (
+      !position || (!snapToRoute(options.route, position) && distanceToRoute(options.route, position) > IDLE.nearM)
+    );
   }
 }

@@ -116,17 +116,18 @@ export class Recorder {
   }
 
   /** Pauses, waits for the last batches, and makes the session final. What follows `cutAtMs` is deleted. */
-  async finish(sessionKey: number, cutAtMs?: number): Promise<void> {
+  async finish(sessionKey: number, cutAtMs?: number): Promise<{ wasEmpty: boolean }> {
     const drainMs = await this.command(async (own) => {
       if (own?.row.key === sessionKey) await this.pauseIfRecording(own);
       return own?.drainLeftMs() ?? 0;
     });
     await sleep(drainMs);
-    await this.command(async (own) => {
-      if (own?.row.key !== sessionKey) return;
+    return this.command(async (own) => {
+      if (own?.row.key !== sessionKey) return { wasEmpty: false };
       await this.pauseIfRecording(own);
-      await this.store.finish(own, cutAtMs);
+      const outcome = await this.store.finish(own, cutAtMs);
       this.unannounced.push("finish");
+      return outcome;
     });
   }
 

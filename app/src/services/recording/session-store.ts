@@ -9,13 +9,12 @@ import type { Database, Db } from "@/data/database";
 import { countFixes, deleteFixesAfter, fixTimesBetween, insertFixes } from "@/data/fixes";
 import { getLake } from "@/data/lakes";
 import {
-  beginPause,
   deleteLastPause,
   deletePausesAfter,
   emptyWriteLog,
+  insertPause,
   insertPausedFixes,
   listPauses,
-  updateLastPause,
 } from "@/data/pauses";
 import { getProfileOf } from "@/data/accounts";
 import {
@@ -113,26 +112,27 @@ export class SessionStore {
   /** `atMs` may lie before fixes that are already stored: they stay, and no longer count. */
   async pause(session: OpenSession, { atMs, cause, watch }: NewPause): Promise<void> {
     const { key } = session.row;
+    const pause = { fromMs: atMs, toMs: null };
     const notice = cause ? { kind: cause, atMs } : null;
     // A source with a clock of its own stands still in a pause.
     const watchedFromMs = watch && !session.source.clock ? atMs : null;
     await this.change(async (db) => {
-      await beginPause(db, key, atMs);
+      await insertPause(db, key, pause);
       await deleteCheckpointsFrom(db, key, atMs + 1);
       await reviseSession(db, key, { state: "paused", notice, watchedFromMs });
     });
     await session.updateTrack(async (track) => {
-      if (atMs < track.newestMs) await track.replayFrom(atMs + 1, [...session.pauses, { fromMs: atMs, toMs: null }]);
+      if (atMs < track.newestMs) await track.replayFrom(atMs + 1, [...session.pauses, pause]);
     });
     await this.openSessions();
   }
 
-  /** A pause that counts is deleted, so that phone and server both take any time without fixes in it for a hole. */
+  /** What counts of a pause is deleted, so that phone and server both take any time without fixes in it for a hole. */
   resume(session: OpenSession, atMs: number, countPause: boolean): Promise<void> {
     return this.change(async (db) => {
-      if (countPause) await adoptPausedFixes(db, session);
+      const endCounts = countPause && session.countsAsHole(atMs - (await adoptPausedFixes(db, session)));
       await storeResume(db, session, atMs);
-      if (countPause) await deleteLastPause(db, session.row.key);
+      if (endCounts) await deleteLastPause(db, session.row.key);
     });
   }
 
@@ -149,7 +149,8 @@ export class SessionStore {
     const { moved, forgotten } = watch.follow(kept);
     const isNews = forgotten && row.notice?.kind !== "movedInPause";
     if (moved || isNews) {
-      const changes = { watchedFromMs: atMs, notice: isNews ? ({ kind: "movedInPause", atMs } as const) : row.notice };
+      const news = { kind: "movedInPause", atMs, afterInterruption: session.isInterrupted } as const;
+      const changes = { watchedFromMs: atMs, notice: isNews ? news : row.notice };
       await this.database.write((db) => updateSession(db, row.key, changes));
       Object.assign(row, changes);
     }
@@ -163,10 +164,7 @@ export class SessionStore {
 
   /** Counts the open pause up to its last fix, where it then begins. */
   countPause(session: OpenSession): Promise<void> {
-    return this.change(async (db) => {
-      const lastFixMs = await adoptPausedFixes(db, session);
-      if (lastFixMs !== null) await updateLastPause(db, session.row.key, { fromMs: lastFixMs });
-    });
+    return this.change(async (db) => void (await adoptPausedFixes(db, session)));
   }
 
   saveAlerted({ row, alerted }: OpenSession): Promise<void> {
@@ -174,15 +172,17 @@ export class SessionStore {
   }
 
   /** Finishes a paused session, where it was paused or at `cutAtMs` if that is earlier. An empty one is discarded. */
-  async finish(session: OpenSession, cutAtMs = Infinity): Promise<void> {
+  async finish(session: OpenSession, cutAtMs = Infinity): Promise<{ wasEmpty: boolean }> {
     const { row, pauses } = session;
     const pausedAtMs = pauses[pauses.length - 1].fromMs;
     const track = await session.track();
     const untilMs = cutAtMs < pausedAtMs ? cutTimeOf(track.tracker.measure(), Math.floor(cutAtMs)) : pausedAtMs;
     const endedAtMs = Math.max(row.startedAtMs, untilMs);
     const result = await track.measureUntil(endedAtMs, pauses);
-    if (result.distanceM < SHORTEST_SESSION_M) return this.discard(session);
-    await this.change(async (db) => {
+    // One that was all a drive is kept, so that its summary can say why nothing counted.
+    const isEmpty = result.distanceM < SHORTEST_SESSION_M && !result.drives.some((drive) => drive.certain);
+    if (isEmpty) return this.discard(session).then(() => ({ wasEmpty: true }));
+    await this.close(async (db) => {
       if (endedAtMs < pausedAtMs) {
         await deleteFixesAfter(db, row.key, endedAtMs);
         await deletePausesAfter(db, row.key, endedAtMs);
@@ -190,12 +190,12 @@ export class SessionStore {
       }
       await storeFinish(db, session, endedAtMs, result);
     });
-    await this.database.read(emptyWriteLog).catch((error) => reportError("recorder.emptyWriteLog", error));
+    return { wasEmpty: false };
   }
 
   /** Deletes the session, and its tour if that has no other. */
   discard({ row }: OpenSession): Promise<void> {
-    return this.change(async (db) => {
+    return this.close(async (db) => {
       await discardSession(db, row);
       await deleteTourIfEmpty(db, row.tourId);
     });
@@ -284,6 +284,12 @@ export class SessionStore {
 
   private change(work: (db: Db) => Promise<void>): Promise<void> {
     return this.database.write(work).finally(() => this.markStale());
+  }
+
+  /** A change that ends a session, and leaves no trace of the fixes that it deletes. */
+  private async close(work: (db: Db) => Promise<void>): Promise<void> {
+    await this.change(work);
+    await this.database.read(emptyWriteLog).catch((error) => reportError("recorder.emptyWriteLog", error));
   }
 
   private async readSessions(db: Db): Promise<OpenSession[]> {

@@ -6,7 +6,7 @@ import uuid from "react-native-uuid";
 import { deleteCheckpointsFrom, putMeasurement, putPath } from "@/data/measurements";
 import type { Db } from "@/data/database";
 import { insertFixes } from "@/data/fixes";
-import { deletePausedFixes, listPausedFixes, updateLastPause } from "@/data/pauses";
+import { deleteLastPause, deletePausedFixes, insertPause, listPausedFixes, updateLastPause } from "@/data/pauses";
 import { getSession, insertSession, reviseSession } from "@/data/sessions";
 import { insertTour, listActiveTours } from "@/data/tours";
 import { evaluateStoredTour } from "../tours/evaluate-tour";
@@ -28,12 +28,15 @@ export function insertRecording(db: Db, { routeVersion }: Lake, session: NewSess
   return insertSession(db, { ...session, id: uuid.v4(), state: "recording", routeVersion });
 }
 
-/** Makes the open pause's fixes the session's own. Gives the time of the last, or null if there is none. */
-export async function adoptPausedFixes(db: Db, { row }: OpenSession): Promise<number | null> {
+/** Makes the open pause's fixes the session's own. Gives the time from which it is then still paused. */
+export async function adoptPausedFixes(db: Db, session: OpenSession): Promise<number> {
+  const { row, pauses } = session;
   const points = (await listPausedFixes(db, row.key)).map((fix, at) => ({ ...fix, seq: row.pointCount + at }));
-  if (points.length === 0) return null;
+  if (points.length === 0) return pauses[pauses.length - 1].fromMs;
   const lastFixMs = points[points.length - 1].timeMs;
   await insertFixes(db, row.key, points);
+  await deleteLastPause(db, row.key);
+  for (const part of session.restOfPause(points)) await insertPause(db, row.key, part);
   await deletePausedFixes(db, row.key);
   await reviseSession(db, row.key, { pointCount: row.pointCount + points.length, lastFixMs, notice: null });
   return lastFixMs;

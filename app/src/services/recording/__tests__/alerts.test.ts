@@ -22,7 +22,7 @@ test.each(["android", "ios"] as const)(
     await startInPocket("bike", os);
     const along = ride(0, 3200);
     await travel(along, 5);
-    await travel(alongRoute({ path: [along.at(-1), offsetBy(along.at(-1), 1500, -2000)], speedKmh: 20 }), 10);
+    await travel(alongRoute({ path: [along.at(-1), offsetBy(along.at(-1), 2000, -1000)], speedKmh: 20 }), 10);
 
     expect(told()).toEqual(["velence-1", "offRoute", "tooFar"]);
     expect(shownNotifications().map(({ vibrates }) => vibrates)).toEqual([true, true, true]);

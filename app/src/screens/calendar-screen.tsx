@@ -20,12 +20,12 @@ export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): 
     <ActionButton icon="plus" label={t("plans.titles.new")} onPress={() => navigation.navigate("PlanTour", { date })} />
   );
   return (
-    <Page footer={plus}>
+    <Page refreshable footer={plus}>
       <StaleNotice query={query} title={t("friends.needConnection")} />
       <QueryView remote query={query}>
-        {({ plans }) => (
+        {({ plans, cancellations }) => (
           <>
-            <WaitingPlans plans={plans} />
+            <WaitingPlans plans={plans} cancellations={cancellations} />
             <MonthView date={date} plans={plans} onChange={choose} />
             <DayPlans date={date} plans={plans} onChange={choose} />
           </>

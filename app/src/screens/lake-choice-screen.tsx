@@ -9,6 +9,7 @@ import { RecordsView } from "@/components/common/records-view";
 import { SectionTitle } from "@/components/common/typography";
 import { ActiveTourCard } from "@/components/home/active-tour-card";
 import { LakeCard } from "@/components/home/lake-card";
+import { TodaysPlans } from "@/components/plans/plan-lists";
 import { TourDaysLink } from "@/components/tours/tour-days-link";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useLakes } from "@/hooks/map/useLakes";
@@ -23,6 +24,7 @@ export function LakeChoiceScreen(): ReactElement {
   const open = useOpenRecording();
   return (
     <Page refreshable>
+      <TodaysPlans />
       <RecordsView query={useTours()}>
         {({ active, certified, percentOf }) => (
           <>

@@ -4,8 +4,9 @@ import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
 import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
-import { InviteeActions, OwnerActions } from "@/components/plans/plan-actions";
+import { PlanActions, RemovePlan } from "@/components/plans/plan-actions";
 import { PlanFacts } from "@/components/plans/plan-facts";
+import { CancellationNotice } from "@/components/plans/plan-notices";
 import type { ScreenProps } from "@/constants/routes";
 import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { usePlans } from "@/hooks/social/useSocialLists";
@@ -15,23 +16,27 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
   const query = usePlans();
   const { planId } = route.params;
   const plan = query.data?.plans.find(({ id }) => id === planId);
-  // Held here, because the buttons go with the plan, before they could leave the screen.
-  const deletion = useSocialChange("deletePlan");
-  const deletePlan = (): void => deletion.mutate({ params: { id: planId } }, { onSuccess: () => navigation.goBack() });
+  const cancellation = query.data?.cancellations?.find(({ id }) => id === planId);
+  // Held here, because the button goes with the plan, before it could leave the screen.
+  const removal = useSocialChange(plan?.invitation ? "leavePlan" : "deletePlan");
+  const remove = (): void => removal.mutate({ params: { id: planId } }, { onSuccess: () => navigation.goBack() });
 
-  const actions = plan?.invitation ? (
-    <InviteeActions plan={plan} />
+  const content = plan ? (
+    <>
+      <PlanFacts plan={plan} />
+      <RemovePlan plan={plan} busy={removal.isPending} onConfirm={remove} />
+    </>
   ) : (
-    plan && <OwnerActions plan={plan} isDeleting={deletion.isPending} onDelete={deletePlan} />
-  );
-  const gone = (
-    <EmptyState icon="calendar-remove-outline" title={t("plans.gone.title")} message={t("plans.gone.message")} />
+    <>
+      {cancellation && <CancellationNotice cancellation={cancellation} />}
+      <EmptyState icon="calendar-remove-outline" title={t("plans.gone.title")} message={t("plans.gone.message")} />
+    </>
   );
   return (
-    <Page footer={actions}>
+    <Page footer={plan && <PlanActions plan={plan} />}>
       <StaleNotice query={query} title={t("friends.needConnection")} />
       <QueryView remote query={query}>
-        {() => (plan ? <PlanFacts plan={plan} /> : !deletion.isSuccess && gone)}
+        {() => !removal.isSuccess && content}
       </QueryView>
     </Page>
   );

@@ -18,7 +18,8 @@ interface Props {
 /** A tap on the map sets the point. So does choosing a town, which needs no pointer and zooms the map to it. */
 export function MeetingPointPicker({ lakeId, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { towns } = useLakes()[lakeId];
+  const lake = useLakes()[lakeId];
+  const { towns } = lake;
   const [focus, setFocus] = useState(value);
   const [choosing, setChoosing] = useState(false);
   const options = towns
@@ -37,7 +38,7 @@ export function MeetingPointPicker({ lakeId, value, onChange }: Props): ReactEle
   return (
     <>
       <Muted>{t("plans.meeting.hint")}</Muted>
-      <MeetingMap lakeId={lakeId} point={value} focus={focus} onPress={(point) => onChange(roundedPoint(point))} />
+      <MeetingMap lake={lake} point={value} focus={focus} onPress={(point) => onChange(roundedPoint(point))} />
       <ActionButton kind="secondary" label={t("plans.meeting.chooseTown")} onPress={() => setChoosing(true)} />
       <Sheet visible={choosing} title={t("plans.meeting.chooseTown")} onDismiss={() => setChoosing(false)}>
         <Choices label={t("plans.meeting.towns")} options={options} chosen={chosen?.name ?? ""} onPress={chooseTown} />

@@ -1,5 +1,5 @@
 import type { Answer, Plan } from "@lake-trail/core/contracts";
-import { isUpcoming } from "@lake-trail/core/social";
+import { isToday, isUpcoming } from "@lake-trail/core/social";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,74 +13,90 @@ import { ActionButton } from "../common/action-button";
 import { ConfirmSheet } from "../common/confirm-sheet";
 import { Muted } from "../common/typography";
 
-/** An invitee may change their mind until the start. */
-export function InviteeActions({ plan }: { plan: Plan }): ReactElement {
+/** The owner edits, and an invitee may change their mind until the start. On the day, both can set off, offline too. */
+export function PlanActions({ plan }: { plan: Plan }): ReactElement {
+  const { id, lakeId, mode, invitation } = plan;
   const { t } = useTranslation();
-  const online = useOnline();
+  const { navigate } = useNavigation();
   const userId = useCurrentUserId();
   const { mutate, isPending, variables } = useSocialChange("setInvite");
-  if (!isUpcoming(plan, clock.now())) return <Muted>{t("account.failures.plan_in_past")}</Muted>;
+  const disabled = !useOnline() || isPending;
+  const canStart = isToday(plan, clock.now()) && invitation?.status !== "declined";
+  const canAnswer = invitation !== null && isUpcoming(plan, clock.now());
+  if (invitation && !canAnswer && !canStart) return <Muted>{t("account.failures.plan_in_past")}</Muted>;
 
-  const button = (status: Answer, kind: "primary" | "secondary"): ReactElement | false =>
-    plan.invitation?.status !== status && (
+  const mainKind = canStart ? "secondary" : "primary";
+  const answer = (status: Answer, kind: "primary" | "secondary"): ReactElement | false =>
+    canAnswer &&
+    invitation.status !== status && (
       <ActionButton
         kind={kind}
         style={styles.button}
         label={t(`friends.answer.${status}`)}
-        disabled={!online || isPending}
+        disabled={disabled}
         busy={isPending && variables.body?.status === status}
-        onPress={() => mutate({ params: { id: plan.id, userId }, body: { status } })}
+        onPress={() => mutate({ params: { id, userId }, body: { status } })}
       />
     );
   return (
     <View style={styles.row}>
-      {button("declined", "secondary")}
-      {button("accepted", "primary")}
+      {answer("declined", "secondary")}
+      {answer("accepted", mainKind)}
+      {!invitation && (
+        <ActionButton
+          kind={mainKind}
+          style={styles.button}
+          label={t("plans.edit")}
+          disabled={disabled}
+          onPress={() => navigate("PlanTour", { plan })}
+        />
+      )}
+      {canStart && (
+        <ActionButton
+          icon="play"
+          style={styles.button}
+          label={t("plans.start")}
+          onPress={() => navigate("TourStart", { lakeId, mode })}
+        />
+      )}
     </View>
   );
 }
 
-interface OwnerProps {
+/** The owner deletes a plan, and an invitee leaves it. */
+export function RemovePlan({
+  plan,
+  busy,
+  onConfirm,
+}: {
   plan: Plan;
-  isDeleting: boolean;
-  onDelete: () => void;
-}
-
-export function OwnerActions({ plan, isDeleting, onDelete }: OwnerProps): ReactElement {
+  busy: boolean;
+  onConfirm: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const { navigate } = useNavigation();
   const [asking, setAsking] = useState(false);
-  const confirm = (): void => {
-    setAsking(false);
-    onDelete();
-  };
+  const words = plan.invitation ? "plans.leave" : "plans.delete";
   return (
-    <View style={styles.row}>
+    <>
       <ActionButton
         kind="danger"
-        style={styles.button}
-        label={t("plans.delete.button")}
+        label={t(`${words}.button`)}
         disabled={!online}
-        busy={isDeleting}
+        busy={busy}
         onPress={() => setAsking(true)}
-      />
-      <ActionButton
-        style={styles.button}
-        label={t("plans.edit")}
-        disabled={!online || isDeleting}
-        onPress={() => navigate("PlanTour", { plan })}
       />
       <ConfirmSheet
         destructive
         visible={asking}
-        title={t("plans.delete.title")}
-        message={t("plans.delete.message")}
-        confirmLabel={t("plans.delete.confirm")}
-        onConfirm={confirm}
+        title={t(`${words}.title`)}
+        message={t(`${words}.message`)}
+        confirmLabel={t(`${words}.confirm`)}
+        busy={busy}
+        onConfirm={onConfirm}
         onDismiss={() => setAsking(false)}
       />
-    </View>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { NOTE_MAX_LENGTH, type Person } from "@lake-trail/core/contracts";
+import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId } from "@lake-trail/core/lakes";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { type FieldError, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,8 +22,10 @@ export function PlanFields({ control, invitable }: { control: PlanControl; invit
   const meeting = useController({ control, name: "meetingPoint" });
   const invitees = useController({ control, name: "inviteeIds" });
 
+  const pointByLake = useRef<Partial<Record<LakeId, LatLon | null>>>({});
   const changeLake = (lakeId: LakeId): void => {
-    if (lakeId !== lake.value) meeting.field.onChange(null);
+    pointByLake.current[lake.value] = meeting.field.value;
+    meeting.field.onChange(pointByLake.current[lakeId] ?? null);
     lake.onChange(lakeId);
   };
 

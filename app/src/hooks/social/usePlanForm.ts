@@ -1,22 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { fromBudapestClock, toBudapestClock } from "@lake-trail/core/calendar";
 import { type Person, type PlanDraft, planDraftSchema, timeMsSchema } from "@lake-trail/core/contracts";
-import { isUpcoming, sortedByName } from "@lake-trail/core/social";
+import { distanceToRoute, routeOf } from "@lake-trail/core/lakes";
+import { changedDetails, isUpcoming, sortedByName } from "@lake-trail/core/social";
 import { useState } from "react";
 import { type Control, useForm } from "react-hook-form";
 import uuid from "react-native-uuid";
 import { z } from "zod";
 import type { StackRoutes } from "@/constants/routes";
 import { clock } from "@/services/clock";
+import { useLakes } from "../map/useLakes";
 import { useSocialChange } from "./useSocialChange";
 import { useFriends, usePlans } from "./useSocialLists";
 
 const USUAL_START = { hour: 9, minute: 0 };
+/** Every town of a lake lies nearer to its route, so a meeting point beyond this is more likely a slip. */
+const FAR_KM = 10;
 
 const formSchema = planDraftSchema.extend({
-  startsAtMs: z
-    .custom<number>((startsAtMs) => timeMsSchema.safeParse(startsAtMs).success, { error: "startMissing" })
-    .refine((startsAtMs) => isUpcoming({ startsAtMs }, clock.now()), "startInPast"),
+  startsAtMs: z.custom<number>((startsAtMs) => timeMsSchema.safeParse(startsAtMs).success, { error: "startMissing" }),
   meetingPoint: z.custom<PlanDraft["meetingPoint"] | null>().pipe(planDraftSchema.shape.meetingPoint),
 });
 type FormValues = z.input<typeof formSchema>;
@@ -28,6 +30,8 @@ interface PlanForm {
   control: PlanControl;
   invitable: Person[];
   submit: () => Promise<void>;
+  /** Set while the user is asked whether a meeting point so far from the lake is meant. */
+  farPoint?: { km: number; save: () => void; keepEditing: () => void };
   /** The first field that needs mending, which may be scrolled out of view. */
   fault?: { message?: string };
   isSaving: boolean;
@@ -35,6 +39,13 @@ interface PlanForm {
   failure: Error | null;
   /** The start of the tour, once it is saved. */
   savedStartMs?: number;
+}
+
+/** A start that has passed may stay, so that the rest can still be corrected. */
+function schemaFor(savedStartMs?: number): typeof formSchema {
+  const isAllowed = (startsAtMs: number): boolean =>
+    startsAtMs === savedStartMs || isUpcoming({ startsAtMs }, clock.now());
+  return formSchema.extend({ startsAtMs: formSchema.shape.startsAtMs.refine(isAllowed, "startInPast") });
 }
 
 function valuesOf(source: PlanSource): FormValues {
@@ -48,28 +59,44 @@ function valuesOf(source: PlanSource): FormValues {
 }
 
 export function usePlanForm(source: PlanSource): PlanForm {
-  const [id] = useState(() => ("plan" in source ? source.plan.id : uuid.v4()));
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: valuesOf(source) });
+  const saved = "plan" in source ? source.plan : undefined;
+  const lakes = useLakes();
+  const [id] = useState(() => saved?.id ?? uuid.v4());
+  const [farDraft, setFarDraft] = useState<PlanDraft>();
+  const form = useForm({ resolver: zodResolver(schemaFor(saved?.startsAtMs)), defaultValues: valuesOf(source) });
   const { isDirty, errors } = form.formState;
   const create = useSocialChange("createPlan", { quiet: true });
   const update = useSocialChange("updatePlan", { quiet: true });
-  const save = "plan" in source ? update : create;
+  const save = saved ? update : create;
 
   const friends = useFriends().data?.friends ?? [];
   const invited = usePlans().data?.plans.find((plan) => plan.id === id)?.invitees ?? [];
   const invitable = new Map([...invited, ...friends].map((person) => [person.id, person]));
 
-  const submit = form.handleSubmit((draft) => {
+  const send = (draft: PlanDraft): void => {
+    setFarDraft(undefined);
     // A friendship may have ended since the form opened, which took that friend's chip away.
     const body = { ...draft, inviteeIds: draft.inviteeIds.filter((inviteeId) => invitable.has(inviteeId)) };
-    if ("plan" in source) update.mutate({ params: { id }, body });
+    if (saved) update.mutate({ params: { id }, body });
     else create.mutate({ body: { ...body, id } });
+  };
+  const kmFromLake = ({ lakeId, meetingPoint }: PlanDraft): number =>
+    distanceToRoute(routeOf(lakes[lakeId]), meetingPoint) / 1000;
+  const submit = form.handleSubmit((draft) => {
+    const isNewPoint = !saved || changedDetails(saved, draft).includes("meetingPoint");
+    if (isNewPoint && kmFromLake(draft) > FAR_KM) setFarDraft(draft);
+    else send(draft);
   });
 
   return {
     control: form.control,
     invitable: sortedByName([...invitable.values()]),
     submit,
+    farPoint: farDraft && {
+      km: kmFromLake(farDraft),
+      save: () => send(farDraft),
+      keepEditing: () => setFarDraft(undefined),
+    },
     fault: errors.startsAtMs ?? errors.meetingPoint ?? errors.inviteeIds ?? errors.note,
     isSaving: save.isPending,
     isUnsaved: isDirty && !save.isSuccess,

@@ -22,8 +22,9 @@ export function usePlans(): ServerQuery<PlanList> {
 /** Counts what waits for the user. One caller, which stays mounted, polls for all. */
 export function useSocialBadges(pollMs?: number): { friends: number; calendar: number } {
   const incoming = useServerQuery("listFriends", {}, pollMs).data?.incoming ?? [];
-  const plans = useServerQuery("listPlans", {}, pollMs).data?.plans ?? [];
-  return { friends: incoming.length, calendar: plans.filter((plan) => needsAttention(plan, clock.now())).length };
+  const { plans = [], cancellations = [] } = useServerQuery("listPlans", {}, pollMs).data ?? {};
+  const waiting = plans.filter((plan) => needsAttention(plan, clock.now()));
+  return { friends: incoming.length, calendar: waiting.length + cancellations.length };
 }
 
 /** Not a query: searches by address are rationed, so one must never repeat by itself. */
@@ -31,16 +32,16 @@ export function usePeopleSearch(): UseMutationResult<Person[], Error, { query: s
   return useMutation({ mutationFn: async (body) => (await request("searchPeople", { body })).people });
 }
 
-/** Tells the server that a changed plan has been seen, which clears its badge. Stays true while the plan is open. */
-export function useChangeNotice({ id, revision, invitation }: Plan): boolean {
+/** Marks a changed plan as seen, which clears its badge, and gives the change for as long as the plan is open. */
+export function useUnseenChange({ id, revision, invitation, before }: Plan): Pick<Plan, "before"> | null {
   const online = useOnline();
   const { mutate: markSeen } = useSocialChange("markPlanSeen", { quiet: true });
   const unseen = invitation?.changed ?? false;
-  const [wasUnseen, setWasUnseen] = useState(unseen);
-  if (unseen && !wasUnseen) setWasUnseen(true);
+  const [change, setChange] = useState<Pick<Plan, "before"> | null>(null);
+  if (unseen && !change) setChange({ before });
 
   useEffect(() => {
     if (unseen && online) markSeen({ params: { id }, body: { revision } });
   }, [unseen, online, id, revision, markSeen]);
-  return wasUnseen;
+  return change;
 }

@@ -2,7 +2,7 @@ import { CHALLENGES } from "@lake-trail/core/awards";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/common/page";
-import { QueryView } from "@/components/common/query-view";
+import { RecordsView } from "@/components/common/records-view";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { ChallengeRow, CouponRow } from "@/components/coupons/coupon-rows";
 import { useCoupons } from "@/hooks/awards/useAwards";
@@ -13,7 +13,7 @@ export function CouponsScreen(): ReactElement {
   const partners = useServerQuery("listPartners", {}).data?.partners;
   return (
     <Page refreshable>
-      <QueryView query={useCoupons()}>
+      <RecordsView query={useCoupons()}>
         {(coupons) => {
           const toEarn = CHALLENGES.filter(({ id }) => !coupons.some((coupon) => coupon.challengeId === id));
           return (
@@ -38,7 +38,7 @@ export function CouponsScreen(): ReactElement {
             </>
           );
         }}
-      </QueryView>
+      </RecordsView>
     </Page>
   );
 }

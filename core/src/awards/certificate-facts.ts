@@ -1,6 +1,6 @@
 import { inCountingOrder, totalsBeyond } from "../calendar";
 import { type LatLon, roundedPoint, simplifyLine } from "../geo";
-import { type Lake, type LakeId, routeOf, vertexAt } from "../lakes";
+import { BUNDLED_LAKES, type Lake, type LakeId, routeOf, type Town, vertexAt } from "../lakes";
 import { spanLines, type StepTimes, townsPassed } from "../progress";
 import { type Mode, type Totals, totalsAt } from "../tracking";
 import { type TourDay, tourDays } from "./tour-days";
@@ -192,9 +192,16 @@ export function journeyOf(days: readonly CertificateDay[], routeLengthKm: number
   return { ...journey, kind: km < routeLengthKm * NEAR_A_TOWN_SHARE ? "near" : "roundTrip" };
 }
 
-/** The lap of a tour that took one day, whose towns then run from its start to its finish. */
-export function oneDayLap({ days, lap }: CertificateFacts): CertificateLap | null {
+const MOST_TOWNS = 12;
+
+/** Those that a certificate has room for. */
+export const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
+
+/** The lap of a tour that took one day. Its towns are then the start, the main ones on the way, and the finish. */
+export function oneDayLap({ lakeId, days, lap }: CertificateFacts): CertificateLap | null {
   if (!lap || days.length > 1) return null;
   const [{ fromTown, toTown }] = days;
-  return { ...lap, towns: [fromTown, ...lap.towns.filter((town) => town !== fromTown && town !== toTown), toTown] };
+  const main = mainTowns(lakeId).map(({ name }) => name);
+  const between = lap.towns.filter((town) => main.includes(town) && town !== fromTown && town !== toTown);
+  return { ...lap, towns: [fromTown, ...between, toTown] };
 }

@@ -15,3 +15,10 @@ test("the days add up to the totals as they are printed", () => {
   const ofSeveralDays = completedTours.filter(({ days }) => days.length > 1);
   fc.assert(fc.property(ofSeveralDays, fc.constantFrom("en", "hu"), addsUp), { seed: 4, numRuns: 40 });
 });
+
+test("a one-day lap of Balaton names the twelve towns that the picture has, and its start again", () => {
+  const laps = completedTours.filter(({ lakeId, days }) => lakeId === "balaton" && days.length === 1);
+  const [facts] = fc.sample(laps, { seed: 4, numRuns: 1 });
+  const { markup } = verificationPage("en", { facts, serial: "BAL", issuedAtMs: 0, hasNewSerial: false });
+  expect(markup).toMatch(/<p>Balatonfüred – Tihany – Révfülöp( – \p{L}+){9} – Balatonfüred</u);
+});

@@ -1,4 +1,4 @@
-import type { CertificateFacts } from "@lake-trail/core/awards";
+import { type CertificateFacts, mainTowns } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
 import type { LakeId, Town } from "@lake-trail/core/lakes";
 import { GOLD, LAKE_INKS, PAPER } from "@/constants/award-colors";
@@ -8,7 +8,7 @@ import { badgeNumber, type DayBadge } from "./day-table";
 import { MapRoom } from "./map-labels";
 import type { Caption, Phrase, WidthOf } from "./model";
 import { projectionFor } from "./projection";
-import { mainTowns, type Wording } from "./wording";
+import type { Wording } from "./wording";
 
 const TOWN_SIZE = 17;
 const CORNER_RADIUS = 16;

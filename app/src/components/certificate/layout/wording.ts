@@ -7,7 +7,6 @@ import {
   oneDayLap,
 } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { BUNDLED_LAKES, type LakeId, type Town } from "@lake-trail/core/lakes";
 import { KMH_PER_MPS } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { Printable } from "@/constants/certificate";
@@ -16,11 +15,7 @@ import { type Formats, formatsFor } from "@/i18n/formats";
 
 /** What the densest table holds. A tour of more days shares each line among consecutive ones. */
 const MOST_LINES = 80;
-const MOST_TOWNS = 12;
 const MOST_TOWNS_A_LINE = 7;
-
-/** Those that a certificate has room for. */
-export const mainTowns = (lakeId: LakeId): Town[] => BUNDLED_LAKES[lakeId].towns.slice(0, MOST_TOWNS);
 
 export interface DayLine {
   date: string;
@@ -91,8 +86,7 @@ function dayLines({ days, routeLengthKm }: CertificateFacts, t: TFunction, forma
 function lapWording(facts: CertificateFacts, t: TFunction, formats: Formats): LapWording | null {
   const lap = oneDayLap(facts);
   if (!lap) return null;
-  const main = mainTowns(facts.lakeId).map(({ name }) => name);
-  const towns = lap.towns.filter((town, index, all) => index === 0 || index === all.length - 1 || main.includes(town));
+  const { towns } = lap;
   const half = Math.ceil(towns.length / 2);
   const lines = towns.length > MOST_TOWNS_A_LINE ? [[...towns.slice(0, half), ""], towns.slice(half)] : [towns];
   return {

@@ -6,7 +6,7 @@ import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
 import { PlanActions, RemovePlan } from "@/components/plans/plan-actions";
 import { PlanFacts } from "@/components/plans/plan-facts";
-import { CancellationNotice } from "@/components/plans/plan-notices";
+import { whoCancelled } from "@/components/plans/plan-notices";
 import type { ScreenProps } from "@/constants/routes";
 import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { usePlans } from "@/hooks/social/useSocialLists";
@@ -27,10 +27,11 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
       <RemovePlan plan={plan} busy={removal.isPending} onConfirm={remove} />
     </>
   ) : (
-    <>
-      {cancellation && <CancellationNotice cancellation={cancellation} />}
-      <EmptyState icon="calendar-remove-outline" title={t("plans.gone.title")} message={t("plans.gone.message")} />
-    </>
+    <EmptyState
+      icon="calendar-remove-outline"
+      title={t("plans.gone.title")}
+      message={cancellation ? whoCancelled(cancellation, t) : t("plans.gone.message")}
+    />
   );
   return (
     <Page footer={plan && <PlanActions plan={plan} />}>

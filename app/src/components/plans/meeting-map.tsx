@@ -1,5 +1,5 @@
 import { type Bounds, boundsOf, type LatLon, metresBetween, offsetBy } from "@lake-trail/core/geo";
-import type { Lake } from "@lake-trail/core/lakes";
+import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
 import { nearestTown } from "@lake-trail/core/progress";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,7 @@ import { Muted } from "../common/typography";
 import { LakeMap, type LakeMapProps } from "../map/lake-map";
 import type { MapPin } from "../map/model";
 
-/** Within this of a town's centre a point is "near" it, and a map this far each way shows the town and the route. */
+/** Within this of a town's centre a point is "near" it, and a map this far each way shows the town. */
 const NEARBY_M = 2500;
 /** The room round two points, as a share of the way between them. It keeps both clear of the map's buttons. */
 const MARGIN_SHARE = 0.25;
@@ -25,8 +25,11 @@ interface Props extends Pick<LakeMapProps, "position" | "still" | "onPress"> {
   children?: ReactNode;
 }
 
-function frameOf(focus: LatLon, from: LatLon | null): Bounds {
-  const marginM = from ? metresBetween(focus, from) * MARGIN_SHARE : NEARBY_M;
+/** The place with the way to it or, without a position, with the nearest of the route. */
+function frameOf(lake: Lake, focus: LatLon, from: LatLon | null): Bounds {
+  const marginM = from
+    ? metresBetween(focus, from) * MARGIN_SHARE
+    : Math.max(NEARBY_M, distanceToRoute(routeOf(lake), focus));
   return boundsOf([focus, from ?? focus].flatMap((point) => [-marginM, marginM].map((m) => offsetBy(point, m, m))));
 }
 
@@ -37,7 +40,7 @@ export function MeetingMap({ lake, point, focus, position, children, ...gestures
   // Only the first position frames the map: later ones would undo the user's own moves.
   const [firstPosition, setFirstPosition] = useState<LatLon | null>(null);
   if (position && !firstPosition) setFirstPosition(position);
-  const frame = useMemo(() => (focus ? frameOf(focus, firstPosition) : undefined), [focus, firstPosition]);
+  const frame = useMemo(() => (focus ? frameOf(lake, focus, firstPosition) : undefined), [lake, focus, firstPosition]);
   const pins = useMemo(
     (): MapPin[] => (point ? [{ ...point, id: "meeting", label: t("plans.meeting.label"), face: "flag" }] : []),
     [point, t],

@@ -1,6 +1,7 @@
 import type { Cancellation, Plan, PlanDetails } from "@lake-trail/core/contracts";
 import { metresBetween } from "@lake-trail/core/geo";
 import { changedDetails } from "@lake-trail/core/social";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats, useOnline } from "@/hooks/common/useDevice";
@@ -45,8 +46,12 @@ export function ChangeNotice({ plan }: { plan: Plan }): ReactElement | null {
   );
 }
 
+export function whoCancelled({ ownerName, reason }: Cancellation, t: TFunction): string {
+  return t(`plans.cancelled.${ownerName ? reason : "unnamed"}`, { name: ownerName });
+}
+
 export function CancellationNotice({ cancellation }: { cancellation: Cancellation }): ReactElement {
-  const { id, ownerName, reason, startsAtMs } = cancellation;
+  const { id, startsAtMs } = cancellation;
   const { t } = useTranslation();
   const formats = useFormats();
   const online = useOnline();
@@ -56,7 +61,7 @@ export function CancellationNotice({ cancellation }: { cancellation: Cancellatio
     <Notice
       tone="warning"
       icon="calendar-remove-outline"
-      title={t(`plans.cancelled.${ownerName ? reason : "unnamed"}`, { name: ownerName })}
+      title={whoCancelled(cancellation, t)}
       message={`${nameOf(cancellation)}\n${formats.dateTime(startsAtMs)}`}
     >
       <ActionButton

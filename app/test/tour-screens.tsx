@@ -2,6 +2,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
+import type { ComponentType } from "react";
 import { ThemeProvider } from "react-native-paper";
 import { guardedScreen } from "@/components/shell/failures";
 import { UnreadableSession } from "@/components/shell/unreadable-session";
@@ -36,7 +37,9 @@ export async function during(work: () => unknown) {
   await library.act(() => wait(500));
 }
 
-export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | "Unreadable") {
+/** One of the tour screens by its name, or any other component. */
+export async function showScreen(shown: "TourStart" | "Recording" | "Sessions" | "Unreadable" | ComponentType) {
+  const name = typeof shown === "string" ? shown : "Other";
   const screen = library.render(
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={LIGHT_THEME}>
@@ -47,6 +50,7 @@ export async function showScreen(name: "TourStart" | "Recording" | "Sessions" | 
             <Stack.Screen name="TourStart" component={TourStartScreen} initialParams={{ lakeId: "velence" }} />
             <Stack.Screen name="Recording" component={RecordingScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
+            {typeof shown !== "string" && <Stack.Screen name="Other" component={shown} />}
           </Stack.Navigator>
           <Alerts />
         </NavigationContainer>

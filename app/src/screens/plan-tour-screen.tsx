@@ -1,7 +1,7 @@
 import { budapestDate } from "@lake-trail/core/calendar";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/call-failure";
+import { describeChangeFailure, isUnanswered } from "@/api/call-failure";
 import { ActionButton } from "@/components/common/action-button";
 import { ConfirmSheet } from "@/components/common/confirm-sheet";
 import { FieldMessage } from "@/components/common/labelled-input";
@@ -29,7 +29,7 @@ export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): 
   const footer = (
     <>
       {!online && <Notice icon="cloud-off-outline" message={t("friends.needConnection")} />}
-      {online && failure && <Notice tone="error" message={describeFailure(failure)} />}
+      {online && failure && <Notice tone="error" message={describeChangeFailure(failure)} />}
       {fault && <FieldMessage error={fault} />}
       <ActionButton label={t("common.save")} disabled={!online} busy={isSaving} onPress={submit} />
     </>
@@ -48,7 +48,7 @@ export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): 
           onDismiss={farPoint.keepEditing}
         />
       )}
-      <UnsavedGuard unsaved={isUnsaved} saving={isSaving} />
+      <UnsavedGuard unsaved={isUnsaved} saving={isSaving} unanswered={isUnanswered(failure)} />
     </Page>
   );
 }

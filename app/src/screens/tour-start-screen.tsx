@@ -7,7 +7,7 @@ import { LinkRow } from "@/components/common/link-row";
 import { Notice } from "@/components/common/notice";
 import { Page } from "@/components/common/page";
 import { ModePicker } from "@/components/common/pickers";
-import { QueryView } from "@/components/common/query-view";
+import { RecordsView } from "@/components/common/records-view";
 import { SectionTitle } from "@/components/common/typography";
 import { GpsReadiness } from "@/components/location/gps-readiness";
 import { LocationProblem, NotAlwaysWarning } from "@/components/location/location-notices";
@@ -88,7 +88,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
       {access?.disclosureSeen && !access.obstacle && !access.always && <NotAlwaysWarning />}
       <AlertsBlockedWarning />
       <FarWarning lake={lake} position={position} />
-      <QueryView query={tours}>
+      <RecordsView query={tours}>
         {() => (
           <>
             <SectionTitle>{t("home.start.mode")}</SectionTitle>
@@ -111,7 +111,7 @@ export function TourStartScreen({ route, navigation }: ScreenProps<"TourStart">)
             {tour && !openHere && <AbandonTour tourId={tour.id} />}
           </>
         )}
-      </QueryView>
+      </RecordsView>
       <CountPauseSheet resume={resumeOpen} />
       <LocationQuestions flow={open ? resumeOpen : flow} />
     </Page>

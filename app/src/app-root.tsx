@@ -3,6 +3,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
+import { useAtomValue } from "jotai";
 import { type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -12,27 +13,30 @@ import { TapShield } from "@/components/common/tap-guard";
 import { ErrorBoundary, StorageLoader } from "@/components/shell/failures";
 import { INTERFACE_FONTS } from "@/constants/fonts";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
-import { i18n, languageAmong } from "@/i18n";
+import { i18n, setLanguage } from "@/i18n";
 import { navigationThemeOf } from "@/navigation/navigation-theme";
 import { RootStack } from "@/navigation/root-stack";
+import { appearanceAtom } from "@/services/appearance";
 import { reportError } from "@/services/log";
 import { followDeviceState, queryClient } from "@/services/query-client";
 
 followDeviceState();
 
 export function AppRoot(): ReactElement {
-  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const chosen = useAtomValue(appearanceAtom);
+  const phoneScheme = useColorScheme();
+  const theme = (chosen.theme ?? phoneScheme) === "dark" ? DARK_THEME : LIGHT_THEME;
   const [fontsLoaded, fontError] = useFonts(INTERFACE_FONTS);
   // Android and browsers change language without restarting the app.
-  const language = languageAmong(useLocales());
-  useEffect(() => void i18n.changeLanguage(language), [language]);
+  const locales = useLocales();
+  useEffect(() => setLanguage(chosen.language, locales), [chosen.language, locales]);
   useEffect(() => void (fontError && reportError("fonts", fontError)), [fontError]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <QueryClientProvider client={queryClient}>
         <PaperProvider theme={theme}>
-          <StatusBar style="auto" />
+          <StatusBar style={theme.dark ? "light" : "dark"} />
           <ErrorBoundary name="app">
             <StorageLoader>
               {(fontsLoaded || fontError) && (

@@ -48,6 +48,7 @@ export async function startServer({ commandFirst }: { commandFirst?: string[] } 
       env: {
         PATH: process.env.PATH,
         SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+        OPERATOR_CONTACT: "Tókör Egyesület, 8600 Siófok, Fő tér 1., help@lakes.example",
         TRUST_PROXY: "127.0.0.1",
         CLOCK_SHIFT_MS: String(SERVER_START_MS - Date.now()),
       },

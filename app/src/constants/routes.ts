@@ -18,6 +18,7 @@ export type StackRoutes = {
   SignIn: undefined;
   ProfileSetup: undefined;
   Settings: undefined;
+  Help: undefined;
 
   TourStart: { lakeId: LakeId; mode?: Mode };
   /** With `gap`, its map opens on that one. */

@@ -1,3 +1,4 @@
+import type { Language } from "@lake-trail/core/contracts";
 import { eq } from "drizzle-orm";
 import type { Db } from "./database";
 import { settings } from "./schema";
@@ -11,6 +12,10 @@ export interface Settings {
   wipedAccount: "" | "own" | "earlier";
   /** Whom the server last named as the issuer of its certificates; empty if nobody. */
   issuer: string;
+  /** How to reach the server's operator, as it last said; empty if it did not. */
+  operatorContact: string;
+  /** What is left out follows the phone. */
+  appearance: { language?: Language; theme?: "light" | "dark" };
   /** The version of the location disclosure that was last accepted. */
   disclosureVersion: number;
   optionalPermissionsAsked: boolean;

@@ -14,7 +14,7 @@ declare module "i18next" {
 }
 
 /** The first of the phone's preferred languages that the app speaks. */
-export function languageAmong(locales: Locale[]): Language {
+function languageAmong(locales: Locale[]): Language {
   const preferred = locales.map((locale) => locale.languageCode);
   return preferred.find((code): code is Language => LANGUAGES.some((language) => language === code)) ?? "en";
 }
@@ -29,3 +29,9 @@ void i18n.use(initReactI18next).init({
   // React draws values as text; `skipOnVariables` (the default) keeps a name like "{{x}}" from being expanded.
   interpolation: { escapeValue: false },
 });
+
+/** Switches to the user's choice or, without one, to the phone's language. */
+export function setLanguage(chosen: Language | undefined, locales: Locale[] = getLocales()): void {
+  const language = chosen ?? languageAmong(locales);
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}

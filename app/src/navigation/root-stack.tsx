@@ -17,6 +17,7 @@ import { CouponScreen } from "@/screens/coupon-screen";
 import { CouponsScreen } from "@/screens/coupons-screen";
 import { EndEarlierScreen } from "@/screens/end-earlier-screen";
 import { FriendListScreen } from "@/screens/friend-list-screen";
+import { HelpScreen } from "@/screens/help-screen";
 import { MissingScreen } from "@/screens/missing-screen";
 import { PlanScreen } from "@/screens/plan-screen";
 import { PlanTourScreen } from "@/screens/plan-tour-screen";
@@ -128,6 +129,7 @@ export function RootStack(): ReactElement | null {
       />
 
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.settings") }} />
+      <Stack.Screen name="Help" component={HelpScreen} options={{ title: t("settings.help.title") }} />
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,7 @@ import { Page } from "@/components/common/page";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { CreditsSheet } from "@/components/places/credits-sheet";
 import { AlertsBlockedWarning, AlertsSwitch } from "@/components/recording/alert-settings";
+import { AppearanceCard } from "@/components/settings/appearance-card";
 import { ShareLogRow } from "@/components/shell/failures";
 import type { ScreenProps } from "@/constants/routes";
 import { useProfile } from "@/hooks/account/useAccount";
@@ -27,8 +28,14 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         detail={profile?.displayName ?? undefined}
         onPress={() => navigation.navigate("EditProfile")}
       />
+      <LinkRow
+        icon="help-circle-outline"
+        title={t("settings.help.title")}
+        onPress={() => navigation.navigate("Help")}
+      />
       <AlertsSwitch />
       <AlertsBlockedWarning />
+      <AppearanceCard />
       <LinkRow icon="ruler" title={t("account.settings.units")} detail={t("account.settings.metric")} />
       <LinkRow icon="shield-lock-outline" title={t("account.settings.privacy")} onPress={openPrivacyNotice} />
       <LinkRow icon="map-outline" title={t("map.credits.title")} onPress={() => setCreditsShown(true)} />

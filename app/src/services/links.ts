@@ -14,12 +14,25 @@ function linkTo(point: LatLon, name: string): string {
   return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=16/${lat}/${lon}`;
 }
 
+function openInApp(link: string, whenThereIsNone: string): void {
+  Linking.openURL(link).catch((error: unknown) => {
+    reportError("openInApp", error);
+    showMessage(whenThereIsNone);
+  });
+}
+
 /** Shows a named point in the phone's maps app, which can give directions. A browser opens OpenStreetMap. */
 export function openInMapsApp(point: LatLon, name: string): void {
-  Linking.openURL(linkTo(point, name)).catch((error: unknown) => {
-    reportError("openInMapsApp", error);
-    showMessage(i18n.t("map.noMapsApp"));
-  });
+  openInApp(linkTo(point, name), i18n.t("map.noMapsApp"));
+}
+
+/** The first e-mail address in a text. It has no character that means something in a link. */
+export function emailAddressIn(text: string): string | undefined {
+  return /(?:^|[\s<(,;:])([\w.+-]+@[\w-]+(?:\.[\w-]+)+)/.exec(text)?.[1];
+}
+
+export function writeEmail(address: string): void {
+  openInApp(`mailto:${address}`, i18n.t("settings.help.noMailApp"));
 }
 
 export function openPrivacyNotice(): void {

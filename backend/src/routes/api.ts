@@ -37,7 +37,7 @@ import type { ServeEndpoint } from "./endpoint";
 const ok = () => ({ ok: true }) as const;
 
 /** Gives each row of the endpoint table its service. */
-export function serveApi(serve: ServeEndpoint, context: Context, { operatorName }: Config): void {
+export function serveApi(serve: ServeEndpoint, context: Context, { operatorName, operatorContact }: Config): void {
   serve("health", () => checkDatabase(context).then(ok));
 
   serve("requestCode", ({ body, network }) => mailCode(context, { purpose: "signIn", ...body, network }).then(ok));
@@ -50,7 +50,7 @@ export function serveApi(serve: ServeEndpoint, context: Context, { operatorName 
   serve("deleteMe", async ({ userId }) => eraseUser(context, (await getUser(context, userId)).email).then(ok));
   serve("checkDeletion", async ({ params }) => ({ deleted: await wasDeleted(context, params.id) }));
 
-  serve("listLakes", async () => ({ lakes: await listLakes(context), issuer: operatorName }));
+  serve("listLakes", async () => ({ lakes: await listLakes(context), issuer: operatorName, operatorContact }));
   serve("getLake", ({ params, query }) => getLake(context, params.id, query.routeVersion));
 
   /** Carries progress over first, for a call whose reply may hold a tour that the call itself does not evaluate. */

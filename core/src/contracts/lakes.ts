@@ -7,6 +7,8 @@ export const lakeVersionsSchema = z.object({
   lakes: z.array(lakeVersionSchema),
   /** Who certifies a lap of them. It is no part of a certificate's facts, so that a change reaches them all. */
   issuer: z.string().optional(),
+  /** How to reach whoever runs the server, in their own words. */
+  operatorContact: z.string().optional(),
 });
 
 export const lakeParamsSchema = z.object({ id: lakeIdSchema });

@@ -1,5 +1,5 @@
 export * from "./drawn-path";
-export { KMH_PER_MPS, MAX_HOLE_S, TRACKER_VERSION } from "./limits";
+export { KMH_PER_MPS, MAX_HOLE_S, SPEED_CAP_KMH, TRACKER_VERSION } from "./limits";
 export * from "./model";
 export * from "./pauses";
 export * from "./splits";

@@ -20,6 +20,8 @@ export function StartInput({ value, onChange }: StartInputProps): ReactElement[]
   const formats = useFormats();
   const language = useLanguage();
   const { colors, dark } = useTrailTheme();
+  // The rest of Android's dialog is in the phone's language: the library has no way to set it.
+  const negativeButton = { label: t("common.cancel") };
 
   return (["date", "time"] as const).map((mode) => {
     const picker = {
@@ -34,7 +36,9 @@ export function StartInput({ value, onChange }: StartInputProps): ReactElement[]
         kind="secondary"
         icon={mode === "date" ? "calendar-outline" : "clock-outline"}
         label={formats[mode](value)}
-        onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true, firstDayOfWeek: MONDAY })}
+        onPress={() =>
+          DateTimePickerAndroid.open({ ...picker, is24Hour: true, firstDayOfWeek: MONDAY, negativeButton })
+        }
       />
     ) : (
       <DateTimePicker

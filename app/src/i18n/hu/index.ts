@@ -13,6 +13,7 @@ import plans from "./plans.json";
 import profile from "./profile.json";
 import recording from "./recording.json";
 import sessions from "./sessions.json";
+import settings from "./settings.json";
 
 export const hu = {
   account,
@@ -30,4 +31,5 @@ export const hu = {
   profile,
   recording,
   sessions,
+  settings,
 };

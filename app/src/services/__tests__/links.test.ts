@@ -2,7 +2,7 @@ import { getDefaultStore } from "jotai";
 import { Linking, Platform } from "react-native";
 import { messageAtom } from "@/atoms/app";
 import { reportError } from "../log";
-import { openInMapsApp } from "../links";
+import { emailAddressIn, openInMapsApp } from "../links";
 
 jest.mock("../log", () => ({ reportError: jest.fn() }));
 
@@ -27,3 +27,10 @@ test("a phone without a maps app says so", async () => {
   expect(getDefaultStore().get(messageAtom)?.text).toBe("No maps app could be opened.");
   expect(reportError).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ["Tókör Egyesület, Siófok, info@tokor.example.", "info@tokor.example"],
+  ["Lakes Kft. <help+app@lakes.example?bcc=other@example.com>", "help+app@lakes.example"],
+  ["kőrösi@tokor.example", undefined],
+  ["Siófok, Fő tér 1., +36 84 000 000", undefined],
+])("the address to write to in %s is %s", (contact, address) => expect(emailAddressIn(contact)).toBe(address));

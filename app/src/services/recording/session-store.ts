@@ -28,6 +28,7 @@ import {
 } from "@/data/sessions";
 import { getSetting, putSetting } from "@/data/settings";
 import { deleteTourIfEmpty, getTour, updateTour } from "@/data/tours";
+import { setLanguage } from "@/i18n";
 import type { FixClock } from "../location/fix-clock";
 import type { FixSource, ReportedFix } from "../location/fix-source";
 import { reportError } from "../log";
@@ -297,6 +298,9 @@ export class SessionStore {
     const lapsedEmail = this.currentUserId === LOCAL_USER_ID && (await getSetting(db, "lapsedEmail"));
     this.ownerId = (lapsedEmail && (await getProfileOf(db, lapsedEmail))?.userId) || this.currentUserId;
     this.alertsOn = (await getSetting(db, "alertsOn")) ?? true;
+    // A launch for the task opens no screen, and its alerts must be in the chosen language too.
+    const language = (await getSetting(db, "appearance"))?.language;
+    if (language) setLanguage(language);
     this.fixClock.set((await getSetting(db, "fixClockAheadMs")) ?? 0);
     const found: OpenSession[] = [];
     for (const row of await listOpenSessions(db)) {

@@ -32,12 +32,17 @@ async function ensureLake(id: LakeId, routeVersion: number, placesVersion = 0): 
   await saveLake(await request("getLake", { params: { id }, query: { routeVersion } }));
 }
 
+/** Stores what the server says of its operator, so that it can be read offline. */
+async function keepOperatorText(name: "issuer" | "operatorContact", text = ""): Promise<void> {
+  if (text === (await read((db) => getSetting(db, name)))) return;
+  await write((db) => putSetting(db, name, text));
+  void refreshStoredData();
+}
+
 export async function updateLakes(): Promise<void> {
-  const { lakes, issuer = "" } = await request("listLakes", {});
-  if (issuer !== ((await read((db) => getSetting(db, "issuer"))) ?? "")) {
-    await write((db) => putSetting(db, "issuer", issuer));
-    void refreshStoredData();
-  }
+  const { lakes, issuer, operatorContact } = await request("listLakes", {});
+  await keepOperatorText("issuer", issuer);
+  await keepOperatorText("operatorContact", operatorContact);
   for (const { id, routeVersion, placesVersion } of lakes) await ensureLake(id, routeVersion, placesVersion);
 }
 

@@ -43,7 +43,6 @@ export function PlanTourScreen({ route, navigation }: ScreenProps<"PlanTour">): 
           title={t("plans.far.title", { km: formats.km(farPoint.km, 0) })}
           message={t("plans.far.message")}
           confirmLabel={t("plans.far.confirm")}
-          cancelLabel={t("common.unsaved.stay")}
           onConfirm={farPoint.save}
           onDismiss={farPoint.keepEditing}
         />

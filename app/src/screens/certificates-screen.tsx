@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { CertificateRow } from "@/components/certificate/certificate-row";
 import { EmptyState } from "@/components/common/empty-state";
-import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
+import { FULL_PAGE_CONTENT, LONG_LIST } from "@/components/common/page";
 import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import type { ScreenProps } from "@/constants/routes";
@@ -22,7 +22,7 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
       initialNumToRender={ROWS_IN_VIEW}
-      windowSize={SCREENS_DRAWN}
+      {...LONG_LIST}
       keyExtractor={({ tourId }) => tourId}
       renderItem={({ item }) => (
         <CertificateRow

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/common/empty-state";
-import { Footer, PAGE_CONTENT } from "@/components/common/page";
+import { Footer, LONG_LIST, PAGE_CONTENT } from "@/components/common/page";
 import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import { StaleNotice } from "@/components/common/stale-notice";
@@ -36,6 +36,7 @@ function Board({ filter, onChange }: Pick<BoardFiltersProps, "filter" | "onChang
     <>
       <FlatList
         data={board.data?.rows}
+        {...LONG_LIST}
         keyExtractor={(row) => row.userId}
         renderItem={({ item }) => <StandingRow {...item} own={item.userId === userId} />}
         refreshControl={<PullToRefresh />}

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { ActionButton } from "@/components/common/action-button";
 import { EmptyState } from "@/components/common/empty-state";
-import { FULL_PAGE_CONTENT, SCREENS_DRAWN } from "@/components/common/page";
+import { FULL_PAGE_CONTENT, LONG_LIST } from "@/components/common/page";
 import { PullToRefresh } from "@/components/common/pull-to-refresh";
 import { QueryView } from "@/components/common/query-view";
 import { SessionRow } from "@/components/sessions/session-row";
-import type { ScreenProps } from "@/constants/routes";
 import { usePastSessions } from "@/hooks/tours/useSessions";
 
-export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactElement {
+export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePastSessions();
   const loadMore = (): void => {
@@ -22,11 +21,9 @@ export function SessionsScreen({ navigation }: ScreenProps<"Sessions">): ReactEl
       refreshControl={<PullToRefresh />}
       contentContainerStyle={FULL_PAGE_CONTENT}
       data={query.data}
-      windowSize={SCREENS_DRAWN}
+      {...LONG_LIST}
       onEndReached={loadMore}
-      renderItem={({ item }) => (
-        <SessionRow session={item} onPress={() => navigation.navigate("Summary", { sessionKey: item.key })} />
-      )}
+      renderItem={({ item }) => <SessionRow session={item} />}
       ListEmptyComponent={
         <QueryView query={query}>
           {() => <EmptyState icon="history" title={t("sessions.emptyTitle")} message={t("sessions.empty")} />}

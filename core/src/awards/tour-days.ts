@@ -82,17 +82,29 @@ function newRouteByDay(times: StepTimes): Map<number, NewRoute> {
   return days;
 }
 
-/** The ends of the stretches that sessions covered on a day, new to the tour or not, in order of time. */
-function placesPassed({ byRoute }: TourCoverage, dayNumber: number): LatLon[] {
-  return byRoute
-    .flatMap(({ measuredOn, stretches }) =>
-      stretches.flatMap(({ fromIndex, toIndex, fromMs, toMs }) => [
-        { ...vertexAt(routeOf(measuredOn), fromIndex), timeMs: fromMs },
-        { ...vertexAt(routeOf(measuredOn), toIndex), timeMs: toMs },
-      ]),
-    )
-    .filter(({ timeMs }) => budapestDayNumber(timeMs) === dayNumber)
-    .sort((a, b) => a.timeMs - b.timeMs || a.lon - b.lon);
+type Passing = LatLon & { timeMs: number };
+
+const isBefore = (a: Passing, b: Passing): boolean => (a.timeMs - b.timeMs || a.lon - b.lon) < 0;
+
+/** Where sessions first and last covered the route, new to the tour or not, by Budapest day number. */
+function endsByDay({ byRoute }: TourCoverage): Map<number, Passing[]> {
+  const days = new Map<number, Passing[]>();
+  const pass = ({ lat, lon }: LatLon, timeMs: number): void => {
+    const here = { lat, lon, timeMs };
+    const dayNumber = budapestDayNumber(timeMs);
+    const ends = days.get(dayNumber);
+    if (!ends) days.set(dayNumber, [here, here]);
+    else if (isBefore(here, ends[0])) ends[0] = here;
+    else if (isBefore(ends[1], here)) ends[1] = here;
+  };
+  for (const { measuredOn, stretches } of byRoute) {
+    const route = routeOf(measuredOn);
+    for (const { fromIndex, toIndex, fromMs, toMs } of stretches) {
+      pass(vertexAt(route, fromIndex), fromMs);
+      pass(vertexAt(route, toIndex), toMs);
+    }
+  }
+  return days;
 }
 
 /** The days of a tour, complete or not, in order. Each session counts whole. */
@@ -108,6 +120,7 @@ export function tourDays(tour: MeasuredTour): TourDay[] {
     const none = { startedAtMs: times[firstStep], endedAtMs: times[lastStep], distanceM: 0, movingSeconds: 0 };
     if (!movement.has(dayNumber)) movement.set(dayNumber, none);
   }
+  let repeated: ReturnType<typeof endsByDay> | undefined;
   const townAt = (place: LatLon | undefined): string | null => (place ? nearestTown(lake, place) : null);
 
   return [...movement]
@@ -117,7 +130,7 @@ export function tourDays(tour: MeasuredTour): TourDay[] {
       const covered = added?.spans ?? [];
       const places = added
         ? [vertexAt(route, added.firstStep), vertexAt(route, added.lastStep)]
-        : placesPassed(coverage, dayNumber);
+        : ((repeated ??= endsByDay(coverage)).get(dayNumber) ?? []);
       return {
         ...moved,
         date: dateOfDayNumber(dayNumber),

@@ -22,11 +22,22 @@ function clockChangeMs(year: number, month: number): number {
   return lastDay.getTime() - lastDay.getUTCDay() * MS_PER_DAY;
 }
 
+/** Winter or summer time as it was last looked up. A tour asks for thousands of instants, and nearly all lie in one. */
+let season = { fromMs: 0, untilMs: 0, offsetMs: 0 };
+
 /** From the rule, since Hermes's `Intl` gives a zone's offset only as text, which differs from phone to phone. */
-function offsetMsAt(timeMs: number): number {
+function seasonAt(timeMs: number): typeof season {
   const year = new Date(timeMs).getUTCFullYear();
-  const isSummer = timeMs >= clockChangeMs(year, MARCH) && timeMs < clockChangeMs(year, OCTOBER);
-  return isSummer ? SUMMER_OFFSET_MS : WINTER_OFFSET_MS;
+  const [springMs, autumnMs] = [clockChangeMs(year, MARCH), clockChangeMs(year, OCTOBER)];
+  if (timeMs < springMs)
+    return { fromMs: clockChangeMs(year - 1, OCTOBER), untilMs: springMs, offsetMs: WINTER_OFFSET_MS };
+  if (timeMs < autumnMs) return { fromMs: springMs, untilMs: autumnMs, offsetMs: SUMMER_OFFSET_MS };
+  return { fromMs: autumnMs, untilMs: clockChangeMs(year + 1, MARCH), offsetMs: WINTER_OFFSET_MS };
+}
+
+function offsetMsAt(timeMs: number): number {
+  if (!(timeMs >= season.fromMs && timeMs < season.untilMs)) season = seasonAt(timeMs);
+  return season.offsetMs;
 }
 
 /** The instant at which UTC shows what Budapest shows at `timeMs`. Format it with `timeZone: "UTC"`. */

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
 export const PAGE_CONTENT = styles.content;
 /** The same, at least as tall as the screen, so that an empty state is centred. */
 export const FULL_PAGE_CONTENT = [styles.content, styles.grow];
-/** A long list's `windowSize`. The default of 21 draws scores of rows before anyone has scrolled. */
-export const SCREENS_DRAWN = 3;
+/** By default a list draws 21 screens of rows before anyone has scrolled, and waits 50 ms between batches of them. */
+export const LONG_LIST = { windowSize: 3, updateCellsBatchingPeriod: 10 } as const;

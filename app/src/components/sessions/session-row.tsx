@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { MODE_ICONS } from "@/constants/icons";
@@ -9,7 +10,8 @@ import { useTourName } from "@/hooks/tours/useTours";
 import { LinkRow } from "../common/link-row";
 import { SyncState } from "./sync-state";
 
-export function SessionRow({ session, onPress }: { session: SessionOnLake; onPress: () => void }): ReactElement {
+export const SessionRow = memo(function SessionRow({ session }: { session: SessionOnLake }): ReactElement {
+  const { navigate } = useNavigation();
   const formats = useFormats();
   const nameOf = useTourName();
   return (
@@ -17,7 +19,7 @@ export function SessionRow({ session, onPress }: { session: SessionOnLake; onPre
       icon={MODE_ICONS[session.mode]}
       title={nameOf(session)}
       detail={formats.dateTime(session.startedAtMs)}
-      onPress={onPress}
+      onPress={() => navigate("Summary", { sessionKey: session.key })}
     >
       <Text variant="titleMedium" style={styles.figures}>
         {formats.km(session.distanceM / 1000)} · {formats.duration(session.movingSeconds)}
@@ -25,7 +27,7 @@ export function SessionRow({ session, onPress }: { session: SessionOnLake; onPre
       <SyncState session={session} />
     </LinkRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { marginBottom: SPACE.xs, fontVariant: ["tabular-nums"] },

@@ -1,5 +1,5 @@
 import { journeyOf, type TourMap } from "@lake-trail/core/awards";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -14,7 +14,7 @@ import { dayColors } from "../certificate/layout/day-table";
 import { Card } from "../common/card";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
-import { PAGE_CONTENT, SCREENS_DRAWN } from "../common/page";
+import { PAGE_CONTENT, LONG_LIST } from "../common/page";
 import { Muted } from "../common/typography";
 import { DayRing } from "./day-ring";
 import { TourProgress } from "./tour-progress";
@@ -32,7 +32,7 @@ export function DayList({ tour, map }: { tour: Tour; map: TourMap }): ReactEleme
       tabIndex={0}
       contentContainerStyle={PAGE_CONTENT}
       data={map.days}
-      windowSize={SCREENS_DRAWN}
+      {...LONG_LIST}
       keyExtractor={({ date }) => date}
       renderItem={({ index }) => <DayRow map={map} index={index} color={colors[index]} />}
       ListHeaderComponent={
@@ -56,7 +56,15 @@ export function DayList({ tour, map }: { tour: Tour; map: TourMap }): ReactEleme
   );
 }
 
-function DayRow({ map, index, color }: { map: TourMap; index: number; color: string }): ReactElement {
+const DayRow = memo(function DayRow({
+  map,
+  index,
+  color,
+}: {
+  map: TourMap;
+  index: number;
+  color: string;
+}): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const day = map.days[index];
@@ -85,7 +93,7 @@ function DayRow({ map, index, color }: { map: TourMap; index: number; color: str
       </View>
     </Card>
   );
-}
+});
 
 const BADGE_SIZE = 36;
 

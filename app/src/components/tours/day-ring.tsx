@@ -38,9 +38,9 @@ export function DayRing({ map }: { map: TourMap }): ReactElement {
       style={[styles.sky, { backgroundColor: LAKE_INKS[lakeId].deep }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {hasFonts && width > 0 && (
+      {hasFonts && (
         <Measured phrases={circuitPhrases(lakeId, wording)} fallback={null}>
-          {(widthOf) => <MeasuredRing {...{ map, wording, widthOf }} scale={width / SKY.width} />}
+          {(widthOf) => width > 0 && <MeasuredRing {...{ map, wording, widthOf }} scale={width / SKY.width} />}
         </Measured>
       )}
     </View>

@@ -63,11 +63,14 @@ export async function simulateRoute(phone: Phone, choice?: TourChoice) {
   await expect(phone.page.getByText("The playback is over")).toBeVisible({ timeout: 200_000 });
 }
 
-/** From Recording to the Session summary. */
+/** From Recording to the Session summary, past the reveal of a certificate if there is one. */
 export async function finishSession(phone: Phone) {
   await button(phone, "Finish session").click();
   await button(phone, "Save and finish").click();
-  await expect(phone.page.getByRole("heading", { name: "Session summary" })).toBeVisible();
+  const summary = phone.page.getByRole("heading", { name: "Session summary" });
+  await expect(summary.or(button(phone, "Continue"))).toBeVisible();
+  if (!(await summary.isVisible())) await button(phone, "Continue").click();
+  await expect(summary).toBeVisible();
 }
 
 /** From the Session summary. */

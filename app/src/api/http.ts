@@ -63,7 +63,7 @@ export function readRefusal(status: number, answer: unknown): CallFailure {
 const TIMEOUT_MS = 15_000;
 /** A full page of points is about 100 KB gzipped, which this allows at 10 kbit/s. */
 const BULKY_TIMEOUT_MS = 120_000;
-const BULKY: readonly EndpointName[] = ["uploadSession", "pull", "getTrack", "getLake"];
+const BULKY: readonly EndpointName[] = ["uploadSession", "pull", "getTrack", "getPath", "getLake"];
 
 /** A smaller body fits into one packet anyway. */
 const MIN_GZIP_LENGTH = 1024;

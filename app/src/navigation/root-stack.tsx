@@ -93,7 +93,7 @@ export function RootStack(): ReactElement | null {
       <Stack.Screen
         name="TourComplete"
         component={TourCompleteScreen}
-        options={{ headerShown: false, animation: "fade" }}
+        options={{ headerShown: false, animation: "fade", contentStyle: {} }}
       />
       <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t("common.you.sessions") }} />
 

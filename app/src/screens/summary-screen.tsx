@@ -11,21 +11,22 @@ import { QueryView } from "@/components/common/query-view";
 import { Muted, SectionTitle } from "@/components/common/typography";
 import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { BestLapRow } from "@/components/sessions/best-lap";
+import { CompletionBanner } from "@/components/sessions/completion-banner";
 import { DeleteSession } from "@/components/sessions/delete-session";
 import { ExportButton } from "@/components/sessions/export-button";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { NewGaps } from "@/components/sessions/new-gaps";
+import { PathNotice } from "@/components/sessions/path-notice";
 import { SessionCard } from "@/components/sessions/session-card";
 import { SpeedChart } from "@/components/sessions/speed-chart";
 import { SplitTable } from "@/components/sessions/split-table";
-import { TrackDownload } from "@/components/sessions/track-download";
 import { WhatCounted } from "@/components/sessions/what-counted";
 import { TourDaysLink } from "@/components/tours/tour-days-link";
 import { TourProgress } from "@/components/tours/tour-progress";
 import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
 import { useLakes } from "@/hooks/map/useLakes";
-import { useSessionPath, useSessionSummary } from "@/hooks/tours/useSessions";
+import { usePathDownload, useSessionSummary } from "@/hooks/tours/useSessions";
 import type { SessionSummary } from "@/services/session-summary";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
@@ -50,12 +51,14 @@ function Summary(summary: SessionSummary): ReactElement {
   const { session, tour, earned, gaps, splits, speedProfile, bestLap } = summary;
   const { t } = useTranslation();
   const lake = useLakes()[session.lakeId];
-  const path = useSessionPath(session.id).data;
+  const download = usePathDownload(summary);
+  const path = summary.path ?? download.data ?? null;
   const abandoned = tour.status === "abandoned";
   return (
     <>
-      <SessionCard lake={lake} summary={{ ...summary, path: path ?? summary.path }} />
-      {path === null && <TrackDownload session={session} />}
+      {summary.completedTour && <CompletionBanner tour={tour} />}
+      <SessionCard lake={lake} summary={{ ...summary, path }} />
+      {path === null && <PathNotice download={download} />}
       {bestLap && <BestLapRow session={session} lap={bestLap} />}
       <NewAwards lakeId={lake.id} earned={earned} />
       <WhatCounted gaps={gaps} startedAtMs={session.startedAtMs} />
@@ -85,13 +88,14 @@ function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactEl
     <View style={styles.buttons}>
       {completed && (
         <ActionButton
-          icon="certificate-outline"
+          style={styles.button}
           label={t("sessions.viewCertificate")}
           onPress={() => navigation.navigate("Certificate", { tourId: tour.id })}
         />
       )}
       <ActionButton
-        kind={completed ? "text" : "primary"}
+        kind={completed ? "secondary" : "primary"}
+        style={styles.button}
         label={t("sessions.home")}
         onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
       />
@@ -100,5 +104,6 @@ function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: SPACE.xs },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  button: { flexGrow: 1 },
 });

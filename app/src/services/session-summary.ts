@@ -37,6 +37,8 @@ export interface SessionSummary {
   path: LinePoint[][] | null;
   splits: Split[];
   speedProfile: Split[];
+  /** The tour was completed during it. */
+  completedTour: boolean;
   /** It went round the lake by itself. */
   isLap: boolean;
   /** Null unless it is this session. */
@@ -71,9 +73,11 @@ export async function sessionSummary(db: Db, userId: string, sessionKey: number)
   const tour = session && (await getTour(db, session.tourId));
   if (!session || !tour) return null;
   const measurement = await getMeasurement(db, sessionKey);
+  const completedAtMs = tour.completedAtMs ?? -Infinity;
   return {
     session,
     tour,
+    completedTour: completedAtMs >= session.startedAtMs && completedAtMs <= (session.endedAtMs ?? Infinity),
     earned: await earnedBy(db, session),
     gaps: await readHolesAndDrives(db, sessionKey, tour),
     path: await getPath(db, sessionKey),

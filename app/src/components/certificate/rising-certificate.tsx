@@ -22,6 +22,7 @@ interface Props {
 export function RisingCertificate(props: Props): ReactElement {
   const { certificate, choice, onPress } = props;
   const [room, setRoom] = useState<Size | null>(null);
+  const still = useReducedMotion();
   const wording = useMemo(() => wordingOf(certificate, choice.language), [certificate, choice.language]);
   return (
     <Pressable
@@ -32,24 +33,26 @@ export function RisingCertificate(props: Props): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.width && setRoom(layout)}
       style={styles.room}
     >
-      <Measured phrases={phrasesOf(certificate.facts.lakeId, wording)} fallback={null}>
-        {(widthOf) => room && <MeasuredCertificate {...props} {...{ wording, widthOf, room }} />}
-      </Measured>
+      {/* Round the measuring, so that a corrected name does not make it rise again. */}
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.centred, !still && RISING]}>
+        <Measured phrases={phrasesOf(certificate.facts.lakeId, wording)} fallback={null}>
+          {(widthOf) => room && <MeasuredCertificate {...props} {...{ wording, widthOf, room }} />}
+        </Measured>
+      </Animated.View>
     </Pressable>
   );
 }
 
 function MeasuredCertificate(props: Props & { wording: Wording; widthOf: WidthOf; room: Size }): ReactElement {
   const { certificate, choice, onCopyReady, wording, widthOf, room } = props;
-  const still = useReducedMotion();
   const { sheet, size } = useFullSizeSheet(certificate.facts, wording, choice.format, widthOf);
   const scale = Math.min(room.width / size.width, room.height / size.height);
   const fitted = { width: size.width * scale, height: size.height * scale };
   return (
     <>
-      <Animated.View aria-hidden style={[styles.paper, fitted, !still && RISING]}>
+      <View style={[styles.paper, fitted]}>
         <View style={[styles.sheet, size, { transform: [{ scale }] }]}>{sheet}</View>
-      </Animated.View>
+      </View>
       {onCopyReady && (
         <CaptureCopy size={size} onReady={onCopyReady}>
           {sheet}
@@ -65,14 +68,15 @@ const RISING = {
     "30%": { opacity: 1 },
     to: { opacity: 1, transform: [{ translateY: 0 }, { scale: 1 }, { rotate: "0deg" }] },
   }),
-  animationDelay: 250,
+  animationDelay: 400,
   animationDuration: 1200,
   animationFillMode: "backwards",
   animationTimingFunction: cubicBezier(0.2, 1.15, 0.4, 1),
 } as const;
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 180, alignItems: "center", justifyContent: "center" },
-  paper: { position: "absolute", overflow: "hidden", boxShadow: "0 10px 28px rgba(0, 0, 0, 0.4)" },
+  room: { flexGrow: 1, minHeight: 180 },
+  centred: { alignItems: "center", justifyContent: "center" },
+  paper: { overflow: "hidden", boxShadow: "0 10px 28px rgba(0, 0, 0, 0.4)" },
   sheet: { position: "absolute", transformOrigin: "top left", pointerEvents: "none" },
 });

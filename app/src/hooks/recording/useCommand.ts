@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LOCAL_USER_ID, showMessage } from "@/atoms/app";
 import { read } from "@/data/database";
 import { getSessionByKey } from "@/data/sessions";
+import { getTour } from "@/data/tours";
 import { recorder } from "@/services/recording";
 import { RecordingError } from "@/services/recording/recording-error";
 import { currentUserId } from "@/services/stored-data";
@@ -31,17 +32,27 @@ export function useCommandRunning(): boolean {
 /** Home, or Sign-in for a recording whose user's sign-in has lapsed. */
 const firstScreen = (): "SignIn" | "Tabs" => (currentUserId() === LOCAL_USER_ID ? "SignIn" : "Tabs");
 
-/** Leads to the summary, with only Home behind it: there is no recording to go back to. An empty session has none. */
+/**
+ * Leads to the summary, with only Home behind it: there is no recording to go back to. An empty session has none. The
+ * certificate of a completed tour is revealed first.
+ */
 export function useFinish(sessionKey: number): UseMutationResult<void, Error, { cutAtMs?: number }> {
   const navigation = useNavigation();
   const { t } = useTranslation();
   return useCommand(async ({ cutAtMs }) => {
     await recorder.finish(sessionKey, cutAtMs);
-    if (!(await read((db) => getSessionByKey(db, currentUserId(), sessionKey)))) {
+    const tour = await read(async (db) => {
+      const session = await getSessionByKey(db, currentUserId(), sessionKey);
+      return session && getTour(db, session.tourId);
+    });
+    if (!tour) {
       navigation.reset({ index: 0, routes: [{ name: firstScreen() }] });
       return showMessage(t(`recording.finishing.${firstScreen() === "SignIn" ? "signedOut" : "notSaved"}`));
     }
-    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] });
+    const summary = [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] as const;
+    const reveal = { name: "TourComplete", params: { tourId: tour.id, lakeId: tour.lakeId } } as const;
+    const routes = [...summary, ...(tour.status === "completed" ? [reveal] : [])];
+    navigation.reset({ index: routes.length - 1, routes });
   });
 }
 

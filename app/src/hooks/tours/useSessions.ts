@@ -1,8 +1,9 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { read } from "@/data/database";
 import { listPastSessions, type SessionOnLake, SESSIONS_PER_PAGE } from "@/data/sessions";
+import { SERVER_KEY } from "@/services/server-data";
 import { sessionSummary, type SessionSummary } from "@/services/session-summary";
-import { sessionPath } from "@/services/session-track";
+import { downloadPath } from "@/services/session-track";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";
 
 /** Null if the user has no such session. */
@@ -10,9 +11,14 @@ export function useSessionSummary(sessionKey: number): UseQueryResult<SessionSum
   return useStoredQuery(["summary", sessionKey], (db, userId) => sessionSummary(db, userId, sessionKey));
 }
 
-/** Null for a restored session whose fixes have yet to be downloaded. */
-export function useSessionPath(sessionId: string): UseQueryResult<SessionSummary["path"]> {
-  return useQuery({ ...useStoredOptions(["path", sessionId]), queryFn: () => sessionPath(sessionId) });
+/** Asks the server only if the summary has no path, as that of a restored session has not at first. */
+export function usePathDownload({ session, path }: SessionSummary): UseQueryResult<SessionSummary["path"]> {
+  return useQuery({
+    queryKey: [SERVER_KEY, "getPath", session.id, session.pointCount],
+    queryFn: () => downloadPath(session),
+    enabled: path === null,
+    staleTime: Infinity,
+  });
 }
 
 /** Newest first; `fetchNextPage` adds more. */

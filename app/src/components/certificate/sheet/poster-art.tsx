@@ -15,10 +15,13 @@ const SKY_OVERLAP = 8;
 /** The lowest bands are thin or behind hills, so the glow is full before them. */
 const GLOW = { fullAtBand: 13.5, easing: 1.75 };
 
+/** The colour of what stands nearest, and so of any ground below the poster. */
+export const nearShoreOf = (lakeId: LakeId): string => mix(LAKE_INKS[lakeId].deep, "#000000", 0.25);
+
 /** The lake at dusk. */
 export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactElement {
   const clip = useId();
-  const { deep, dusk } = LAKE_INKS[lakeId];
+  const { dusk } = LAKE_INKS[lakeId];
   const scale = box.width / LANDSCAPE.width;
   const landscapeY = box.y + box.height - LANDSCAPE.height * scale;
   const horizon = landscapeY + LANDSCAPE.horizon * scale;
@@ -29,7 +32,7 @@ export function PosterArt({ lakeId, box }: { lakeId: LakeId; box: Box }): ReactE
     near: colorAlong(dusk, 0.12),
     water: colorAlong(dusk, 0.27),
     glint: colorAlong(dusk, 0.52),
-    front: mix(deep, "#000000", 0.25),
+    front: nearShoreOf(lakeId),
     light: PAPER,
   };
 

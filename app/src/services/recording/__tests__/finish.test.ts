@@ -167,18 +167,16 @@ test("an exported GPX replays to the same distance", async () => {
   expect(replayed.movingSeconds).toBe(storedMeasurement().movingSeconds);
 });
 
-test("a restored session has a path only once all its fixes are here", async () => {
-  const { sessionPath } = require("../../session-track");
+test("a restored session has a GPX file only once all its fixes are here", async () => {
+  const { sessionGpx } = require("../../session-track");
   await ride({ lengthM: 2000 });
   const id = await app.finish();
-  const path = await sessionPath(id);
-  phone.sqlite.file.exec(
-    "delete from paths; create table kept as select * from fixes; delete from fixes where seq > 9",
-  );
-  expect(await sessionPath(id)).toBeNull();
+  const gpx = await sessionGpx(id, "Ride");
+  phone.sqlite.file.exec("create table kept as select * from fixes; delete from fixes where seq > 9");
+  expect(await sessionGpx(id, "Ride")).toBeNull();
 
   phone.sqlite.file.exec("insert or ignore into fixes select * from kept");
-  expect(await sessionPath(id)).toEqual(path);
+  expect(await sessionGpx(id, "Ride")).toEqual(gpx);
 });
 
 describe("a new route, drawn the other way round from another start", () => {

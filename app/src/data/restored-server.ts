@@ -39,13 +39,11 @@ export async function resetSync(db: Db, userId: string): Promise<void> {
  * An account that is younger than the backup gets a new id at its next sign-in. This moves what the phone holds for the
  * address to that id. Wipe a deleted account first, which looks the same.
  */
-export async function adoptLostAccount(db: Db, { id: userId, email, displayName }: User): Promise<void> {
+export async function adoptLostAccount(db: Db, { id: userId, email }: User): Promise<void> {
   const lost = await getProfileOf(db, email);
   if (!lost || (await getProfile(db, userId))) return;
   for (const table of RECORD_TABLES) await db.update(table).set({ userId }).where(eq(table.userId, lost.userId));
   await deleteUser(db, lost.userId);
   await putProfile(db, { ...lost, userId });
   await resetSync(db, userId);
-  // A name that the new account already has is the newer one.
-  if (displayName !== null) await putProfile(db, { userId, uploadPending: false });
 }

@@ -41,7 +41,7 @@ export function serveApi(serve: ServeEndpoint, context: Context, { operatorName,
   serve("health", () => checkDatabase(context).then(ok));
 
   serve("requestCode", ({ body, network }) => mailCode(context, { purpose: "signIn", ...body, network }).then(ok));
-  serve("verifyCode", ({ body }) => signIn(context, body.email, body.code));
+  serve("verifyCode", ({ body }) => signIn(context, body));
   serve("refreshTokens", ({ body }) => refreshTokens(context, body.refreshToken));
   serve("signOut", ({ body }) => signOut(context, body.refreshToken).then(ok));
 

@@ -1,5 +1,6 @@
-import { codeSchema, emailSchema, type Language, languageSchema, Refusal } from "@lake-trail/core/contracts";
+import { codeSchema, emailSchema, idSchema, type Language, languageSchema, Refusal } from "@lake-trail/core/contracts";
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { randomUUID } from "node:crypto";
 import type { Config } from "../config";
 import { eraseUser } from "../services/accounts";
 import { findCertificate } from "../services/certificates";
@@ -27,17 +28,20 @@ function show(reply: FastifyReply, { markup }: Html): string {
   return markup;
 }
 
+/** The form keeps it, so that a double click or a reload is told "deleted" again. */
+const keyOf = (form: URLSearchParams): string => idSchema.safeParse(form.get("key")).data ?? randomUUID();
+
 async function answerDeletionForm(context: Context, request: FastifyRequest, form: URLSearchParams): Promise<Html> {
   const language = languageOf(request);
   const email = emailSchema.safeParse(form.get("email")).data;
   if (!email) throw new Refusal("invalid_request", "This is not an e-mail address.");
   if (!form.has("code")) {
     await mailCode(context, { purpose: "deleteAccount", email, language, network: networkOf(request) });
-    return deletionPage(language, { step: "code", email });
+    return deletionPage(language, { step: "code", email, key: keyOf(form) });
   }
   const code = codeSchema.safeParse(form.get("code")).data;
   if (!code) throw new Refusal("invalid_request", "This is not a code.");
-  await spendCode(context, "deleteAccount", email, code);
+  await spendCode(context, "deleteAccount", { email, code, idempotencyKey: keyOf(form) });
   await eraseUser(context, email);
   return deletedPage(language);
 }
@@ -72,6 +76,7 @@ export function servePages(app: FastifyInstance, context: Context, { operatorNam
       deletionPage(languageOf(request), {
         step: form.has("code") ? "code" : "email",
         email: form.get("email") ?? "",
+        key: keyOf(form),
         refused: refuse(error, request, reply).code,
       }),
     );

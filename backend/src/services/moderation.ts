@@ -82,7 +82,7 @@ export function listSessionLines({ db }: Context, userId: string): Promise<Sessi
 /** The other name keeps its time, so that an edit of it which a phone has yet to send still counts. */
 export async function setDisplayName(context: Context, user: Account, displayName: string): Promise<void> {
   const { certificateName, certificateNameAtMs } = user;
-  const update = { displayName, displayNameAtMs: context.now(), certificateName, certificateNameAtMs };
+  const update = { displayName, certificateName, certificateNameAtMs };
   await updateProfile(context, user.id, update);
 }
 

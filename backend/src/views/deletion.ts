@@ -51,6 +51,8 @@ interface DeletionForm {
   /** First the address is asked for, then the code. */
   step: "email" | "code";
   email: string;
+  /** The idempotency key that goes with the code. */
+  key?: string;
   refused?: ErrorCode;
 }
 
@@ -73,6 +75,7 @@ export function deletionPage(language: Language, form: DeletionForm): Html {
     <button>${texts.send}</button>`;
   const askCode = html`<p>${texts.sent} <b>${form.email}</b></p>
     <input type="hidden" name="email" value="${form.email}" />
+    <input type="hidden" name="key" value="${form.key}" />
     <label for="code">${texts.code}</label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
     ${error}

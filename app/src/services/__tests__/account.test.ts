@@ -1,6 +1,6 @@
 import { callsOf, duringNext, failOnce } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
-import { apiUser, skip, visitor } from "@test/api/users";
+import { apiUser, mailedCode, newEmail, skip, visitor } from "@test/api/users";
 import { newPhone, rows, travel, alongRoute } from "@test/app";
 import { phone, setOnline } from "@test/fakes/phone";
 import { expectInStep, launchOnline, onPhone, onServer, switchPhone, syncStates } from "@test/online-app";
@@ -135,6 +135,19 @@ test("a locked keychain signs nobody out, and a locked screen does not even stop
   skip(20 * 60_000);
   await app.sync();
   expect(syncStates()).toEqual(["synced"]);
+});
+
+test("a code whose reply was lost works on the retry, and then no more, also on this phone", async () => {
+  const email = newEmail();
+  const code = await mailedCode(server, email);
+  failOnce("verifyCode", "lostReply");
+  await expect(app.signIn(email, code)).rejects.toMatchObject({ kind: "unreachable" });
+  await expect(visitor.call("verifyCode", { body: { email, code } })).rejects.toMatchObject({ code: "code_expired" });
+  await app.signIn(email, code);
+  expect(await app.request("getMe", {})).toMatchObject({ email });
+
+  await app.signOut();
+  await expect(app.signIn(email, code)).rejects.toMatchObject({ code: "code_expired" });
 });
 
 describe("deleting the account", () => {

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 import { decodeJwt } from "jose";
+import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { clientOf } from "../../../test/client";
 import { ride, upload } from "../../../test/rides";
@@ -12,8 +13,8 @@ const DAY = 24 * 60 * MINUTE;
 
 const server = testServer();
 const ask = (email: string, visitor = server.visitor()) => visitor.send("requestCode", { body: { email } });
-const verify = (email: string, code = server.codeFor(email)) =>
-  server.visitor().send("verifyCode", { body: { email, code } });
+const verify = (email: string, code = server.codeFor(email), idempotencyKey?: string) =>
+  server.visitor().send("verifyCode", { body: { email, code, idempotencyKey } });
 const wrongCode = (email: string) => (server.codeFor(email) === "00000000" ? "00000001" : "00000000");
 const refresh = (refreshToken: string) => server.visitor().send("refreshTokens", { body: { refreshToken } });
 
@@ -29,7 +30,7 @@ describe("signing in", () => {
       email: "őzike@example.hu",
       displayName: "Őzike",
       certificateName: null,
-      displayNameAtMs: 0,
+      displayNameAtMs: server.nowMs - MINUTE,
       certificateNameAtMs: 0,
       createdAtMs: server.nowMs - MINUTE,
     });
@@ -47,6 +48,31 @@ describe("signing in", () => {
     await ask("once@example.com");
     const replies = await Promise.all(Array.from({ length: 10 }, () => verify("once@example.com")));
     expect(replies.filter(({ status }) => status === 200)).toHaveLength(1);
+  });
+
+  test("a code works again for the key that it was used with, even after its last try, and for nobody else", async () => {
+    const [email, key] = ["retry@example.com", randomUUID()];
+    await ask(email);
+    const code = server.codeFor(email);
+    for (let guess = 0; guess < 4; guess++) await verify(email, wrongCode(email), key);
+    const { user } = (await verify(email, code, key)).body;
+
+    for (const other of [undefined, randomUUID()])
+      expect((await verify(email, code, other)).body.code).toBe("code_expired");
+    expect((await verify(email, wrongCode(email), key)).body.code).toBe("code_wrong");
+    expect(await clientOf(server.url, (await verify(email, code, key)).body).call("getMe")).toEqual(user);
+    server.nowMs += 10 * MINUTE;
+    expect((await verify(email, code, key)).body.code).toBe("code_expired");
+  });
+
+  test("of ten phones with one code, one gets in, and its key gets five tries", async () => {
+    const [email, keys] = ["race@example.com", Array.from({ length: 10 }, () => randomUUID())];
+    await ask(email);
+    const replies = await Promise.all(keys.map((key) => verify(email, undefined, key)));
+    const winners = keys.filter((_, index) => replies[index].status === 200);
+    expect(winners).toHaveLength(1);
+    for (let guess = 0; guess < 5; guess++) await verify(email, undefined, randomUUID());
+    expect((await verify(email, undefined, winners[0])).body.code).toBe("code_expired");
   });
 
   test("a code lasts ten minutes", async () => {
@@ -176,6 +202,27 @@ test("a deletion is still known after the server's secret has changed", async ()
 });
 
 describe("the profile", () => {
+  test("each name keeps its latest edit, and one without a time or from the future is of now", async () => {
+    const user = await server.signIn("Anna");
+    const startMs = server.nowMs;
+    server.nowMs += 10 * MINUTE;
+    async function save(name: string, minutes: number[]) {
+      const [displayNameAtMs, certificateNameAtMs] = minutes.map((minute) => startMs + minute * MINUTE);
+      const body = { displayName: name, certificateName: name, displayNameAtMs, certificateNameAtMs };
+      const { displayName, certificateName } = await user.call("updateMe", { body });
+      return [displayName, certificateName];
+    }
+    expect(await save("Five", [5, 5])).toEqual(["Five", "Five"]);
+    expect(await save("Mixed", [4, 6])).toEqual(["Five", "Mixed"]);
+    const seeker = await server.signIn();
+    expect((await seeker.call("searchPeople", { body: { query: "five" } })).people).toHaveLength(1);
+
+    expect(await save("Untimed", [])).toEqual(["Untimed", "Untimed"]);
+    expect(await save("Ahead", [9, 600])).toEqual(["Untimed", "Ahead"]);
+    server.nowMs += MINUTE;
+    expect(await save("Eleven", [11, 11])).toEqual(["Eleven", "Eleven"]);
+  });
+
   test("names are trimmed, composed and counted in code points", async () => {
     const user = await server.signIn(null);
     const body = { displayName: ` ${"🚲".repeat(40)} `, certificateName: "O\u030bzike" };

@@ -47,7 +47,14 @@ describe("deleting an account", () => {
     expect((await user.send("getMe")).status).toBe(401);
     expect((await user.send("refreshTokens", { body: { refreshToken: user.refreshToken } })).status).toBe(401);
     expect((await open(verifyUrl)).status).toBe(404);
-    const impersonal = ["deleted_accounts", "finisher_counts", "generated_settings", "lake_versions", "partners"];
+    const impersonal = [
+      "deleted_accounts",
+      "deleted_coupon_counts",
+      "finisher_counts",
+      "generated_settings",
+      "lake_versions",
+      "partners",
+    ];
     expect(await tablesWithRows()).toEqual([...impersonal, "deleted_coupons", "rate_limits"].sort());
     server.nowMs += 25 * 3_600_000;
     await deleteExpired(server.context);
@@ -75,6 +82,19 @@ describe("deleting an account", () => {
 
     expect((await submit({ email, code })).text).toContain("A fiókodat töröltük");
     expect((await user.send("getMe")).status).toBe(401);
+  });
+
+  test("its form can be sent again, and then hits no account that was made since", async () => {
+    const { email } = await server.signIn();
+    server.nowMs += 60_000;
+    const key = (await submit({ email })).markup.match(/name="key" value="(.+?)"/)![1];
+    const form = { email, key, code: server.codeFor(email) };
+    for (const { text } of [...(await Promise.all([submit(form), submit(form)])), await submit(form)])
+      expect(text).toContain("A fiókodat töröltük");
+
+    server.nowMs += 60_000;
+    const returned = await server.signIn("Anna", email);
+    expect([(await submit(form)).status, (await returned.send("getMe")).status]).toEqual([400, 200]);
   });
 
   test("a mistyped address comes back as text", async () => {

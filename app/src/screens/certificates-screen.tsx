@@ -5,7 +5,7 @@ import { CertificateRow } from "@/components/certificate/certificate-row";
 import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT, LONG_LIST } from "@/components/common/page";
 import { PullToRefresh } from "@/components/common/pull-to-refresh";
-import { QueryView } from "@/components/common/query-view";
+import { RecordsView } from "@/components/common/records-view";
 import type { ScreenProps } from "@/constants/routes";
 import { useCertificates } from "@/hooks/awards/useAwards";
 
@@ -31,7 +31,7 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
         />
       )}
       ListEmptyComponent={
-        <QueryView query={query}>
+        <RecordsView query={query}>
           {() => (
             <EmptyState
               icon="certificate-outline"
@@ -39,7 +39,7 @@ export function CertificatesScreen({ navigation }: ScreenProps<"Certificates">):
               message={t("certificate.empty.message")}
             />
           )}
-        </QueryView>
+        </RecordsView>
       }
     />
   );

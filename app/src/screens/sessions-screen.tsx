@@ -5,7 +5,7 @@ import { ActionButton } from "@/components/common/action-button";
 import { EmptyState } from "@/components/common/empty-state";
 import { FULL_PAGE_CONTENT, LONG_LIST } from "@/components/common/page";
 import { PullToRefresh } from "@/components/common/pull-to-refresh";
-import { QueryView } from "@/components/common/query-view";
+import { RecordsView } from "@/components/common/records-view";
 import { SessionRow } from "@/components/sessions/session-row";
 import { usePastSessions } from "@/hooks/tours/useSessions";
 
@@ -25,9 +25,9 @@ export function SessionsScreen(): ReactElement {
       onEndReached={loadMore}
       renderItem={({ item }) => <SessionRow session={item} />}
       ListEmptyComponent={
-        <QueryView query={query}>
+        <RecordsView query={query}>
           {() => <EmptyState icon="history" title={t("sessions.emptyTitle")} message={t("sessions.empty")} />}
-        </QueryView>
+        </RecordsView>
       }
       ListFooterComponent={
         query.isFetchNextPageError ? (

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useLayoutEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
 import { NoticeStack } from "@/components/common/notice-stack";
@@ -14,13 +13,12 @@ import { CyclingQuestion } from "@/components/recording/mode-change";
 import { Readouts } from "@/components/recording/readouts";
 import { RecordingButtons } from "@/components/recording/recording-buttons";
 import { RecordingNotices } from "@/components/recording/recording-notices";
-import { Strip } from "@/components/recording/strip";
+import { OfflineStrip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
 import { ErrorBoundary } from "@/components/shell/failures";
 import { FarAtStart } from "@/components/tours/far-warning";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
-import { useOnline } from "@/hooks/common/useDevice";
 import { useLakes } from "@/hooks/map/useLakes";
 import { useResume } from "@/hooks/recording/usePermissionFlow";
 import { useTourName } from "@/hooks/tours/useTours";
@@ -34,41 +32,37 @@ const headerRight = (): ReactElement => <KeepAwakeButton />;
 /** Reads nothing that changes with a fix: each part below follows what it shows. */
 function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
   const { lakeId, mode } = recording;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const lake = useLakes()[lakeId];
-  const online = useOnline();
   const resume = useResume(recording.state);
   const title = useTourName()(recording);
   useLayoutEffect(() => navigation.setOptions({ title, headerRight }), [navigation, title]);
 
+  const map = (
+    <ErrorBoundary quiet name="LiveMap">
+      <LiveMap lake={lake} mode={mode} />
+    </ErrorBoundary>
+  );
   return (
     <>
-      {!online && <Strip tone="neutral" icon="cloud-off-outline" text={t("recording.offline")} />}
+      <OfflineStrip />
       <View style={styles.column}>
         <ErrorBoundary quiet name="AheadLine">
           <AheadLine lake={lake} />
         </ErrorBoundary>
+        <PlaybackNotice recording={recording} />
       </View>
-      <View style={styles.top}>
-        <ErrorBoundary quiet name="LiveMap">
-          <LiveMap lake={lake} />
-        </ErrorBoundary>
-        <NoticeStack style={[styles.column, styles.notices]}>
-          {mode !== "bike" && <CyclingQuestion key={mode} recording={recording} />}
-          <RecordingNotices recording={recording} problem={resume.problem} />
-          <NewGapNotice
-            lake={lake}
-            recording={recording}
-            onShow={(gap) => navigation.navigate("Missing", { lakeId, mode, gap })}
-          />
-          <FarAtStart lake={lake} />
-          <LiveAwards />
-        </NoticeStack>
-        <View style={styles.column}>
-          <PlaybackNotice recording={recording} />
-        </View>
-      </View>
+      <NoticeStack above={map}>
+        {mode !== "bike" && <CyclingQuestion key={mode} recording={recording} />}
+        <RecordingNotices recording={recording} problem={resume.problem} />
+        <NewGapNotice
+          lake={lake}
+          recording={recording}
+          onShow={(gap) => navigation.navigate("Missing", { lakeId, mode, gap })}
+        />
+        <FarAtStart lake={lake} />
+        <LiveAwards />
+      </NoticeStack>
       <View style={styles.column}>
         <Readouts recording={recording} />
         <LiveProgress lake={lake} onShowMissing={() => navigation.navigate("Missing", { lakeId, mode })} />
@@ -79,8 +73,5 @@ function Dashboard({ recording }: { recording: OpenRecording }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { flex: 1, flexDirection: "column-reverse" },
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
-  // Notices take their room from the map, never from the figures and buttons, and scroll rather than take it all.
-  notices: { maxHeight: "55%" },
 });

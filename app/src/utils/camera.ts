@@ -111,7 +111,8 @@ export function cameraFollowing(camera: Camera | null, followed: Followed, size:
   const { position, heading = null, wayBack } = followed;
   if (wayBack) {
     const fit = cameraShowing(boundsOf([position, wayBack]), size);
-    const wanted = { ...fit, metresPerPoint: Math.max(metresPerPoint, fit.metresPerPoint * ZOOM_SLACK) };
+    // Closer in than usual, or the position's mark would hide a short way back.
+    const wanted = { ...fit, metresPerPoint: Math.max(metresPerPoint / 2, fit.metresPerPoint * ZOOM_SLACK) };
     if (!camera || camera.metresPerPoint > wanted.metresPerPoint * ZOOM_SLACK) return wanted;
     const inner = boundsInView(camera, { width: 2 * roomIn(size.width), height: 2 * roomIn(size.height) });
     return isWithin(inner, position) && isWithin(inner, wayBack) ? camera : wanted;

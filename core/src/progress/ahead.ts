@@ -1,7 +1,7 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Route, type RouteSpan, stepsIn, turnOffFor, vertexAt } from "../lakes";
+import { type Route, type RouteSpan, shorterArc, stepsIn, vertexAt } from "../lakes";
 import { missingSpans } from "./lines";
-import { type Direction, metresToVertices, type RoutePosition, stepsAlong, verticesNear } from "./route-position";
+import { type Direction, type RoutePosition, stepsAlong, verticesNear } from "./route-position";
 
 /** A town or a place, as seen from a position on the route. */
 export interface Ahead<Item> {
@@ -20,7 +20,7 @@ const turnOffsByRoute = new WeakMap<Route, WeakMap<LatLon, number[]>>();
 /** Kept, since the same towns and places are asked for all day. */
 function turnOffsTo(route: Route, item: LatLon): number[] {
   const known = turnOffsByRoute.get(route) ?? new WeakMap<LatLon, number[]>();
-  const vertices = known.get(item) ?? verticesNear(route, vertexAt(route, turnOffFor(route, item)));
+  const vertices = known.get(item) ?? verticesNear(route, item);
   turnOffsByRoute.set(route, known.set(item, vertices));
   return vertices;
 }
@@ -28,14 +28,17 @@ function turnOffsTo(route: Route, item: LatLon): number[] {
 /** Towns or places in the order in which the route passes them. Without a direction, the nearest either way come first. */
 export function inOrderAhead<Item extends LatLon>(
   route: Route,
-  position: Pick<RoutePosition, "index" | "direction">,
+  { index, direction }: Pick<RoutePosition, "index" | "direction">,
   items: readonly Item[],
 ): Ahead<Item>[] {
   return items
     .map((item) => {
       const vertices = turnOffsTo(route, item);
       const offRouteM = metresBetween(item, vertexAt(route, vertices[0]));
-      return { item, metres: metresToVertices(route, position, vertices), offRouteM };
+      const steps = vertices.map((vertex) =>
+        direction ? stepsAlong(route, index, vertex, direction) : Math.abs(shorterArc(route, index, vertex)),
+      );
+      return { item, metres: Math.min(...steps) * route.stepM, offRouteM };
     })
     .sort((a, b) => a.metres - b.metres);
 }

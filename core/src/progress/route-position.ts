@@ -1,5 +1,5 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Route, shorterArc, snapToRoute, twinOf } from "../lakes";
+import { type Route, shorterArc, snapToRoute, turnOffFor, twinOf, vertexAt } from "../lakes";
 
 /** 1 is towards the route's higher indices. */
 export type Direction = 1 | -1;
@@ -29,9 +29,9 @@ const LEAP_STEPS = 2;
 /** As much of the path as is read: more than any street that the route takes out and back. */
 const TRAIL_M = 5000;
 
-/** The nearest vertex, and its twin where the route goes out and back along one street. */
+/** The nearest vertex on the same shore, and its twin where the route goes out and back along one street. */
 export function verticesNear(route: Route, point: LatLon): number[] {
-  const nearest = snapToRoute(route, point, Infinity)!;
+  const nearest = snapToRoute(route, vertexAt(route, turnOffFor(route, point)))!;
   const twin = twinOf(route, nearest);
   return twin ? [nearest.index, twin.index] : [nearest.index];
 }
@@ -39,27 +39,6 @@ export function verticesNear(route: Route, point: LatLon): number[] {
 /** The steps from one vertex to another going one way round, across the seam too. */
 export function stepsAlong({ stepCount }: Route, fromIndex: number, toIndex: number, direction: Direction): number {
   return ((((toIndex - fromIndex) * direction) % stepCount) + stepCount) % stepCount;
-}
-
-/** Along the route to the first of the vertices. Without a direction, by the shorter way round. */
-export function metresToVertices(
-  route: Route,
-  { index, direction }: Pick<RoutePosition, "index" | "direction">,
-  vertices: readonly number[],
-): number {
-  const steps = vertices.map((vertex) =>
-    direction ? stepsAlong(route, index, vertex, direction) : Math.abs(shorterArc(route, index, vertex)),
-  );
-  return Math.min(...steps) * route.stepM;
-}
-
-/** The same, to where the route passes nearest to `point`. */
-export function metresAlongRoute(
-  route: Route,
-  from: Pick<RoutePosition, "index" | "direction">,
-  point: LatLon,
-): number {
-  return metresToVertices(route, from, verticesNear(route, point));
 }
 
 function movedTo(route: Route, last: RoutePosition | null, point: LatLon): RoutePosition {

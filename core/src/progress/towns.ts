@@ -1,5 +1,5 @@
 import { type LatLon, metresBetween } from "../geo";
-import { type Lake, nearestVertex, type Route, routeOf, shorterArc, turnOffFor, vertexAt } from "../lakes";
+import { type Lake, nearestVertex, type Place, type Route, routeOf, shorterArc, turnOffFor, vertexAt } from "../lakes";
 import type { StepTimes } from "./first-covered";
 
 /** A town whose centre is further from the route than this is not on it. */
@@ -40,6 +40,12 @@ export function nearestTown(lake: Lake, point: LatLon): string {
     return straightM < toRouteM ? straightM : toRouteM + Math.hypot(alongM, offM);
   });
   return route.lake.towns[distances.indexOf(Math.min(...distances))].name;
+}
+
+/** The town that begins its name, as in "Siófok, Sóstói strand", which may well lie nearer to the next one's centre. */
+export function townOfPlace(lake: Lake, place: Place): string {
+  const [start] = place.name.split(/[,-]/);
+  return lake.towns.some(({ name }) => name === start) ? start : nearestTown(lake, place);
 }
 
 /** The towns on the covered route, in the order in which they were first passed. */

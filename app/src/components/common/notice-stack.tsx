@@ -1,8 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
-  useCallback,
+  type SetStateAction,
   useContext,
   useId,
   useLayoutEffect,
@@ -10,70 +11,184 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
-import { ActionButton } from "./action-button";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import type { IconName } from "@/constants/icons";
+import { COMPACT_TEXT_SCALE, CORNER, MAX_CONTENT_WIDTH, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
+import { useLargeText } from "@/hooks/common/useDevice";
+import { Icon } from "./icon";
+import { useTapGuard } from "./tap-guard";
 
-const URGENCIES = ["info", "award", "warning", "error"] as const;
-type Urgency = (typeof URGENCIES)[number];
+const URGENCIES = ["error", "warning", "award", "info"] as const;
+/** What the notices leave of the view below them, unless the user unfolds them. */
+const KEPT_HEIGHT = 140;
+const ROW_HEIGHT = TOUCH_TARGET + SPACE.xs;
+
+/** A notice as one row. */
+interface Summary {
+  title: string;
+  icon?: IconName;
+  fill: string;
+  color: string;
+}
+
+interface Member extends Summary {
+  id: string;
+  urgency: (typeof URGENCIES)[number];
+}
 
 interface Stack {
-  /** Returns the way to leave again. */
-  join(id: string, urgency: Urgency): () => void;
-  /** The one notice to show. Null when unfolded. */
-  onlyId: string | null;
+  setMembers: Dispatch<SetStateAction<Member[]>>;
+  isOpen(id: string): boolean;
+  onHeight(id: string, height: number): void;
 }
 
 const StackContext = createContext<Stack | null>(null);
 
 export const useIsInStack = (): boolean => useContext(StackContext) !== null;
 
-/** Shows the most urgent of the notices within it, the newest among equals, and folds the rest behind a button. */
-export function NoticeStack({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactElement {
+/**
+ * Notices above a view that they must not squeeze away. The most urgent, the newest among equals, is shown whole if there
+ * is room. The others fold into one row, which unfolds them all.
+ */
+export function NoticeStack({ above, children }: { above: ReactNode; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [members, setMembers] = useState<{ id: string; rank: number }[]>([]);
+  const { colors } = useTrailTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const [members, setMembers] = useState<Member[]>([]);
   const [unfolded, setUnfolded] = useState(false);
-  const foldable = members.length > 1;
-  if (unfolded && !foldable) setUnfolded(false);
+  const [room, setRoom] = useState(Infinity);
+  const [measured, setMeasured] = useState({ key: "", height: 0 });
 
-  const join = useCallback<Stack["join"]>((id, urgency) => {
-    setMembers((others) => [{ id, rank: URGENCIES.indexOf(urgency) }, ...others].sort((a, b) => b.rank - a.rank));
-    return () => setMembers((all) => all.filter((member) => member.id !== id));
-  }, []);
-  const onlyId = foldable && !unfolded ? members[0].id : null;
-  const stack = useMemo(() => ({ join, onlyId }), [join, onlyId]);
+  const ranked = [...members].sort((a, b) => URGENCIES.indexOf(a.urgency) - URGENCIES.indexOf(b.urgency));
+  const firstId = ranked.at(0)?.id;
+  // A folded notice has no height, so its last one stands until its words would wrap in another way.
+  const key = `${firstId} ${width} ${fontScale}`;
+  const needed = measured.height + 2 * SPACE.xs + (members.length > 1 ? ROW_HEIGHT : 0);
+  const fits = measured.key !== key || needed <= room - KEPT_HEIGHT;
+  const [next, ...rest] = fits ? ranked.slice(1) : ranked;
+  if (unfolded && !next) setUnfolded(false);
+
+  const stack = useMemo<Stack>(
+    () => ({
+      setMembers,
+      isOpen: (id) => unfolded || (fits && id === firstId),
+      onHeight(id, height) {
+        if (id === firstId && height > 0) setMeasured({ key, height });
+      },
+    }),
+    [unfolded, fits, firstId, key],
+  );
+  const plain = { title: t("recording.fewerNotices"), fill: colors.surface, color: colors.primary };
 
   return (
-    <ScrollView style={[styles.scroller, style]} contentContainerStyle={members.length > 0 && styles.list} tabIndex={0}>
-      <StackContext value={stack}>{children}</StackContext>
-      {foldable && (
-        <ActionButton
-          kind="text"
-          icon={unfolded ? "chevron-up" : "chevron-down"}
-          label={unfolded ? t("recording.fewerNotices") : t("recording.moreNotices", { count: members.length - 1 })}
-          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-          onPress={() => setUnfolded(!unfolded)}
-        />
-      )}
-    </ScrollView>
+    <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => setRoom((old) => layout.height || old)}>
+      <View
+        style={[
+          styles.notices,
+          members.length > 0 && styles.spaced,
+          unfolded && [styles.over, { backgroundColor: colors.surface }],
+        ]}
+      >
+        <ScrollView
+          persistentScrollbar
+          tabIndex={0}
+          style={[styles.scroller, !unfolded && !fits && styles.folded]}
+          contentContainerStyle={styles.list}
+        >
+          <StackContext value={stack}>{children}</StackContext>
+        </ScrollView>
+        {next && (
+          <FoldRow
+            {...(unfolded ? plain : next)}
+            others={unfolded ? 0 : rest.length}
+            unfolded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
+      </View>
+      <View style={styles.frame}>{above}</View>
+    </View>
+  );
+}
+
+interface RowProps extends Summary {
+  /** How many more lie behind this row. */
+  others: number;
+  unfolded: boolean;
+  onPress: () => void;
+}
+
+function FoldRow({ title, icon, fill, color, others, unfolded, onPress }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  const guarded = useTapGuard();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-expanded={unfolded}
+      onPress={guarded(onPress)}
+      style={{ backgroundColor: fill, borderRadius: CORNER }}
+    >
+      <View aria-live="polite" style={styles.row}>
+        {icon && !largeText && <Icon name={icon} size={20} color={color} />}
+        <Text variant="titleSmall" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} style={[styles.title, { color }]}>
+          {title}
+        </Text>
+        {others > 0 && (
+          <Text variant="bodySmall" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} style={{ color }}>
+            {t("recording.moreNotices", { count: others })}
+          </Text>
+        )}
+        <Icon name={unfolded ? "chevron-up" : "chevron-down"} color={color} />
+      </View>
+    </TouchableRipple>
   );
 }
 
 /** One notice of a `NoticeStack`. It stays mounted while folded, and so keeps its state. Elsewhere it changes nothing. */
-export function Foldable({ urgency, children }: { urgency: Urgency; children: ReactNode }): ReactNode {
+export function Foldable(props: Omit<Member, "id"> & { children: ReactNode }): ReactNode {
+  const { urgency, title, icon, fill, color, children } = props;
   const id = useId();
-  const { join, onlyId } = useContext(StackContext) ?? {};
-  useLayoutEffect(() => join?.(id, urgency), [join, id, urgency]);
-  if (!join) return children;
+  const stack = useContext(StackContext);
+  const setMembers = stack?.setMembers;
+  useLayoutEffect(() => {
+    const own = { id, urgency, title, icon, fill, color };
+    // New words, as of a countdown, do not make it the newest.
+    setMembers?.((all) =>
+      all.some((each) => each.id === id) ? all.map((each) => (each.id === id ? own : each)) : [own, ...all],
+    );
+  }, [setMembers, id, urgency, title, icon, fill, color]);
+  useLayoutEffect(() => () => setMembers?.((all) => all.filter((each) => each.id !== id)), [setMembers, id]);
+  if (!stack) return children;
   return (
-    <View style={onlyId !== null && onlyId !== id && styles.folded}>
+    <View
+      style={!stack.isOpen(id) && styles.folded}
+      onLayout={({ nativeEvent }) => stack.onHeight(id, nativeEvent.layout.height)}
+    >
       <StackContext value={null}>{children}</StackContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  notices: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", flexShrink: 1 },
+  over: { position: "absolute", maxHeight: "100%", zIndex: 1 },
+  spaced: { gap: SPACE.xs, padding: SPACE.xs },
   scroller: { flexGrow: 0, flexShrink: 1 },
-  list: { gap: SPACE.xs, padding: SPACE.xs },
+  list: { gap: SPACE.xs },
   folded: { display: "none" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  title: { flex: 1 },
 });

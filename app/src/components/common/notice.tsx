@@ -29,14 +29,15 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
       error: { fill: colors.errorContainer, color: colors.onErrorContainer, toneIcon: "alert-circle-outline" },
     } as const
   )[tone];
-  const words = { style: { color }, maxFontSizeMultiplier: useIsInStack() ? COMPACT_TEXT_SCALE : undefined };
+  const inStack = useIsInStack();
+  const words = { style: { color }, maxFontSizeMultiplier: inStack ? COMPACT_TEXT_SCALE : undefined };
 
   return (
-    <Foldable urgency={tone}>
+    <Foldable urgency={tone} title={title ?? message} icon={icon ?? toneIcon} fill={fill} color={color}>
       <View
         role={tone === "info" ? "status" : "alert"}
         aria-live="polite"
-        style={[styles.frame, { backgroundColor: fill }]}
+        style={[styles.frame, inStack && Boolean(children) && styles.close, { backgroundColor: fill }]}
       >
         <View style={styles.row}>
           {!largeText && <Icon name={icon ?? toneIcon} size={20} color={color} />}
@@ -59,6 +60,8 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
 
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER, padding: SPACE.md, gap: SPACE.sm },
+  // Buttons bring their own margin.
+  close: { gap: SPACE.xs, paddingBottom: SPACE.xs },
   row: { flexDirection: "row", gap: SPACE.sm },
   words: { flex: 1, gap: 2 },
 });

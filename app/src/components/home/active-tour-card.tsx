@@ -33,7 +33,7 @@ export function ActiveTourCard({ lake, tour, onPress }: Props): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        {!largeText && <CircuitBadge lake={lake} covered={tour.covered} />}
+        {!largeText && <CircuitBadge lake={lake} covered={tour.covered} pickUp={pickUp} />}
         <View style={styles.words}>
           <Text variant="labelLarge" style={{ color: colors.tertiary }}>
             {t("home.activeTour")}

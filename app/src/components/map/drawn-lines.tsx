@@ -4,12 +4,14 @@ import { memo, type ReactElement, type ReactNode, useId, useMemo } from "react";
 import { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from "react-native-svg";
 import { useTrailTheme } from "@/constants/theme";
 import { metresFrom } from "@/utils/camera";
-import { pathThrough } from "@/utils/plane";
+import { pathThrough, roundCorners } from "@/utils/plane";
 import { type MapLine, middleOf, strokeOf } from "./model";
 
 /** In points, band by band: how far the shallows reach from the shore, and the green from the route. */
 const SHALLOWS = [3, 7, 13];
 const VERGES = [10, 22, 38];
+/** From close by, the corners of a simplified shore would look like quays. */
+const SHORE_CURVE = { radiusM: 200, belowMetresPerPoint: 40 };
 
 function bandsAlong(outline: string, reaches: number[], color: string, metresPerPoint: number): ReactElement {
   return (
@@ -22,8 +24,11 @@ function bandsAlong(outline: string, reaches: number[], color: string, metresPer
 }
 
 /** In metres from `origin`, so that panning and zooming change only a transform. */
-function useOutline(origin: LatLon, points: readonly LatLon[] | undefined): string | undefined {
-  return useMemo(() => points && pathThrough(points.map((point) => metresFrom(origin, point))), [origin, points]);
+function useOutline(origin: LatLon, points: readonly LatLon[] | undefined, curveM = 0): string | undefined {
+  return useMemo(() => {
+    const corners = points?.map((point) => metresFrom(origin, point));
+    return corners && pathThrough(curveM ? roundCorners(corners, curveM) : corners);
+  }, [origin, points, curveM]);
 }
 
 interface LineProps extends MapLine {
@@ -58,7 +63,8 @@ interface LakeProps {
 export const DrawnLake = memo(function DrawnLake({ origin, lakeId, metresPerPoint }: LakeProps): ReactNode {
   const { map } = useTrailTheme();
   const clipId = useId();
-  const outline = useOutline(origin, SHORES[lakeId]?.ring);
+  const isClose = (metresPerPoint ?? Infinity) < SHORE_CURVE.belowMetresPerPoint;
+  const outline = useOutline(origin, SHORES[lakeId]?.ring, isClose ? SHORE_CURVE.radiusM : 0);
   if (!outline) return null;
   const shore = `${outline}Z`;
   const water = <Path testID="water" d={shore} fill={map.water} />;

@@ -1,5 +1,5 @@
 import { type Bounds, boundsOf, type LatLon } from "@lake-trail/core/geo";
-import { type Lake, type Place, SHORES } from "@lake-trail/core/lakes";
+import type { Lake, Place } from "@lake-trail/core/lakes";
 import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
@@ -41,8 +41,8 @@ export interface LakeMapProps {
   heading?: number | null;
   /** The point of the route to lead `position` back to. */
   wayBack?: LatLon | null;
-  /** Starts by following `position`. */
-  follow?: boolean;
+  /** Starts by following `position`, at so many metres a point. */
+  followZoom?: number;
   /** What to show, the whole lake by default. A new array moves the map there, so memoise it. */
   frame?: Bounds;
   /** A picture that takes no gestures, for use inside a scrolling page. */
@@ -82,10 +82,11 @@ export function LakeMap({ style, ...props }: LakeMapProps): ReactElement {
 }
 
 function SizedMap(props: Omit<LakeMapProps, "style"> & { size: Size }): ReactElement {
-  const { lake, size, lines = [], position, heading, wayBack, follow, frame, still, onPress } = props;
+  const { lake, size, lines = [], position, heading, wayBack, followZoom, frame, still, onPress } = props;
   const circuit = useMemo(() => routeLines(lake.waypoints), [lake.waypoints]);
   const wholeLake = useMemo(() => boundsOf(lake.waypoints), [lake.waypoints]);
-  const control = useCamera({ size, wholeLake, frame, follow, followed: position && { position, heading, wayBack } });
+  const followed = position && { position, heading, wayBack };
+  const control = useCamera({ size, wholeLake, frame, followZoom, followed });
   const { camera } = control;
   const placePins = usePlacePins({ lake, size, control, places: props.places, onOpen: props.onOpenPlaces });
   const pins = useMemo(() => [...placePins, ...(props.pins ?? [])], [placePins, props.pins]);
@@ -105,12 +106,7 @@ function SizedMap(props: Omit<LakeMapProps, "style"> & { size: Size }): ReactEle
         lines={drawable}
         onMove={control.move}
       />
-      <MapLegend
-        lake={lake}
-        metresPerPoint={camera.metresPerPoint}
-        hasBridges={lines.some(isBridge)}
-        shoreCredit={GoogleSurface ? undefined : SHORES[lake.id]?.credit}
-      />
+      <MapLegend {...{ lake, camera, size }} hasBridges={lines.some(isBridge)} onGoogle={GoogleSurface !== null} />
       {!still && size.height >= MIN_HEIGHT_FOR_CONTROLS && (
         <MapControls control={control} canFollow={Boolean(position)} />
       )}

@@ -1,4 +1,4 @@
-import type { Lake } from "@lake-trail/core/lakes";
+import { type Lake, SHORES } from "@lake-trail/core/lakes";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,23 +7,32 @@ import Svg, { Path } from "react-native-svg";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useFormats } from "@/hooks/common/useDevice";
-import { scaleBarM } from "@/utils/camera";
+import { type Camera, projection, scaleBarM, type Size } from "@/utils/camera";
+import { crossesBox } from "@/utils/plane";
 import { strokeOf } from "./model";
 
 interface Props {
   lake: Lake;
-  metresPerPoint: number;
+  camera: Camera;
+  size: Size;
   hasBridges: boolean;
-  shoreCredit?: string;
+  /** Google's map has its own shore, and its logo in the lower left corner. */
+  onGoogle: boolean;
 }
 
-/** The scale, what the dashed lines mean, and the credits. The lower left corner stays free for Google's logo. */
-export const MapLegend = memo(function MapLegend({
-  lake,
-  metresPerPoint,
-  hasBridges,
-  shoreCredit,
-}: Props): ReactElement {
+function showsApproximateLeg({ lake: { waypoints }, camera, size }: Props): boolean {
+  const toView = projection(waypoints[0], camera, size);
+  return waypoints.some(
+    (corner, leg) =>
+      corner.approximate &&
+      crossesBox([corner, waypoints[(leg + 1) % waypoints.length]].map(toView), { x: 0, y: 0, ...size }),
+  );
+}
+
+/** The scale, what the dashed lines mean, and the credits. */
+export const MapLegend = memo(function MapLegend(props: Props): ReactElement {
+  const { lake, hasBridges, onGoogle } = props;
+  const { metresPerPoint } = props.camera;
   const { t } = useTranslation();
   const formats = useFormats();
   const { colors, map } = useTrailTheme();
@@ -31,7 +40,7 @@ export const MapLegend = memo(function MapLegend({
   const ink = { color: colors.onSurfaceVariant };
   const words = { variant: "bodySmall", allowFontScaling: false } as const;
   const keys = [
-    { kind: "route", label: t("map.approximate"), shown: lake.waypoints.some((corner) => corner.approximate) },
+    { kind: "route", label: t("map.approximate"), shown: showsApproximateLeg(props) },
     { kind: "path", label: t("map.bridged"), shown: hasBridges },
   ] as const;
   const barM = scaleBarM(metresPerPoint);
@@ -64,8 +73,8 @@ export const MapLegend = memo(function MapLegend({
             );
           })}
       </View>
-      <Text {...words} numberOfLines={2} style={[plate, styles.credit, ink]}>
-        {[...new Set([lake.credits.route, shoreCredit])].filter(Boolean).join("; ")}
+      <Text {...words} numberOfLines={2} style={[plate, styles.credit, onGoogle && styles.besideLogo, ink]}>
+        {[...new Set([lake.credits.route, !onGoogle && SHORES[lake.id]?.credit])].filter(Boolean).join("; ")}
       </Text>
     </>
   );
@@ -75,5 +84,6 @@ const styles = StyleSheet.create({
   plate: { position: "absolute", paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, pointerEvents: "none" },
   keys: { top: SPACE.xs, left: SPACE.xs },
   key: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  credit: { right: 0, bottom: 0, maxWidth: "80%", fontSize: 10, lineHeight: 11, textAlign: "right" },
+  credit: { right: 0, bottom: 0, maxWidth: "100%", fontSize: 9, lineHeight: 12, textAlign: "right" },
+  besideLogo: { maxWidth: "80%" },
 });

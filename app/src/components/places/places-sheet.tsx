@@ -1,6 +1,6 @@
 import { type LatLon, metresBetween } from "@lake-trail/core/geo";
-import { type Lake, type Place, routeOf, snapToRoute, turnOffFor, vertexAt } from "@lake-trail/core/lakes";
-import { metresAlongRoute, nearestTown } from "@lake-trail/core/progress";
+import { type Lake, type Place, routeOf, snapToRoute } from "@lake-trail/core/lakes";
+import { type Direction, inOrderAhead, townOfPlace } from "@lake-trail/core/progress";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,53 +15,76 @@ import { Sheet } from "../common/sheet";
 import { Tag } from "../common/tag";
 import { Muted } from "../common/typography";
 
-interface Props {
+/** A place that lies nearer than this to the route is on the way. */
+export const DETOUR_M = 300;
+
+interface Viewpoint {
   lake: Lake;
-  /** More than one where their pins lie too close to tell apart. */
-  places: Place[];
   /** The user's position, if it is known. */
   from?: LatLon | null;
+  /** Which way round they are going, if they are under way. */
+  direction?: Direction | null;
+}
+
+interface Props extends Viewpoint {
+  /** More than one where their pins lie too close to tell apart. */
+  places: Place[];
   onDismiss: () => void;
 }
 
-export function PlacesSheet({ lake, places, from, onDismiss }: Props): ReactElement {
+export function PlacesSheet({ places, onDismiss, ...viewpoint }: Props): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
   const alone = places.length === 1;
-
-  // From the route, a place across the water is as far as the shorter way round, and then the way off the route.
-  const howFar = (start: LatLon, place: Place): string => {
-    const route = routeOf(lake);
-    const snap = snapToRoute(route, start);
-    const turnOff = vertexAt(route, turnOffFor(route, place));
-    const metres = snap
-      ? metresAlongRoute(route, { index: snap.index, direction: null }, turnOff) + metresBetween(turnOff, place)
-      : metresBetween(start, place);
-    return t(snap ? "map.away.route" : "map.away.straight", { distance: formats.roughDistance(metres) });
-  };
-
   return (
     <Sheet visible title={alone ? places[0].name : t("map.cluster", { total: places.length })} onDismiss={onDismiss}>
       {places.map((place) => (
-        <View key={place.id} style={styles.place}>
-          {!alone && <Text variant="titleMedium">{place.name}</Text>}
-          <Tag label={t(`map.categories.${place.category}`)} />
-          <Fact
-            icon="map-marker-outline"
-            text={place.address ?? t("map.nearTown", { town: nearestTown(lake, place) })}
-          />
-          {from && <Fact icon="map-marker-distance" text={howFar(from, place)} />}
-          {place.position !== "exact" && <Muted>{t(`map.inexact.${place.position}`)}</Muted>}
-          <ActionButton
-            kind={alone ? "primary" : "text"}
-            icon="open-in-new"
-            label={t("map.openInMaps")}
-            onPress={() => openInMapsApp(place, place.name)}
-          />
-        </View>
+        <PlaceFacts key={place.id} {...viewpoint} place={place} oneOfMany={!alone} />
       ))}
       <ActionButton kind="secondary" label={t("common.close")} onPress={onDismiss} />
     </Sheet>
+  );
+}
+
+export function PlaceFacts(props: Viewpoint & { place: Place; oneOfMany?: boolean }): ReactElement {
+  const { lake, place, from, oneOfMany } = props;
+  const { t } = useTranslation();
+  return (
+    <View style={styles.place}>
+      {oneOfMany && <Text variant="titleMedium">{place.name}</Text>}
+      <Tag label={t(`map.categories.${place.category}`)} />
+      <Fact icon="map-marker-outline" text={place.address ?? t("map.nearTown", { town: townOfPlace(lake, place) })} />
+      {from && <HowFar {...props} from={from} />}
+      {place.position !== "exact" && <Muted>{t(`map.inexact.${place.position}`)}</Muted>}
+      <ActionButton
+        kind={oneOfMany ? "text" : "primary"}
+        icon="open-in-new"
+        label={t("map.openInMaps")}
+        onPress={() => openInMapsApp(place, place.name)}
+      />
+    </View>
+  );
+}
+
+/** From the route it is the shorter way round, since a straight line may cross the water. */
+function HowFar({ lake, place, from, direction = null }: Viewpoint & { place: Place; from: LatLon }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const of = (metres: number): { distance: string } => ({ distance: formats.roughDistance(metres) });
+  const route = routeOf(lake);
+  const snap = snapToRoute(route, from);
+  if (!snap) return <Fact icon="map-marker-distance" text={t("map.away.straight", of(metresBetween(from, place)))} />;
+
+  const [[nearest], [onward]] = [null, direction].map((way) =>
+    inOrderAhead(route, { index: snap.index, direction: way }, [place]),
+  );
+  const side = onward.metres === nearest.metres ? "ahead" : "behind";
+  return (
+    <>
+      <Fact icon="map-marker-distance" text={t(`map.away.${direction ? side : "route"}`, of(nearest.metres))} />
+      {nearest.offRouteM >= DETOUR_M && (
+        <Fact icon="sign-direction" text={t("recording.status.offRoute", of(nearest.offRouteM))} />
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Lake } from "@lake-trail/core/lakes";
+import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
 import type { RoutePosition } from "@lake-trail/core/progress";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,10 +13,16 @@ import { Icon } from "../common/icon";
 import { Muted } from "../common/typography";
 import { AheadSheet } from "./ahead-sheet";
 
+/** From further off the route, a distance along it says nothing of how far anything is. */
+const SHOWN_WITHIN_M = 3000;
+/** The route does not pass through a town whose centre is further from it than this. */
+const THROUGH_TOWN_M = 2000;
+
 /** The next town, and today's goal. It opens the sheet of all that lies ahead. */
 export function AheadLine({ lake }: { lake: Lake }): ReactNode {
   const position = useRoutePosition();
-  return position && <Signpost lake={lake} position={position} />;
+  if (!position || distanceToRoute(routeOf(lake), position.point) > SHOWN_WITHIN_M) return null;
+  return <Signpost lake={lake} position={position} />;
 }
 
 function Signpost({ lake, position }: { lake: Lake; position: RoutePosition }): ReactElement {
@@ -26,7 +32,9 @@ function Signpost({ lake, position }: { lake: Lake; position: RoutePosition }): 
   const [open, setOpen] = useState(false);
   const distanceAhead = useDistanceAhead();
   const ahead = useTownsAhead(lake, position);
-  const { towns, goal } = ahead;
+  const { goal } = ahead;
+  const [next] = ahead.towns;
+  const role = next.offRouteM > THROUGH_TOWN_M ? "turnOff" : position.direction ? "next" : "nearest";
   const figuresOf = (metres: number): string => {
     const { distance, time } = distanceAhead(metres);
     return time ? `${distance} · ${time}` : distance;
@@ -38,11 +46,8 @@ function Signpost({ lake, position }: { lake: Lake; position: RoutePosition }): 
         <View style={styles.frame}>
           {!largeText && <Icon name="sign-direction" color={colors.primary} />}
           <View style={styles.arms}>
-            {towns[0].item !== goal?.item && (
-              <Arm
-                name={t(`recording.ahead.${position.direction ? "next" : "nearest"}`, { town: towns[0].item.name })}
-                figures={figuresOf(towns[0].metres)}
-              />
+            {next.item !== goal?.item && (
+              <Arm name={t(`recording.ahead.${role}`, { town: next.item.name })} figures={figuresOf(next.metres)} />
             )}
             {goal && (
               <Arm

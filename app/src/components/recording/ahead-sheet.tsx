@@ -1,5 +1,5 @@
 import { MEDALS, reachesMedal } from "@lake-trail/core/awards";
-import { type Lake, PLACE_CATEGORIES, routeOf, stepsIn, type Town } from "@lake-trail/core/lakes";
+import { type Lake, type Place, PLACE_CATEGORIES, routeOf, stepsIn, type Town } from "@lake-trail/core/lakes";
 import {
   type Ahead,
   inOrderAhead,
@@ -27,11 +27,10 @@ import { Choices } from "../common/choices";
 import { Icon } from "../common/icon";
 import { Sheet } from "../common/sheet";
 import { Muted } from "../common/typography";
+import { DETOUR_M, PlaceFacts } from "../places/places-sheet";
 
 const KINDS = ["town", ...PLACE_CATEGORIES] as const;
 const ROWS = { first: 5, more: 15 };
-/** Anything nearer to the route is on the way. */
-const DETOUR_M = 500;
 
 const onSideWayAtom = atom((get) => get(liveReadingAtom)?.sideWay === "willCount");
 
@@ -45,18 +44,36 @@ export function AheadSheet(props: Props & TownsAhead & { onDismiss: () => void }
   const { t } = useTranslation();
   const formats = useFormats();
   const [{ kind, rows }, setList] = useState({ kind: KINDS[0] as (typeof KINDS)[number], rows: ROWS.first });
-  const places = lake.places.filter(({ category }) => category === kind);
-  const listed: Ahead<Town>[] = kind === "town" ? towns : inOrderAhead(routeOf(lake), position, places);
+  const [place, setPlace] = useState<Place | null>(null);
 
-  const rowOf = ({ item, metres, offRouteM }: Ahead<Town>): ReactElement => {
-    const key = `${item.name} ${item.lat} ${item.lon}`;
+  if (place) {
+    const back = (): void => setPlace(null);
+    // The same sheet with other content: an iPhone cannot open a second while the first is closing.
+    return (
+      <Sheet visible title={place.name} onDismiss={back}>
+        <PlaceFacts lake={lake} place={place} from={position.point} direction={position.direction} />
+        <ActionButton kind="secondary" label={t("common.back")} onPress={back} />
+      </Sheet>
+    );
+  }
+
+  const places = lake.places.filter(({ category }) => category === kind);
+  const listed: Ahead<Town | Place>[] = kind === "town" ? towns : inOrderAhead(routeOf(lake), position, places);
+
+  const rowOf = ({ item, metres, offRouteM }: Ahead<Town | Place>): ReactElement => {
     const detail =
       offRouteM < DETOUR_M ? undefined : t("recording.status.offRoute", { distance: formats.roughDistance(offRouteM) });
     const row = { name: item.name, metres, detail };
-    if (kind !== "town") return <AheadRow key={key} {...row} icon={PLACE_ICONS[kind]} />;
+    if ("category" in item) {
+      return (
+        <TouchableRipple key={item.id} role="button" onPress={() => setPlace(item)}>
+          <AheadRow {...row} icon={PLACE_ICONS[item.category]} />
+        </TouchableRipple>
+      );
+    }
     const isGoal = item === goal?.item;
     return (
-      <TouchableRipple key={key} role="checkbox" aria-checked={isGoal} onPress={() => toggleGoal(item)}>
+      <TouchableRipple key={item.name} role="checkbox" aria-checked={isGoal} onPress={() => toggleGoal(item)}>
         {isGoal ? (
           <AheadRow {...row} accent icon="flag-variant" detail={t("recording.ahead.todaysGoal")} />
         ) : (

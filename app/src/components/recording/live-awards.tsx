@@ -12,7 +12,7 @@ import { Muted } from "../common/typography";
 import { MedalArt } from "../medals/medal-art";
 import { PrintedNameNotice } from "../profile/printed-name-notice";
 
-const ART_SIZE = 52;
+const ART_SIZE = 48;
 const COMPACT = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
 
 /** The newest thing that this session has reached. It stays until closed, since the phone is mostly in a pocket. */
@@ -28,9 +28,11 @@ export function LiveAwards(): ReactElement | null {
   if (closed && closed !== reached) setClosed(undefined);
   if (!progress || !reached || reached === closed) return null;
 
+  const title = medal && !progress.completed ? t("recording.newMedal", { title: titleOf(medal) }) : t("home.completed");
+  const summary = { title, icon: "medal-outline", fill: colors.background, color: colors.tertiary } as const;
   return (
     // Once the tour is complete, no earlier warning matters as much.
-    <Foldable key={reached} urgency={progress.completed ? "warning" : "award"}>
+    <Foldable key={reached} {...summary} urgency={progress.completed ? "warning" : "award"}>
       <View style={styles.frame}>
         <View role="status" aria-live="polite" style={styles.row}>
           {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}

@@ -1,6 +1,7 @@
 import { type LatLon, metresBetween } from "@lake-trail/core/geo";
 import { type Lake, routeOf, snapToRoute, vertexAt } from "@lake-trail/core/lakes";
-import type { RoutePosition } from "@lake-trail/core/progress";
+import { lineOf, type RoutePosition } from "@lake-trail/core/progress";
+import type { Mode } from "@lake-trail/core/tracking";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +12,7 @@ import { useFormats } from "@/hooks/common/useDevice";
 import {
   useLiveCovered,
   useLivePosition,
+  useNewGaps,
   usePathPieces,
   usePathTail,
   useRoutePosition,
@@ -21,6 +23,8 @@ import type { MapLine } from "../map/model";
 import { PlacesMap } from "../places/places-map";
 import { aheadLines, linesOfKind, useCoveredLines } from "../tours/tour-lines";
 
+/** In metres a point: two to four kilometres across a phone, for the next turns, the shore and the nearest places. */
+const ZOOMS: Record<Mode, number> = { walk: 6, run: 6, bike: 10 };
 /** The direction of travel is that of this much of the path, in steps of so many degrees, so that noise does not turn it. */
 const HEADING = { overM: 20, stepDegrees: 10 };
 /** From further away than across the country, a line to the route helps nobody. */
@@ -41,27 +45,34 @@ function wayBackOf(lake: Lake, { point, index }: RoutePosition): LatLon | null {
 }
 
 /** On the route, a fix moves the tail and the position alone. The other lines follow in steps of many fixes. */
-export function LiveMap({ lake }: { lake: Lake }): ReactElement {
+export function LiveMap({ lake, mode }: { lake: Lake; mode: Mode }): ReactElement {
   const position = useLivePosition();
   const onRing = useRoutePosition();
   const pieces = usePathPieces() ?? [];
   const tail = usePathTail() ?? [];
   const wayBack = useMemo(() => onRing && wayBackOf(lake, onRing), [lake, onRing]);
-  // Someone who comes back to the route may turn either way.
-  const ahead = useMemo(
-    () => (onRing ? aheadLines(lake, onRing.index, wayBack ? null : onRing.direction) : []),
-    [lake, onRing, wayBack],
+  const ahead = useMemo(() => (onRing ? aheadLines(lake, onRing.index, onRing.direction) : []), [lake, onRing]);
+  const newGaps = useNewGaps();
+  const gaps = useMemo(
+    () => (newGaps ?? []).filter((gap) => gap.leftBehind).map(({ span }) => lineOf(routeOf(lake), span)),
+    [lake, newGaps],
   );
   const lines: MapLine[] = [
     ...useCoveredLines(lake, useLiveCovered()).map((line) => ({ ...line, faint: true })),
     ...ahead,
+    ...linesOfKind("missing", gaps),
     ...linesOfKind("path", pieces),
     { id: "tail", kind: "path", points: tail },
   ];
   const heading = headingOf(tail) ?? headingOf(pieces.at(-1));
   return (
     <View style={styles.map}>
-      <PlacesMap follow {...{ lake, lines, position, heading, wayBack }} style={styles.map} />
+      <PlacesMap
+        {...{ lake, lines, position, heading, wayBack }}
+        followZoom={ZOOMS[mode]}
+        direction={onRing?.direction}
+        style={styles.map}
+      />
       {position && wayBack && <WayBackSign from={position} to={wayBack} />}
     </View>
   );

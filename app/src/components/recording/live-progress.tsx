@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
+    paddingBottom: SPACE.xs,
     gap: SPACE.xs,
   },
 });

@@ -13,13 +13,17 @@ export interface Status {
   tone: "good" | "trouble" | "neutral";
 }
 
-/** Solid, so that they tell apart in sunlight and from the map. */
-export function toneColors({ colors }: TrailTheme, tone: Status["tone"]): { backgroundColor: string; color: string } {
-  return {
-    good: { backgroundColor: colors.primary, color: colors.onPrimary },
-    trouble: { backgroundColor: colors.tertiary, color: colors.onTertiary },
-    neutral: { backgroundColor: colors.secondary, color: colors.onSecondary },
+/** Solid, so that they tell apart in sunlight and from the map. In the dark, only trouble is bright. */
+export function toneColors(
+  { colors, dark }: TrailTheme,
+  tone: Status["tone"],
+): { backgroundColor: string; color: string } {
+  const [backgroundColor, color] = {
+    good: dark ? [colors.primaryContainer, colors.onPrimaryContainer] : [colors.primary, colors.onPrimary],
+    trouble: [colors.tertiary, colors.onTertiary],
+    neutral: dark ? [colors.secondaryContainer, colors.onSecondaryContainer] : [colors.secondary, colors.onSecondary],
   }[tone];
+  return { backgroundColor, color };
 }
 
 const LOOKS = {

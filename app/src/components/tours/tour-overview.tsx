@@ -1,7 +1,7 @@
-import type { LatLon } from "@lake-trail/core/geo";
+import { boundsOf, type LatLon, metresBetween, offsetBy } from "@lake-trail/core/geo";
 import type { Lake } from "@lake-trail/core/lakes";
 import { COMPLETION_PERCENT } from "@lake-trail/core/progress";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -20,6 +20,16 @@ import { PICK_UP_ICON, PickUpRow } from "./pick-up";
 import { useCoveredLines } from "./tour-lines";
 import { TourProgress } from "./tour-progress";
 
+/** Nearer than this share of the route's length, the position's mark would hide the flag on a map of the whole lake. */
+const CLOSE_UP_SHARE = 0.04;
+const CLOSEST_REACH_M = 256;
+
+/** How far round the flag the map shows, in doublings so that it does not move with each fix. Null for the whole lake. */
+function closeUpReachM(lake: Lake, flag: LatLon, position: LatLon): number | null {
+  const awayM = Math.max(metresBetween(flag, position), CLOSEST_REACH_M);
+  return awayM < CLOSE_UP_SHARE * lake.routeLengthKm * 1000 ? 2 ** Math.ceil(Math.log2(awayM)) : null;
+}
+
 interface Props {
   lake: Lake;
   tour: Tour | undefined;
@@ -34,9 +44,16 @@ export function TourOverview({ lake, tour, position }: Props): ReactElement {
   const pins: MapPin[] = pickUp
     ? [{ ...pickUp, id: "pick-up", label: t("home.pickUp.title"), face: PICK_UP_ICON }]
     : [];
+  const reachM = pickUp && position && closeUpReachM(lake, pickUp, position);
+  const frame = useMemo(
+    () =>
+      pickUp && reachM ? boundsOf([-reachM, reachM].map((metres) => offsetBy(pickUp, metres, metres))) : undefined,
+    [pickUp, reachM],
+  );
+  const lines = useCoveredLines(lake, tour?.covered);
   return (
     <Card style={styles.card}>
-      <LakeMap still {...{ lake, pins, position }} lines={useCoveredLines(lake, tour?.covered)} style={styles.map} />
+      <LakeMap still {...{ lake, lines, pins, position, frame }} style={styles.map} />
       <View style={styles.body}>
         {tour ? (
           <>

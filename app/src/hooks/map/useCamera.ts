@@ -2,7 +2,7 @@ import type { Bounds } from "@lake-trail/core/geo";
 import { useCallback, useMemo, useState } from "react";
 import { type Camera, cameraFollowing, cameraShowing, type Followed, type Size } from "@/utils/camera";
 
-/** Over two kilometres across a phone: the next turns, the shore and the nearest places. */
+/** Over two kilometres across a phone. */
 const FOLLOW_METRES_PER_POINT = 6;
 /** Following keeps a zoom that the user chose, unless it is too far out to find one's way by. */
 const FARTHEST_FOLLOW_METRES_PER_POINT = 20;
@@ -12,8 +12,8 @@ interface Options {
   wholeLake: Bounds;
   frame?: Bounds;
   followed?: Followed | null;
-  /** Starts by following. */
-  follow?: boolean;
+  /** Starts by following, at so many metres a point. */
+  followZoom?: number;
 }
 
 /** The same object until the camera changes. */
@@ -37,14 +37,15 @@ interface State {
 
 const showing = (bounds: Bounds): State => ({ bounds, moved: null, followZoom: null });
 
-function followingFrom({ bounds, moved }: State): State {
+function followingFrom({ bounds, moved }: State, usualZoom = FOLLOW_METRES_PER_POINT): State {
   const keepsZoom = moved && moved.metresPerPoint <= FARTHEST_FOLLOW_METRES_PER_POINT;
-  return { bounds, moved: null, followZoom: keepsZoom ? moved.metresPerPoint : FOLLOW_METRES_PER_POINT };
+  return { bounds, moved: null, followZoom: keepsZoom ? moved.metresPerPoint : usualZoom };
 }
 
 /** Shows `frame` until the user or the followed position moves the map. A new `frame` array takes over again. */
-export function useCamera({ size, wholeLake, frame = wholeLake, followed, follow }: Options): CameraControl {
-  const [state, setState] = useState(follow ? followingFrom(showing(frame)) : showing(frame));
+export function useCamera(options: Options): CameraControl {
+  const { size, wholeLake, frame = wholeLake, followed, followZoom: usualZoom } = options;
+  const [state, setState] = useState(usualZoom ? followingFrom(showing(frame), usualZoom) : showing(frame));
   const [lastFrame, setLastFrame] = useState(frame);
   const { bounds, moved, followZoom } = state;
   const framed = useMemo(() => cameraShowing(bounds, size), [bounds, size]);
@@ -68,8 +69,8 @@ export function useCamera({ size, wholeLake, frame = wholeLake, followed, follow
       showsWholeLake: !moved && bounds === wholeLake,
       move,
       showWholeLake: () => setState(showing(wholeLake)),
-      startFollowing: () => setState(followingFrom),
+      startFollowing: () => setState((old) => followingFrom(old, usualZoom)),
     }),
-    [bounds, moved, framed, followZoom, wholeLake, move],
+    [bounds, moved, framed, followZoom, usualZoom, wholeLake, move],
   );
 }

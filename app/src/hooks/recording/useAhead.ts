@@ -1,5 +1,5 @@
 import { budapestDate } from "@lake-trail/core/calendar";
-import { type Lake, nearestVertex, routeOf, type Town } from "@lake-trail/core/lakes";
+import { type Lake, nearestVertex, routeOf, shorterArc, type Town } from "@lake-trail/core/lakes";
 import { type Ahead, inOrderAhead, type RoutePosition } from "@lake-trail/core/progress";
 import { movingKmh } from "@lake-trail/core/tracking";
 import { useStore } from "jotai";
@@ -14,6 +14,8 @@ import { useLiveCovered, useOpenRecording } from "./useRecording";
 /** Before this much moving time, the average says too little to give a time by. */
 const PACE_KNOWN_SECONDS = 60;
 const ARRIVED_M = 100;
+/** Whoever goes on this far from a goal that they reached has left it behind. */
+const LEFT_GOAL_M = 2000;
 
 /** Words a distance ahead, and the time that it takes at the session's average speed once that is known. */
 export function useDistanceAhead(): (metres: number) => { distance: string; time: string | null } {
@@ -53,9 +55,14 @@ export function useTownsAhead(lake: Lake, position: RoutePosition): TownsAhead {
   };
   const chosen = stored?.tourId === tourId && stored.date === date ? stored : null;
   const goal = towns.find(({ item }) => item.name === chosen?.town);
+  const awayM = goal
+    ? Math.abs(shorterArc(route, position.index, nearestVertex(route, goal.item))) * route.stepM
+    : Infinity;
+  // Coverage also tells of a goal that was passed with the phone locked.
+  const reached = goal !== undefined && (awayM < ARRIVED_M || (!chosen?.wasCovered && isCovered(goal.item)));
   return {
     towns,
-    goal: goal ? { ...goal, reached: goal.metres < ARRIVED_M || (!chosen?.wasCovered && isCovered(goal.item)) } : null,
+    goal: goal && !(reached && awayM > LEFT_GOAL_M) ? { ...goal, reached } : null,
     toggleGoal: (town) =>
       store({ tourId, date, town: town === goal?.item ? null : town.name, wasCovered: isCovered(town) }),
   };

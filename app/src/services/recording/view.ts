@@ -1,5 +1,5 @@
 import { type LatLon, metresBetween } from "@lake-trail/core/geo";
-import { mergeSpans, routeOf, type RouteSpan, stepsIn } from "@lake-trail/core/lakes";
+import { mergeSpans, routeOf, type RouteSpan, stepsIn, vertexAt } from "@lake-trail/core/lakes";
 import { routePositionOf } from "@lake-trail/core/progress";
 import type { LiveReading } from "@lake-trail/core/tracking";
 import { replaceEqualDeep } from "@tanstack/react-query";
@@ -65,7 +65,12 @@ function viewOf(
   // A late batch can lower the total a little, and a readout that runs backwards looks broken.
   const distanceM = Math.max(fresh.distanceM, last?.reading.distanceM ?? 0);
   const elapsedSeconds = Math.max(fresh.movingSeconds, Math.round((session.now() - startedAtMs) / 1000));
-  const reading = { ...fresh, distanceM, elapsedSeconds };
+  const route = routeOf(session.before.lake);
+  const { position } = fresh;
+  const routePosition = position && routePositionOf(route, position, track.tracker.log.path, last?.routePosition);
+  // The tracker measures to the nearest route, also across the water. The screen gives the map's way back.
+  const wayBackM = position && routePosition && metresBetween(position, vertexAt(route, routePosition.index));
+  const reading = { ...fresh, distanceM, elapsedSeconds, offRouteM: fresh.offRouteM && wayBackM };
   const { progress, covered, medals, gaps } = session.tourProgress(track, reading);
   const redrawLater = last && state === "recording" && hasBarelyGrown(last.covered, covered);
   const gapOutcome = gapOutcomeOf(session, track, reading);
@@ -90,9 +95,7 @@ function viewOf(
     covered: redrawLater ? last.covered : replaceEqualDeep(last?.covered, covered),
     newGaps: replaceEqualDeep(last?.newGaps, gaps),
     medals: replaceEqualDeep(last?.medals, medals),
-    routePosition:
-      reading.position &&
-      routePositionOf(routeOf(session.before.lake), reading.position, track.tracker.log.path, last?.routePosition),
+    routePosition,
     pathPieces: track.path.pieces,
     pathTail: replaceEqualDeep(last?.pathTail, tailOf(track, reading)),
   };

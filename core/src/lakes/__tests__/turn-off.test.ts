@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { BUNDLED_LAKES, nearestVertex, routeOf, turnOffFor } from "..";
 import { offsetBy } from "../../geo";
-import { inOrderAhead, nearestTown } from "../../progress";
+import { inOrderAhead, nearestTown, routePositionOf, townOfPlace } from "../../progress";
 
 const { balaton } = BUNDLED_LAKES;
 const route = routeOf(balaton);
@@ -36,4 +36,20 @@ test("each town's centre is named after that town, also where it lies kilometres
 test.each(["Balatonboglár", "Balatonszemes", "Balatonfenyves"])("the water off %s is named after it", (name) => {
   const town = balaton.towns.find((each) => each.name === name)!;
   expect(nearestTown(balaton, offsetBy(town, 1500, 0))).toBe(name);
+});
+
+test("from the tip of Tihany, the way back and what lies ahead are on the north shore", () => {
+  const [nearest] = inOrderAhead(route, routePositionOf(route, beach, []), balaton.towns);
+  expect(nearest.item.name).toBe("Tihany");
+});
+
+test("a beach is in the town that its name gives, though the next town's centre is nearer", () => {
+  const names = ["Siófok, Sóstói strand", "Balatonfüred, Kisfaludy strand", "Gyenesi Lidó strand"];
+  const towns = names.map((name) =>
+    townOfPlace(
+      balaton,
+      balaton.places.find((place) => place.name === name)!,
+    ),
+  );
+  expect(towns).toEqual(["Siófok", "Balatonfüred", "Gyenesdiás"]);
 });

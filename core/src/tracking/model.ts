@@ -138,6 +138,8 @@ export interface Tracker {
   push(fix: Fix): void;
   /** Changes nothing. */
   read(nowMs: number): LiveReading;
+  /** Where the coverage has got to. The position runs ahead of that, and the path ends up to 100 m behind. */
+  lastSnap(): LatLon | undefined;
   checkpoint(): TrackerCheckpoint;
   /** The result if the session ended now. Changes nothing. */
   measure(): Measurement & TrackLog;

@@ -1,3 +1,4 @@
+import { vertexAt } from "../lakes";
 import { TRACKER_VERSION } from "./limits";
 import { type LiveState, newLive, readLive, updateLive } from "./live";
 import { copyOf, Log } from "./log";
@@ -39,6 +40,10 @@ export function createTracker(options: TrackerOptions, checkpoints: readonly Tra
       covered: stretches.seen,
       bridged: stretches.bridged,
     }),
+    lastSnap() {
+      const { way, snapped } = stages.coverage;
+      return way ? vertexAt(options.route!, way.snaps[0].index) : (snapped ?? undefined);
+    },
     checkpoint: () => ({
       trackerVersion: TRACKER_VERSION,
       timeMs: live.heardMs ?? 0,

@@ -144,8 +144,7 @@ export class OpenSession {
     this.coverage ??= new LiveCoverage(this.before, track.options.route.lake);
     const covered = this.coverage.follow(reading);
     if (this.lastProgress?.covered !== covered) {
-      // The path ends where the coverage does. The position is ahead of both, and may be past a gap that is being closed.
-      const gaps = newGaps(routeOf(this.before.lake), this.coverage.before, covered, track.tracker.log.path.at(-1));
+      const gaps = newGaps(routeOf(this.before.lake), this.coverage.before, covered, track.tracker.lastSnap());
       this.lastProgress = { ...this.progressOn(covered), gaps };
     }
     return this.lastProgress;

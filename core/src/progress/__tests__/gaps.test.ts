@@ -1,7 +1,10 @@
+import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { gapIfStartedAt, missingStretches, newGaps, pickUpSpot } from "..";
 import { offsetBy } from "../../geo";
 import { BUNDLED_LAKES, mergeSpans, routeOf, vertexAt } from "../../lakes";
+import { pathAlongRoute, RECEPTION, simulateFixes } from "../../simulation";
+import { createTracker } from "../../tracking";
 
 const { tisza, velence } = BUNDLED_LAKES;
 const route = routeOf(tisza);
@@ -45,6 +48,35 @@ describe("a new gap", () => {
     ]);
     const walkingBack = spans([100, 1000], [1500, 1600]);
     expect(newGaps(route, before, walkingBack, vertexAt(route, 1498))).toMatchObject([{ leftBehind: false }]);
+  });
+
+  it("is never left behind on the way towards it, and always on the way from it", () => {
+    const trips = fc.record({
+      seed: fc.nat(),
+      speedKmh: fc.integer({ min: 4, max: 35 }),
+      towards: fc.boolean(),
+      backwards: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(trips, ({ towards, backwards, ...trip }) => {
+        // 700 m from either end of the covered route.
+        const path = pathAlongRoute(tisza, {
+          fromM: towards === backwards ? 10_700 : 300,
+          lengthM: towards ? 900 : 250,
+          backwards,
+        });
+        const tracker = createTracker({ mode: "bike", route });
+        const told = new Set<number>();
+        for (const fix of simulateFixes({ ...trip, path, startMs: 0, reception: RECEPTION.pocket })) {
+          tracker.push(fix);
+          const covered = mergeSpans([...before, ...tracker.read(fix.timeMs).covered]);
+          for (const gap of newGaps(route, before, covered, tracker.lastSnap()))
+            if (gap.leftBehind) told.add(gap.span.fromIndex);
+        }
+        expect(told.size).toBe(towards ? 0 : 1);
+      }),
+      { seed: 14, numRuns: 80 },
+    );
   });
 
   it("is foreseen at the start, but not on covered route or far from the lake", () => {

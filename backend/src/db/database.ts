@@ -1,5 +1,6 @@
 import { getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgDatabase, PgQueryResultHKT, PgTable } from "drizzle-orm/pg-core";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
 /**
  * The database, or a transaction on it. Inside a transaction use only that: the embedded database has one connection,
@@ -53,4 +54,14 @@ export const inList = (column: PgColumn, list: SQL<string[]>): SQL =>
 export function rowsOf<Table extends PgTable>(table: Table, rows: SQL<Table["$inferSelect"][]>): SQL {
   const columns = Object.entries(getTableColumns(table)).map(([name, column]) => `"${name}" ${column.getSQLType()}`);
   return sql`select * from json_to_recordset(${rows}::text::json) as (${sql.raw(columns.join())})`;
+}
+
+/** The reverse: a table's rows as one value, so that one statement can read several tables. */
+export function listOf<Fields extends Record<string, PgColumn | SQL>>(
+  table: PgTable,
+  fields: Fields,
+  where: SQL | undefined,
+): SQL<SelectResultFields<Fields>[]> {
+  const pairs = Object.entries(fields).map(([name, field]) => sql`'${sql.raw(name)}', ${field}`);
+  return sql`array_to_json(array(select json_build_object(${sql.join(pairs, sql`, `)}) from ${table} where ${where}))`;
 }

@@ -1,8 +1,8 @@
 import { couponStatusAt } from "@lake-trail/core/awards";
 import { type Coupon, MAX_NAME_CORRECTIONS, type SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, getTableColumns, gt, lte, or, sql } from "drizzle-orm";
-import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
-import { type Db, inList, type Placeholders, prepared } from "../db/database";
+import { and, eq, getTableColumns, gt, isNull, lte, or, type SQL, sql } from "drizzle-orm";
+import { type PgColumn, type PgTable, union } from "drizzle-orm/pg-core";
+import { listOf, type Placeholders, prepared } from "../db/database";
 import {
   certificates,
   coupons,
@@ -21,89 +21,108 @@ export function couponAt(row: typeof coupons.$inferSelect, nowMs: number): Coupo
   return { ...row, status: couponStatusAt(row, nowMs) };
 }
 
-/** Picks a user's records of one kind: those in a range of revisions, and with the id unless that is null. */
+export const NO_RECORDS: SyncRecords = {
+  ...{ tours: [], sessions: [], discardedSessionIds: [] },
+  ...{ medals: [], certificates: [], coupons: [], withdrawnAwardIds: [] },
+};
+
+/** Picks a user's records of one kind: those in a range of revisions, and with the id if one is given. */
 interface Filter {
-  userId: string;
   since: number;
   until: number;
   /** For a medal or a certificate, the id of its tour. */
-  id: string | null;
+  id?: string;
 }
 
-const ALL = { since: -1, until: 2 ** 31 - 1, id: null };
+type Filters = Record<keyof SyncRecords, Filter | null>;
+
+interface Caller {
+  userId: string;
+  /** The id under which an upload named its tour. */
+  sentTourId: string | null;
+}
+
+/** A tour lists at most so many of the ids merged into it, and the one that was sent, which is all that its phone needs. */
+export const MERGED_IDS_LISTED = 20;
+
+const ALL: Filter = { since: -1, until: 2 ** 31 - 1 };
 
 type RecordTable = PgTable & Record<"userId" | "revision", PgColumn>;
 
-function matches(table: RecordTable, idColumn: PgColumn, { userId, since, until, id }: Placeholders<Filter>) {
-  const hasId = or(eq(idColumn, id), sql`${id}::uuid is null`);
-  return and(eq(table.userId, userId), gt(table.revision, since), lte(table.revision, until), hasId);
-}
+/** All kinds are read in one statement, so that they are of one moment, and since a round trip costs more than a read. */
+const readRecords = prepared((db, { userId, sentTourId, ...wanted }: Placeholders<Filters & Caller>) => {
+  const matches = (table: RecordTable, idColumn: PgColumn, filter: SQL<Filter | null>): SQL | undefined => {
+    const field = (name: keyof Filter, like: PgColumn): SQL =>
+      sql`(${filter}::text::json->>'${sql.raw(name)}')::${sql.raw(like.getSQLType())}`;
+    const [since, until, id] = [field("since", table.revision), field("until", table.revision), field("id", idColumn)];
+    const hasId = or(eq(idColumn, id), isNull(id));
+    return and(eq(table.userId, userId), gt(table.revision, since), lte(table.revision, until), hasId);
+  };
+  const isSession = matches(sessions, sessions.id, wanted.sessions);
+  const isMedal = matches(medals, medals.tourId, wanted.medals);
+  const isCertificate = matches(certificates, certificates.tourId, wanted.certificates);
+  const namedTourIds = union(
+    db.select({ id: sessions.tourId }).from(sessions).where(isSession),
+    db.select({ id: medals.tourId }).from(medals).where(isMedal),
+    db.select({ id: certificates.tourId }).from(certificates).where(isCertificate),
+  );
+  const isTour = or(matches(tours, tours.id, wanted.tours), eq(tours.id, sql`any(array${namedTourIds})`));
+  const isDiscarded = matches(discardedSessions, discardedSessions.id, wanted.discardedSessionIds);
+  const isWithdrawn = matches(withdrawnAwards, withdrawnAwards.id, wanted.withdrawnAwardIds);
 
-function readerOf<Table extends RecordTable>(table: Table, idColumn: PgColumn) {
-  return prepared((db, filter: Placeholders<Filter>) =>
+  const { resumePoint: _, ...sessionColumns } = getTableColumns(sessions);
+  const { finalCoverage: __, ...tourColumns } = getTableColumns(tours);
+  const mergedWhere = (isWanted?: SQL) =>
     db
-      .select()
-      .from<PgTable>(table)
-      .where(matches(table, idColumn, filter)),
-  ) as (db: Db, filter: Filter) => Promise<Table["$inferSelect"][]>;
-}
-
-const readDiscarded = readerOf(discardedSessions, discardedSessions.id);
-const readWithdrawn = readerOf(withdrawnAwards, withdrawnAwards.id);
-const readMedals = readerOf(medals, medals.tourId);
-const readCertificates = readerOf(certificates, certificates.tourId);
-const readCoupons = readerOf(coupons, coupons.id);
-
-const readSessions = prepared((db, filter: Placeholders<Filter>) => {
-  const { resumePoint: _, ...columns } = getTableColumns(sessions);
+      .select({ id: mergedTours.id })
+      .from(mergedTours)
+      .where(and(eq(mergedTours.tourId, tours.id), isWanted));
+  const merged = union(mergedWhere(eq(mergedTours.id, sentTourId)), mergedWhere().limit(MERGED_IDS_LISTED));
   return db
-    .select(columns)
-    .from(sessions)
-    .where(matches(sessions, sessions.id, filter));
-});
-
-const readTours = prepared((db, filter: Placeholders<Filter & { alsoIds: string[] }>) => {
-  const { finalCoverage: _, ...columns } = getTableColumns(tours);
-  const merged = db.select({ id: mergedTours.id }).from(mergedTours).where(eq(mergedTours.tourId, tours.id));
-  return db
-    .select({ ...columns, mergedIds: sql<string[]>`array${merged}` })
-    .from(tours)
-    .where(or(matches(tours, tours.id, filter), inList(tours.id, filter.alsoIds)));
+    .select({
+      tours: listOf(tours, { ...tourColumns, mergedIds: sql<string[]>`array${merged}` }, isTour),
+      sessions: listOf(sessions, sessionColumns, isSession),
+      discarded: listOf(discardedSessions, { id: discardedSessions.id }, isDiscarded),
+      medals: listOf(medals, getTableColumns(medals), isMedal),
+      certificates: listOf(certificates, getTableColumns(certificates), isCertificate),
+      coupons: listOf(coupons, getTableColumns(coupons), matches(coupons, coupons.id, wanted.coupons)),
+      withdrawn: listOf(withdrawnAwards, { id: withdrawnAwards.id }, isWithdrawn),
+    })
+    .from(sql`(select) as one_row`);
 });
 
 /** Loads the kinds that are named, and the tours that those records name, so that a phone can always store them. */
 export async function loadRecords(
   { db, now, publicUrl }: Context,
   userId: string,
-  wanted: Partial<Record<keyof SyncRecords, Partial<Omit<Filter, "userId">>>>,
+  wanted: Partial<Record<keyof SyncRecords, Partial<Filter>>>,
+  sentTourId: string | null = null,
 ): Promise<SyncRecords> {
-  const load = async <Row>(kind: keyof SyncRecords, read: (db: Db, filter: Filter) => Promise<Row[]>) =>
-    wanted[kind] ? read(db, { ...ALL, ...wanted[kind], userId }) : [];
-  const verifyAt = `${publicUrl()}${VERIFY_PATH}/`;
-  const records = {
-    sessions: await load("sessions", readSessions),
-    discardedSessionIds: (await load("discardedSessionIds", readDiscarded)).map(({ id }) => id),
-    medals: await load("medals", readMedals),
-    certificates: (await load("certificates", readCertificates)).map((row) => ({
+  const kinds = Object.keys(NO_RECORDS) as (keyof SyncRecords)[];
+  const filters = Object.fromEntries(kinds.map((kind) => [kind, wanted[kind] ? { ...ALL, ...wanted[kind] } : null]));
+  const [found] = await readRecords(db, { ...(filters as Filters), userId, sentTourId });
+  return {
+    tours: found.tours.map((row) => ({ ...row, movingSeconds: Math.round(row.movingSeconds) })),
+    sessions: found.sessions,
+    discardedSessionIds: found.discarded.map(({ id }) => id),
+    medals: found.medals,
+    certificates: found.certificates.map((row) => ({
       ...row,
       correctionsLeft: MAX_NAME_CORRECTIONS - row.correctionKeys.length,
-      verifyUrl: verifyAt + row.token,
+      verifyUrl: `${publicUrl()}${VERIFY_PATH}/${row.token}`,
     })),
-    coupons: (await load("coupons", readCoupons)).map((row) => couponAt(row, now())),
-    withdrawnAwardIds: (await load("withdrawnAwardIds", readWithdrawn)).map(({ id }) => id),
+    coupons: found.coupons.map((row) => couponAt(row, now())),
+    withdrawnAwardIds: found.withdrawn.map(({ id }) => id),
   };
-  const alsoIds = [...records.sessions, ...records.medals, ...records.certificates].map(({ tourId }) => tourId);
-  const rows = await readTours(db, { ...ALL, ...(wanted.tours ?? { since: ALL.until }), userId, alsoIds });
-  return { ...records, tours: rows.map((row) => ({ ...row, movingSeconds: Math.round(row.movingSeconds) })) };
 }
 
 /** A session with all that it may have earned. */
-export async function sessionRecords(context: Context, session: typeof sessions.$inferSelect): Promise<SyncRecords> {
-  const records = await loadRecords(context, session.userId, {
-    tours: { id: session.tourId },
-    certificates: { id: session.tourId },
-    medals: ALL,
-    coupons: ALL,
-  });
-  return { ...records, sessions: [session] };
+export async function sessionRecords(
+  context: Context,
+  session: typeof sessions.$inferSelect,
+  sentTourId?: string,
+): Promise<SyncRecords> {
+  const ofTour = { id: session.tourId };
+  const wanted = { tours: ofTour, certificates: ofTour, medals: ALL, coupons: ALL };
+  return { ...(await loadRecords(context, session.userId, wanted, sentTourId)), sessions: [session] };
 }

@@ -1,6 +1,6 @@
 import { ACCESS_TOKEN_LIFETIME_MS, REFRESH_TOKEN_LIFETIME_MS, Refusal, type Tokens } from "@lake-trail/core/contracts";
 import { and, eq, lte } from "drizzle-orm";
-import { errors, jwtVerify, SignJWT } from "jose";
+import { type CryptoKey, errors, jwtVerify, SignJWT } from "jose";
 import { type Placeholders, prepared } from "../db/database";
 import { devices } from "../db/schema";
 import { type Context, keyedHash } from "./context";
@@ -16,16 +16,26 @@ interface Claims {
 
 const ALGORITHM = "HS256";
 
-const signingKey = (context: Context): Uint8Array => Buffer.from(keyedHash(context, "tokens"), "base64url");
+/** By secret. Given bare bytes, jose would import them anew for each request. */
+const signingKeys = new Map<string, Promise<CryptoKey>>();
+
+function signingKey(context: Context): Promise<CryptoKey> {
+  if (!signingKeys.has(context.secret)) {
+    const bytes = Buffer.from(keyedHash(context, "tokens"), "base64url");
+    const key = crypto.subtle.importKey("raw", bytes, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
+    signingKeys.set(context.secret, key);
+  }
+  return signingKeys.get(context.secret)!;
+}
 
 async function signTokens(context: Context, claims: Claims): Promise<Tokens> {
-  const sign = (audience: Audience, lifetimeMs: number): Promise<string> =>
+  const sign = async (audience: Audience, lifetimeMs: number): Promise<string> =>
     new SignJWT({ ...claims })
       .setProtectedHeader({ alg: ALGORITHM })
       .setAudience(audience)
       .setIssuedAt(new Date(context.now()))
       .setExpirationTime(new Date(context.now() + lifetimeMs))
-      .sign(signingKey(context));
+      .sign(await signingKey(context));
   return {
     accessToken: await sign("access", ACCESS_TOKEN_LIFETIME_MS),
     refreshToken: await sign("refresh", REFRESH_TOKEN_LIFETIME_MS),
@@ -35,7 +45,7 @@ async function signTokens(context: Context, claims: Claims): Promise<Tokens> {
 async function claimsOf(context: Context, audience: Audience, token: string): Promise<Claims | undefined> {
   try {
     const options = { audience, algorithms: [ALGORITHM], currentDate: new Date(context.now()) };
-    return (await jwtVerify<Claims>(token, signingKey(context), options)).payload;
+    return (await jwtVerify<Claims>(token, await signingKey(context), options)).payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;

@@ -7,10 +7,10 @@ import { loadRecords } from "./records";
 
 export type Tour = typeof tours.$inferSelect;
 
-/** Of the tour that a statement updates. Null if all its sessions were discarded. */
-const FIRST_SESSION_MS = sql`(select min(started_at_ms) from sessions where tour_id = tours.id)`;
+/** The sessions of the tour that a statement updates. */
+const ITS_SESSIONS = sql`from sessions where tour_id = tours.id`;
 /** An emptied tour stays, since medals may name it, but it does not date the next. `least` ignores its null. */
-const START_UNLESS_EMPTY = sql`case when ${FIRST_SESSION_MS} is not null then ${tours.startedAtMs} end`;
+const START_UNLESS_EMPTY = sql`case when exists (select ${ITS_SESSIONS}) then ${tours.startedAtMs} end`;
 
 export const noSuchTour = (): Refusal => new Refusal("not_found", "You have no tour with this id.");
 
@@ -50,7 +50,7 @@ const insertTour = prepared((db, tour: Placeholders<NewTour>) =>
 export async function redateTour({ db }: Change, id: string): Promise<void> {
   await db
     .update(tours)
-    .set({ startedAtMs: sql`coalesce(${FIRST_SESSION_MS}, ${tours.startedAtMs})` })
+    .set({ startedAtMs: sql`coalesce((select min(started_at_ms) ${ITS_SESSIONS}), ${tours.startedAtMs})` })
     .where(eq(tours.id, id));
 }
 

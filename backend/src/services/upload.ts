@@ -157,9 +157,9 @@ export async function uploadSession(context: Context, userId: string, upload: Se
 
     const { nextSeq, tourId } = session;
     if (session.final || !isReceiving(upload, session)) {
-      return { status: "measured", nextSeq, tourId, records: await sessionRecords(context, session) };
+      return { status: "measured", nextSeq, tourId, records: await sessionRecords(context, session, upload.tour.id) };
     }
-    const records = await loadRecords(context, userId, { tours: { id: tourId } });
+    const records = await loadRecords(context, userId, { tours: { id: tourId } }, upload.tour.id);
     return { status: "receiving", nextSeq, tourId, records };
   }
 }

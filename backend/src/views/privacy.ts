@@ -28,7 +28,7 @@ const TEXTS = {
       ],
       [
         "How long",
-        "Until you delete your account, in the app's Settings or on the page linked below. That removes it from the database at once; copies in backups go as those are replaced. A hash of the account's random id stays, so that your phones can tell that they should erase their copy. If you had coupons, a keyed hash of your e-mail address stays for a year with each, only so that one mailbox does not get the same coupon again. To limit abuse, keyed hashes of e-mail and network addresses are kept for about a day. The server's logs hold no positions or addresses.",
+        "Until you delete your account, in the app's Settings or on the page linked below. That removes it from the database at once; copies in backups go as those are replaced. A hash of the account's random id stays, so that your phones can tell that they should erase their copy. If you had coupons, a keyed hash of your e-mail address stays for a year with each, only so that one mailbox does not get the same coupon again. They also stay in our monthly counts, which name nobody. To limit abuse, keyed hashes of e-mail and network addresses are kept for about a day. The server's logs hold no positions or addresses.",
       ],
       [
         "Your rights",
@@ -62,7 +62,7 @@ const TEXTS = {
       ],
       [
         "Meddig?",
-        "Amíg nem törlöd a fiókodat az alkalmazás Beállításaiban vagy a lent hivatkozott oldalon. Az adatbázisból ekkor azonnal törlődik, a biztonsági mentésekből azok cseréjekor. A fiók véletlenszerű azonosítójának lenyomata megmarad, hogy a telefonjaid is tudják: törölniük kell a másolatukat. Ha kaptál kupont, mindegyikhez egy évig megőrizzük az e-mail-címed kulcsolt lenyomatát, kizárólag azért, hogy egy postafiók ne kapja meg újra ugyanazt a kupont. A visszaélések ellen az e-mail- és hálózati címek kulcsolt lenyomatát nagyjából egy napig őrizzük. A szerver naplói nem tartalmaznak helyzetet vagy címet.",
+        "Amíg nem törlöd a fiókodat az alkalmazás Beállításaiban vagy a lent hivatkozott oldalon. Az adatbázisból ekkor azonnal törlődik, a biztonsági mentésekből azok cseréjekor. A fiók véletlenszerű azonosítójának lenyomata megmarad, hogy a telefonjaid is tudják: törölniük kell a másolatukat. Ha kaptál kupont, mindegyikhez egy évig megőrizzük az e-mail-címed kulcsolt lenyomatát, kizárólag azért, hogy egy postafiók ne kapja meg újra ugyanazt a kupont. A kuponok a havi darabszámokban is megmaradnak, név nélkül. A visszaélések ellen az e-mail- és hálózati címek kulcsolt lenyomatát nagyjából egy napig őrizzük. A szerver naplói nem tartalmaznak helyzetet vagy címet.",
       ],
       [
         "A jogaid",

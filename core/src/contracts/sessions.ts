@@ -106,7 +106,7 @@ export const syncedTourSchema = z.object({
   /** On the newest route, open sessions included. */
   coveredKm: z.number(),
   movingSeconds: z.number(),
-  /** Other ids under which phones started this tour. */
+  /** Other ids under which phones started this tour. Of very many, only some, and the one that an upload sent. */
   mergedIds: z.array(idSchema),
 });
 export type SyncedTour = z.infer<typeof syncedTourSchema>;

@@ -158,7 +158,7 @@ test("mail goes by SMTP, and the log holds nothing private, not even when the da
   await server.kill("SIGTERM");
 
   const log = server.output().replaceAll(url, "");
-  expect(log).toMatch(/"route":"\/verify\/:token".*"code":"23514".*"code":"EENVELOPE"/s);
+  expect(log).toMatch(/"route":"\/verify\/:token\?".*"code":"23514".*"code":"EENVELOPE"/s);
   const secrets = [tokens.accessToken, tokens.refreshToken, tokens.user.id, mailedCode(), coupons[0].code];
   for (const secret of [
     ...secrets,

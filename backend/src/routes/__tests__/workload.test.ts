@@ -11,6 +11,7 @@ import { testServer, type TestUser } from "../../../test/server";
 import { pullCursors, uploadedPoints, users } from "../../db/schema";
 import { LOG_LIMITS } from "../../services/measuring";
 import { CURSORS_KEPT } from "../../services/pull";
+import { MERGED_IDS_LISTED } from "../../services/records";
 import { uniteCoverage } from "../../services/tour-coverage";
 
 const work = vi.hoisted(() => ({ fixes: 0, sessions: 0 }));
@@ -147,6 +148,18 @@ describe("work follows the new points", () => {
       { routeVersion: 1, coverage: kept },
       { routeVersion: 2, coverage: later },
     ]);
+  });
+
+  test("a reply does not grow with the tours merged, and still names the one that was sent", async () => {
+    const user = await server.signIn();
+    const stage = (hour: number) => ride({ start: MORNING - hour * MS_PER_HOUR, lengthM: 100 });
+    await upload(user, stage(0));
+    for (let hour = 1; hour <= MERGED_IDS_LISTED + 3; hour++) {
+      const session = stage(hour);
+      const [{ mergedIds }] = (await upload(user, session)).records.tours;
+      expect(mergedIds).toContain(session.tour.id);
+      expect(mergedIds.length).toBeLessThanOrEqual(MERGED_IDS_LISTED + 1);
+    }
   });
 
   test("overlapping sessions are each read once, and their time counts once", async () => {

@@ -41,12 +41,12 @@ export function SignInScreen(): ReactElement {
       <Headline role="heading" aria-level={2}>
         {t("account.signIn.title")}
       </Headline>
-      <Muted>{t("account.signIn.tagline")}</Muted>
+      {!recording && <Muted>{t("account.signIn.tagline")}</Muted>}
       {!online && <Notice tone="warning" icon="cloud-off-outline" message={t("account.signIn.offline")} />}
       <QueryView query={useLapsedEmail()}>
         {(lapsedEmail) => (
           <>
-            {lapsedEmail ? <Notice message={t("account.signIn.lapsed")} /> : null}
+            {lapsedEmail && !recording ? <Notice message={t("account.signIn.lapsed")} /> : null}
             <Card>
               <SignInForm key={lapsedEmail} initialEmail={lapsedEmail} codeHint={<CodeHint />} />
             </Card>

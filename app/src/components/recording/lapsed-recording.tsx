@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
+import { SPACE } from "@/constants/layout";
 import { useResume } from "@/hooks/recording/usePermissionFlow";
 import { Card } from "../common/card";
 import { Readouts } from "./readouts";
@@ -22,5 +23,5 @@ export function LapsedRecording({ recording }: { recording: OpenRecording }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: "hidden" },
+  card: { padding: 0, gap: SPACE.sm, overflow: "hidden" },
 });

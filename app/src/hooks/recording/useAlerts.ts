@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { type UseMutationResult, useQuery } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
 import { useContext, useEffect } from "react";
-import { showMessage } from "@/atoms/app";
+import { messageAtom, showMessage } from "@/atoms/app";
 import { openRecordingAtom } from "@/atoms/recording";
 import { read, write } from "@/data/database";
 import { getSetting, putSetting } from "@/data/settings";
@@ -33,14 +33,21 @@ export function useSwitchAlerts(): UseMutationResult<void, Error, boolean> {
 /** For the navigator: shows the alerts that fall due on screen, and opens Recording at a tap on a notification. */
 export function useAlerts(hasRecordingScreen: boolean): void {
   const navigation = useContext(NavigationContainerRefContext);
-  useEffect(
-    () =>
+  useEffect(() => {
+    // Recording says each of them already, in its status line or a notice, which the message would cover.
+    const isOnRecording = (): boolean => navigation?.getCurrentRoute()?.name === "Recording";
+    let shown: string | undefined;
+    const stops = [
       inAppAlerts.subscribe(({ title, body }) => {
-        // Recording says each of them already, in its status line or a notice.
-        if (navigation?.getCurrentRoute()?.name !== "Recording") showMessage(`${title}\n${body}`);
+        if (!isOnRecording()) showMessage((shown = `${title}\n${body}`));
       }),
-    [navigation],
-  );
+      navigation?.addListener("state", () => {
+        if (isOnRecording())
+          getDefaultStore().set(messageAtom, (message) => (message?.text === shown ? null : message));
+      }),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [navigation]);
   useEffect(() => {
     if (!hasRecordingScreen) return;
     const open = (): void => {

@@ -40,14 +40,14 @@ export function useFinish(sessionKey: number): UseMutationResult<void, Error, { 
   const navigation = useNavigation();
   const { t } = useTranslation();
   return useCommand(async ({ cutAtMs }) => {
-    await recorder.finish(sessionKey, cutAtMs);
+    const { wasEmpty } = await recorder.finish(sessionKey, cutAtMs);
     const tour = await read(async (db) => {
       const session = await getSessionByKey(db, currentUserId(), sessionKey);
       return session && getTour(db, session.tourId);
     });
     if (!tour) {
       navigation.reset({ index: 0, routes: [{ name: firstScreen() }] });
-      return showMessage(t(`recording.finishing.${firstScreen() === "SignIn" ? "signedOut" : "notSaved"}`));
+      return showMessage(t(`recording.finishing.${wasEmpty ? "notSaved" : "signedOut"}`));
     }
     const summary = [{ name: "Tabs" }, { name: "Summary", params: { sessionKey } }] as const;
     const reveal = { name: "TourComplete", params: { tourId: tour.id, lakeId: tour.lakeId } } as const;

@@ -92,6 +92,16 @@ test("Resume on Tour start asks about a way gone in the pause, as it does on Rec
   expect(screen.getByRole("button", { name: "Pause" })).toBeTruthy();
 });
 
+test("an alert shows as a message on other screens, and makes way for Recording's own notice", async () => {
+  const message = () => app.store.get(require("@/atoms/app").messageAtom)?.text;
+  await app.pauseRecording();
+  await showScreen("Sessions");
+  await during(() => travel(alongRoute({ lengthM: 400 })));
+  expect(message()).toMatch(/^Forgot to resume/);
+  await during(tapNotification);
+  expect(message()).toBeUndefined();
+});
+
 test.each(["launches the app", "finds it running"])("a tap on an alert that %s opens Recording", async (how) => {
   if (how === "launches the app") tapNotification();
   const screen = await showScreen("Sessions");

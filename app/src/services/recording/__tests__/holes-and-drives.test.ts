@@ -127,7 +127,8 @@ describe("a drive", () => {
     await app.resumeRecording();
     phone.vibrations.length = 0;
     await go(1000);
-    expect(phone.vibrations).toEqual(["success"]);
+    // The warning is of the gap that the drive has left.
+    expect(phone.vibrations).toEqual(["success", "warning"]);
   });
 });
 

@@ -132,12 +132,21 @@ test("a refused refresh leads to Sign-in, while the recording goes on", async ({
   await page.context().setOffline(true);
   await says(phone, "Offline – saving locally");
   await page.context().setOffline(false);
-  await says(phone, "You were signed out");
-  await says(phone, "A recording is still running");
+  await says(phone, "your session is still open");
   await expect(field(phone, "E-mail address")).toHaveValue(account.email);
   await phone.photograph("sign-in-lapsed");
 
+  await page.context().setOffline(true);
+  await button(phone, "Pause").click();
+  await button(phone, "Resume").click();
+  await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { fromM: 300, lengthM: 400, intervalSeconds: 10 });
+  await button(phone, "Finish session").click();
+  await button(phone, "End earlier").click();
+  await button(phone, "Finish here").click();
+  await says(phone, "The session is finished. Sign in to see it.");
+  await says(phone, "You were signed out");
+  await page.context().setOffline(false);
   await signIn(phone, { email: account.email });
   await expect(button(phone, /^Active tour/)).toContainText("2%");
 });

@@ -64,5 +64,5 @@ test("a GPX file plays to the figures of its replay, and a bad one is refused wi
   const replayed = measureFixes(fixes, { mode: "walk" });
   await expectFigure(phone, "Distance", replayed.distanceM / 1000, 0.005);
   await expectFigure(phone, "Moving time", replayed.movingSeconds, 1);
-  await expect(phone.page.getByText(/^16 June 2027, 07:4\d$/)).toBeVisible();
+  await expect(phone.page.getByText(/^16 June 2027, 07:4\d – 0[78]:\d\d$/)).toBeVisible();
 });

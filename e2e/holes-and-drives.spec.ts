@@ -27,6 +27,7 @@ test("a lap with a 15-minute hole and a side street ends in a confirmed certific
   await travel(phone, { ...RIDE, lengthM: 2000 });
   await phone.setTime((await phone.now()) + 15 * MINUTE_MS);
   await travel(phone, { ...RIDE, fromM: 7000, lengthM: 200 });
+  await button(phone, /^\d more$/).click();
   await says(phone, /^The gap is bridged, and counts/);
   await says(phone, "Bridged GPS gap");
   await phone.photograph("recording-bridged");
@@ -77,6 +78,7 @@ test("a bad day: too far aside, a bridge over the limit, a lost stretch and the 
   await travel(phone, { ...RIDE, lengthM: 1500 });
   await phone.setTime((await phone.now()) + 24 * MINUTE_MS);
   await travel(phone, { ...RIDE, fromM: 9500, lengthM: 500 });
+  await button(phone, /^\d more$/).click();
   await says(phone, /Some of this stretch is still missing/);
   const far = awayFrom(pointAt(10_000), 1600);
   await travel(phone, { ...RIDE, path: [pointAt(10_000), far] });

@@ -5,7 +5,7 @@ import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
 import { backToHome, button, finishSession, openTab, openTourStart, startTour, travel } from "./support/tours";
 
-test("End earlier suggests cutting off the drive home, and the past session exports what was kept", async ({
+test("End earlier suggests cutting off the drive home, and the past session can be exported and deleted", async ({
   phone,
 }) => {
   const { page } = phone;
@@ -50,6 +50,14 @@ test("End earlier suggests cutting off the drive home, and the past session expo
   expect(download.suggestedFilename()).toMatch(/^velence-bike-2027-06-16-08\d\d\.gpx$/);
   const { distanceM } = measureFixes(readTrack(await readFile(await download.path(), "utf8")), { mode: "bike" });
   await expectFigure(phone, "Distance", distanceM / 1000, 0.005);
+
+  await page.context().setOffline(true);
+  await button(phone, "Delete session").click();
+  await phone.photograph("delete-session");
+  await button(phone, "Delete").click();
+  await expect(page.getByText("No sessions yet")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await phone.account.call("pull", { query: {} })).records.sessions).toEqual([]);
 });
 
 test("Discard asks first, and leaves neither session nor tour", async ({ phone }) => {

@@ -51,6 +51,13 @@ test("check 2: with location denied, Tour start explains, links to Settings and 
 test("check 3: a walk of 1 km at 5 km/h reads so, live, in the summary and on Home", async ({ phone }) => {
   await says(phone, "Choose a lake");
   await phone.photograph("home");
+  await button(phone, /^Lake Velence,/).click();
+  await expect(button(phone, "Choose walk, bike or run")).toBeDisabled();
+  await says(phone, "Finding GPS. You can start anyway");
+  await phone.standAt(waypoints[0]);
+  await says(phone, "GPS ready");
+  await phone.photograph("tour-start-first");
+  await button(phone, "Back").click();
   await startTour(phone);
   const path = pathAlongRoute(BUNDLED_LAKES.velence, { lengthM: 1000 });
   const fixes = simulateFixes({ path, speedKmh: 5, intervalSeconds: 2, startMs: (await phone.now()) + 1000 });
@@ -142,6 +149,49 @@ test("after a reload in mid-ride the session is paused with a notice, and fits a
   await travel(phone, { fromM: 1500, lengthM: 500, speedKmh: 20 });
   await finishSession(phone);
   await expectFigure(phone, "Distance", 1.5, 0.04);
+});
+
+test("a forgotten Resume is told of in the page, and Resume and Finish offer to count the way", async ({ phone }) => {
+  const ride = (fromM: number, lengthM: number) => travel(phone, { fromM, lengthM, speedKmh: 20 });
+  const alert = phone.page.getByText("Forgot to resume?");
+  await startTour(phone, { mode: "bike" });
+  await ride(0, 500);
+  await button(phone, "Pause").click();
+  await says(phone, "Paused");
+  await button(phone, "Back").click();
+  await button(phone, "Settings").click();
+  await ride(500, 800);
+  await expect(alert).toBeVisible();
+  await button(phone, "Back").click();
+  await button(phone, /^Paused/).click();
+  await says(phone, "You have moved while paused");
+  await expect(alert).toBeHidden();
+  await button(phone, "Resume").click();
+  await says(phone, /^You went 0\.8.km while paused\. Count it\?$/);
+  await phone.photograph("count-pause");
+  await button(phone, "Count it").click();
+  await expectFigure(phone, "Distance", 1.3, 0.05);
+
+  await button(phone, "Finish session").click();
+  await button(phone, "End earlier").click();
+  await expect(phone.page.getByRole("slider")).toBeVisible();
+  await button(phone, "Back").click();
+  await button(phone, "Pause").click();
+  await button(phone, "Back").click();
+  await button(phone, "Settings").click();
+  const alerts = phone.page.getByRole("switch", { name: "Alerts while recording" });
+  await alerts.click();
+  await expect(alerts).not.toBeChecked();
+  await button(phone, "Back").click();
+  await ride(1300, 600);
+  await says(phone, "You have moved while paused");
+  expect(await alert.count()).toBe(0);
+  await phone.photograph("recording-moved-in-pause");
+  await button(phone, "Finish session").click();
+  await button(phone, "Count it").click();
+  await button(phone, "Save and finish").click();
+  await says(phone, "Session summary");
+  await expectFigure(phone, "Distance", 1.9, 0.06);
 });
 
 test("the status line says why it is not counting, on Recording and on every tab", async ({ phone }) => {

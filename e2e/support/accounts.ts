@@ -68,9 +68,11 @@ export async function signIn(phone: Phone, options: SignInOptions = {}) {
   if (known.has(email)) await server.skip(MAILS_PER_ADDRESS_BURST.windowMs);
   known.add(email);
   await submit(/^E-mail/, email);
+  const storedToken = () => page.evaluate<string>("localStorage.accessToken");
+  // Sign-in shows a moment before the last user's token is dropped.
+  await expect.poll(storedToken).toBeUndefined();
   await submit(/^(Code|Kód)$/, await server.codeSentTo(email));
 
-  const storedToken = () => page.evaluate<string>("localStorage.accessToken");
   await expect.poll(storedToken).toBeTruthy();
   const client = clientOf(server.url, { accessToken: await storedToken() });
   const user = await client.call("getMe");

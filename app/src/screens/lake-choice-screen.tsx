@@ -10,7 +10,7 @@ import { SectionTitle } from "@/components/common/typography";
 import { ActiveTourCard } from "@/components/home/active-tour-card";
 import { LakeCard } from "@/components/home/lake-card";
 import { TodaysPlans } from "@/components/plans/plan-lists";
-import { TourDaysLink } from "@/components/tours/tour-days-link";
+import { TourDaysLink } from "@/components/tours/day-list";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useLakes } from "@/hooks/map/useLakes";
 import { useOpenRecording } from "@/hooks/recording/useRecording";

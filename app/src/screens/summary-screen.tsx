@@ -2,8 +2,7 @@ import { movingKmh } from "@lake-trail/core/tracking";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/common/action-button";
+import { ActionButton, ButtonRow } from "@/components/common/action-button";
 import { Card, JoinedCards } from "@/components/common/card";
 import { EmptyState } from "@/components/common/empty-state";
 import { Page } from "@/components/common/page";
@@ -13,17 +12,15 @@ import { PrintedNameNotice } from "@/components/profile/printed-name-notice";
 import { BestLapRow } from "@/components/sessions/best-lap";
 import { CompletionBanner } from "@/components/sessions/completion-banner";
 import { DeleteSession } from "@/components/sessions/delete-session";
-import { ExportButton } from "@/components/sessions/export-button";
+import { ExportButton } from "@/components/sessions/gpx-export";
 import { NewAwards } from "@/components/sessions/new-awards";
 import { NewGaps } from "@/components/sessions/new-gaps";
-import { PathNotice } from "@/components/sessions/path-notice";
-import { SessionCard } from "@/components/sessions/session-card";
+import { PathNotice, SessionCard } from "@/components/sessions/session-card";
 import { SpeedChart } from "@/components/sessions/speed-chart";
 import { SplitTable } from "@/components/sessions/split-table";
 import { WhatCounted } from "@/components/sessions/what-counted";
-import { TourDaysLink } from "@/components/tours/tour-days-link";
+import { TourDaysLink } from "@/components/tours/day-list";
 import { TourProgress } from "@/components/tours/tour-progress";
-import { SPACE } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
 import { useLakes } from "@/hooks/map/useLakes";
 import { usePathDownload, useSessionSummary } from "@/hooks/tours/useSessions";
@@ -48,7 +45,7 @@ export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
 }
 
 function Summary(summary: SessionSummary): ReactElement {
-  const { session, tour, earned, gaps, splits, speedProfile, bestLap } = summary;
+  const { session, tour, earned, holesAndDrives, splits, speedProfile, bestLap } = summary;
   const { t } = useTranslation();
   const lake = useLakes()[session.lakeId];
   const download = usePathDownload(summary);
@@ -61,7 +58,7 @@ function Summary(summary: SessionSummary): ReactElement {
       {path === null && <PathNotice download={download} />}
       {bestLap && <BestLapRow session={session} lap={bestLap} />}
       <NewAwards lakeId={lake.id} earned={earned} />
-      <WhatCounted gaps={gaps} startedAtMs={session.startedAtMs} />
+      <WhatCounted holesAndDrives={holesAndDrives} startedAtMs={session.startedAtMs} />
       <JoinedCards>
         <Card>
           <SectionTitle>{t("sessions.tourProgress")}</SectionTitle>
@@ -85,25 +82,18 @@ function WaysOn({ tour }: { tour: SessionSummary["tour"] | undefined }): ReactEl
   const navigation = useNavigation();
   const completed = tour?.status === "completed";
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {completed && (
         <ActionButton
-          style={styles.button}
           label={t("sessions.viewCertificate")}
           onPress={() => navigation.navigate("Certificate", { tourId: tour.id })}
         />
       )}
       <ActionButton
         kind={completed ? "secondary" : "primary"}
-        style={styles.button}
         label={t("sessions.home")}
         onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1 },
-});

@@ -11,7 +11,7 @@ import { Confetti } from "@/components/certificate/confetti";
 import { DuskScene, WentRound } from "@/components/certificate/dusk-scene";
 import { RisingCertificate } from "@/components/certificate/rising-certificate";
 import { nearShoreOf } from "@/components/certificate/sheet/poster-art";
-import { ActionButton } from "@/components/common/action-button";
+import { ActionButton, ButtonRow } from "@/components/common/action-button";
 import { Notice } from "@/components/common/notice";
 import { PAGE_CONTENT } from "@/components/common/page";
 import { Muted } from "@/components/common/typography";
@@ -112,7 +112,7 @@ function Stage({ tour: { tourId, lakeId }, figures, actions, overlay, children }
   const { top, bottom } = useSafeAreaInsets();
   const titleSize = Math.min(LARGEST_TITLE, useWindowDimensions().height * TITLE_SHARE);
   const theme = useMemo(() => duskThemeOf(lakeId), [lakeId]);
-  const wayOn = { ...COMPACT, kind: "secondary", style: styles.wayOn } as const;
+  const wayOn = { ...COMPACT, kind: "secondary" } as const;
   return (
     <ThemeProvider theme={theme}>
       {useIsFocused() && <StatusBar style="light" />}
@@ -139,14 +139,14 @@ function Stage({ tour: { tourId, lakeId }, figures, actions, overlay, children }
       <View style={{ backgroundColor: theme.colors.background, paddingBottom: bottom }}>
         <View style={[PAGE_CONTENT, styles.buttons]}>
           {actions}
-          <View style={styles.waysOn}>
+          <ButtonRow>
             <ActionButton
               {...wayOn}
               label={t("sessions.viewCertificate")}
               onPress={() => navigation.navigate("Certificate", { tourId })}
             />
             <ActionButton {...wayOn} label={t("sessions.complete.continue")} onPress={() => navigation.goBack()} />
-          </View>
+          </ButtonRow>
         </View>
       </View>
     </ThemeProvider>
@@ -163,6 +163,4 @@ const styles = StyleSheet.create({
   figures: { color: GOLD.light },
   centred: { textAlign: "center" },
   buttons: { gap: SPACE.sm },
-  waysOn: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  wayOn: { flexGrow: 1 },
 });

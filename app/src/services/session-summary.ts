@@ -32,7 +32,7 @@ export interface SessionSummary {
   /** As it stands now. */
   tour: Tour;
   earned: Earned;
-  gaps: HolesAndDrives;
+  holesAndDrives: HolesAndDrives;
   /** Null for a restored session until it is downloaded. */
   path: LinePoint[][] | null;
   splits: Split[];
@@ -79,7 +79,7 @@ export async function sessionSummary(db: Db, userId: string, sessionKey: number)
     tour,
     completedTour: completedAtMs >= session.startedAtMs && completedAtMs <= (session.endedAtMs ?? Infinity),
     earned: await earnedBy(db, session),
-    gaps: await readHolesAndDrives(db, sessionKey, tour),
+    holesAndDrives: await readHolesAndDrives(db, sessionKey, tour),
     path: await getPath(db, sessionKey),
     splits: measurement ? splitsOf(measurement, SPLIT_LENGTH_M[session.mode]) : [],
     speedProfile: measurement ? speedProfileOf(measurement) : [],

@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { showMessage } from "@/atoms/app";
-import { CORNER, SPACE } from "@/constants/layout";
+import { CORNER } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import type { CertificateExport, ExportAction } from "@/hooks/awards/useCertificatePicture";
 import { shareLink } from "@/services/share-file";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonRow } from "../common/action-button";
 import { IconButton } from "../common/icon";
 import { Notice } from "../common/notice";
 
@@ -34,18 +34,17 @@ export function ExportActions({ start, running, outcome, link }: Props): ReactEl
     busy: running === action,
     disabled: running !== null && running !== action,
     onPress: () => start(action),
-    style: styles.button,
   });
 
   return (
     <>
       {/* Not the snackbar, which would cover the buttons. */}
       {outcome && <Notice {...LOOKS[outcome]} message={t(`certificate.outcomes.${outcome}`)} />}
-      <View style={styles.row}>
+      <ButtonRow>
         <ActionButton {...buttonFor("save")} icon="tray-arrow-down" />
         <ActionButton {...buttonFor("share")} icon="share-variant-outline" kind="secondary" />
         {link && <LinkButton link={link} />}
-      </View>
+      </ButtonRow>
     </>
   );
 }
@@ -70,7 +69,5 @@ function LinkButton({ link }: { link: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1 },
   link: { borderRadius: CORNER },
 });

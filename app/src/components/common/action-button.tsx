@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from "react";
+import { createContext, type ReactElement, type ReactNode, useContext } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
@@ -10,6 +10,7 @@ import { useTapGuard } from "./tap-guard";
 
 /** While true, the buttons inside wait for the one that is busy. */
 export const ButtonsWait = createContext(false);
+const InRow = createContext(false);
 
 interface Props {
   label: string;
@@ -31,7 +32,7 @@ export function ActionButton(props: Props): ReactElement {
   const disabled = props.disabled || waits;
   const guarded = useTapGuard(busy);
   const { colors } = useTrailTheme();
-  const glyph = useLargeText() ? undefined : icon;
+  const shownIcon = useLargeText() ? undefined : icon;
   const [fill, ink] = {
     primary: [colors.primary, colors.onPrimary],
     secondary: [colors.primaryContainer, colors.onPrimaryContainer],
@@ -40,6 +41,7 @@ export function ActionButton(props: Props): ReactElement {
   }[kind];
   const color = disabled ? colors.onSurfaceDisabled : ink;
   const backgroundColor = disabled && fill ? colors.surfaceDisabled : fill;
+  const growth = useContext(InRow) && styles.growing;
 
   return (
     <TouchableRipple
@@ -48,13 +50,13 @@ export function ActionButton(props: Props): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={guarded(onPress)}
-      style={[styles.frame, { backgroundColor, minHeight: large ? LARGE_TOUCH_TARGET : TOUCH_TARGET }, style]}
+      style={[styles.frame, growth, { backgroundColor, minHeight: large ? LARGE_TOUCH_TARGET : TOUCH_TARGET }, style]}
     >
       <View style={styles.content}>
         {busy ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          glyph && <Icon name={glyph} size={20} color={color} />
+          shownIcon && <Icon name={shownIcon} size={20} color={color} />
         )}
         <Text
           variant={large ? "titleMedium" : "labelLarge"}
@@ -68,7 +70,18 @@ export function ActionButton(props: Props): ReactElement {
   );
 }
 
+/** Its buttons share the width, and wrap when their labels need it. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <InRow value>{children}</InRow>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  growing: { flexGrow: 1 },
   frame: {
     maxWidth: "100%",
     borderRadius: CORNER,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { useTrailTheme } from "@/constants/theme";
@@ -20,6 +20,25 @@ export function ConfirmSheet({ visible, title, ...props }: Props & Omit<SheetPro
     <Sheet visible={visible} title={title} busy={props.busy} onDismiss={props.onDismiss}>
       <Confirmation {...props} />
     </Sheet>
+  );
+}
+
+interface DestructiveProps extends Omit<Props, "destructive" | "onConfirm" | "onDismiss"> {
+  button: Omit<ComponentProps<typeof ActionButton>, "onPress">;
+  title: string;
+  /** The question stays up until `close` is called. */
+  onConfirm: (close: () => void) => void;
+}
+
+/** A button for what cannot be undone, so it asks first. */
+export function DestructiveButton({ button, onConfirm, ...question }: DestructiveProps): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  return (
+    <>
+      <ActionButton kind="danger" {...button} onPress={() => setAsking(true)} />
+      <ConfirmSheet destructive {...question} visible={asking} onConfirm={() => onConfirm(close)} onDismiss={close} />
+    </>
   );
 }
 

@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { IconName } from "@/constants/icons";
-import { SPACE } from "@/constants/layout";
+import { COMPACT_TEXT_SCALE, SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
 import { useLargeText } from "@/hooks/common/useDevice";
 import { Card } from "./card";
-import { CountBadge } from "./count-badge";
 import { Icon } from "./icon";
 import { Muted } from "./typography";
 
@@ -24,6 +23,7 @@ interface Props {
 export function LinkRow({ icon, title, detail, children, badge, onPress }: Props): ReactElement {
   const { colors } = useTrailTheme();
   const largeText = useLargeText();
+  const accent = { backgroundColor: colors.tertiary, color: colors.onTertiary };
   return (
     <Card onPress={onPress} style={styles.row}>
       {!largeText && <Icon name={icon} color={colors.primary} />}
@@ -32,7 +32,11 @@ export function LinkRow({ icon, title, detail, children, badge, onPress }: Props
         {detail ? <Muted>{detail}</Muted> : null}
         {children}
       </View>
-      {badge ? <CountBadge label={String(badge)} /> : null}
+      {badge ? (
+        <Text variant="labelLarge" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} style={[styles.badge, accent]}>
+          {String(badge)}
+        </Text>
+      ) : null}
       {onPress && <Icon name="chevron-right" />}
     </Card>
   );
@@ -41,4 +45,5 @@ export function LinkRow({ icon, title, detail, children, badge, onPress }: Props
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1, gap: 2 },
+  badge: { minWidth: 28, padding: SPACE.xs, borderRadius: 28, overflow: "hidden", textAlign: "center" },
 });

@@ -1,5 +1,5 @@
 import type { Answer, Person } from "@lake-trail/core/contracts";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/constants/layout";
@@ -7,7 +7,7 @@ import { useOnline } from "@/hooks/common/useDevice";
 import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
-import { ConfirmSheet } from "../common/confirm-sheet";
+import { DestructiveButton } from "../common/confirm-sheet";
 import { PersonRow } from "./person-row";
 
 /** The lists of a `FriendList`, in the order of the screen. */
@@ -74,30 +74,18 @@ function AnswerRequest({ person, disabled }: ActionProps): ReactElement {
 function RemoveFriend({ person, disabled }: ActionProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useSocialChange("dropFriend");
-  const [asking, setAsking] = useState(false);
-  const remove = (): void => {
-    setAsking(false);
+  const remove = (close: () => void): void => {
+    close();
     mutate({ params: { userId: person.id } });
   };
   return (
-    <>
-      <ActionButton
-        kind="text"
-        label={t("friends.remove.button")}
-        disabled={disabled}
-        busy={isPending}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        destructive
-        visible={asking}
-        title={t("friends.remove.title", { name: person.displayName })}
-        message={t("friends.remove.message")}
-        confirmLabel={t("friends.remove.confirm")}
-        onConfirm={remove}
-        onDismiss={() => setAsking(false)}
-      />
-    </>
+    <DestructiveButton
+      button={{ kind: "text", label: t("friends.remove.button"), disabled, busy: isPending }}
+      title={t("friends.remove.title", { name: person.displayName })}
+      message={t("friends.remove.message")}
+      confirmLabel={t("friends.remove.confirm")}
+      onConfirm={remove}
+    />
   );
 }
 

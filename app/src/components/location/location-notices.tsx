@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/layout";
 import type { PermissionFlow } from "@/hooks/recording/usePermissionFlow";
 import { openLocationSwitch, openSystemSettings } from "@/services/system-settings";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonRow } from "../common/action-button";
 import { Notice } from "../common/notice";
 
 export interface LocationProblemProps {
@@ -19,14 +17,13 @@ export function LocationProblem({ problem, consequence, onRetry }: LocationProbl
   const message = [t(`location.${problem}.message`), consequence].join(" ").trim();
   return (
     <Notice tone="error" icon="map-marker-off-outline" title={t(`location.${problem}.title`)} message={message}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <ActionButton
-          style={styles.button}
           label={t("common.settings")}
           onPress={problem === "servicesOff" ? openLocationSwitch : openSystemSettings}
         />
-        {onRetry && <ActionButton kind="text" style={styles.button} label={t("common.retry")} onPress={onRetry} />}
-      </View>
+        {onRetry && <ActionButton kind="text" label={t("common.retry")} onPress={onRetry} />}
+      </ButtonRow>
     </Notice>
   );
 }
@@ -39,8 +36,3 @@ export function NotAlwaysWarning(): ReactElement {
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1 },
-});

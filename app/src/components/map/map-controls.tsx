@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { IconName } from "@/constants/icons";
 import { SPACE } from "@/constants/layout";
+import { useTrailTheme } from "@/constants/theme";
 import type { CameraControl } from "@/hooks/map/useCamera";
 import { zoomed } from "@/utils/camera";
-import { MapButton } from "./map-button";
+import { IconButton } from "../common/icon";
 
 interface Props {
   control: CameraControl;
@@ -31,7 +33,15 @@ export const MapControls = memo(function MapControls({ control, canFollow }: Pro
   );
 });
 
+/** A round button that floats over a map. */
+export function MapButton(button: { icon: IconName; label: string; onPress: () => void }): ReactElement {
+  const { colors } = useTrailTheme();
+  const fill = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return <IconButton {...button} style={[styles.button, fill]} />;
+}
+
 const styles = StyleSheet.create({
+  button: { borderWidth: 1 },
   // On a short map the column wraps into a second one.
   column: {
     position: "absolute",

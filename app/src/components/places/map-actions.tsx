@@ -7,7 +7,7 @@ import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
 import { askForeground } from "@/services/location/permissions";
 import { openSystemSettings } from "@/services/system-settings";
 import { ConfirmSheet } from "../common/confirm-sheet";
-import { MapButton } from "../map/map-button";
+import { MapButton } from "../map/map-controls";
 import { CreditsSheet } from "./credits-sheet";
 
 /** The data's credits and, until the position can be shown, a way to allow it. */

@@ -1,16 +1,14 @@
 import type { Answer, Plan } from "@lake-trail/core/contracts";
 import { isToday, isUpcoming } from "@lake-trail/core/social";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/layout";
 import { useOnline } from "@/hooks/common/useDevice";
 import { useCurrentUserId } from "@/hooks/common/useStoredQuery";
 import { useSocialChange } from "@/hooks/social/useSocialChange";
 import { clock } from "@/services/clock";
-import { ActionButton } from "../common/action-button";
-import { ConfirmSheet } from "../common/confirm-sheet";
+import { ActionButton, ButtonRow } from "../common/action-button";
+import { DestructiveButton } from "../common/confirm-sheet";
 import { Muted } from "../common/typography";
 
 /** The owner edits, and an invitee may change their mind until the start. On the day, both can set off, offline too. */
@@ -31,7 +29,6 @@ export function PlanActions({ plan }: { plan: Plan }): ReactElement {
     invitation.status !== status && (
       <ActionButton
         kind={kind}
-        style={styles.button}
         label={t(`friends.answer.${status}`)}
         disabled={disabled}
         busy={isPending && variables.body?.status === status}
@@ -39,27 +36,21 @@ export function PlanActions({ plan }: { plan: Plan }): ReactElement {
       />
     );
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       {answer("declined", "secondary")}
       {answer("accepted", mainKind)}
       {!invitation && (
         <ActionButton
           kind={mainKind}
-          style={styles.button}
           label={t("plans.edit")}
           disabled={disabled}
           onPress={() => navigate("PlanTour", { plan })}
         />
       )}
       {canStart && (
-        <ActionButton
-          icon="play"
-          style={styles.button}
-          label={t("plans.start")}
-          onPress={() => navigate("TourStart", { lakeId, mode })}
-        />
+        <ActionButton icon="play" label={t("plans.start")} onPress={() => navigate("TourStart", { lakeId, mode })} />
       )}
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -75,32 +66,15 @@ export function RemovePlan({
 }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const [asking, setAsking] = useState(false);
   const words = plan.invitation ? "plans.leave" : "plans.delete";
   return (
-    <>
-      <ActionButton
-        kind="danger"
-        label={t(`${words}.button`)}
-        disabled={!online}
-        busy={busy}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        destructive
-        visible={asking}
-        title={t(`${words}.title`)}
-        message={t(`${words}.message`)}
-        confirmLabel={t(`${words}.confirm`)}
-        busy={busy}
-        onConfirm={onConfirm}
-        onDismiss={() => setAsking(false)}
-      />
-    </>
+    <DestructiveButton
+      button={{ label: t(`${words}.button`), disabled: !online, busy }}
+      title={t(`${words}.title`)}
+      message={t(`${words}.message`)}
+      confirmLabel={t(`${words}.confirm`)}
+      busy={busy}
+      onConfirm={onConfirm}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1 },
-});

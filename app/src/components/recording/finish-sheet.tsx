@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { OpenRecording } from "@/atoms/recording";
-import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand, useCommandRunning, useDiscard, useFinish } from "@/hooks/recording/useCommand";
 import { useEndOptions, useLiveProgress, useLiveReading } from "@/hooks/recording/useRecording";
 import { clock } from "@/services/clock";
 import { recorder } from "@/services/recording";
 import { SHORTEST_SESSION_M } from "@/services/recording/session-store";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonRow } from "../common/action-button";
 import { Confirmation } from "../common/confirm-sheet";
 import { Figures } from "../common/figures";
 import { Notice } from "../common/notice";
@@ -120,11 +118,10 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
           onPress={() => finish.mutate({})}
         />
       )}
-      <View style={styles.row}>
+      <ButtonRow>
         {!isEmpty && (
           <ActionButton
             kind={urgesCut ? "primary" : "secondary"}
-            style={styles.half}
             icon="content-cut"
             label={t("recording.finishing.endEarlier")}
             onPress={endEarlier}
@@ -132,26 +129,15 @@ function WaysToFinish({ recording, onDismiss, onStep }: Props & { onStep: (step:
         )}
         <ActionButton
           kind="secondary"
-          style={styles.half}
           icon="swap-horizontal"
           label={t("recording.mode.change")}
           onPress={() => onStep("changingMode")}
         />
-      </View>
-      <View style={styles.row}>
-        <ActionButton
-          kind="danger"
-          style={styles.half}
-          label={t("recording.finishing.discard")}
-          onPress={() => onStep("discarding")}
-        />
-        <ActionButton kind="text" style={styles.half} label={t("recording.finishing.notYet")} onPress={onDismiss} />
-      </View>
+      </ButtonRow>
+      <ButtonRow>
+        <ActionButton kind="danger" label={t("recording.finishing.discard")} onPress={() => onStep("discarding")} />
+        <ActionButton kind="text" label={t("recording.finishing.notYet")} onPress={onDismiss} />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  half: { flexGrow: 1 },
-});

@@ -3,19 +3,18 @@ import { keepPreviousData, type UseMutationResult, useQuery, useQueryClient } fr
 import { atom, useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { showMessage } from "@/atoms/app";
 import { liveReadingAtom, type OpenRecording } from "@/atoms/recording";
 import { MODE_ICONS } from "@/constants/icons";
-import { SPACE } from "@/constants/layout";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { END_OPTIONS_KEY } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTours";
 import { recorder } from "@/services/recording";
 import type { OpenSession } from "@/services/recording/open-session";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonRow } from "../common/action-button";
 import { Notice } from "../common/notice";
 
 /** A rider stops before looking at the phone, so the question outlasts the speed by this long. */
@@ -70,15 +69,10 @@ export function CyclingQuestion({ recording }: { recording: OpenRecording }): Re
   if (declined || !(tooFast || cycledLately)) return null;
   return (
     <Notice tone="warning" icon="speedometer" title={t("recording.mode.question")} message={t("recording.mode.offer")}>
-      <View style={styles.row}>
+      <ButtonRow>
         <SwitchToBike recording={recording} />
-        <ActionButton
-          kind="text"
-          label={t("recording.mode.no")}
-          style={styles.narrow}
-          onPress={() => setDeclined(true)}
-        />
-      </View>
+        <ActionButton kind="text" label={t("recording.mode.no")} onPress={() => setDeclined(true)} />
+      </ButtonRow>
     </Notice>
   );
 }
@@ -123,7 +117,5 @@ export function OtherModes({ recording, onDone }: { recording: OpenRecording; on
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   wide: { flexGrow: 3 },
-  narrow: { flexGrow: 1 },
 });

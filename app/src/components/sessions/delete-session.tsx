@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { showMessage } from "@/atoms/app";
 import { getCertificate } from "@/data/certificates";
@@ -8,15 +8,13 @@ import { useFormats } from "@/hooks/common/useDevice";
 import { useStoredQuery } from "@/hooks/common/useStoredQuery";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { deleteSession } from "@/services/tours/delete-session";
-import { ActionButton } from "../common/action-button";
-import { ConfirmSheet } from "../common/confirm-sheet";
+import { DestructiveButton } from "../common/confirm-sheet";
 
 /** Not for a session that is open on another phone, which may hold more of it than this one shows. */
 export function DeleteSession({ session, tour }: { session: Session; tour: Tour }): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
   const certificatePending = useStoredQuery(
     ["certificatePending", tour.id],
     async (db, userId) => (await getCertificate(db, userId, tour.id))?.serial === null,
@@ -34,24 +32,14 @@ export function DeleteSession({ session, tour }: { session: Session; tour: Tour 
     t(certificatePending ? "sessions.delete.pendingCertificate" : "sessions.delete.awards"),
   ];
   return (
-    <>
-      <ActionButton
-        kind="danger"
-        icon="delete-outline"
-        label={t("sessions.delete.action")}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        destructive
-        visible={asking}
-        title={t("sessions.delete.title")}
-        message={consequences.filter(Boolean).join(" ")}
-        confirmLabel={t("sessions.delete.confirm")}
-        cancelLabel={t("sessions.delete.keep")}
-        busy={remove.isPending}
-        onConfirm={() => remove.mutate()}
-        onDismiss={() => setAsking(false)}
-      />
-    </>
+    <DestructiveButton
+      button={{ icon: "delete-outline", label: t("sessions.delete.action") }}
+      title={t("sessions.delete.title")}
+      message={consequences.filter(Boolean).join(" ")}
+      confirmLabel={t("sessions.delete.confirm")}
+      cancelLabel={t("sessions.delete.keep")}
+      busy={remove.isPending}
+      onConfirm={() => remove.mutate()}
+    />
   );
 }

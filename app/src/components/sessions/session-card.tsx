@@ -2,18 +2,22 @@ import { boundsOf, type LatLon } from "@lake-trail/core/geo";
 import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
 import { nearestTown } from "@lake-trail/core/progress";
 import { fastestSplit, movingKmh, SPLIT_LENGTH_M } from "@lake-trail/core/tracking";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
+import { describeFailure } from "@/api/call-failure";
 import { SPACE } from "@/constants/layout";
 import { useTrailTheme } from "@/constants/theme";
-import { useFormats } from "@/hooks/common/useDevice";
+import { useFormats, useOnline } from "@/hooks/common/useDevice";
 import { useTourName } from "@/hooks/tours/useTours";
 import type { SessionSummary } from "@/services/session-summary";
+import { ActionButton } from "../common/action-button";
 import { Card } from "../common/card";
 import { Figures } from "../common/figures";
+import { Notice } from "../common/notice";
 import { Headline, Muted } from "../common/typography";
 import { LakeMap } from "../map/lake-map";
 import type { MapPin } from "../map/model";
@@ -98,6 +102,18 @@ export function SessionCard({ lake, summary }: { lake: Lake; summary: SessionSum
         <SyncState session={session} />
       </View>
     </Card>
+  );
+}
+
+/** Says why a restored session's path is not on its map yet. */
+export function PathNotice({ download: { error, isFetching, refetch } }: { download: UseQueryResult }): ReactElement {
+  const { t } = useTranslation();
+  if (!useOnline()) return <Notice icon="cloud-off-outline" message={t("sessions.pathElsewhere")} />;
+  if (!error || isFetching) return <Notice icon="cloud-download-outline" message={t("sessions.pathLoading")} />;
+  return (
+    <Notice tone="warning" message={describeFailure(error)}>
+      <ActionButton kind="text" label={t("common.retry")} onPress={() => refetch()} />
+    </Notice>
   );
 }
 

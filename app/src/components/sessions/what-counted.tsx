@@ -22,13 +22,13 @@ interface Row {
 }
 
 interface Props {
-  gaps: HolesAndDrives;
+  holesAndDrives: HolesAndDrives;
   /** The session's. A time on a later day shows its date. */
   startedAtMs: number;
 }
 
-function rowsOf({ gaps, startedAtMs }: Props, t: TFunction, formats: Formats): Row[] {
-  const { holeGroups, overLimitM, drives } = gaps;
+function rowsOf({ holesAndDrives, startedAtMs }: Props, t: TFunction, formats: Formats): Row[] {
+  const { holeGroups, overLimitM, drives } = holesAndDrives;
   const lengthOf = (parts: (Hole | Drive)[]): { distance: string } => ({
     distance: formats.roughDistance(parts.reduce((sum, part) => sum + part.distanceM, 0)),
   });

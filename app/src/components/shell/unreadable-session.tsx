@@ -1,19 +1,18 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { showMessage } from "@/atoms/app";
 import { COMPACT_TEXT_SCALE } from "@/constants/layout";
 import type { BareSession } from "@/data/sessions";
 import { useStoredOptions } from "@/hooks/common/useStoredQuery";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useOpenRecording } from "@/hooks/recording/useRecording";
 import { useTourName } from "@/hooks/tours/useTours";
-import { shareGpx } from "@/services/gpx-export";
 import { discardUnreadableSession, findUnreadableSession, unreadableSessionGpx } from "@/services/unreadable-session";
 import { ActionButton } from "../common/action-button";
 import { Confirmation } from "../common/confirm-sheet";
 import { Sheet } from "../common/sheet";
+import { useGpxShare } from "../sessions/gpx-export";
 
 /** Stands in the recording bar's place for an open session that cannot be read, and offers to export or discard it. */
 export function UnreadableSession(): ReactNode {
@@ -31,10 +30,10 @@ function Offer({ session }: { session: BareSession }): ReactNode {
   const name = useTourName()(session);
   const [step, setStep] = useState<"closed" | "offer" | "discard">("offer");
   const discard = useCommand(discardUnreadableSession);
-  const share = useMutation({
-    mutationFn: async () => shareGpx(`${session.lakeId}-${session.mode}`, await unreadableSessionGpx(session, name)),
-    onError: () => showMessage(t("sessions.exportFailed")),
-  });
+  const share = useGpxShare(async () => ({
+    name: `${session.lakeId}-${session.mode}`,
+    gpx: await unreadableSessionGpx(session, name),
+  }));
   const title = t("common.unreadable.title");
   const close = (): void => setStep("closed");
   return (

@@ -1,4 +1,5 @@
 import { journeyOf, type TourMap } from "@lake-trail/core/awards";
+import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -13,11 +14,20 @@ import { useTourName } from "@/hooks/tours/useTours";
 import { dayColors } from "../certificate/layout/day-table";
 import { Card } from "../common/card";
 import { Figures } from "../common/figures";
+import { LinkRow } from "../common/link-row";
 import { Notice } from "../common/notice";
 import { PAGE_CONTENT, LONG_LIST } from "../common/page";
 import { Muted } from "../common/typography";
 import { DayRing } from "./day-ring";
 import { TourProgress } from "./tour-progress";
+
+export function TourDaysLink({ tourId }: { tourId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <LinkRow icon="calendar-range" title={t("sessions.days.title")} onPress={() => navigate("TourDays", { tourId })} />
+  );
+}
 
 /** A tour's ring and totals, and then a row for each day. */
 export function DayList({ tour, map }: { tour: Tour; map: TourMap }): ReactElement {

@@ -43,7 +43,7 @@ function dropUnknownItems(answer: unknown, { issues }: z.ZodError): boolean {
 }
 
 /** Leaves out new fields, and records of a new lake, mode, challenge, status and the like. */
-export function readReply(name: EndpointName, answer: unknown): unknown {
+function readReply(name: EndpointName, answer: unknown): unknown {
   const schema = replySchemas.get(name) ?? z.compile(ENDPOINTS[name].response);
   replySchemas.set(name, schema);
   const { data, error } = schema.safeParse(answer);
@@ -54,7 +54,7 @@ export function readReply(name: EndpointName, answer: unknown): unknown {
 }
 
 /** A code that this version does not know is left out. */
-export function readRefusal(status: number, answer: unknown): CallFailure {
+function readRefusal(status: number, answer: unknown): CallFailure {
   const { code, ...refusal } = refusalSchema.parse(answer);
   const known = errorSchema.shape.code.safeParse(code).data;
   return new CallFailure(status < 500 ? "refused" : "unreachable", { ...refusal, code: known });

@@ -15,7 +15,7 @@ export type RecordingNotice =
   | { kind: "movedInPause"; atMs: number; afterInterruption: boolean }
   /** The pause has stopped watching for that. */
   | { kind: "watchEnded"; atMs: number }
-  /** No fixes came for a while, and recording went on. */
+  /** A hole, after which recording went on. The kind is stored, so it keeps its name. */
   | { kind: "signalGap"; atMs: number; untilMs: number }
   /** The session before this one was full, and was finished. */
   | { kind: "continued"; atMs: number };
@@ -33,7 +33,7 @@ export interface AlertMemory {
 }
 
 /** What became of a hole. `overLimit`: it was bridged, and the tour could not take all of its route. */
-export type GapOutcome = HoleOutcome | "overLimit";
+export type ShownHoleOutcome = HoleOutcome | "overLimit";
 
 export interface OpenRecording {
   sessionKey: number;
@@ -43,8 +43,8 @@ export interface OpenRecording {
   state: "recording" | "paused";
   startedAtMs: number;
   notice: RecordingNotice | null;
-  /** Of the notice's gap. Null while the tracker knows of no movement in it. */
-  gapOutcome: GapOutcome | null;
+  /** Of the notice's hole. Null while the tracker knows of no movement in it. */
+  holeOutcome: ShownHoleOutcome | null;
   /** Fixes are waiting in memory because a write failed. It is being retried. */
   saveFailed: boolean;
 }

@@ -1,6 +1,7 @@
 import type { User } from "@lake-trail/core/contracts";
 import { eq, ne, sql } from "drizzle-orm";
 import { type Db, read, write } from "./database";
+import { emptyWriteLog } from "./pauses";
 import {
   cachedAnswers,
   certificates,
@@ -50,7 +51,7 @@ export async function deleteUser(db: Db, userId: string): Promise<void> {
 export function eraseDeletedRows(): Promise<void> {
   return read(async (db) => {
     await db.run(sql`VACUUM`);
-    await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+    await emptyWriteLog(db);
   });
 }
 

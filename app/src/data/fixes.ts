@@ -1,6 +1,6 @@
 import type { TrackPoint } from "@lake-trail/core/contracts";
 import { type Fix, type Pause, segmentAt } from "@lake-trail/core/tracking";
-import { and, between, count, eq, gt, max } from "drizzle-orm";
+import { and, between, eq, gt, max } from "drizzle-orm";
 import type { Db } from "./database";
 import { fixes } from "./schema";
 
@@ -8,18 +8,19 @@ import { fixes } from "./schema";
 const ROWS_PER_INSERT = 500;
 const FIXES_PER_PAGE = 5000;
 
-/** Skips a point whose `seq` or time the session already holds. */
-export async function insertFixes(db: Db, sessionKey: number, points: readonly TrackPoint[]): Promise<void> {
-  for (let from = 0; from < points.length; from += ROWS_PER_INSERT) {
-    const rows = points
-      .slice(from, from + ROWS_PER_INSERT)
-      .map((p) => [sessionKey, p.seq, p.timeMs, p.lat, p.lon, p.accuracyM, p.speedMps, Number(p.mocked)]);
-    await db.raw(
-      `INSERT INTO fixes (session_key, seq, time_ms, lat, lon, accuracy_m, speed_mps, mocked)
-       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?, ?)").join()} ON CONFLICT DO NOTHING`,
-      rows.flat(),
-    );
+/** `target` is a table with its columns, in SQL. A row that the table already holds is skipped. */
+export async function insertNewRows(db: Db, target: string, rows: (number | null)[][]): Promise<void> {
+  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+    const part = rows.slice(from, from + ROWS_PER_INSERT);
+    const marks = `(${part[0].map(() => "?").join()})`;
+    await db.raw(`INSERT INTO ${target} VALUES ${part.map(() => marks).join()} ON CONFLICT DO NOTHING`, part.flat());
   }
+}
+
+/** Skips a point whose `seq` or time the session already holds. */
+export function insertFixes(db: Db, sessionKey: number, points: readonly TrackPoint[]): Promise<void> {
+  const rows = points.map((p) => [sessionKey, p.seq, p.timeMs, p.lat, p.lon, p.accuracyM, p.speedMps, +p.mocked]);
+  return insertNewRows(db, "fixes (session_key, seq, time_ms, lat, lon, accuracy_m, speed_mps, mocked)", rows);
 }
 
 export async function fixTimesBetween(db: Db, sessionKey: number, fromMs: number, toMs: number): Promise<Set<number>> {
@@ -30,9 +31,8 @@ export async function fixTimesBetween(db: Db, sessionKey: number, fromMs: number
   return new Set(rows.map((row) => row.timeMs));
 }
 
-export async function countFixes(db: Db, sessionKey: number): Promise<number> {
-  const [{ held }] = await db.select({ held: count() }).from(fixes).where(eq(fixes.sessionKey, sessionKey));
-  return held;
+export function countFixes(db: Db, sessionKey: number): Promise<number> {
+  return db.$count(fixes, eq(fixes.sessionKey, sessionKey));
 }
 
 export async function nextSeqOf(db: Db, sessionKey: number): Promise<number> {

@@ -15,13 +15,13 @@ import { certificates, discards, fixes, type Session, sessions, tours } from "./
 
 export interface Outbox {
   discardIds: string[];
-  abandonedTours: { id: string; circuit: string }[];
+  abandonedTours: { id: string; lakeAndMode: string }[];
   /** In the order of recording, whatever their dates, so that a tour completes before the next begins. */
-  sessions: (Pick<Session, "id" | "refusal"> & { circuit: string })[];
+  sessions: (Pick<Session, "id" | "refusal"> & { lakeAndMode: string })[];
 }
 
-/** A lake and a mode. A user has at most one active tour on each. */
-const circuit = sql<string>`${tours.lakeId} || ' ' || ${tours.mode}`;
+/** A user has at most one active tour for each value of this. */
+const lakeAndMode = sql<string>`${tours.lakeId} || ' ' || ${tours.mode}`;
 
 /**
  * A tour that is abandoned or has a confirmed certificate. A server restored from a backup may take it for active, and
@@ -38,11 +38,11 @@ const isUnsynced = (userId: string): ReturnType<typeof and> =>
 export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
   const discarded = await db.select().from(discards).where(eq(discards.userId, userId));
   const abandoned = await db
-    .select({ id: tours.id, circuit })
+    .select({ id: tours.id, lakeAndMode })
     .from(tours)
     .where(and(eq(tours.userId, userId), eq(tours.abandonPending, true)));
   const unsynced = await db
-    .select({ id: sessions.id, refusal: sessions.refusal, circuit })
+    .select({ id: sessions.id, refusal: sessions.refusal, lakeAndMode })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(isUnsynced(userId))
@@ -93,7 +93,7 @@ export async function hasUnsyncedFinish(db: Db, userId: string, tourId?: string)
  */
 export async function overtakenTourOf(db: Db, sessionId: string): Promise<string | null> {
   const [refused] = await db
-    .select({ key: sessions.key, userId: sessions.userId, tourId: tours.id, circuit })
+    .select({ key: sessions.key, userId: sessions.userId, tourId: tours.id, lakeAndMode })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(and(eq(sessions.id, sessionId), eq(sessions.syncState, "refused"), eq(tours.status, "completed")));
@@ -103,7 +103,7 @@ export async function overtakenTourOf(db: Db, sessionId: string): Promise<string
     .select({ key: sessions.key })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
-    .where(and(isLater, eq(circuit, refused.circuit), ne(tours.id, refused.tourId)))
+    .where(and(isLater, eq(lakeAndMode, refused.lakeAndMode), ne(tours.id, refused.tourId)))
     .limit(1);
   return onNextTour.length > 0 ? refused.tourId : null;
 }

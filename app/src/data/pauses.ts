@@ -1,6 +1,7 @@
 import type { Pause } from "@lake-trail/core/tracking";
-import { and, count, eq, getTableColumns, gt, max, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, max, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
+import { insertNewRows } from "./fixes";
 import { type PausedFix, pausedFixes, pauses } from "./schema";
 
 export function listPauses(db: Db, sessionKey: number): Promise<Pause[]> {
@@ -35,22 +36,12 @@ export async function deletePausesAfter(db: Db, sessionKey: number, timeMs: numb
   await db.delete(pauses).where(and(eq(pauses.sessionKey, sessionKey), gt(pauses.fromMs, timeMs)));
 }
 
-const ROWS_PER_INSERT = 500;
-
 const ofSession = (sessionKey: number): SQL => eq(pausedFixes.sessionKey, sessionKey);
 
 /** Skips a fix whose time is already held. */
-export async function insertPausedFixes(db: Db, sessionKey: number, fixes: readonly PausedFix[]): Promise<void> {
-  for (let from = 0; from < fixes.length; from += ROWS_PER_INSERT) {
-    const rows = fixes
-      .slice(from, from + ROWS_PER_INSERT)
-      .map((f) => [sessionKey, f.timeMs, f.lat, f.lon, f.accuracyM, f.speedMps, Number(f.mocked)]);
-    await db.raw(
-      `INSERT INTO paused_fixes (session_key, time_ms, lat, lon, accuracy_m, speed_mps, mocked)
-       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?)").join()} ON CONFLICT DO NOTHING`,
-      rows.flat(),
-    );
-  }
+export function insertPausedFixes(db: Db, sessionKey: number, fixes: readonly PausedFix[]): Promise<void> {
+  const rows = fixes.map((f) => [sessionKey, f.timeMs, f.lat, f.lon, f.accuracyM, f.speedMps, +f.mocked]);
+  return insertNewRows(db, "paused_fixes (session_key, time_ms, lat, lon, accuracy_m, speed_mps, mocked)", rows);
 }
 
 type Row = [number, number, number, number | null, number | null, 0 | 1];
@@ -70,9 +61,8 @@ export async function listPausedFixes(db: Db, sessionKey: number, afterMs = -1):
   });
 }
 
-export async function countPausedFixes(db: Db, sessionKey: number): Promise<number> {
-  const [{ held }] = await db.select({ held: count() }).from(pausedFixes).where(ofSession(sessionKey));
-  return held;
+export function countPausedFixes(db: Db, sessionKey: number): Promise<number> {
+  return db.$count(pausedFixes, ofSession(sessionKey));
 }
 
 export async function deletePausedFixes(db: Db, sessionKey: number): Promise<void> {

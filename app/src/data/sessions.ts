@@ -28,18 +28,6 @@ export async function getSessionByKey(db: Db, userId: string, key: number): Prom
   return (await selectSessions(db, and(eq(sessions.key, key), eq(sessions.userId, userId))))[0] ?? null;
 }
 
-/** The mode of the user's newest session. */
-export async function getLastMode(db: Db, userId: string): Promise<Mode | null> {
-  const [newest] = await db
-    .select({ mode: tours.mode })
-    .from(sessions)
-    .innerJoin(tours, eq(tours.id, sessions.tourId))
-    .where(eq(sessions.userId, userId))
-    .orderBy(desc(sessions.startedAtMs))
-    .limit(1);
-  return newest?.mode ?? null;
-}
-
 const OPEN_HERE = and(inArray(sessions.state, ["recording", "paused"]), eq(sessions.restored, false));
 
 /** Those that this phone is recording or has paused: at most one for each user. */

@@ -9,9 +9,9 @@ export async function getTour(db: Db, id: string): Promise<Tour | null> {
 }
 
 /** The tour of the user's latest session. */
-export function getLatestTour(db: Db, userId: string): Promise<Pick<Tour, "id" | "lakeId"> | undefined> {
+export function getLatestTour(db: Db, userId: string): Promise<Pick<Tour, "id" | "lakeId" | "mode"> | undefined> {
   return db
-    .select({ id: tours.id, lakeId: tours.lakeId })
+    .select({ id: tours.id, lakeId: tours.lakeId, mode: tours.mode })
     .from(sessions)
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(eq(sessions.userId, userId))

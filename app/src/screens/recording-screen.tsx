@@ -16,7 +16,7 @@ import { RecordingNotices } from "@/components/recording/recording-notices";
 import { OfflineStrip } from "@/components/recording/strip";
 import { WithOpenRecording } from "@/components/recording/with-open-recording";
 import { ErrorBoundary } from "@/components/shell/failures";
-import { FarAtStart } from "@/components/tours/far-warning";
+import { FarAtStart } from "@/components/tours/start-notices";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { PlaybackNotice } from "@/demo";
 import { useLakes } from "@/hooks/map/useLakes";

@@ -12,7 +12,7 @@ export const storedDataChanged = createSignal();
 
 /** What the server should hear of soon. Each is emitted once it is stored. */
 export const syncTriggers = createSignal<
-  "pause" | "finish" | "discard" | "abandon" | "profile" | "coupon" | "resend"
+  "pause" | "mode" | "finish" | "discard" | "abandon" | "profile" | "coupon" | "resend"
 >();
 
 /** Call after any write. Resolves when the queries on screen have been read again. */

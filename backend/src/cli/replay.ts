@@ -9,6 +9,7 @@ import {
   type HoleOutcome,
   type Measurement,
   type Mode,
+  movingKmh,
   type TrackLog,
 } from "@lake-trail/core/tracking";
 import { OperatorError } from "../operator-error";
@@ -112,7 +113,7 @@ function reportRows(replayed: Replayed, lake?: Lake): ReportRow[] {
     ["Fixes", String(fixCount)],
     ["Distance", km(distanceM)],
     ["Moving time", formatDuration(movingSeconds)],
-    ["Average speed", `${(movingSeconds > 0 ? (distanceM / movingSeconds) * 3.6 : 0).toFixed(1)} km/h`],
+    ["Average speed", `${movingKmh(replayed).toFixed(1)} km/h`],
     ["Last speed", `${speedKmh.toFixed(1)} km/h`],
     ...leftOutRows(replayed),
     ...(lake ? tourRows(lake, replayed) : []),

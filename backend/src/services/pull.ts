@@ -36,13 +36,13 @@ const addCursor = prepared(
  * The cursor that follows `previous`. No two pulls get the same one, so a phone that rests keeps its place however often
  * another pulls. A phone whose cursor is pruned after all starts afresh, as after a restore.
  */
-export async function nextCursor({ db }: Context, userId: string, previous: number, revision: number): Promise<number> {
+async function nextCursor({ db }: Context, userId: string, previous: number, revision: number): Promise<number> {
   const cursor = randomInt(1, CURSORS);
   await addCursor(db, { userId, previous, cursor, revision });
   return cursor;
 }
 
-export async function revisionAt({ db }: Context, userId: string, cursor: number): Promise<number> {
+async function revisionAt({ db }: Context, userId: string, cursor: number): Promise<number> {
   if (cursor === 0) return 0;
   const [known] = await db
     .select()

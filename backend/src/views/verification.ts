@@ -1,8 +1,8 @@
 import { type CertificateFacts, journeyOf, oneDayLap } from "@lake-trail/core/awards";
-import { formatDuration } from "@lake-trail/core/calendar";
+import { budapestAsUtc, formatDuration } from "@lake-trail/core/calendar";
 import type { Language } from "@lake-trail/core/contracts";
 import { boundsOf, type LatLon, METRES_PER_DEGREE, metresPerLonAt } from "@lake-trail/core/geo";
-import { KMH_PER_MPS } from "@lake-trail/core/tracking";
+import { movingKmh } from "@lake-trail/core/tracking";
 import { type Html, html } from "./html";
 import { notice, page } from "./page";
 
@@ -112,8 +112,11 @@ type Texts = (typeof TEXTS)[Language];
 const fixed = (value: number, decimals: number, { locale }: Texts): string =>
   value.toLocaleString(locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
 const kilometres = (km: number, texts: Texts): string => `${fixed(km, 2, texts)} km`;
-const inBudapest = (style: Intl.DateTimeFormatOptions, { locale }: Texts): ((timeMs: number) => string) =>
-  new Intl.DateTimeFormat(locale, { ...style, timeZone: "Europe/Budapest" }).format;
+
+function inBudapest(style: Intl.DateTimeFormatOptions, { locale }: Texts): (timeMs: number) => string {
+  const { format } = new Intl.DateTimeFormat(locale, { ...style, timeZone: "UTC" });
+  return (timeMs) => format(budapestAsUtc(timeMs));
+}
 
 /** The same days, or the same one-day lap, as on the picture. */
 function daysOrLap(facts: CertificateFacts, texts: Texts): Html {
@@ -159,10 +162,7 @@ export function verificationPage(language: Language, certificate: Verified, issu
     [texts.distance, kilometres(facts.distanceM / 1000, texts)],
     [texts.bridged, facts.lap && kilometres(facts.lap.bridgedM / 1000, texts)],
     [texts.time, formatDuration(facts.movingSeconds)],
-    [
-      texts.speed,
-      `${fixed(facts.movingSeconds && (facts.distanceM / facts.movingSeconds) * KMH_PER_MPS, 1, texts)} km/h`,
-    ],
+    [texts.speed, `${fixed(movingKmh(facts), 1, texts)} km/h`],
     [texts.serial, serial],
     [texts.issued, date(issuedAtMs)],
     [texts.issuer, issuer],

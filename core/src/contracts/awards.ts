@@ -9,7 +9,6 @@ export const syncedMedalSchema = z.object({
   tourId: idSchema,
   awardedAtMs: timeMsSchema,
 });
-export type SyncedMedal = z.infer<typeof syncedMedalSchema>;
 
 const certificateFactsSchema = z.object({
   name: z.string(),
@@ -53,7 +52,6 @@ export const syncedCertificateSchema = z.object({
   facts: certificateFactsSchema,
   correctionsLeft: z.int(),
 });
-export type SyncedCertificate = z.infer<typeof syncedCertificateSchema>;
 
 /** A form that asks for a name to print. */
 export const printedNameSchema = z.object({ name: certificateNameSchema });

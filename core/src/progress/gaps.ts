@@ -68,7 +68,7 @@ export function missingStretches(lake: Lake, covered: readonly RouteSpan[]): (Ga
     .sort((a, b) => b.metres - a.metres);
 }
 
-export function spanContains(route: Route, outer: RouteSpan, inner: RouteSpan): boolean {
+function spanContains(route: Route, outer: RouteSpan, inner: RouteSpan): boolean {
   const spare = stepsIn([outer]) - stepsIn([inner]);
   return stepsIn([outer]) === route.stepCount || stepsAlong(route, outer.fromIndex, inner.fromIndex, 1) <= spare;
 }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { GapOutcome, OpenRecording, RecordingNotice } from "@/atoms/recording";
+import type { OpenRecording, RecordingNotice, ShownHoleOutcome } from "@/atoms/recording";
 import { useFormats } from "@/hooks/common/useDevice";
 import { useCommand } from "@/hooks/recording/useCommand";
 import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
@@ -22,7 +22,7 @@ interface Props {
 
 /** What has gone wrong, and the way out. */
 export function RecordingNotices({ recording, problem }: Props): ReactElement {
-  const { notice, gapOutcome, saveFailed } = recording;
+  const { notice, holeOutcome, saveFailed } = recording;
   const { t } = useTranslation();
   return (
     <>
@@ -30,23 +30,23 @@ export function RecordingNotices({ recording, problem }: Props): ReactElement {
       {problem ? (
         <LocationProblem problem={problem} />
       ) : (
-        notice && <StoredNotice notice={notice} gapOutcome={gapOutcome} />
+        notice && <StoredNotice notice={notice} holeOutcome={holeOutcome} />
       )}
     </>
   );
 }
 
-function gapMessage(outcome: GapOutcome, t: TFunction): string {
+function holeMessage(outcome: ShownHoleOutcome, t: TFunction): string {
   if (outcome === "bridged" || outcome === "overLimit") return t(`recording.notice.signalGap.${outcome}`);
   return `${t("recording.notice.signalGap.lost")} ${t(`recording.notice.whyLost.${outcome}`)}`;
 }
 
 function StoredNotice({
   notice,
-  gapOutcome,
+  holeOutcome,
 }: {
   notice: RecordingNotice;
-  gapOutcome: GapOutcome | null;
+  holeOutcome: ShownHoleOutcome | null;
 }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -64,9 +64,9 @@ function StoredNotice({
   const stillRecording = kind === "signalGap" || kind === "continued";
   return (
     <Notice
-      tone={kind === "continued" || gapOutcome === "bridged" ? "info" : "warning"}
+      tone={kind === "continued" || holeOutcome === "bridged" ? "info" : "warning"}
       title={t(`recording.notice.${kind}.title`, times)}
-      message={gapOutcome ? gapMessage(gapOutcome, t) : t(`recording.notice.${kind}.message`, times)}
+      message={holeOutcome ? holeMessage(holeOutcome, t) : t(`recording.notice.${kind}.message`, times)}
     >
       {(mayBeBatterySaver || stillRecording) && (
         <View style={styles.buttons}>

@@ -7,9 +7,9 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { liveCoveredAtom, liveProgressAtom, openRecordingAtom } from "@/atoms/recording";
 import type { Tour } from "@/data/schema";
-import { getLastMode } from "@/data/sessions";
 import {
   type CertifiedTour,
+  getLatestTour,
   getTour,
   listActiveTours,
   listCompletedCircuits,
@@ -34,7 +34,7 @@ export interface Tours {
 export function useTours(): Query<Tours> {
   const { data, isError, refetch } = useStoredQuery(["tours"], async (db, userId) => ({
     active: await listActiveTours(db, userId),
-    lastMode: await getLastMode(db, userId),
+    lastMode: (await getLatestTour(db, userId))?.mode ?? null,
     certified: await listNewestCertifiedTours(db, userId),
     completed: await listCompletedCircuits(db, userId),
   }));

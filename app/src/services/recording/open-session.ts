@@ -1,5 +1,5 @@
 import { type MeasuredTour, type Medal, type MedalId, medalsReached } from "@lake-trail/core/awards";
-import { MS_PER_HOUR } from "@lake-trail/core/calendar";
+import { MS_PER_HOUR, type TimeSpan } from "@lake-trail/core/calendar";
 import { MAX_FIX_AHEAD_MS } from "@lake-trail/core/contracts";
 import { distanceToRoute, type Lake, routeOf, type RouteSpan, snapToRoute } from "@lake-trail/core/lakes";
 import { type NewGap, newGaps, type Progress, progressOf } from "@lake-trail/core/progress";
@@ -37,11 +37,6 @@ interface TourBefore extends MeasuredTour {
 export interface AutoPause {
   cause: PauseCause;
   atMs: number;
-}
-
-interface Hole {
-  fromMs: number;
-  toMs: number;
 }
 
 interface TourProgress {
@@ -241,7 +236,7 @@ export class OpenSession {
   }
 
   /** The first hole that pauses the recording, so that the fixes after it do not count. */
-  async endingHole(fixes: readonly ReportedFix[]): Promise<Hole | undefined> {
+  async endingHole(fixes: readonly ReportedFix[]): Promise<TimeSpan | undefined> {
     for (const hole of this.holesBefore(fixes.map((fix) => fix.timeMs))) {
       if (this.isInterruption(hole) || (await this.isIdleFor(hole.toMs - hole.fromMs))) return hole;
     }
@@ -252,8 +247,8 @@ export class OpenSession {
     return this.isInterruption(this.holesBefore(this.ownFixes(unsaved).map((fix) => fix.timeMs))[0]);
   }
 
-  private holesBefore(times: readonly number[]): Hole[] {
-    const holes: Hole[] = [];
+  private holesBefore(times: readonly number[]): TimeSpan[] {
+    const holes: TimeSpan[] = [];
     let fromMs = this.lastAliveMs;
     for (const toMs of this.isRecording ? times : []) {
       if (toMs - fromMs > HOLE_MS) holes.push({ fromMs, toMs });
@@ -263,14 +258,14 @@ export class OpenSession {
   }
 
   /** A hole alone proves nothing, and nor does a restart of the app. Together they mean that the OS stopped it. */
-  private isInterruption(hole?: Hole): boolean {
+  private isInterruption(hole?: TimeSpan): boolean {
     return hole !== undefined && !this.startedHere && hole.fromMs < this.fixClock.launchedAtMs;
   }
 
   // When it pauses by itself
 
   /** For a batch that has just been stored, up to its `endingHole`. */
-  async autoPauseAfterFixes(hole?: Hole): Promise<AutoPause | null> {
+  async autoPauseAfterFixes(hole?: TimeSpan): Promise<AutoPause | null> {
     if (!this.isRecording) return null;
     if (this.isInterruption(hole)) return { cause: "interrupted", atMs: this.lastAliveMs };
     // If the phone's clock is wrong, Start looks hours old. Wait for the clock check before pausing as idle.

@@ -20,7 +20,7 @@ const LATER_SAVE_MS = 5000;
 const FIXES_PER_WRITE = 1000;
 
 /** A change that the lists on screen, or the server, should hear of. */
-type Change = "start" | "pause" | "finish" | "discard";
+type Change = "start" | "pause" | "mode" | "finish" | "discard";
 
 export interface RecorderListener {
   /** Gets the open session that the current user may see, if there is one, after each turn. */
@@ -102,7 +102,7 @@ export class Recorder {
     return this.command(async (own) => {
       if (!own || own.row.mode === mode) return;
       await this.store.changeMode(own, mode);
-      this.unannounced.push("discard");
+      this.unannounced.push("mode");
     });
   }
 

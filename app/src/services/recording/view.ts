@@ -4,7 +4,7 @@ import { routePositionOf } from "@lake-trail/core/progress";
 import type { LiveReading } from "@lake-trail/core/tracking";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
-import { type GapOutcome, type OpenRecording, type RecordingView, recordingViewAtom } from "@/atoms/recording";
+import { type OpenRecording, type RecordingView, recordingViewAtom, type ShownHoleOutcome } from "@/atoms/recording";
 import { refreshStoredData, storedDataChanged, syncTriggers } from "../stored-data";
 import { metresOverLimit } from "../tours/open-tour";
 import type { LiveTrack } from "./live-track";
@@ -14,7 +14,7 @@ import type { Recorder, RecorderListener } from "./recorder";
 /** The covered route is redrawn once it has grown by about 100 m. The path's tail hides the lag. */
 const COVERED_REDRAW_STEPS = 10;
 
-/** The tracker's path ends a little behind the position. Further apart than this, a gap may lie between them. */
+/** The tracker's path ends a little behind the position. Further apart than this, a hole may lie between them. */
 const TAIL_REACH_M = 150;
 
 function readingOf(session: OpenSession, { tracker, newestMs }: LiveTrack): LiveReading {
@@ -34,7 +34,7 @@ function tailOf({ path }: LiveTrack, { status, position }: LiveReading): LatLon[
   return tail.length > 1 ? tail : [];
 }
 
-function gapOutcomeOf(session: OpenSession, track: LiveTrack, reading: LiveReading): GapOutcome | null {
+function holeOutcomeOf(session: OpenSession, track: LiveTrack, reading: LiveReading): ShownHoleOutcome | null {
   const { notice } = session.row;
   if (notice?.kind !== "signalGap") return null;
   const { holes } = track.tracker.log;
@@ -73,7 +73,7 @@ function viewOf(
   const reading = { ...fresh, distanceM, elapsedSeconds, offRouteM: fresh.offRouteM && wayBackM };
   const { progress, covered, medals, gaps } = session.tourProgress(track, reading);
   const redrawLater = last && state === "recording" && hasBarelyGrown(last.covered, covered);
-  const gapOutcome = gapOutcomeOf(session, track, reading);
+  const holeOutcome = holeOutcomeOf(session, track, reading);
   const recording: OpenRecording = {
     sessionKey,
     tourId,
@@ -82,7 +82,7 @@ function viewOf(
     state,
     startedAtMs,
     notice,
-    gapOutcome,
+    holeOutcome,
     saveFailed,
   };
   track.path.follow(track.tracker.log.path);

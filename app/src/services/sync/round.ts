@@ -30,13 +30,13 @@ interface Round {
   userId: string;
   /** Failures that did not stop the round. The first is thrown at its end. */
   failures: unknown[];
-  /** Their uploads wait, or a later tour would be merged into one that the server still takes for active. */
-  blockedCircuits: Set<string>;
+  /** Each `lakeAndMode` whose uploads wait, or the server would merge a later tour into one that is over. */
+  blocked: Set<string>;
 }
 
 /** Sends what the phone has and takes what the server has. It can be cut off anywhere, and run again. */
 export async function syncRound(userId: string, retryRefused: boolean): Promise<void> {
-  const round: Round = { userId, failures: [], blockedCircuits: new Set() };
+  const round: Round = { userId, failures: [], blocked: new Set() };
   const hasChanges = Object.values(await read((db) => readOutbox(db, userId))).some((list) => list.length > 0);
   const mayUpload = hasChanges && (await attempt(round, checkForRestore(userId)));
   // Read at one moment, so that a tour started during the round cannot overtake the abandoning of the one before.
@@ -44,7 +44,7 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
 
   await attempt(round, pushProfile(userId));
   for (const id of outbox.discardIds) await sendDiscard(round, id);
-  for (const { id, circuit } of outbox.abandonedTours) await sendAbandon(round, id, circuit);
+  for (const { id, lakeAndMode } of outbox.abandonedTours) await sendAbandon(round, id, lakeAndMode);
   await closeSessionsLeftOpen(round);
   if (mayUpload) await uploadSessions(round, outbox.sessions, retryRefused);
   await sendCorrections(round);
@@ -97,10 +97,10 @@ async function sendDiscard(round: Round, id: string): Promise<void> {
   await attempt(round, storeReply(round.userId, reply, acknowledge));
 }
 
-async function sendAbandon(round: Round, id: string, circuit: string): Promise<void> {
+async function sendAbandon(round: Round, id: string, lakeAndMode: string): Promise<void> {
   const reply = request("abandonTour", { params: { id } }, round.userId);
   const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
-  if (!(await attempt(round, storeReply(round.userId, reply, acknowledge)))) round.blockedCircuits.add(circuit);
+  if (!(await attempt(round, storeReply(round.userId, reply, acknowledge)))) round.blocked.add(lakeAndMode);
 }
 
 async function sendCorrections(round: Round): Promise<void> {
@@ -129,14 +129,14 @@ async function closeSessionsLeftOpen(round: Round): Promise<void> {
 }
 
 async function uploadSessions(round: Round, sessions: Outbox["sessions"], retryRefused: boolean): Promise<void> {
-  const { userId, blockedCircuits } = round;
+  const { userId, blocked } = round;
   try {
-    for (const { id, circuit, refusal } of sessions) {
+    for (const { id, lakeAndMode, refusal } of sessions) {
       const isDue = !refusal || retryRefused || TEMPORARY_REFUSALS.includes(refusal.code);
-      const failed = isDue && !blockedCircuits.has(circuit) && !(await attempt(round, uploadSession(userId, id)));
-      if (failed) blockedCircuits.add(circuit);
+      const failed = isDue && !blocked.has(lakeAndMode) && !(await attempt(round, uploadSession(userId, id)));
+      if (failed) blocked.add(lakeAndMode);
       const overtakenId = await read((db) => overtakenTourOf(db, id));
-      if (overtakenId) await sendAbandon(round, overtakenId, circuit);
+      if (overtakenId) await sendAbandon(round, overtakenId, lakeAndMode);
     }
   } catch (error) {
     // Past the day's allowance the sessions wait, maybe for hours, and the rest of the round need not.

@@ -6,6 +6,7 @@ import {
   index,
   integer,
   json,
+  type PgColumn,
   pgTable,
   type PgUUIDBuilderInitial,
   text,
@@ -37,12 +38,14 @@ export const users = pgTable(
   (table) => [index().on(table.nameKey), index().on(table.mailbox)],
 );
 
-/** A column for a user's id. Deleting the account deletes the row. */
-export function ownerId(): NotNull<PgUUIDBuilderInitial<"">> {
+/** A column for the id of a row in `parent`. Deleting that row deletes this one. */
+export function parentId(parent: { id: PgColumn }): NotNull<PgUUIDBuilderInitial<"">> {
   return uuid()
     .notNull()
-    .references(() => users.id, { onDelete: "cascade" });
+    .references(() => parent.id, { onDelete: "cascade" });
 }
+
+export const ownerId = (): ReturnType<typeof parentId> => parentId(users);
 
 export const devices = pgTable(
   "devices",

@@ -2,7 +2,7 @@ import type { CertificateFacts, ChallengeId, MedalId } from "@lake-trail/core/aw
 import type { Partner, PartnerLocation } from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
 import { doublePrecision, index, integer, json, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
-import { ownerId } from "./accounts";
+import { ownerId, parentId } from "./accounts";
 import { tours } from "./tours";
 
 export const medals = pgTable(
@@ -11,9 +11,7 @@ export const medals = pgTable(
     userId: ownerId(),
     medalId: text().$type<MedalId>().notNull(),
     lakeId: text().$type<LakeId>().notNull(),
-    tourId: uuid()
-      .notNull()
-      .references(() => tours.id, { onDelete: "cascade" }),
+    tourId: parentId(tours),
     awardedAtMs: doublePrecision().notNull(),
     revision: integer().notNull(),
   },

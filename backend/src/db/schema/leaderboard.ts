@@ -1,8 +1,8 @@
 import type { LeaderboardFilter } from "@lake-trail/core/contracts";
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
-import { doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { ownerId } from "./accounts";
+import { doublePrecision, index, integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { ownerId, parentId } from "./accounts";
 import { sessions } from "./tours";
 
 /** Lake, mode and period in one short key, as "tisza bike 2027-06". */
@@ -21,9 +21,7 @@ const dayColumns = () => ({
 export const sessionDays = pgTable(
   "session_days",
   {
-    sessionId: uuid()
-      .notNull()
-      .references(() => sessions.id, { onDelete: "cascade" }),
+    sessionId: parentId(sessions),
     ...dayColumns(),
   },
   (table) => [primaryKey({ columns: [table.sessionId, table.date] }), index().on(table.userId, table.date)],

@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { ownerId, users } from "./accounts";
+import { ownerId, parentId, users } from "./accounts";
 
 export const friendships = pgTable(
   "friendships",
@@ -53,9 +53,7 @@ export const plannedTours = pgTable(
 export const tourInvites = pgTable(
   "tour_invites",
   {
-    plannedTourId: uuid()
-      .notNull()
-      .references(() => plannedTours.id, { onDelete: "cascade" }),
+    plannedTourId: parentId(plannedTours),
     userId: ownerId(),
     status: text().$type<RequestStatus>().notNull(),
     /** While it is below the plan's revision, the app shows the plan as changed. */

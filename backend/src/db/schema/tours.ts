@@ -17,7 +17,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { ownerId } from "./accounts";
+import { ownerId, parentId } from "./accounts";
 
 const bytea = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
 
@@ -67,9 +67,7 @@ export const mergedTours = pgTable(
   "merged_tours",
   {
     id: uuid().primaryKey(),
-    tourId: uuid()
-      .notNull()
-      .references(() => tours.id, { onDelete: "cascade" }),
+    tourId: parentId(tours),
   },
   (table) => [index().on(table.tourId)],
 );
@@ -79,9 +77,7 @@ export const sessions = pgTable(
   {
     id: uuid().primaryKey(),
     userId: ownerId(),
-    tourId: uuid()
-      .notNull()
-      .references(() => tours.id, { onDelete: "cascade" }),
+    tourId: parentId(tours),
     state: text({ enum: SESSION_STATES }).notNull(),
     /** Finished by the phone that recorded it. One that another phone closed can still be added to. */
     final: boolean().notNull().default(false),
@@ -116,9 +112,7 @@ export const sessions = pgTable(
 export const trackChunks = pgTable(
   "track_chunks",
   {
-    sessionId: uuid()
-      .notNull()
-      .references(() => sessions.id, { onDelete: "cascade" }),
+    sessionId: parentId(sessions),
     lastSeq: integer().notNull(),
     pointCount: integer().notNull(),
     latestTimeMs: doublePrecision().notNull(),

@@ -7,7 +7,7 @@ import {
   oneDayLap,
 } from "@lake-trail/core/awards";
 import type { LatLon } from "@lake-trail/core/geo";
-import { KMH_PER_MPS } from "@lake-trail/core/tracking";
+import { movingKmh } from "@lake-trail/core/tracking";
 import type { TFunction } from "i18next";
 import type { Printable } from "@/constants/certificate";
 import { i18n, type Language } from "@/i18n";
@@ -133,11 +133,7 @@ export function wordingOf(certificate: Printable, language: Language): Wording {
     figures: [
       { label: t("certificate.sheet.distance"), value: formats.number(distanceM / 1000, 2), unit: "km" },
       { label: t("certificate.sheet.time"), value: formats.duration(movingSeconds) },
-      {
-        label: t("certificate.sheet.speed"),
-        value: formats.number((distanceM / movingSeconds) * KMH_PER_MPS, 1),
-        unit: "km/h",
-      },
+      { label: t("certificate.sheet.speed"), value: formats.number(movingKmh(facts), 1), unit: "km/h" },
     ],
     days: dayLines(facts, t, formats),
     lap: lapWording(facts, t, formats),

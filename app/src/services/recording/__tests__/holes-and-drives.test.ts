@@ -136,7 +136,7 @@ describe("a long hole", () => {
   test("is bridged: it counts live, is drawn dashed, and its notice says so", async () => {
     await go(2000);
     await hole(5000);
-    expect(app.shown("openRecording")).toMatchObject({ notice: { kind: "signalGap" }, gapOutcome: "bridged" });
+    expect(app.shown("openRecording")).toMatchObject({ notice: { kind: "signalGap" }, holeOutcome: "bridged" });
     expect(app.shown("pathPieces").some(isBridged)).toBe(true);
     expect(app.shown("liveMedals")).not.toEqual([]);
     const { coveredKm } = app.shown("liveProgress");
@@ -148,7 +148,7 @@ describe("a long hole", () => {
   test("that nobody could have ridden is lost, and its notice says so", async () => {
     await go(2000);
     await hole(8000, 60);
-    expect(app.shown("openRecording").gapOutcome).toBe("tooFast");
+    expect(app.shown("openRecording").holeOutcome).toBe("tooFast");
     expect(app.shown("pathPieces").some(isBridged)).toBe(false);
   });
 
@@ -159,7 +159,7 @@ describe("a long hole", () => {
     await start();
     await go(1000);
     await hole(4000);
-    expect(app.shown("openRecording").gapOutcome).toBe("overLimit");
+    expect(app.shown("openRecording").holeOutcome).toBe("overLimit");
     const limitedKm = app.shown("liveProgress").coveredKm;
     expect(limitedKm).toBeLessThan(0.2 * 28.9 + 2.7);
 

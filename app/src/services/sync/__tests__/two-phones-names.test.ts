@@ -1,10 +1,10 @@
+import { normalSource } from "@lake-trail/core/simulation";
 import { failOnce } from "@test/api/network";
 import { serverForTests } from "@test/api/servers";
 import { apiUser, skip } from "@test/api/users";
 import { rows } from "@test/app";
 import { setOnline } from "@test/fakes/phone";
 import { expectInStep, launchAsNewUser, launchOnline, signInOnAnotherPhone, switchPhone } from "@test/online-app";
-import { normalSource } from "../../../../../core/src/simulation/random";
 
 const server = serverForTests();
 let app, email;

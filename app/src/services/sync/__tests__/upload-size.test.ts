@@ -1,5 +1,5 @@
+import { normalSource } from "@lake-trail/core/simulation";
 import { fetchEndpoint } from "@/api/http";
-import { normalSource } from "../../../../../core/src/simulation/random";
 import { batchOf, newTour, ride } from "../../../../../backend/test/rides";
 import { toReportedFix } from "../../location/fix-source";
 

@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { liveReadingAtom } from "@/atoms/recording";
+import type { Tour } from "@/data/schema";
 import { useFormats } from "@/hooks/common/useDevice";
 import { Notice } from "../common/notice";
 
@@ -32,4 +33,14 @@ const START_M = 200;
 export function FarAtStart({ lake }: { lake: Lake }): ReactElement | null {
   const reading = useAtomValue(liveReadingAtom);
   return reading && reading.distanceM < START_M ? <FarWarning lake={lake} position={reading.position} /> : null;
+}
+
+/** For a new tour at a lake where `others` are active in other modes. */
+export function SeparateTourNotice({ others }: { others: Tour[] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (others.length === 0) return null;
+  const named = others.map(({ mode, percent }) => `${t(`common.modes.${mode}`)} ${t("home.percent", { percent })}`);
+  return (
+    <Notice title={t("home.start.separateTitle")} message={t("home.start.separate", { others: named.join(", ") })} />
+  );
 }

@@ -18,11 +18,13 @@ const ownRank = async () => (await app.request("getLeaderboard", { query: { lake
 
 beforeEach(async () => void ({ app, email } = await launchAsNewUser(server)));
 
-test("a new display name replaces the phone's, and the full name stays", async () => {
-  await app.rename("Rude name", "Kiss Anna");
+test("a new display name replaces the phone's, also beside an unsent edit of the full name", async () => {
+  await app.rename("Rude name");
   await app.quiet();
+  setOnline(false);
+  await app.rename("Rude name", "Kiss Anna");
   await server.renameUser({ email, name: "Rider 7" });
-  await app.sync();
+  await app.reconnect();
   expect(rows("select display_name, certificate_name from profiles")).toEqual([
     { display_name: "Rider 7", certificate_name: "Kiss Anna" },
   ]);

@@ -6,7 +6,7 @@ import type { en } from "@/i18n/en";
  * `offline`: the phone has no network, and nothing was sent. `unreachable`: no usable answer came, so the request may
  * or may not have been carried out. `refused`: the server turned it down, and `code` says why.
  */
-export type FailureKind = "offline" | "unreachable" | "refused";
+type FailureKind = "offline" | "unreachable" | "refused";
 
 export class CallFailure extends Error {
   readonly code?: ErrorCode;

@@ -11,7 +11,7 @@ export const currentUserIdAtom = atom(LOCAL_USER_ID);
 /** The newest version of each lake that this phone holds. */
 export const lakesAtom = atom(BUNDLED_LAKES);
 
-export interface SyncStatus {
+interface SyncStatus {
   running: boolean;
   /** Why the last round stopped early. Null if it did not. */
   failure: unknown;

@@ -68,7 +68,7 @@ export async function redirectCorrections(db: Db, userId: string, from: string, 
     .where(and(eq(certificates.userId, userId), eq(certificates.correctedName, from)));
 }
 
-export interface UnsentCorrection {
+interface UnsentCorrection {
   tourId: string;
   name: string;
   idempotencyKey: string;

@@ -14,7 +14,7 @@ export function sleep(milliseconds: number): Promise<void> {
   return milliseconds > 0 ? new Promise((resolve) => setTimeout(resolve, milliseconds)) : Promise.resolve();
 }
 
-export interface Signal<Event> {
+interface Signal<Event> {
   /** Returns the function that unsubscribes. */
   subscribe(listener: (event: Event) => void): () => void;
   emit(event: Event): void;

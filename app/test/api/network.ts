@@ -27,7 +27,7 @@ export interface Server {
 }
 
 /** `down`: the request never arrives. `lostReply`: it is carried out. `silence`: nothing happens. Or another's answer. */
-export type Fault = "down" | "lostReply" | "silence" | Reply;
+type Fault = "down" | "lostReply" | "silence" | Reply;
 
 export function refusal(code: ErrorCode, retryAfterSeconds?: number): Reply {
   const { status, body } = new Refusal(code, "Refused by a switch of the test.", retryAfterSeconds);

@@ -142,7 +142,7 @@ export function renameCertificate(
   });
 }
 
-export type FoundCertificate = typeof certificates.$inferSelect & {
+type FoundCertificate = typeof certificates.$inferSelect & {
   /** The print that bears this address may show a serial which could not be given back. */
   hasNewSerial: boolean;
 };

@@ -7,7 +7,7 @@ import type { Db } from "../db/database";
 import { certificates, coupons, deletedCouponCounts } from "../db/schema";
 
 /** The location and its address are empty for coupons that are not tied to one. */
-export type CouponCount = typeof deletedCouponCounts.$inferSelect;
+type CouponCount = typeof deletedCouponCounts.$inferSelect;
 
 /** One for each month, challenge and location, in that order. */
 function addedUp(counts: CouponCount[]): CouponCount[] {

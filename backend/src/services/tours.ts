@@ -26,16 +26,16 @@ export async function ownTour({ db }: Context, userId: string, id: string): Prom
 
 type NewTour = Omit<Tour, "completedAtMs" | "coveredKm" | "movingSeconds" | "finalCoverage">;
 
-type Circuit = Pick<Tour, "userId" | "lakeId" | "mode">;
+type LakeAndMode = Pick<Tour, "userId" | "lakeId" | "mode">;
 
-export const isActiveTour = ({ userId, lakeId, mode }: Circuit | Placeholders<Circuit>): SQL | undefined =>
+export const isActiveTour = ({ userId, lakeId, mode }: LakeAndMode | Placeholders<LakeAndMode>): SQL | undefined =>
   and(eq(tours.userId, userId), eq(tours.lakeId, lakeId), eq(tours.mode, mode), eq(tours.status, "active"));
 
-const mergeIntoActive = prepared((db, { startedAtMs, revision, ...circuit }: Placeholders<NewTour>) =>
+const mergeIntoActive = prepared((db, { startedAtMs, revision, ...lakeAndMode }: Placeholders<NewTour>) =>
   db
     .update(tours)
     .set({ startedAtMs: sql`least(${START_UNLESS_EMPTY}, ${startedAtMs})`, revision })
-    .where(isActiveTour(circuit))
+    .where(isActiveTour(lakeAndMode))
     .returning(),
 );
 

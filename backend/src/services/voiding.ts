@@ -11,7 +11,7 @@ import { recountDays } from "./session-days";
 import { emptyMeasurement, ownSession, putSession, type Session, VOIDED } from "./sessions";
 import { isActiveTour, ownTour, type Tour } from "./tours";
 
-export interface VoidedSession {
+interface VoidedSession {
   email: string;
   /** Both as they were before. */
   session: Session;

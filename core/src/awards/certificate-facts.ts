@@ -34,7 +34,7 @@ export interface CertificateDay {
 }
 
 /** How the tour went round. */
-export interface CertificateLap {
+interface CertificateLap {
   startedAtMs: number;
   endedAtMs: number;
   direction: Direction;
@@ -171,7 +171,7 @@ export function factsOfTour(
 const NEAR_A_TOWN_SHARE = 0.15;
 
 /** What the picture and the public page print in a line of days. Each has its own words for the kinds. */
-export interface Journey {
+interface Journey {
   kind: "oneWay" | "near" | "roundTrip" | "offRoute";
   from: string;
   to: string;

@@ -16,7 +16,7 @@ export const CHALLENGES: readonly Challenge[] = [
   { id: "distance-100", rule: "distance_total", lakeId: null, targetKm: 100 },
 ];
 
-export interface Achievements {
+interface Achievements {
   completedLakeIds: readonly LakeId[];
   /** As the leaderboard counts it, over all lakes, modes and time. */
   distanceM: number;

@@ -5,13 +5,13 @@ import { type CertificateFacts, factsOfTour } from "./certificate-facts";
 import { type Medal, medalsReached, reachesMedal } from "./medals";
 import { type MeasuredTour, spansOn, timesOn, tourCoverage, type TourStanding, tourStanding } from "./tour-standing";
 
-export interface TourToEvaluate extends MeasuredTour {
+interface TourToEvaluate extends MeasuredTour {
   mode: Mode;
   /** To print on the certificate. */
   name: string;
 }
 
-export interface ReachedMedal {
+interface ReachedMedal {
   medal: Medal;
   reachedAtMs: number;
 }

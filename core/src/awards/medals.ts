@@ -2,7 +2,7 @@ import type { LakeId } from "../lakes";
 import type { Progress } from "../progress";
 
 export const MEDAL_TIERS = [1, 2, 3, 4, 5] as const;
-export type MedalTier = (typeof MEDAL_TIERS)[number];
+type MedalTier = (typeof MEDAL_TIERS)[number];
 
 /** The app translates a medal's title by its id. */
 export type MedalId = `${LakeId}-${MedalTier}`;

@@ -10,7 +10,7 @@ export interface Label {
   units?: Units;
 }
 
-export interface LabelMatch {
+interface LabelMatch {
   /** The lowest is the best, where a file has several labels that fit. */
   rank: number;
   /** Turns its values into our own unit. Undefined if the label states none. */

@@ -26,7 +26,7 @@ export interface ImportedPartner extends Pick<Partner, "locations" | "offer"> {
   challengeId: ChallengeId;
 }
 
-export interface ImportedPartners {
+interface ImportedPartners {
   /** At most one for each challenge. */
   partners: ImportedPartner[];
   /** Repeats, rows past the limit, and rows that name no challenge and for which none was left. */

@@ -8,7 +8,7 @@ export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
 /** `approximate` is within a few hundred metres; `town` is pinned at the town's centre. */
 export const PLACE_POSITIONS = ["exact", "approximate", "town"] as const;
-export type PlacePosition = (typeof PLACE_POSITIONS)[number];
+type PlacePosition = (typeof PLACE_POSITIONS)[number];
 
 /** A corner of the route. Its fields describe the leg that starts here. */
 export interface Waypoint extends LatLon {

@@ -4,7 +4,7 @@ import { type CoveredStretch, firstSteps } from "../tracking";
 /** The most of a tour's route that long holes can give. */
 export const MAX_BRIDGED_SHARE = 0.2;
 
-export interface CountedBridges {
+interface CountedBridges {
   stretches: CoveredStretch[];
   /** The share of the route that later holes may still give. */
   shareLeft: number;

@@ -28,7 +28,7 @@ export interface TownView {
   still?: boolean;
 }
 
-export interface TownLabel {
+interface TownLabel {
   name: string;
   centre: Offset;
   box: Box;

@@ -7,7 +7,7 @@ import type { StoredProfile } from "@/data/schema";
 import { getSetting } from "@/data/settings";
 import { useCurrentUserId, useStoredOptions, useStoredQuery } from "../common/useStoredQuery";
 
-export type AccountStage = "loading" | "signedOut" | "needsProfile" | "ready";
+type AccountStage = "loading" | "signedOut" | "needsProfile" | "ready";
 
 export function useAccountStage(): AccountStage {
   const userId = useCurrentUserId();

@@ -21,7 +21,7 @@ import { useStoredQuery } from "../common/useStoredQuery";
 
 type Query<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch: () => unknown };
 
-export interface Tours {
+interface Tours {
   /** Newest first. Their progress includes the open recording. */
   active: Tour[];
   certified: CertifiedTour[];

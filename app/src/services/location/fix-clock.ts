@@ -10,7 +10,7 @@ const STEADY = { withinMs: 2000, forMs: 5000, batches: 3 };
 /** A wrong clock shows itself within a few batches, so there is no point in waiting longer for them. */
 export const CLOCK_CHECK_MS = 30_000;
 
-export interface ClockSkew {
+interface ClockSkew {
   /** How far the fixes' clock is ahead of the phone's. */
   aheadMs: number;
   /** When the fixes began to show it, by their clock. */

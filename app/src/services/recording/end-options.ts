@@ -22,7 +22,7 @@ import type { OpenSession } from "./open-session";
 /** A cut that takes off less than this is not worth urging. */
 const WORTH_CUTTING_M = 100;
 
-export interface EndPreview {
+interface EndPreview {
   distanceM: number;
   movingSeconds: number;
   progress: Progress;

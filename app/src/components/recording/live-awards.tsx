@@ -10,7 +10,6 @@ import { Icon, IconButton } from "../common/icon";
 import { Foldable } from "../common/notice-stack";
 import { Muted } from "../common/typography";
 import { MedalArt } from "../medals/medal-art";
-import { PrintedNameNotice } from "../profile/printed-name-notice";
 
 const ART_SIZE = 48;
 const COMPACT = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE };
@@ -33,32 +32,28 @@ export function LiveAwards(): ReactElement | null {
   return (
     // Once the tour is complete, no earlier warning matters as much.
     <Foldable key={reached} {...summary} urgency={progress.completed ? "warning" : "award"}>
-      <View style={styles.frame}>
-        <View role="status" aria-live="polite" style={styles.row}>
-          {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}
-          <View style={styles.words}>
-            {progress.completed && (
-              <Text variant="titleMedium" {...COMPACT}>
-                {t("home.completed")}
-              </Text>
-            )}
-            {medal && (
-              <Text variant="titleSmall" {...COMPACT} style={{ color: colors.tertiary }}>
-                {t("recording.newMedal", { title: titleOf(medal) })}
-              </Text>
-            )}
-            <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
-          </View>
-          <IconButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
+      <View role="status" aria-live="polite" style={styles.row}>
+        {medal ? <MedalArt medal={medal} size={ART_SIZE} /> : <Icon name="flag-checkered" color={colors.tertiary} />}
+        <View style={styles.words}>
+          {progress.completed && (
+            <Text variant="titleMedium" {...COMPACT}>
+              {t("home.completed")}
+            </Text>
+          )}
+          {medal && (
+            <Text variant="titleSmall" {...COMPACT} style={{ color: colors.tertiary }}>
+              {t("recording.newMedal", { title: titleOf(medal) })}
+            </Text>
+          )}
+          <Muted {...COMPACT}>{t(progress.completed ? "recording.completed" : "recording.medalKept")}</Muted>
         </View>
-        {progress.completed && <PrintedNameNotice percent={progress.percent} />}
+        <IconButton icon="close" label={t("common.close")} onPress={() => setClosed(reached)} />
       </View>
     </Foldable>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingVertical: SPACE.xs, gap: SPACE.sm },
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.sm, gap: SPACE.md },
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.xs, paddingLeft: SPACE.sm, gap: SPACE.md },
   words: { flex: 1 },
 });

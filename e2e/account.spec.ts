@@ -60,7 +60,8 @@ test("Sign-in says what is wrong: offline, a bad address, a dead server, a wrong
 
   await button(phone, "Use another address").click();
   await button(phone, "Send code").click();
-  await says(phone, /^Too many tries\. Try again in \d+ s\.$/);
+  await says(phone, "This address got a code less than a minute ago");
+  await phone.photograph("sign-in-too-soon");
   await button(phone, "I already have a code").click();
 
   await server.skip(60_000);

@@ -6,20 +6,20 @@ import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expectFigure, figure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
-import type { Phone } from "./support/phone";
-import { backToHome, button, finishSession, openTab, openTourStart, says, startTour, travel } from "./support/tours";
+import {
+  backToHome,
+  button,
+  doubleTap,
+  finishSession,
+  openTab,
+  openTourStart,
+  says,
+  startTour,
+  travel,
+} from "./support/tours";
 
 const WALK = join(import.meta.dirname, "../../shared/traces/walk_wheel_normal1.csv");
 const { waypoints, towns } = BUNDLED_LAKES.velence;
-
-/** Two taps on one spot, as far apart as a finger makes them. */
-async function doubleTap(phone: Phone, name: string, across = 0.5) {
-  await button(phone, name).hover();
-  const { x, y, width, height } = (await button(phone, name).boundingBox())!;
-  await phone.page.mouse.click(x + width * across, y + height / 2);
-  await phone.page.waitForTimeout(150);
-  await phone.page.mouse.click(x + width * across, y + height / 2);
-}
 
 test("check 2: with location denied, Tour start explains, links to Settings and does not record", async ({
   newPhone,
@@ -238,7 +238,7 @@ test("Tour start warns far from the lake, and double taps do no harm", async ({ 
   await phone.standAt(waypoints[0]);
   await button(phone, "Back").click();
   await openTourStart(phone);
-  await doubleTap(phone, "Start new");
+  await doubleTap(button(phone, "Start new"));
   await expect(phone.page.getByText(/km from the route/)).toBeHidden();
   await button(phone, "Agree and continue").click();
   await expect(button(phone, "Pause")).toBeVisible();
@@ -247,15 +247,15 @@ test("Tour start warns far from the lake, and double taps do no harm", async ({ 
   await backToHome(phone);
 
   await openTourStart(phone);
-  await doubleTap(phone, "Resume", 0.25);
+  await doubleTap(button(phone, "Resume"), 0.25);
   await expect(button(phone, "Pause")).toBeVisible();
   await travel(phone, { fromM: 100, lengthM: 100 });
   await says(phone, "Recording on the route");
-  await doubleTap(phone, "Pause");
-  await doubleTap(phone, "Finish session");
+  await doubleTap(button(phone, "Pause"));
+  await doubleTap(button(phone, "Finish session"));
   await expect(button(phone, "Save and finish")).toBeVisible();
   await expect(phone.page.getByText("Paused").first()).toBeVisible();
-  await doubleTap(phone, "Save and finish");
+  await doubleTap(button(phone, "Save and finish"));
   await backToHome(phone);
   await openTab(phone, "You");
   await button(phone, "Sessions").click();

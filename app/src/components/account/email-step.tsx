@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { codeRequestSchema } from "@lake-trail/core/contracts";
-import type { ReactElement } from "react";
+import { codeRequestSchema, MAILS_PER_ADDRESS_BURST } from "@lake-trail/core/contracts";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/call-failure";
+import { describeFailure, describeWait, hasErrorCode } from "@/api/call-failure";
 import type { CodeRequest } from "@/hooks/account/useCodeRequest";
 import { useOnline } from "@/hooks/common/useDevice";
 import { ActionButton } from "../common/action-button";
@@ -18,7 +18,7 @@ interface Props {
 
 const schema = codeRequestSchema.pick({ email: true });
 
-export function EmailStep({ initialEmail, codeRequest: { send }, onDone }: Props): ReactElement {
+export function EmailStep({ initialEmail, codeRequest: { send, waitSeconds }, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { email: initialEmail } });
@@ -29,6 +29,16 @@ export function EmailStep({ initialEmail, codeRequest: { send }, onDone }: Props
     send.reset();
     onDone(email);
   });
+
+  // Signing out and in again at once meets the minute between two mails. That is no fault, so the app sits it out.
+  const isQueued =
+    hasErrorCode(send.error, "rate_limited") &&
+    (send.error.retryAfterSeconds ?? Infinity) * 1000 <= MAILS_PER_ADDRESS_BURST.windowMs;
+  const isDue = isQueued && waitSeconds === 0 && online;
+  const sendQueued = useEffectEvent(() => submit());
+  useEffect(() => {
+    if (isDue) void sendQueued();
+  }, [isDue]);
 
   return (
     <>
@@ -42,12 +52,14 @@ export function EmailStep({ initialEmail, codeRequest: { send }, onDone }: Props
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
+        onChange={() => isQueued && send.reset()}
         onSubmitEditing={() => submit()}
       />
-      {send.isError && online && <Notice tone="error" message={describeFailure(send.error)} />}
+      {isQueued && online && <Notice icon="timer-sand" message={t("account.signIn.queued")} />}
+      {send.isError && !isQueued && online && <Notice tone="error" message={describeFailure(send.error)} />}
       <ActionButton
-        label={t("account.signIn.send")}
-        disabled={!online}
+        label={t(`account.signIn.${isQueued ? "resendIn" : "send"}`, { wait: describeWait(waitSeconds) })}
+        disabled={!online || isQueued}
         busy={send.isPending}
         onPress={() => submit()}
       />

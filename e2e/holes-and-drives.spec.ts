@@ -4,6 +4,7 @@ import { pathAlongRoute } from "@lake-trail/core/simulation";
 import { picture } from "./support/certificates";
 import { expectFigure } from "./support/figures";
 import { expect, test } from "./support/fixtures";
+import type { Phone } from "./support/phone";
 import { backToHome, button, finishSession, openTab, says, startTour, travel } from "./support/tours";
 
 const { velence } = BUNDLED_LAKES;
@@ -22,12 +23,14 @@ function awayFrom(point: LatLon, metres: number) {
     .sort((a, b) => distanceToRoute(route, b) - distanceToRoute(route, a))[0];
 }
 
+const unfoldNotices = ({ page }: Phone) => page.locator('[aria-expanded="false"]').click();
+
 test("a lap with a 15-minute hole and a side street ends in a confirmed certificate", async ({ phone }) => {
   await startTour(phone, { mode: "bike" });
   await travel(phone, { ...RIDE, lengthM: 2000 });
   await phone.setTime((await phone.now()) + 15 * MINUTE_MS);
   await travel(phone, { ...RIDE, fromM: 7000, lengthM: 200 });
-  await button(phone, /^\d more$/).click();
+  await unfoldNotices(phone);
   await says(phone, /^The gap is bridged, and counts/);
   await says(phone, "Bridged GPS gap");
   await phone.photograph("recording-bridged");
@@ -78,14 +81,21 @@ test("a bad day: too far aside, a bridge over the limit, a lost stretch and the 
   await travel(phone, { ...RIDE, lengthM: 1500 });
   await phone.setTime((await phone.now()) + 24 * MINUTE_MS);
   await travel(phone, { ...RIDE, fromM: 9500, lengthM: 500 });
-  await button(phone, /^\d more$/).click();
+  await unfoldNotices(phone);
   await says(phone, /Some of this stretch is still missing/);
+  await button(phone, "Show less").click();
   const far = awayFrom(pointAt(10_000), 1600);
   await travel(phone, { ...RIDE, path: [pointAt(10_000), far] });
   await says(phone, "Too far to count for the tour");
   await phone.photograph("recording-too-far");
+  const usualSize = phone.page.viewportSize()!;
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await expect(button(phone, /^No GPS from .* more$/)).toBeVisible();
+  expect((await phone.page.getByRole("group", { name: /^Map: / }).boundingBox())!.height).toBeGreaterThan(130);
+  await phone.page.setViewportSize(usualSize);
   await phone.setTime((await phone.now()) + 8 * MINUTE_MS);
   await travel(phone, { ...RIDE, fromM: 10_500, lengthM: 500, stops: [{ atM: 500, seconds: 240 }] });
+  await unfoldNotices(phone);
   await says(phone, /that part does not count/);
   await travel(phone, { fromM: 11_000, lengthM: 6000, speedKmh: 52 });
 

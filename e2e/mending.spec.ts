@@ -89,7 +89,7 @@ test("a tour lists what it lacks, longest first, and can be abandoned", async ({
   await travel(phone, { fromM: 4000, lengthM: 1000, speedKmh: 30 });
   await button(phone, "What is still missing").click();
   await expect(stretches).toHaveText([/Sukoró – \S+ – Pákozd2\d\.\d.km/, /Pákozd – Sukoró[23]\.\d.km/]);
-  await expect(page.getByTestId("line-missing")).toHaveCount(3);
+  await expect(page.getByRole("group", { name: /^Map: / }).getByTestId("line-missing")).toHaveCount(3);
   await phone.photograph("missing");
   await button(phone, "Back").click();
   await finishSession(phone);

@@ -88,7 +88,9 @@ function SizedMap(props: Omit<LakeMapProps, "style"> & { size: Size }): ReactEle
   const followed = position && { position, heading, wayBack };
   const control = useCamera({ size, wholeLake, frame, followZoom, followed });
   const { camera } = control;
-  const placePins = usePlacePins({ lake, size, control, places: props.places, onOpen: props.onOpenPlaces });
+  // On the move, the whole lake is opened to see how far round one is, which clusters would hide.
+  const places = followZoom && control.showsWholeLake ? undefined : props.places;
+  const placePins = usePlacePins({ lake, size, control, places, onOpen: props.onOpenPlaces });
   const pins = useMemo(() => [...placePins, ...(props.pins ?? [])], [placePins, props.pins]);
 
   const back: MapLine = {

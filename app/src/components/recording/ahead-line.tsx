@@ -11,12 +11,10 @@ import { useDistanceAhead, useTownsAhead } from "@/hooks/recording/useAhead";
 import { useRoutePosition } from "@/hooks/recording/useRecording";
 import { Icon } from "../common/icon";
 import { Muted } from "../common/typography";
-import { AheadSheet } from "./ahead-sheet";
+import { AheadSheet, THROUGH_TOWN_M } from "./ahead-sheet";
 
 /** From further off the route, a distance along it says nothing of how far anything is. */
 const SHOWN_WITHIN_M = 3000;
-/** The route does not pass through a town whose centre is further from it than this. */
-const THROUGH_TOWN_M = 2000;
 
 /** The next town, and today's goal. It opens the sheet of all that lies ahead. */
 export function AheadLine({ lake }: { lake: Lake }): ReactNode {

@@ -31,6 +31,8 @@ import { DETOUR_M, PlaceFacts } from "../places/places-sheet";
 
 const KINDS = ["town", ...PLACE_CATEGORIES] as const;
 const ROWS = { first: 5, more: 15 };
+/** The route does not pass through a town whose centre is further from it than this. */
+export const THROUGH_TOWN_M = 2000;
 
 const onSideWayAtom = atom((get) => get(liveReadingAtom)?.sideWay === "willCount");
 
@@ -61,8 +63,10 @@ export function AheadSheet(props: Props & TownsAhead & { onDismiss: () => void }
   const listed: Ahead<Town | Place>[] = kind === "town" ? towns : inOrderAhead(routeOf(lake), position, places);
 
   const rowOf = ({ item, metres, offRouteM }: Ahead<Town | Place>): ReactElement => {
-    const detail =
-      offRouteM < DETOUR_M ? undefined : t("recording.status.offRoute", { distance: formats.roughDistance(offRouteM) });
+    const onTheWay = offRouteM < (kind === "town" ? THROUGH_TOWN_M : DETOUR_M);
+    const detail = onTheWay
+      ? undefined
+      : t("recording.status.offRoute", { distance: formats.roughDistance(offRouteM) });
     const row = { name: item.name, metres, detail };
     if ("category" in item) {
       return (

@@ -58,4 +58,5 @@ test("the map shows the way on, across the seam and after turning round, its pla
 
   await screen.press("Show the whole lake");
   expect(buttons()).toBe(3);
+  expect(screen.queryAllByLabelText(/^\d+ places$/)).toEqual([]);
 });

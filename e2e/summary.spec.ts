@@ -102,6 +102,11 @@ test("the Finish that completes a tour reveals its certificate, to share, and is
   await openTab(phone, "You");
   await button(phone, /^Sessions/).click();
   await button(phone, /Synced/)
+    .last()
+    .click();
+  await says(phone, "Round trip from Pákozd");
+  await button(phone, "Back").click();
+  await button(phone, /Synced/)
     .first()
     .click();
   await countAnimations();

@@ -180,6 +180,14 @@ interface Journey {
   movingSeconds: number | null;
 }
 
+export function journeyKind(
+  { from, to, km }: Pick<Journey, "from" | "to" | "km">,
+  routeLengthKm: number,
+): Journey["kind"] {
+  if (from !== to) return "oneWay";
+  return km < routeLengthKm * NEAR_A_TOWN_SHARE ? "near" : "roundTrip";
+}
+
 /** For one day, or for consecutive ones that share a line. */
 export function journeyOf(days: readonly CertificateDay[], routeLengthKm: number): Journey {
   const km = sum(days.map(({ distanceM, coveredKm }) => distanceM ?? coveredKm * 1000)) / 1000;
@@ -187,9 +195,7 @@ export function journeyOf(days: readonly CertificateDay[], routeLengthKm: number
   const onRoute = days.filter(({ fromTown }) => fromTown);
   const [from, to] = [onRoute.at(0)?.fromTown ?? "", onRoute.at(-1)?.toTown ?? ""];
   const journey = { from, to, km, movingSeconds: times.length > 0 ? sum(times) : null };
-  if (onRoute.length === 0) return { ...journey, kind: "offRoute" };
-  if (from !== to) return { ...journey, kind: "oneWay" };
-  return { ...journey, kind: km < routeLengthKm * NEAR_A_TOWN_SHARE ? "near" : "roundTrip" };
+  return { ...journey, kind: onRoute.length > 0 ? journeyKind(journey, routeLengthKm) : "offRoute" };
 }
 
 const MOST_TOWNS = 12;

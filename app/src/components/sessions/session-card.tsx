@@ -1,3 +1,4 @@
+import { journeyKind } from "@lake-trail/core/awards";
 import { boundsOf, type LatLon } from "@lake-trail/core/geo";
 import { distanceToRoute, type Lake, routeOf } from "@lake-trail/core/lakes";
 import { nearestTown } from "@lake-trail/core/progress";
@@ -28,13 +29,14 @@ import { SyncState } from "./sync-state";
 const NAMED_WITHIN_M = 3000;
 
 /** Where a path began and ended, in words. */
-function journeyTitle(lake: Lake, ends: LatLon[], isLap: boolean, t: TFunction): string {
+function journeyTitle(lake: Lake, ends: LatLon[], km: number, isLap: boolean, t: TFunction): string {
   const [from, to] = ends.map((end) =>
     distanceToRoute(routeOf(lake), end) <= NAMED_WITHIN_M ? nearestTown(lake, end) : null,
   );
   if (!from) return to ? t("sessions.journey.to", { to }) : t("sessions.journey.offRoute");
   if (!to) return t("sessions.journey.from", { from });
-  return t(`sessions.journey.${from !== to ? "oneWay" : isLap ? "roundTrip" : "near"}`, { from, to });
+  const kind = journeyKind({ from, to, km }, lake.routeLengthKm);
+  return t(`sessions.journey.${kind === "roundTrip" && isLap ? "lap" : kind}`, { from, to });
 }
 
 /** A session's journey, path and figures. */
@@ -52,8 +54,8 @@ export function SessionCard({ lake, summary }: { lake: Lake; summary: SessionSum
       { ...points[0], id: "start", face: "play", label: t("sessions.ends.start") },
       { ...points[points.length - 1], id: "finish", face: "flag-checkered", label: t("sessions.ends.finish") },
     ];
-    return { ends, frame: boundsOf(points), title: journeyTitle(lake, ends, isLap, t) };
-  }, [lake, path, isLap, t]);
+    return { ends, frame: boundsOf(points), title: journeyTitle(lake, ends, distanceM / 1000, isLap, t) };
+  }, [lake, path, distanceM, isLap, t]);
 
   // A session that is open on another phone has no end yet.
   const endedAtMs = session.endedAtMs ?? session.lastFixMs ?? startedAtMs;

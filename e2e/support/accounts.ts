@@ -69,8 +69,7 @@ export async function signIn(phone: Phone, options: SignInOptions = {}) {
   known.add(email);
   await submit(/^E-mail/, email);
   const storedToken = () => page.evaluate<string>("localStorage.accessToken");
-  // Sign-in shows a moment before the last user's token is dropped.
-  await expect.poll(storedToken).toBeUndefined();
+  expect(await storedToken(), "the last user's token is gone once Sign-in shows").toBeUndefined();
   await submit(/^(Code|Kód)$/, await server.codeSentTo(email));
 
   await expect.poll(storedToken).toBeTruthy();

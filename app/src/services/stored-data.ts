@@ -32,5 +32,6 @@ export async function setCurrentUser(userId: string, work?: (db: Db) => Promise<
     await putSetting(db, "currentUserId", userId);
   });
   getDefaultStore().set(currentUserIdAtom, userId);
-  await refreshStoredData();
+  // Not awaited: a sign-out drops its tokens next, and after a slow query those could be the next user's.
+  void refreshStoredData();
 }

@@ -22,7 +22,7 @@ import { useMedalDates, useMedalTitle } from "@/hooks/awards/useAwards";
 import { useFormats, useLargeText } from "@/hooks/common/useDevice";
 import { type TownsAhead, useDistanceAhead } from "@/hooks/recording/useAhead";
 import { useLiveCovered } from "@/hooks/recording/useRecording";
-import { ActionButton } from "../common/action-button";
+import { ActionButton, ButtonRow } from "../common/action-button";
 import { Choices } from "../common/choices";
 import { Icon } from "../common/icon";
 import { Sheet } from "../common/sheet";
@@ -104,17 +104,16 @@ export function AheadSheet(props: Props & TownsAhead & { onDismiss: () => void }
         {listed.length === 0 && <Muted>{t("recording.ahead.none")}</Muted>}
         {listed.slice(0, rows).map(rowOf)}
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {listed.length > rows && (
           <ActionButton
             kind="text"
             label={t("recording.ahead.more")}
-            style={styles.button}
             onPress={() => setList({ kind, rows: rows + ROWS.more })}
           />
         )}
-        <ActionButton kind="secondary" label={t("common.close")} style={styles.button} onPress={onDismiss} />
-      </View>
+        <ActionButton kind="secondary" label={t("common.close")} onPress={onDismiss} />
+      </ButtonRow>
     </Sheet>
   );
 }
@@ -191,6 +190,4 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   figures: { alignItems: "flex-end" },
   figure: { fontVariant: ["tabular-nums"] },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  button: { flexGrow: 1 },
 });

@@ -20,6 +20,10 @@ export async function deleteMedalsOfSession(db: Db, sessionId: string, exceptIds
     .where(and(eq(medalAwards.sessionId, sessionId), notInArray(medalAwards.medalId, exceptIds)));
 }
 
+export async function deleteMedalsOfTour(db: Db, tourId: string, exceptIds: MedalId[]): Promise<void> {
+  await db.delete(medalAwards).where(and(eq(medalAwards.tourId, tourId), notInArray(medalAwards.medalId, exceptIds)));
+}
+
 export async function deletePendingCouponsExcept(db: Db, userId: string, keptIds: ChallengeId[]): Promise<void> {
   await db
     .delete(coupons)

@@ -14,8 +14,8 @@ import { listPauses } from "./pauses";
 import { certificates, discards, fixes, type Session, sessions, tours } from "./schema";
 
 export interface Outbox {
-  discardIds: string[];
-  abandonedTours: { id: string; lakeAndMode: string }[];
+  discards: (typeof discards.$inferSelect)[];
+  abandonedTours: { id: string; lakeAndMode: string; atMs?: number | null }[];
   /** In the order of recording, whatever their dates, so that a tour completes before the next begins. */
   sessions: (Pick<Session, "id" | "refusal"> & { lakeAndMode: string })[];
 }
@@ -38,7 +38,7 @@ const isUnsynced = (userId: string): ReturnType<typeof and> =>
 export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
   const discarded = await db.select().from(discards).where(eq(discards.userId, userId));
   const abandoned = await db
-    .select({ id: tours.id, lakeAndMode })
+    .select({ id: tours.id, lakeAndMode, atMs: tours.abandonedAtMs })
     .from(tours)
     .where(and(eq(tours.userId, userId), eq(tours.abandonPending, true)));
   const unsynced = await db
@@ -47,7 +47,7 @@ export async function readOutbox(db: Db, userId: string): Promise<Outbox> {
     .innerJoin(tours, eq(tours.id, sessions.tourId))
     .where(isUnsynced(userId))
     .orderBy(sessions.key);
-  return { discardIds: discarded.map((row) => row.sessionId), abandonedTours: abandoned, sessions: unsynced };
+  return { discards: discarded, abandonedTours: abandoned, sessions: unsynced };
 }
 
 export interface Unsynced {
@@ -62,7 +62,7 @@ export async function readUnsynced(db: Db, userId: string): Promise<Unsynced> {
   const outbox = await readOutbox(db, userId);
   const refused = await db.$count(sessions, and(eq(sessions.userId, userId), eq(sessions.syncState, "refused")));
   const changes: Unsynced["changes"] = [];
-  if (outbox.discardIds.length > 0) changes.push("discard");
+  if (outbox.discards.length > 0) changes.push("discard");
   if (outbox.abandonedTours.length > 0) changes.push("abandon");
   const corrections = await listUnsentCorrections(db, userId);
   if (corrections.length > 0 || (await getProfile(db, userId))?.uploadPending) changes.push("name");

@@ -63,6 +63,8 @@ export const tours = sqliteTable(
     completedAtMs: integer(),
     /** The server has yet to hear that the tour is over. */
     abandonPending: integer({ mode: "boolean" }).notNull().default(false),
+    /** When the user gave it up here, until the server has heard of that. */
+    abandonedAtMs: integer(),
 
     // Worked out from the finished sessions, so that no screen has to read them.
     coveredKm: real().notNull().default(0),
@@ -194,7 +196,12 @@ export const paths = sqliteTable("paths", {
 });
 
 /** All that is left of a discarded session, until the server has heard of it. */
-export const discards = sqliteTable("discards", { sessionId: text().primaryKey(), userId: text().notNull() });
+export const discards = sqliteTable("discards", {
+  sessionId: text().primaryKey(),
+  userId: text().notNull(),
+  /** It was deleted after its Finish. */
+  finished: integer({ mode: "boolean" }).notNull().default(false),
+});
 
 // An award's `sessionId` is the session whose Finish gave it on this phone, if any.
 

@@ -1,6 +1,6 @@
 import type { LakeId } from "@lake-trail/core/lakes";
 import type { Mode } from "@lake-trail/core/tracking";
-import { and, desc, eq, getTableColumns, inArray, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, max, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { coupons, discards, medalAwards, type Session, sessions, tours } from "./schema";
 
@@ -71,6 +71,14 @@ export async function listUnsyncedFinishes(db: Db, tourId: string): Promise<stri
   return rows.map((row) => row.id);
 }
 
+export async function lastFixMsOf(db: Db, tourId: string): Promise<number> {
+  const [{ lastMs }] = await db
+    .select({ lastMs: max(sessions.lastFixMs) })
+    .from(sessions)
+    .where(eq(sessions.tourId, tourId));
+  return lastMs ?? 0;
+}
+
 export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {
   await db.insert(sessions).values(session);
 }
@@ -117,15 +125,18 @@ export async function renameSession(db: Db, session: Session, id: string): Promi
 }
 
 /** Has the server delete whatever it holds under this id, and take no more of it. */
-export async function addTombstone(db: Db, { id, userId }: Pick<Session, "id" | "userId">): Promise<void> {
-  await db.insert(discards).values({ sessionId: id, userId }).onConflictDoNothing();
+export async function addTombstone(
+  db: Db,
+  { id, userId, state }: Pick<Session, "id" | "userId" | "state">,
+): Promise<void> {
+  await db
+    .insert(discards)
+    .values({ sessionId: id, userId, finished: state === "finished" })
+    .onConflictDoNothing();
 }
 
 /** Deletes it with all that it holds, and leaves a tombstone. */
-export async function discardSession(
-  db: Db,
-  { key, id, userId }: Pick<Session, "key" | "id" | "userId">,
-): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.key, key));
-  await addTombstone(db, { id, userId });
+export async function discardSession(db: Db, session: BareSession): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.key, session.key));
+  await addTombstone(db, session);
 }

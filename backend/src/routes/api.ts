@@ -65,9 +65,9 @@ export function serveApi(serve: ServeEndpoint, context: Context, { operatorName,
 
   serve("uploadSession", ({ userId, body }) => uploadSession(context, userId, body));
   serve("closeSession", ({ userId, params }) => onNewestRoutes(closeSession, userId, params.id));
-  serve("abandonTour", ({ userId, params }) => onNewestRoutes(abandonTour, userId, params.id));
+  serve("abandonTour", ({ userId, params, query }) => onNewestRoutes(abandonTour, userId, { ...params, ...query }));
   serve("pull", ({ userId, query }) => onNewestRoutes(pull, userId, query.since));
-  serve("discardSession", ({ userId, params }) => discardSession(context, userId, params.id));
+  serve("discardSession", ({ userId, params, query }) => discardSession(context, userId, params.id, query.finished));
   serve("renameCertificate", ({ userId, params, body }) => renameCertificate(context, userId, params.id, body));
   serve("getTrack", ({ userId, params, query }) => getTrack(context, userId, params.id, query.fromSeq));
   serve("getPath", ({ userId, params }) => getPath(context, userId, params.id));

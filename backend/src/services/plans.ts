@@ -1,5 +1,12 @@
 import { MS_PER_DAY } from "@lake-trail/core/calendar";
-import { type Answer, PAST_PLANS_LISTED_MS, type PlanDraft, type PlanList, Refusal } from "@lake-trail/core/contracts";
+import {
+  type Answer,
+  PAST_PLANS_LISTED_MS,
+  type PlanDraft,
+  type PlanEdit,
+  type PlanList,
+  Refusal,
+} from "@lake-trail/core/contracts";
 import {
   checkDraft,
   checkUpcoming,
@@ -146,10 +153,11 @@ export function createPlan(context: Context, ownerId: string, id: string, draft:
   return savePlan(context, { ownerId, id, inviteeIds: draft.inviteeIds }, () => draft);
 }
 
-export function updatePlan(context: Context, ownerId: string, id: string, draft: PlanDraft): Promise<PlanList> {
+export function updatePlan(context: Context, ownerId: string, id: string, draft: PlanEdit): Promise<PlanList> {
   return savePlan(context, { ownerId, id, inviteeIds: draft.inviteeIds }, (before) => {
     if (!before) throw noSuchPlan();
-    return draft;
+    const leftIds = draft.keptIds.filter((keptId) => !before.invites.some(({ user }) => user.id === keptId));
+    return { ...draft, inviteeIds: draft.inviteeIds.filter((inviteeId) => !leftIds.includes(inviteeId)) };
   });
 }
 

@@ -1,6 +1,6 @@
 import { couponStatusAt } from "@lake-trail/core/awards";
 import { type Coupon, MAX_NAME_CORRECTIONS, type SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, getTableColumns, gt, isNull, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, isNull, lte, notInArray, or, type SQL, sql } from "drizzle-orm";
 import { type PgColumn, type PgTable, union } from "drizzle-orm/pg-core";
 import { listOf, type Placeholders, prepared } from "../db/database";
 import {
@@ -68,7 +68,15 @@ const readRecords = prepared((db, { userId, sentTourId, ...wanted }: Placeholder
   );
   const isTour = or(matches(tours, tours.id, wanted.tours), eq(tours.id, sql`any(array${namedTourIds})`));
   const isDiscarded = matches(discardedSessions, discardedSessions.id, wanted.discardedSessionIds);
-  const isWithdrawn = matches(withdrawnAwards, withdrawnAwards.id, wanted.withdrawnAwardIds);
+  // Not a certificate that was earned again: deleting it would cost a phone the companions that only it holds.
+  const certifiedIds = db
+    .select({ id: sql`${certificates.tourId}::text` })
+    .from(certificates)
+    .where(eq(certificates.userId, userId));
+  const isWithdrawn = and(
+    matches(withdrawnAwards, withdrawnAwards.id, wanted.withdrawnAwardIds),
+    notInArray(withdrawnAwards.id, certifiedIds),
+  );
 
   const { resumePoint: _, ...sessionColumns } = getTableColumns(sessions);
   const { finalCoverage: __, ...tourColumns } = getTableColumns(tours);

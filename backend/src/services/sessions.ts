@@ -51,13 +51,17 @@ export function emptyMeasurement(mode: Mode): Measurement {
 }
 
 /** A session's row, for the user's next revision. Until its points are all there, it is open and unmeasured. */
-export function newSession(user: { id: string; revision: number }, upload: SessionUpload): Session {
+export function newSession(
+  user: Pick<typeof users.$inferSelect, "id" | "revision" | "voidedStarts">,
+  upload: SessionUpload,
+): Session {
   const { id, tour, startedAtMs, pauses } = upload;
   const measurement = emptyMeasurement(tour.mode);
+  const notCounted = user.voidedStarts.includes(startedAtMs) ? VOIDED : null;
   return {
     ...{ id, userId: user.id, tourId: tour.id, revision: user.revision + 1 },
     ...{ state: "paused", final: false, startedAtMs, endedAtMs: null, pauses, pointCount: 0, nextSeq: 0, days: [] },
-    ...{ measurement, measured: false, resumePoint: null, notCounted: null, timelineFromMs: null, timelineToMs: null },
+    ...{ measurement, measured: false, resumePoint: null, notCounted, timelineFromMs: null, timelineToMs: null },
   };
 }
 
@@ -136,9 +140,16 @@ async function deleteSession(change: Change, { id, userId, tourId, measurement }
   await updateTour(change, { ...tour, finalCoverage: null }, { lake, addedSeconds });
 }
 
-export function discardSession(context: Context, userId: string, id: string): Promise<SyncRecords> {
+/** A phone set up from a backup may discard its old, open copy of a session that has since been finished. */
+export function discardSession(
+  context: Context,
+  userId: string,
+  id: string,
+  evenIfFinished: boolean,
+): Promise<SyncRecords> {
   return changeRecords(context, userId, async (change) => {
     const session = await findSession(change, userId, id);
+    if (session?.final && !evenIfFinished) throw new Refusal("session_conflict", "The session has been finished.");
     if (session) await deleteSession(change, session);
     await change.db.insert(discardedSessions).values({ userId, id, revision: change.revision }).onConflictDoNothing();
     return loadRecords(change, userId, {

@@ -1,7 +1,7 @@
 import { Refusal, type SessionUpload, type SyncRecords } from "@lake-trail/core/contracts";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { type Placeholders, prepared } from "../db/database";
-import { mergedTours, tours } from "../db/schema";
+import { mergedTours, sessions, tours } from "../db/schema";
 import { type Change, changeRecords, type Context } from "./context";
 import { loadRecords } from "./records";
 
@@ -79,10 +79,18 @@ export async function markAbandoned({ db, revision }: Change, tour: Tour): Promi
     await db.update(tours).set({ status: "abandoned", revision }).where(eq(tours.id, tour.id));
 }
 
-export function abandonTour(context: Context, userId: string, id: string): Promise<SyncRecords> {
+/** A phone that was offline brings the news late. If another has gone on with the tour since `atMs`, that stands. */
+export function abandonTour(
+  context: Context,
+  userId: string,
+  { id, atMs }: { id: string; atMs?: number },
+): Promise<SyncRecords> {
   return changeRecords(context, userId, async (change) => {
     const tour = await ownTour(change, userId, id);
-    await markAbandoned(change, tour);
+    const hasGoneOn =
+      atMs !== undefined &&
+      (await change.db.$count(sessions, and(eq(sessions.tourId, tour.id), gt(sessions.timelineToMs, atMs)))) > 0;
+    if (!hasGoneOn) await markAbandoned(change, tour);
     return loadRecords(change, userId, { tours: { id: tour.id } });
   });
 }

@@ -29,7 +29,12 @@ const selectHeld = prepared((db, sent: Placeholders<Record<"userId" | "id" | "to
   const newest = db.select({ version: max(lakeVersions.routeVersion) }).from(lakeVersions);
   return db
     .select({
-      user: { id: users.id, displayName: users.displayName, revision: users.revision },
+      user: {
+        id: users.id,
+        displayName: users.displayName,
+        revision: users.revision,
+        voidedStarts: users.voidedStarts,
+      },
       session: sessions,
       tour: tours,
       discardedId: discardedSessions.id,

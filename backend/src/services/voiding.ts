@@ -32,6 +32,8 @@ async function tellPhones({ db, user, revision }: Change, awardId: string): Prom
 async function emptySession(change: Change, tour: Tour, session: Session): Promise<void> {
   const emptied = { measurement: emptyMeasurement(tour.mode), timelineFromMs: null, timelineToMs: null };
   await putSession(change, { ...session, ...emptied, notCounted: VOIDED, revision: change.revision });
+  const voidedStarts = [...new Set([...change.user.voidedStarts, session.startedAtMs])];
+  await change.db.update(users).set({ voidedStarts }).where(eq(users.id, session.userId));
   const addedSeconds = await recountDays(change, { id: session.id, tour, timeline: [] }, session.measurement.timeline);
   // On the tour's own route: carrying it over to a newer one may issue awards, and is left to the next sync.
   const lake = await lakeWithRoute(change, tour.lakeId, tour.routeVersion);

@@ -8,7 +8,7 @@ const TEXTS = {
     sections: [
       [
         "What we keep",
-        "Your e-mail address, your display name and the name for your certificates. The sessions that you record: each position with its time, speed and accuracy, and whether the phone marked it as simulated. Your tours, medals, certificates, coupons, friends and planned tours. All of it is linked to your account.",
+        "Your e-mail address, your display name and the name for your certificates. The sessions that you record: each position with its time, speed and accuracy, and whether the phone marked it as simulated. Your tours, medals, certificates, friends and planned tours, and your coupons, with when and where each was redeemed. All of it is linked to your account.",
       ],
       [
         "When your location is used",
@@ -42,7 +42,7 @@ const TEXTS = {
     sections: [
       [
         "Mit tárolunk?",
-        "Az e-mail-címedet, a megjelenő nevedet és az oklevélre kerülő nevedet. A rögzített szakaszaidat: minden helyzetet az időpontjával, sebességével és pontosságával, valamint azt, hogy a telefon szimuláltnak jelölte-e. A túráidat, érmeidet, okleveleidet, kuponjaidat, barátaidat és tervezett túráidat. Mindez a fiókodhoz kapcsolódik.",
+        "Az e-mail-címedet, a megjelenő nevedet és az oklevélre kerülő nevedet. A rögzített szakaszaidat: minden helyzetet az időpontjával, sebességével és pontosságával, valamint azt, hogy a telefon szimuláltnak jelölte-e. A túráidat, érmeidet, okleveleidet, barátaidat és tervezett túráidat, valamint a kuponjaidat a beváltásuk idejével és helyével. Mindez a fiókodhoz kapcsolódik.",
       ],
       [
         "Mikor használjuk a helyzetedet?",

@@ -7,7 +7,14 @@ import { lakeParamsSchema, lakeQuerySchema, lakeSchema, lakeVersionsSchema } fro
 import { leaderboardQuerySchema, leaderboardSchema } from "./leaderboard";
 import { MAX_UPLOAD_BYTES } from "./limits";
 import { deletionSchema, profileUpdateSchema, userSchema } from "./profile";
-import { sessionPathSchema, sessionUploadSchema, trackPageSchema, trackQuerySchema } from "./sessions";
+import {
+  abandonQuerySchema,
+  discardQuerySchema,
+  sessionPathSchema,
+  sessionUploadSchema,
+  trackPageSchema,
+  trackQuerySchema,
+} from "./sessions";
 import { SOCIAL_ENDPOINTS } from "./social-endpoints";
 import { pullQuerySchema, pullReplySchema, recordsSchema, uploadReplySchema } from "./sync";
 
@@ -115,6 +122,7 @@ export const ENDPOINTS = {
     access: "private",
     summary: "Discard an open session for good",
     params: idParamsSchema,
+    query: discardQuerySchema,
     response: recordsSchema,
   },
   getTrack: {
@@ -140,6 +148,7 @@ export const ENDPOINTS = {
     access: "private",
     summary: "Give up an active tour",
     params: idParamsSchema,
+    query: abandonQuerySchema,
     response: recordsSchema,
   },
   renameCertificate: {

@@ -23,7 +23,7 @@ const planDetailsSchema = z.object({
 });
 export type PlanDetails = z.infer<typeof planDetailsSchema>;
 
-/** The Plan tour form, and the body of an edit. `inviteeIds` is everyone who is to be invited afterwards. */
+/** The Plan tour form. `inviteeIds` is everyone who is to be invited afterwards. */
 export const planDraftSchema = planDetailsSchema.extend({
   note: noteSchema.default(""),
   inviteeIds: z
@@ -36,6 +36,10 @@ export type PlanDraft = z.output<typeof planDraftSchema>;
 
 /** The phone makes the id, so that saving again after a lost reply does not plan the tour twice. */
 export const newPlanSchema = planDraftSchema.extend({ id: idSchema });
+
+/** `keptIds` are the invitees whom the edit takes as invited already. One who has left meanwhile is not invited again. */
+export const planEditSchema = planDraftSchema.extend({ keptIds: z.array(idSchema).max(MAX_INVITEES).default([]) });
+export type PlanEdit = z.output<typeof planEditSchema>;
 
 export const inviteParamsSchema = idParamsSchema.extend(userRefSchema.shape);
 

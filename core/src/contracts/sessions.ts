@@ -111,6 +111,12 @@ export const syncedTourSchema = z.object({
 });
 export type SyncedTour = z.infer<typeof syncedTourSchema>;
 
+/** Without `finished`, the caller takes the session for open, and one that its phone has finished is left alone. */
+export const discardQuerySchema = z.object({ finished: z.stringbool().default(false) });
+
+/** `atMs` is when the user gave the tour up. One that has gone on since stays active. */
+export const abandonQuerySchema = z.object({ atMs: z.coerce.number<number>().pipe(timeMsSchema).optional() });
+
 export const trackQuerySchema = z.object({ fromSeq: queryIntSchema.default(0) });
 
 export const trackPageSchema = z.object({

@@ -5,7 +5,7 @@ import {
   inviteParamsSchema,
   inviteSchema,
   newPlanSchema,
-  planDraftSchema,
+  planEditSchema,
   planListSchema,
   planRevisionSchema,
 } from "./plans";
@@ -67,7 +67,7 @@ export const SOCIAL_ENDPOINTS = {
     path: "/planned-tours/:id",
     summary: "Change a plan and who is invited",
     params: idParamsSchema,
-    body: planDraftSchema,
+    body: planEditSchema,
   },
   deletePlan: {
     ...ON_PLANS,

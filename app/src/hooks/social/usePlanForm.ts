@@ -77,8 +77,11 @@ export function usePlanForm(source: PlanSource): PlanForm {
     setFarDraft(undefined);
     // A friendship may have ended since the form opened, which took that friend's chip away.
     const body = { ...draft, inviteeIds: draft.inviteeIds.filter((inviteeId) => invitable.has(inviteeId)) };
-    if (saved) update.mutate({ params: { id }, body });
-    else create.mutate({ body: { ...body, id } });
+    if (!saved) return create.mutate({ body: { ...body, id } });
+    // An earlier try whose reply was lost may have dropped someone, who is then invited anew.
+    const invitedIds = update.variables?.body.keptIds ?? saved.invitees.map((invitee) => invitee.id);
+    const keptIds = invitedIds.filter((inviteeId) => body.inviteeIds.includes(inviteeId));
+    update.mutate({ params: { id }, body: { ...body, keptIds } });
   };
   const kmFromLake = ({ lakeId, meetingPoint }: PlanDraft): number =>
     distanceToRoute(routeOf(lakes[lakeId]), meetingPoint) / 1000;

@@ -24,7 +24,7 @@ import { getSetting, putSetting } from "@/data/settings";
 import { saveLake } from "../lakes";
 import { refreshServerData } from "../server-data";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
-import { updateStanding } from "../tours/evaluate-tour";
+import { deleteUnreachedMedals, updateStanding } from "../tours/evaluate-tour";
 
 async function ensureLake(id: LakeId, routeVersion: number, placesVersion = 0): Promise<void> {
   const stored = await read((db) => getLakeVersion(db, id, routeVersion));
@@ -74,6 +74,9 @@ export async function storeRecords(userId: string, records: SyncRecords, options
     for (const tour of records.tours) await putServerTour(db, userId, tour);
     await putServerSessions(db, userId, records.sessions);
     const shortened = await deleteSessions(db, userId, records.discardedSessionIds);
+    for (const { tourId, notCounted } of records.sessions) {
+      if (notCounted?.code === "session_voided") await deleteUnreachedMedals(db, tourId);
+    }
     await putServerAwards(db, userId, records);
     if (options.finishedSessionId) await deleteUnearnedMedals(db, records, options.finishedSessionId);
     await deleteEmptyTours(db, userId);

@@ -43,8 +43,8 @@ export async function syncRound(userId: string, retryRefused: boolean): Promise<
   const outbox = await read((db) => readOutbox(db, userId));
 
   await attempt(round, pushProfile(userId));
-  for (const id of outbox.discardIds) await sendDiscard(round, id);
-  for (const { id, lakeAndMode } of outbox.abandonedTours) await sendAbandon(round, id, lakeAndMode);
+  for (const { sessionId, finished } of outbox.discards) await sendDiscard(round, sessionId, finished);
+  for (const tour of outbox.abandonedTours) await sendAbandon(round, tour);
   await closeSessionsLeftOpen(round);
   if (mayUpload) await uploadSessions(round, outbox.sessions, retryRefused);
   await sendCorrections(round);
@@ -91,15 +91,22 @@ async function endFirstPull(userId: string): Promise<void> {
   void refreshStoredData();
 }
 
-async function sendDiscard(round: Round, id: string): Promise<void> {
-  const reply = request("discardSession", { params: { id } }, round.userId);
+async function sendDiscard(round: Round, id: string, finished: boolean): Promise<void> {
+  const { userId } = round;
+  const reply = request("discardSession", { params: { id }, query: { finished: String(finished) } }, userId);
+  const pullAgainIfKept = async (error: unknown): Promise<never> => {
+    // It was finished elsewhere, and the pull that brought that passed it over.
+    if (hasErrorCode(error, "session_conflict"))
+      await writeAs(userId, (db) => putProfile(db, { userId, syncCursor: 0 }));
+    throw error;
+  };
   const acknowledge = (db: Db): Promise<void> => deleteDiscard(db, id);
-  await attempt(round, storeReply(round.userId, reply, acknowledge));
+  await attempt(round, storeReply(userId, reply.catch(pullAgainIfKept), acknowledge));
 }
 
-async function sendAbandon(round: Round, id: string, lakeAndMode: string): Promise<void> {
-  const reply = request("abandonTour", { params: { id } }, round.userId);
-  const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false });
+async function sendAbandon(round: Round, { id, lakeAndMode, atMs }: Outbox["abandonedTours"][number]): Promise<void> {
+  const reply = request("abandonTour", { params: { id }, query: { atMs: atMs ?? undefined } }, round.userId);
+  const acknowledge = (db: Db): Promise<void> => updateTour(db, id, { abandonPending: false, abandonedAtMs: null });
   if (!(await attempt(round, storeReply(round.userId, reply, acknowledge)))) round.blocked.add(lakeAndMode);
 }
 
@@ -136,7 +143,7 @@ async function uploadSessions(round: Round, sessions: Outbox["sessions"], retryR
       const failed = isDue && !blocked.has(lakeAndMode) && !(await attempt(round, uploadSession(userId, id)));
       if (failed) blocked.add(lakeAndMode);
       const overtakenId = await read((db) => overtakenTourOf(db, id));
-      if (overtakenId) await sendAbandon(round, overtakenId, lakeAndMode);
+      if (overtakenId) await sendAbandon(round, { id: overtakenId, lakeAndMode });
     }
   } catch (error) {
     // Past the day's allowance the sessions wait, maybe for hours, and the rest of the round need not.

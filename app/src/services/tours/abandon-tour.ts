@@ -1,6 +1,7 @@
 import { write } from "@/data/database";
-import { listOpenSessions } from "@/data/sessions";
+import { lastFixMsOf, listOpenSessions } from "@/data/sessions";
 import { getTour, updateTour } from "@/data/tours";
+import { clock } from "../clock";
 import { RecordingError } from "../recording/recording-error";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
 
@@ -12,7 +13,9 @@ export async function abandonTour(tourId: string): Promise<void> {
     if ((await listOpenSessions(db)).some((session) => session.tourId === tourId)) {
       throw new RecordingError("alreadyOpen");
     }
-    await updateTour(db, tourId, { status: "abandoned", abandonPending: true });
+    // Later than the fixes that the user knows of, also on a phone whose clock is behind.
+    const abandonedAtMs = Math.max(clock.now(), (await lastFixMsOf(db, tourId)) + 1);
+    await updateTour(db, tourId, { status: "abandoned", abandonPending: true, abandonedAtMs });
   });
   syncTriggers.emit("abandon");
   await refreshStoredData();

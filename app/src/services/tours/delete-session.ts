@@ -1,6 +1,6 @@
 import { challengesMet, medalsReached, tourStanding } from "@lake-trail/core/awards";
 import { deletePendingCouponsExcept, deleteMedalsOfSession } from "@/data/awards";
-import { getCertificate } from "@/data/certificates";
+import { getCertificate, updateCertificate } from "@/data/certificates";
 import { type Db, write } from "@/data/database";
 import { summedDistanceM } from "@/data/measurements";
 import type { Session, Tour } from "@/data/schema";
@@ -34,13 +34,18 @@ async function evaluateWithout(db: Db, deleted: Session, tour: Tour, unsyncedIds
   const reachedIds = medalsReached(tour.lakeId, standing).map(({ id }) => id);
   for (const id of unsyncedIds) await deleteMedalsOfSession(db, id, id === deleted.id ? [] : reachedIds);
 
-  if ((await getCertificate(db, userId, tour.id))?.serial === null) {
+  const certificate = await getCertificate(db, userId, tour.id);
+  if (certificate?.serial === null) {
     await deletePendingCertificate(db, tour.id);
     // A lap that is still whole is completed again below, with new totals.
     if (standing.completed && lastUnsyncedId) await updateTour(db, tour.id, { status: "active" });
     else await reopenTour(db, tour.id);
   }
   await (lastUnsyncedId ? evaluateStoredTour(db, tour.id, lastUnsyncedId) : updateStanding(db, tour.id));
+  if (certificate) {
+    const { companions, correctedName, correctionKey } = certificate;
+    await updateCertificate(db, userId, tour.id, { companions, correctedName, correctionKey });
+  }
 
   const completedLakeIds = (await listCompletedCircuits(db, userId)).map(({ lakeId }) => lakeId);
   const met = challengesMet({ completedLakeIds, distanceM: await summedDistanceM(db, userId) });

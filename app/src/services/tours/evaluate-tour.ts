@@ -2,12 +2,13 @@ import {
   challengesMet,
   evaluateTour,
   type MeasuredTour,
+  medalsReached,
   type TourStanding,
   tourStanding,
 } from "@lake-trail/core/awards";
 import { totalsCountedOnce } from "@lake-trail/core/calendar";
 import type { Lake } from "@lake-trail/core/lakes";
-import { addCoupons, addMedalAwards, listCoupons } from "@/data/awards";
+import { addCoupons, addMedalAwards, deleteMedalsOfTour, listCoupons } from "@/data/awards";
 import { addCertificate } from "@/data/certificates";
 import type { Db } from "@/data/database";
 import { getLake, getLakeVersion } from "@/data/lakes";
@@ -46,6 +47,14 @@ function storeStanding(db: Db, tour: Tour, standing: TourStanding): Promise<void
 export async function updateStanding(db: Db, tourId: string): Promise<void> {
   const tour = await getTour(db, tourId);
   if (tour) await storeStanding(db, tour, tourStanding(await measuredTour(db, tour)));
+}
+
+/** For a tour with a voided session. The server withdraws only what it gave, and a Finish offline may have added more. */
+export async function deleteUnreachedMedals(db: Db, tourId: string): Promise<void> {
+  const tour = await getTour(db, tourId);
+  if (!tour || tour.status === "completed") return;
+  const reachedIds = medalsReached(tour.lakeId, tourStanding(await measuredTour(db, tour))).map(({ id }) => id);
+  await deleteMedalsOfTour(db, tourId, reachedIds);
 }
 
 /** For the Finish of `sessionId`, which is credited with the awards that the user does not hold yet. */

@@ -31,6 +31,8 @@ export const users = pgTable(
     withheldChallengeIds: json().$type<ChallengeId[]>(),
     /** The operator keeps the user off the leaderboard and out of searches. */
     hidden: boolean().notNull().default(false),
+    /** When each voided session began. That tells it under a new id, which a change of mode gives it. */
+    voidedStarts: json().$type<number[]>().notNull().default([]),
     createdAtMs: doublePrecision().notNull(),
     /** Rises with each change to the user's records, and each changed row takes the new value, by which a pull finds it. */
     revision: integer().notNull().default(0),

@@ -18,8 +18,9 @@ test("a finished session takes its track, kilometres, coverage and date with it,
   const [first, second] = [rideOn(10, { lengthM: 10_000 }), rideOn(11, { fromM: 8000, lengthM: 10_000 })];
   await upload(user, first);
   const { medals } = (await upload(user, second)).records;
-  const reply = await user.call("discardSession", { params: first });
-  await user.call("discardSession", { params: first });
+  expect((await user.send("discardSession", { params: first })).body.code).toBe("session_conflict");
+  const reply = await user.call("discardSession", { params: first, query: { finished: "true" } });
+  await user.call("discardSession", { params: first, query: { finished: "true" } });
 
   const alone = (await upload(await server.signIn(), rideOn(11, { fromM: 8000, lengthM: 10_000 }))).records.tours[0];
   const { coveredKm, movingSeconds, startedAtMs } = alone;
@@ -36,7 +37,7 @@ test("a finished session takes its track, kilometres, coverage and date with it,
 test("a deleted lap keeps its awards, and earns none when it is sent again", async () => {
   const [user, lap] = [await server.signIn(), rideOn(10)];
   const { tours, certificates, coupons } = (await upload(user, lap)).records;
-  const reply = await user.call("discardSession", { params: lap });
+  const reply = await user.call("discardSession", { params: lap, query: { finished: "true" } });
   expect(reply.tours).toMatchObject([{ status: "completed", coveredKm: tours[0].coveredKm }]);
   expect(await boardKm(user)).toBe(0);
 

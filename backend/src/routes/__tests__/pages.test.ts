@@ -167,4 +167,5 @@ describe("the verification page", () => {
 test("the privacy notice is in both languages", async () => {
   expect((await open("/privacy")).text).toContain("What others see");
   expect((await open("/privacy?lang=hu")).text).toContain("Mit látnak mások?");
+  expect((await open("/privacy")).text).toContain("when and where each was redeemed");
 });

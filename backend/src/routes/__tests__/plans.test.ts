@@ -267,6 +267,16 @@ describe("leaving", () => {
     expect(await plansOf(anna)).toMatchObject([{ invitees: [] }]);
   });
 
+  it("is not undone by an edit that was begun before it, but only by a new invitation", async () => {
+    const [anna, bence] = await twoFriends(server);
+    const body = await plan(anna, bence);
+    await bence.call("leavePlan", { params: body });
+    await anna.send("updatePlan", { params: body, body: { ...body, note: "At ten", keptIds: [bence.id] } });
+    expect([await plansOf(anna), await plansOf(bence)]).toMatchObject([[{ note: "At ten", invitees: [] }], []]);
+    await edit(anna, body);
+    expect(await plansOf(bence)).toHaveLength(1);
+  });
+
   it("is what declining does once the friendship has ended, and no edit undoes it", async () => {
     const [anna, bence] = await twoFriends(server);
     const body = await plan(anna, bence);

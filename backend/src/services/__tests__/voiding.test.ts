@@ -57,7 +57,7 @@ test("a redeemed coupon stays, so that a later lap does not earn a second", asyn
 test("medals and the coupon pass to another lap, also one whose session its owner has deleted", async () => {
   const [first, second, third] = [onDay(0), onDay(1), onDay(2, { lengthM: 1000 })];
   const user = await userWith(first, second, third);
-  await user.call("discardSession", { params: { id: second.id } });
+  await user.call("discardSession", { params: { id: second.id }, query: { finished: "true" } });
   expect((await voidIt(first)).withdrawn).toMatchObject({ medalIds: [], couponCodes: [] });
   const { tours, medals, certificates } = await restore(user);
   expect([...medals, ...certificates].map(({ tourId }) => tourId)).toEqual(Array(6).fill(second.tour.id));

@@ -92,3 +92,25 @@ test("five different companions are kept, whatever the server sends", async () =
   await app.reconnect();
   expect(await shown()).toMatchObject({ serial: expect.any(String), companions: ["Aa", "Cc", "Dd", "Ee"] });
 });
+
+test("companions stay when a pending certificate is worked out again without a deleted session", async () => {
+  setOnline(false);
+  const spare = await app.record({ lengthM: 1000 });
+  await app.record(LAP);
+  await names().addCompanion(tourId(), "Aa");
+  await app.deleteSession(spare);
+  expect(await shown()).toMatchObject({ companions: ["Aa"] });
+});
+
+test("they stay on a certificate that was earned again after a withdrawal, when everything is pulled anew", async () => {
+  await server.voidSession(await app.record(LAP));
+  await app.sync();
+  await app.record(LAP);
+  await names().addCompanion(tourId(), "Aa");
+  const backup = await server.backUp();
+  await app.record({ lengthM: 500 });
+  await server.restore(backup);
+  await app.sync();
+  await expectInStep(server, email);
+  expect(await shown()).toMatchObject({ companions: ["Aa"] });
+});

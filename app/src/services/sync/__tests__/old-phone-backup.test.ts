@@ -61,3 +61,19 @@ test("so are they if the backup is older than the session's first upload", async
   });
   expect([Math.round(summary.distanceM / 1000), summary.medalIds]).toEqual([4, ["velence-1"]]);
 });
+
+test("discarding the backup's open session leaves the ride that the old phone finished", async () => {
+  ({ app, email } = await launchAsNewUser(server));
+  await app.ride({ lengthM: 1000 });
+  await app.pauseRecording();
+  await app.quiet();
+  const backup = phone.sqlite.file.export();
+  const id = await app.record({ fromM: 1000, lengthM: 9000 });
+
+  killApp();
+  phone.sqlite.file = new (globalThis as any).sqlJs.Database(backup);
+  app = await launchOnline(server);
+  await app.discardRecording();
+  await app.quiet();
+  expect((await expectInStep(server, email)).sessions).toMatchObject([{ id, state: "finished" }]);
+});

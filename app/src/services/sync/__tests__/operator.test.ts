@@ -78,3 +78,24 @@ test("a session that is voided while open earns nothing at its Finish", async ()
   expect([held(), await ownRank()]).toEqual([VOIDED, undefined]);
   await expectInStep(server, email);
 });
+
+test("nor does it once it has changed mode, and with that its id", async () => {
+  await app.ride({ ...LAP, lengthM: 10_000 });
+  await app.sync();
+  await server.voidSession(rows("select id from sessions")[0].id);
+  for (const mode of ["run", "bike"]) await app.recorder.changeMode(mode);
+  await app.record({ ...LAP, fromM: 10_000, lengthM: 19_100 });
+  expect([held(), await ownRank()]).toEqual([VOIDED, undefined]);
+  await expectInStep(server, email);
+});
+
+test("a lap that was finished offline keeps only the medals that it reaches without its voided first day", async () => {
+  const id = await app.record({ ...LAP, lengthM: 20_000 });
+  setOnline(false);
+  await app.record({ ...LAP, fromM: 19_900, lengthM: 9300 });
+  expect(held().awards).toEqual([5, 1, 1]);
+  await server.voidSession(id);
+  await app.reconnect();
+  expect(held().awards).toEqual([2, 0, 0]);
+  await expectInStep(server, email);
+});

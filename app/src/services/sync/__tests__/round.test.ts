@@ -143,6 +143,8 @@ test("a coupon that the mailbox has had stays as withheld, also on a new phone, 
   setOnline(false);
   await app.record({ lengthM: 500 });
   expect(await statuses()).toEqual(["withheld"]);
+  for (const { id } of rows("select id from sessions")) await app.deleteSession(id);
+  expect(await statuses()).toEqual(["withheld"]);
 });
 
 test("a coupon is in doubt only while a redeem may have reached the server, and one attempt succeeds", async () => {

@@ -86,3 +86,23 @@ test("pending awards outlast the deletion of a session that they do not need, an
   await app.record({ lengthM: 10_000 });
   expect(await expectInStep(server, email)).toMatchObject({ certificates: [{}], coupons: [{}] });
 });
+
+test.each([
+  ["before", ["active"]],
+  ["after", ["abandoned", "active"]],
+])("a tour is abandoned offline %s another phone rides on it, and the later act stands", async (when, statuses) => {
+  await app.record({ lengthM: 1000 });
+  const [{ id }] = held().tours;
+  setOnline(false);
+  if (when === "before") await app.abandonTour(id);
+  const second = await signInOnAnotherPhone(server, email);
+  await second.app.record({ fromM: 1000, lengthM: 8000 });
+
+  switchPhone(second.putAway);
+  app = await launchOnline(server);
+  if (when === "after") await app.abandonTour(id);
+  await app.record({ fromM: 9000, lengthM: 1000 });
+  await app.reconnect();
+  await expectInStep(server, email);
+  expect(rows("select status from tours order by started_at_ms").map(({ status }) => status)).toEqual(statuses);
+});

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "voided_starts" json DEFAULT '[]'::json NOT NULL;

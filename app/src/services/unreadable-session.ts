@@ -1,14 +1,15 @@
 import { writeGpx } from "@lake-trail/core/files";
 import { getDefaultStore } from "jotai";
 import { openRecordingAtom } from "@/atoms/recording";
-import { read, write } from "@/data/database";
+import { read } from "@/data/database";
 import { listFixes } from "@/data/fixes";
 import { listPauses } from "@/data/pauses";
 import { type BareSession, discardSession, listBareOpenSessions } from "@/data/sessions";
 import { deleteTourIfEmpty } from "@/data/tours";
 import { reportError } from "./log";
 import { recorder } from "./recording";
-import { currentUserId, refreshStoredData, syncTriggers } from "./stored-data";
+import { currentUserId } from "./stored-data";
+import { writeDeletion } from "./tours/delete-session";
 
 // An open session that the recorder cannot load is handled here, with no tracker, route or stored JSON.
 
@@ -28,8 +29,6 @@ export function unreadableSessionGpx({ key, mode }: BareSession, name: string): 
   return read(async (db) => writeGpx({ name, mode, fixes: await listFixes(db, key, await listPauses(db, key)) }));
 }
 
-export async function discardUnreadableSession(session: BareSession): Promise<void> {
-  await write((db) => discardSession(db, session).then(() => deleteTourIfEmpty(db, session.tourId)));
-  syncTriggers.emit("discard");
-  await refreshStoredData();
+export function discardUnreadableSession(session: BareSession): Promise<void> {
+  return writeDeletion((db) => discardSession(db, session).then(() => deleteTourIfEmpty(db, session.tourId)));
 }

@@ -43,8 +43,11 @@ test.each([
   await screen.press("Export GPX");
   expect(lastShared().match(/<trkpt/g)).toHaveLength(rows("select * from fixes").length);
 
+  const ran = (phone.sqlite.before = jest.fn());
   await screen.press("Discard");
   await screen.press("Discard session");
+  // SQLite's log would otherwise keep the fixes of its pause.
+  expect(ran.mock.calls.some(([sql]) => sql.includes("wal_checkpoint"))).toBe(true);
   expect(screen.queryByText("Your open session cannot be read")).toBeNull();
   expect([rows("select * from sessions"), rows("select * from discards").length, phone.gpsRunning]).toEqual([
     [],

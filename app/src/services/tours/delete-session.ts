@@ -1,18 +1,28 @@
 import { challengesMet, medalsReached, tourStanding } from "@lake-trail/core/awards";
 import { deletePendingCouponsExcept, deleteMedalsOfSession } from "@/data/awards";
 import { getCertificate, updateCertificate } from "@/data/certificates";
-import { type Db, write } from "@/data/database";
+import { type Db, read, write } from "@/data/database";
 import { summedDistanceM } from "@/data/measurements";
+import { emptyWriteLog } from "@/data/pauses";
 import type { Session, Tour } from "@/data/schema";
 import { deletePendingCertificate, reopenTour } from "@/data/server-records";
 import { discardSession, getSessionByKey, listUnsyncedFinishes } from "@/data/sessions";
 import { deleteTourIfEmpty, getTour, listCompletedCircuits, redateTour, updateTour } from "@/data/tours";
+import { reportError } from "../log";
 import { currentUserId, refreshStoredData, syncTriggers } from "../stored-data";
 import { evaluateStoredTour, measuredTour, updateStanding } from "./evaluate-tour";
 
+/** For `work` that deletes a session outside the recorder. No trace of its fixes stays, and the server is told. */
+export async function writeDeletion(work: (db: Db) => Promise<void>): Promise<void> {
+  await write(work);
+  await read(emptyWriteLog).catch((error) => reportError("emptyWriteLog", error));
+  syncTriggers.emit("discard");
+  await refreshStoredData();
+}
+
 /** Deletes a finished session, with its track, kilometres and coverage. Confirmed awards stay. It needs no network. */
-export async function deleteSession(sessionKey: number): Promise<void> {
-  await write(async (db) => {
+export function deleteSession(sessionKey: number): Promise<void> {
+  return writeDeletion(async (db) => {
     const session = await getSessionByKey(db, currentUserId(), sessionKey);
     const tour = session && (await getTour(db, session.tourId));
     if (session?.state !== "finished" || !tour) return;
@@ -22,8 +32,6 @@ export async function deleteSession(sessionKey: number): Promise<void> {
     await deleteTourIfEmpty(db, tour.id);
     await redateTour(db, tour.id);
   });
-  syncTriggers.emit("discard");
-  await refreshStoredData();
 }
 
 /** The server will judge the tour's unsynced sessions without the deleted one, so what they earned is judged again. */

@@ -57,8 +57,15 @@ const Ground = memo(function Ground(view: Viewport): ReactElement {
   );
 });
 
+/** Whether a mark there keeps its icon or number whole. Nearer the edge, a cluster of 12 would read as 2. */
+function isReadableAt(view: Viewport, point: LatLon): boolean {
+  const { x, y } = inView(view, point);
+  return Math.min(x, y, view.size.width - x, view.size.height - y) >= MARK_SIDE / 4;
+}
+
 const Pins = memo(function Pins({ pins, ...view }: Viewport & Pick<SurfaceProps, "pins">): ReactNode {
-  return pins.map((pin) => (
+  const shown = pins.filter((pin) => !pin.onPress || isReadableAt(view, pin));
+  return shown.map((pin) => (
     <Pressable
       key={pin.id}
       role={pin.onPress ? "button" : "img"}

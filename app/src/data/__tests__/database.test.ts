@@ -44,6 +44,7 @@ test("a database with only the first migration opens whole", async () => {
     first_pull_pending: 0,
   });
   Object.assign(before[1][0], { companions: "[]", corrected_name: null, correction_key: null, corrections_left: 3 });
+  Object.assign(before[2][0], { abandoned_at_ms: null });
   Object.assign(before[3][0], { resumed_at_ms: null, watched_from_ms: null, alerted: null });
   await app.read(async () => {});
   expect([held(), rows("pragma user_version")]).toEqual([before, [{ user_version: bundle.length }]]);

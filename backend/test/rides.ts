@@ -1,5 +1,6 @@
 import {
   MAX_POINTS_PER_REQUEST,
+  noRecords,
   type SessionUpload,
   type SyncRecords,
   type TrackPoint,
@@ -98,15 +99,7 @@ export async function download(client: Client, id: string): Promise<TrackPoint[]
 
 /** All pages of a pull from nothing. A tour may come with several; its last copy counts. */
 export async function restore(client: Client): Promise<SyncRecords> {
-  const all: SyncRecords = {
-    tours: [],
-    sessions: [],
-    discardedSessionIds: [],
-    medals: [],
-    certificates: [],
-    coupons: [],
-    withdrawnAwardIds: [],
-  };
+  const all = noRecords();
   for (let page = { cursor: 0, more: true }; page.more;) {
     const { records, ...next } = await client.call("pull", { query: { since: page.cursor } });
     for (const [kind, list] of Object.entries(records)) (all as any)[kind].push(...list);

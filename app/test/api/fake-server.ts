@@ -1,6 +1,13 @@
 // A small API in memory, for tests of when the app calls and how it takes a failure. Its switches are in network.ts.
 // It has none of the server's rules, so it cannot drift from them: a test that needs one uses the real server.
-import { type EndpointName, ENDPOINTS, type RequestOf, type ResponseOf, type User } from "@lake-trail/core/contracts";
+import {
+  type EndpointName,
+  ENDPOINTS,
+  noRecords,
+  type RequestOf,
+  type ResponseOf,
+  type User,
+} from "@lake-trail/core/contracts";
 import { BUNDLED_LAKES } from "@lake-trail/core/lakes";
 import { jwtDecode } from "jwt-decode";
 import { randomUUID } from "node:crypto";
@@ -9,15 +16,6 @@ import { refusal, type Server } from "./network";
 type Handlers = { [Name in EndpointName]?: (request: RequestOf<Name>, caller: User) => ResponseOf<Name> };
 
 const CODE = "12345678";
-const NO_RECORDS = {
-  tours: [],
-  sessions: [],
-  discardedSessionIds: [],
-  medals: [],
-  certificates: [],
-  coupons: [],
-  withdrawnAwardIds: [],
-};
 
 /** Unsigned JWTs that never expire. */
 function tokensOf({ id }: User) {
@@ -38,12 +36,12 @@ export function createFakeServer(): Server {
     getMe: (_, caller) => caller,
     updateMe: ({ body }, caller) => Object.assign(caller, body),
     listLakes: () => ({ lakes: Object.values(BUNDLED_LAKES) }),
-    pull: ({ query }) => ({ records: NO_RECORDS, cursor: Number(query.since), more: false }),
+    pull: ({ query }) => ({ records: noRecords(), cursor: Number(query.since), more: false }),
     uploadSession: ({ body }) => ({
       status: "measured",
       nextSeq: body.fromSeq + body.points.length,
       tourId: body.tour.id,
-      records: NO_RECORDS,
+      records: noRecords(),
     }),
   };
 

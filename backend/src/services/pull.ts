@@ -1,10 +1,10 @@
-import { type PullReply, Refusal, SESSIONS_PER_PULL } from "@lake-trail/core/contracts";
+import { noRecords, type PullReply, Refusal, SESSIONS_PER_PULL } from "@lake-trail/core/contracts";
 import { and, eq, gt, gte, inArray, lte, not, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 import { type Placeholders, prepared } from "../db/database";
 import { pullCursors, sessions, users } from "../db/schema";
 import { type Context, requireUser } from "./context";
-import { loadRecords, NO_RECORDS } from "./records";
+import { loadRecords } from "./records";
 import { pagesOf, storedBytes } from "./session-pages";
 
 /** The widest range that `randomInt` takes. */
@@ -79,7 +79,7 @@ export async function pull(context: Context, userId: string, cursor: number): Pr
   const { newest, withheld } = requireUser((await readUser(context.db, { userId }))[0]);
   const until = await endOfPage(context, userId, since, newest);
   const page = { more: until < newest, withheldChallengeIds: withheld ?? undefined };
-  if (until === since) return { records: NO_RECORDS, cursor, ...page };
+  if (until === since) return { records: noRecords(), cursor, ...page };
   const onPage = { since, until };
   const records = await loadRecords(context, userId, {
     tours: onPage,

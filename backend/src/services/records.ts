@@ -1,5 +1,5 @@
 import { couponStatusAt } from "@lake-trail/core/awards";
-import { type Coupon, MAX_NAME_CORRECTIONS, type SyncRecords } from "@lake-trail/core/contracts";
+import { type Coupon, MAX_NAME_CORRECTIONS, noRecords, type SyncRecords } from "@lake-trail/core/contracts";
 import { and, eq, getTableColumns, gt, isNull, lte, notInArray, or, type SQL, sql } from "drizzle-orm";
 import { type PgColumn, type PgTable, union } from "drizzle-orm/pg-core";
 import { listOf, type Placeholders, prepared } from "../db/database";
@@ -20,11 +20,6 @@ export const VERIFY_PATH = "/verify";
 export function couponAt(row: typeof coupons.$inferSelect, nowMs: number): Coupon {
   return { ...row, status: couponStatusAt(row, nowMs) };
 }
-
-export const NO_RECORDS: SyncRecords = {
-  ...{ tours: [], sessions: [], discardedSessionIds: [] },
-  ...{ medals: [], certificates: [], coupons: [], withdrawnAwardIds: [] },
-};
 
 /** Picks a user's records of one kind: those in a range of revisions, and with the id if one is given. */
 interface Filter {
@@ -106,7 +101,7 @@ export async function loadRecords(
   wanted: Partial<Record<keyof SyncRecords, Partial<Filter>>>,
   sentTourId: string | null = null,
 ): Promise<SyncRecords> {
-  const kinds = Object.keys(NO_RECORDS) as (keyof SyncRecords)[];
+  const kinds = Object.keys(noRecords()) as (keyof SyncRecords)[];
   const filters = Object.fromEntries(kinds.map((kind) => [kind, wanted[kind] ? { ...ALL, ...wanted[kind] } : null]));
   const [found] = await readRecords(db, { ...(filters as Filters), userId, sentTourId });
   return {

@@ -18,6 +18,18 @@ export const recordsSchema = z.object({
 });
 export type SyncRecords = z.infer<typeof recordsSchema>;
 
+export function noRecords(): SyncRecords {
+  return {
+    tours: [],
+    sessions: [],
+    discardedSessionIds: [],
+    medals: [],
+    certificates: [],
+    coupons: [],
+    withdrawnAwardIds: [],
+  };
+}
+
 export const uploadReplySchema = z.object({
   /** `receiving`: send more. `measured`: the server holds `pointCount` points, and `records` has its result. */
   status: z.enum(["receiving", "measured", "discarded"]),

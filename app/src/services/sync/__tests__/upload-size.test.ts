@@ -1,3 +1,4 @@
+import { noRecords } from "@lake-trail/core/contracts";
 import { normalSource } from "@lake-trail/core/simulation";
 import { fetchEndpoint } from "@/api/http";
 import { batchOf, newTour, ride } from "../../../../../backend/test/rides";
@@ -10,16 +11,7 @@ test("a 10-hour ride is sent in under 1 MB, though the phone reports every figur
     const coords = { latitude, longitude, accuracy: 8 + noise(), speed: 5.5 + noise() };
     return { seq, ...toReportedFix({ timestamp: timeMs + 10 * noise(), coords }) };
   });
-  const records = {
-    tours: [],
-    sessions: [],
-    discardedSessionIds: [],
-    medals: [],
-    certificates: [],
-    coupons: [],
-    withdrawnAwardIds: [],
-  };
-  const reply = { status: "receiving", nextSeq: 0, tourId: session.tour.id, records };
+  const reply = { status: "receiving", nextSeq: 0, tourId: session.tour.id, records: noRecords() };
   let bytes = 0;
   globalThis.fetch = (async (_, { body }) => {
     bytes += body.length;
